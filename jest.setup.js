@@ -1,0 +1,7 @@
+/* eslint-env jest */
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+
+// Installed before axios loads, because axios reads the global at import time.
+global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
