@@ -1,0 +1,61 @@
+"""A token names a session row, so deleting the row revokes the token at once."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mandali.accounts.models import LoginSession
+from mandali.core.clock import get_now
+from mandali.core.errors import UnauthorizedError
+from mandali.core.settings import Settings
+from mandali.realtime.service import publish_session_end
+
+IDLE_TIMEOUT = timedelta(days=30)
+LAST_USE_PRECISION = timedelta(hours=1)
+ALGORITHM = "HS256"
+AUDIENCE = "session"
+
+SELECT_SESSION = select(LoginSession.user_id, LoginSession.last_used_at).where(LoginSession.id == bindparam("id"))
+
+
+@dataclass(frozen=True)
+class Caller:
+    user_id: UUID
+    session_id: UUID
+
+
+def load_token_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+async def start_session(
+    session: AsyncSession, settings: Settings, user_id: UUID, device_id: str, app_version: str
+) -> str:
+    login_session = LoginSession(user_id=user_id, device_id=device_id, app_version=app_version)
+    session.add(login_session)
+    await session.flush()
+    claims = {"sid": str(login_session.id), "aud": AUDIENCE}
+    return jwt.encode(claims, load_token_key(settings), ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
+    try:
+        claims = jwt.decode(token, load_token_key(settings), [ALGORITHM], audience=AUDIENCE)
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("session_expired", "The bearer token is missing or invalid.") from error
+    session_id, now = UUID(claims["sid"]), get_now()
+    row = (await session.execute(SELECT_SESSION, {"id": session_id})).first()
+    if row is None or now - row.last_used_at > IDLE_TIMEOUT:
+        raise UnauthorizedError("session_expired", "The session of the bearer token has ended.")
+    if now - row.last_used_at > LAST_USE_PRECISION:
+        await session.execute(update(LoginSession).where(LoginSession.id == session_id).values(last_used_at=now))
+    return Caller(row.user_id, session_id)
+
+
+async def end_session(session: AsyncSession, caller: Caller) -> None:
+    await session.execute(delete(LoginSession).where(LoginSession.id == caller.session_id))
+    publish_session_end(session, caller.user_id)

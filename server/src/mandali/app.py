@@ -1,0 +1,61 @@
+"""The API's composition root."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from mandali.accounts.router import router as accounts_router
+from mandali.core.error_handlers import ErrorResponse, add_error_handlers
+from mandali.core.gateways import Gateways
+from mandali.core.middleware import NoStoreMiddleware
+from mandali.core.resources import open_resources
+from mandali.core.settings import Settings
+from mandali.dashboard.router import router as dashboard_router
+from mandali.ledger.router import router as ledger_router
+from mandali.media.images import MAX_IMAGE_BYTES
+from mandali.media.router import router as media_router
+from mandali.members.router import router as members_router
+from mandali.organizations.router import router as organizations_router
+from mandali.realtime.hub import open_hub
+from mandali.realtime.router import router as realtime_router
+
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+ROUTERS = [
+    accounts_router,
+    organizations_router,
+    dashboard_router,
+    ledger_router,
+    members_router,
+    media_router,
+    realtime_router,
+]
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        async with open_resources(settings, gateways) as resources, open_hub(resources) as hub:
+            app.state.resources = resources
+            app.state.hub = hub
+            yield
+
+    app = FastAPI(
+        title="Mandali",
+        version=version("mandali"),
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse, "description": "Refusal"}},
+        docs=None,
+    )
+    app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

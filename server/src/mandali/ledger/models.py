@@ -1,0 +1,196 @@
+"""Every movement of money is a Payment, every obligation a Due, and an Allocation connects the two.
+
+A null payer, payee, debtor or creditor is the organization.
+"""
+
+import enum
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import JsonValue
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from mandali.core.clock import get_now
+from mandali.core.models import Base, reference_member, restrict_to_enum
+from mandali.core.schemas import MAX_AMOUNT_PAISE
+
+
+class Direction(enum.StrEnum):
+    TO_ORG = "to_org"
+    TO_MEMBER = "to_member"
+    FROM_MEMBER = "from_member"
+    FROM_ORG = "from_org"
+
+
+class PaymentMethod(enum.StrEnum):
+    UPI = "upi"
+    BANK_TRANSFER = "bank_transfer"
+    CHEQUE = "cheque"
+    CASH = "cash"
+
+
+class PaymentStatus(enum.StrEnum):
+    SUBMITTED = "submitted"
+    VERIFIED = "verified"
+    REJECTED = "rejected"
+
+
+class DueCategory(enum.StrEnum):
+    SAVINGS = "savings"
+    FEE = "fee"
+    FINE = "fine"
+    LOAN_PRINCIPAL = "loan_principal"
+    LOAN_INTEREST = "loan_interest"
+    CHIT_INSTALLMENT = "chit_installment"
+    OTHER = "other"
+    LOAN_DISBURSEMENT = "loan_disbursement"
+    SAVINGS_WITHDRAWAL = "savings_withdrawal"
+    ADVANCE_REFUND = "advance_refund"
+    CHIT_PRIZE = "chit_prize"
+
+
+# Literal SQL, shared by queries and partial indexes: a prepared statement cannot match an index through a parameter.
+IS_COUNTED = text("payments.status = 'verified' AND payments.reversed_at IS NULL")
+HAS_ADVANCE = text(
+    f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL AND payments.allocated_paise < payments.amount_paise"
+)
+IS_OPEN = text("dues.settled_paise + dues.waived_paise < dues.amount_paise")
+
+
+class Payment(Base):
+    __tablename__ = "payments"
+    __table_args__ = (
+        reference_member("submitted_by"),
+        reference_member("member_user_id"),
+        reference_member("counterparty_user_id"),
+        reference_member("payer_user_id"),
+        reference_member("payee_user_id"),
+        reference_member("verified_by"),
+        ForeignKeyConstraint(["org_id", "image_key"], ["media.org_id", "media.key"]),
+        UniqueConstraint("org_id", "receipt_number"),
+        restrict_to_enum("direction", Direction),
+        restrict_to_enum("method", PaymentMethod),
+        restrict_to_enum("status", PaymentStatus),
+        CheckConstraint(f"amount_paise BETWEEN 1 AND {MAX_AMOUNT_PAISE}", name="amount"),
+        CheckConstraint("allocated_paise BETWEEN 0 AND amount_paise", name="allocated_within_amount"),
+        CheckConstraint("allocated_paise = 0 OR (status = 'verified' AND reversed_at IS NULL)", name="allocated"),
+        CheckConstraint("payer_user_id IS DISTINCT FROM payee_user_id", name="distinct_parties"),
+        CheckConstraint("(status = 'verified') = (receipt_number IS NOT NULL)", name="receipt_when_verified"),
+        CheckConstraint("reversed_at IS NULL OR status = 'verified'", name="reversed_when_verified"),
+        Index(None, "org_id", "paid_at", "id"),
+        Index(None, "org_id", "status", "paid_at", "id"),
+        Index(None, "org_id", "payer_user_id", "paid_at"),
+        Index(None, "org_id", "payee_user_id", "paid_at"),
+        Index(None, "org_id", "reference_key", postgresql_where=text("reference_key IS NOT NULL")),
+        Index(None, "org_id", "image_hash", postgresql_where=text("image_hash IS NOT NULL")),
+        Index(
+            "ix_payments_counted",
+            "org_id",
+            "paid_at",
+            postgresql_include=["payer_user_id", "payee_user_id", "amount_paise"],
+            postgresql_where=IS_COUNTED,
+        ),
+        Index("ix_payments_advances", "org_id", "payer_user_id", postgresql_where=HAS_ADVANCE),
+    )
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    request_hash: Mapped[bytes]
+    submitted_by: Mapped[UUID]
+    member_user_id: Mapped[UUID]
+    counterparty_user_id: Mapped[UUID | None]
+    direction: Mapped[Direction]
+    payer_user_id: Mapped[UUID | None]
+    payee_user_id: Mapped[UUID | None]
+    amount_paise: Mapped[int]
+    allocated_paise: Mapped[int] = mapped_column(default=0)
+    allocation_targets: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    method: Mapped[PaymentMethod]
+    reference_id: Mapped[str | None]
+    reference_key: Mapped[str | None]
+    paid_at: Mapped[datetime]
+    image_key: Mapped[UUID | None]
+    image_hash: Mapped[bytes | None]
+    ocr_raw: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
+    payer_name: Mapped[str | None]
+    payee_name: Mapped[str | None]
+    note: Mapped[str | None]
+    status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.SUBMITTED)
+    reason: Mapped[str | None]
+    verified_by: Mapped[UUID | None]
+    is_self_verified: Mapped[bool] = mapped_column(default=False)
+    receipt_number: Mapped[int | None]
+    reversed_at: Mapped[datetime | None]
+    version: Mapped[int] = mapped_column(default=1)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    updated_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    @property
+    def party_ids(self) -> list[UUID | None]:
+        return [self.payer_user_id, self.payee_user_id]
+
+
+class Due(Base):
+    __tablename__ = "dues"
+    __table_args__ = (
+        reference_member("debtor_user_id"),
+        reference_member("creditor_user_id"),
+        reference_member("created_by"),
+        restrict_to_enum("category", DueCategory),
+        CheckConstraint(f"amount_paise BETWEEN 1 AND {MAX_AMOUNT_PAISE}", name="amount"),
+        CheckConstraint(
+            "settled_paise >= 0 AND waived_paise >= 0 AND settled_paise + waived_paise <= amount_paise",
+            name="closed_within_amount",
+        ),
+        CheckConstraint("debtor_user_id IS DISTINCT FROM creditor_user_id", name="distinct_parties"),
+        CheckConstraint(
+            "debtor_user_id IS NULL OR creditor_user_id IS NULL OR category = 'other'", name="category_between_members"
+        ),
+        Index(None, "org_id", "effective_date", "id"),
+        Index(None, "org_id", "debtor_user_id", "effective_date"),
+        Index(None, "org_id", "creditor_user_id", "effective_date"),
+        Index("ix_dues_open", "org_id", "debtor_user_id", postgresql_where=IS_OPEN),
+    )
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    request_hash: Mapped[bytes]
+    debtor_user_id: Mapped[UUID | None]
+    creditor_user_id: Mapped[UUID | None]
+    category: Mapped[DueCategory]
+    amount_paise: Mapped[int]
+    settled_paise: Mapped[int] = mapped_column(default=0)
+    waived_paise: Mapped[int] = mapped_column(default=0)
+    note: Mapped[str | None]
+    due_date: Mapped[date | None]
+    # `due_date`, or the local date of creation when there is none.
+    effective_date: Mapped[date]
+    created_by: Mapped[UUID]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    @property
+    def open_paise(self) -> int:
+        return self.amount_paise - self.settled_paise - self.waived_paise
+
+
+OPEN_PAISE = Due.amount_paise - Due.settled_paise - Due.waived_paise
+
+
+class Allocation(Base):
+    __tablename__ = "allocations"
+    __table_args__ = (
+        ForeignKeyConstraint(["org_id", "payment_id"], ["payments.org_id", "payments.id"]),
+        ForeignKeyConstraint(["org_id", "due_id"], ["dues.org_id", "dues.id"]),
+        CheckConstraint("amount_paise > 0", name="amount"),
+        Index(None, "org_id", "payment_id"),
+        Index(None, "org_id", "due_id"),
+    )
+
+    org_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    payment_id: Mapped[UUID]
+    due_id: Mapped[UUID]
+    amount_paise: Mapped[int]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)

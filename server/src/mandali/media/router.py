@@ -1,0 +1,41 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, UploadFile
+from fastapi.responses import FileResponse
+
+from mandali.accounts.dependencies import SignedIn
+from mandali.core.dependencies import AppSettings, Session
+from mandali.core.errors import NotFoundError
+from mandali.media import service
+from mandali.media.schemas import UploadedImage
+from mandali.media.signed_urls import WINDOW_SECONDS, check_signature
+from mandali.media.storage import Variant, get_image_path
+from mandali.organizations.access import authorize_member
+
+router = APIRouter(prefix="/media", tags=["media"])
+
+
+@router.post("", status_code=201)
+async def upload_media(
+    session: Session,
+    settings: AppSettings,
+    caller: SignedIn,
+    file: UploadFile,
+    org_id: Annotated[UUID | None, Query(alias="orgId")] = None,
+) -> UploadedImage:
+    if org_id:
+        await authorize_member(session, org_id, caller.user_id)
+    key = await service.store_image(session, settings, caller.user_id, org_id, await file.read())
+    return UploadedImage(image_key=key)
+
+
+@router.get("/{key}/{variant}", response_class=FileResponse, responses={200: {"content": {"image/jpeg": {}}}})
+async def download_media(
+    settings: AppSettings, key: UUID, variant: Variant, expires: int, signature: Annotated[str, Query(max_length=64)]
+) -> FileResponse:
+    check_signature(settings, key, expires, signature)
+    path = get_image_path(settings, key, variant)
+    if not path.is_file():
+        raise NotFoundError("Image", key)
+    return FileResponse(path, headers={"Cache-Control": f"private, max-age={WINDOW_SECONDS}"})

@@ -1,0 +1,27 @@
+import os
+from pathlib import Path
+from typing import Literal
+from uuid import UUID
+
+from mandali.core.settings import Settings
+from mandali.media.images import ProcessedImage
+
+Variant = Literal["full", "thumbnail"]
+
+
+def get_image_path(settings: Settings, key: UUID, variant: Variant) -> Path:
+    return settings.media_directory / key.hex[:2] / f"{key.hex}-{variant}.jpg"
+
+
+def write_image(settings: Settings, key: UUID, image: ProcessedImage) -> None:
+    """Blocks the thread until both files are on disk, so that an acknowledged proof survives a power failure."""
+    _write_file(get_image_path(settings, key, "full"), image.full)
+    _write_file(get_image_path(settings, key, "thumbnail"), image.thumbnail)
+
+
+def _write_file(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())

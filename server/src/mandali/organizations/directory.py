@@ -1,0 +1,65 @@
+"""Looks up an organization's members."""
+
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.expression import SQLColumnExpression
+
+from mandali.accounts.models import User
+from mandali.core.errors import NotFoundError
+from mandali.organizations.models import Membership, MembershipStatus, Role
+from mandali.organizations.schemas import Directory, DirectoryEntry
+
+MEMBER_NAME = func.coalesce(Membership.display_name, User.name)
+IS_ACTIVE = Membership.status == MembershipStatus.ACTIVE
+# A deactivated member's money stays in the ledger.
+HAS_JOINED = Membership.status.in_([MembershipStatus.ACTIVE, MembershipStatus.DEACTIVATED])
+
+
+def select_member_name(org_id: SQLColumnExpression[Any], user_id: SQLColumnExpression[Any]) -> ScalarSelect[str]:
+    """Build a subquery for the name of the member in the column `user_id`; it is null when that column is."""
+    return (
+        select(MEMBER_NAME)
+        .select_from(Membership)
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.org_id == org_id, Membership.user_id == user_id)
+        .correlate_except(Membership, User)
+        .scalar_subquery()
+    )
+
+
+async def get_directory(session: AsyncSession, org_id: UUID) -> Directory:
+    """Not paginated: the app keeps it whole, to choose a member offline."""
+    name = MEMBER_NAME.label("name")
+    rows = await session.execute(
+        select(Membership.user_id, name, Membership.member_number, Membership.role, Membership.status)
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.org_id == org_id, HAS_JOINED)
+        .order_by(name)
+    )
+    return Directory(items=[DirectoryEntry.model_validate(row) for row in rows])
+
+
+async def require_members(session: AsyncSession, org_id: UUID, user_ids: Collection[UUID]) -> None:
+    if not user_ids:
+        return
+    found_ids = await session.scalars(
+        select(Membership.user_id).where(Membership.org_id == org_id, Membership.user_id.in_(user_ids), HAS_JOINED)
+    )
+    if missing_ids := set(user_ids) - set(found_ids):
+        raise NotFoundError("Member", min(missing_ids))
+
+
+async def list_admin_ids(session: AsyncSession, org_id: UUID) -> list[UUID]:
+    return await list_reader_ids(session, org_id, [])
+
+
+async def list_reader_ids(session: AsyncSession, org_id: UUID, party_ids: Collection[UUID | None]) -> list[UUID]:
+    """Return who may read a record of `party_ids`: those of them who are active, and the active admins."""
+    is_reader = or_(Membership.role == Role.ADMIN, Membership.user_id.in_([item for item in party_ids if item]))
+    return list(
+        await session.scalars(select(Membership.user_id).where(Membership.org_id == org_id, IS_ACTIVE, is_reader))
+    )

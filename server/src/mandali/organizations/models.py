@@ -1,0 +1,68 @@
+import enum
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from mandali.core.clock import get_now
+from mandali.core.models import Base, restrict_to_enum
+
+
+class Plan(enum.StrEnum):
+    FREE = "free"
+    PRO = "pro"
+
+
+class Role(enum.StrEnum):
+    ADMIN = "admin"
+    MEMBER = "member"
+
+
+class MembershipStatus(enum.StrEnum):
+    PENDING = "pending"
+    ACTIVE = "active"
+    REJECTED = "rejected"
+    DEACTIVATED = "deactivated"
+
+
+class Organization(Base):
+    __tablename__ = "organizations"
+    __table_args__ = (restrict_to_enum("plan", Plan),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    name: Mapped[str]
+    branch: Mapped[str | None]
+    parent_org_id: Mapped[UUID | None] = mapped_column(ForeignKey("organizations.id"))
+    currency: Mapped[str] = mapped_column(default="INR")
+    time_zone: Mapped[str] = mapped_column(default="Asia/Kolkata")
+    join_code: Mapped[str] = mapped_column(unique=True)
+    upi_id: Mapped[str | None]
+    upi_id_changed_at: Mapped[datetime | None]
+    plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
+    plan_expires_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class Membership(Base):
+    """`member_number` is given on approval. `display_name`, when set, replaces the user's name in this organization."""
+
+    __tablename__ = "memberships"
+    __table_args__ = (
+        UniqueConstraint("org_id", "user_id"),
+        UniqueConstraint("org_id", "member_number"),
+        Index(None, "org_id", "role", "status"),
+        restrict_to_enum("role", Role),
+        restrict_to_enum("status", MembershipStatus),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    role: Mapped[Role]
+    status: Mapped[MembershipStatus]
+    reject_reason: Mapped[str | None]
+    member_number: Mapped[int | None]
+    display_name: Mapped[str | None]
+    contact_phone: Mapped[str | None]
+    joined_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -1,0 +1,66 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from mandali.core.schemas import ApiModel, Name, limit_text
+from mandali.organizations.models import MembershipStatus, Plan, Role
+
+
+class OrganizationCreate(ApiModel):
+    name: Name
+    branch: Annotated[str, limit_text(80)] | None = None
+
+
+class OrganizationSummary(ApiModel):
+    """What a user sees of an organization, whatever the status of their membership."""
+
+    id: UUID
+    name: str
+    branch: str | None
+    parent_org_id: UUID | None
+    currency: str
+    time_zone: str
+
+
+class OrganizationDetail(OrganizationSummary):
+    """`joinCode` is null unless the caller is an admin."""
+
+    join_code: str | None
+    upi_id: str | None
+    upi_id_changed_at: datetime | None
+    plan: Plan
+    plan_expires_at: datetime | None
+    created_at: datetime
+
+
+class MembershipCreate(ApiModel):
+    join_code: Annotated[str, limit_text(32)]
+
+
+class OwnMembership(ApiModel):
+    id: UUID
+    org_id: UUID
+    role: Role
+    status: MembershipStatus
+    reject_reason: str | None
+    member_number: int | None
+    joined_at: datetime
+    organization: OrganizationSummary
+
+
+class OwnMemberships(ApiModel):
+    items: list[OwnMembership]
+
+
+class DirectoryEntry(ApiModel):
+    """What members see of each other."""
+
+    user_id: UUID
+    name: str
+    member_number: int | None
+    role: Role
+    status: MembershipStatus
+
+
+class Directory(ApiModel):
+    items: list[DirectoryEntry]

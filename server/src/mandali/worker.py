@@ -1,0 +1,17 @@
+"""The Celery worker's composition root."""
+
+from celery import Celery
+
+from mandali.accounts import tasks as accounts_tasks
+from mandali.core.gateways import Gateways
+from mandali.core.resources import create_celery
+from mandali.core.settings import Settings
+
+TASK_MODULES = [accounts_tasks]
+
+
+def create_worker(settings: Settings, gateways: Gateways) -> Celery:
+    celery = create_celery(settings)
+    for module in TASK_MODULES:
+        module.register_tasks(celery, settings, gateways)
+    return celery

@@ -1,0 +1,1726 @@
+// @ts-nocheck
+
+export type ClientOptions = {
+    baseURL: `${string}://${string}` | (string & {});
+};
+
+/**
+ * AdminDashboard
+ */
+export type AdminDashboard = {
+    /**
+     * Balancepaise
+     */
+    balancePaise: number;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Monthduepaise
+     */
+    monthDuePaise: number;
+    /**
+     * Monthsettledpaise
+     */
+    monthSettledPaise: number;
+    /**
+     * Monthmembercount
+     */
+    monthMemberCount: number;
+    /**
+     * Monthpaidmembercount
+     */
+    monthPaidMemberCount: number;
+    /**
+     * Submittedpaymentcount
+     */
+    submittedPaymentCount: number;
+    /**
+     * Collections
+     */
+    collections: Array<MonthlyCollection>;
+    /**
+     * Activemembercount
+     */
+    activeMemberCount: number;
+    /**
+     * Pendingregistrationcount
+     */
+    pendingRegistrationCount: number;
+};
+
+/**
+ * Body_upload_media
+ */
+export type BodyUploadMedia = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
+ * CodePurpose
+ */
+export type CodePurpose = 'login' | 'register';
+
+/**
+ * CodeRequest
+ */
+export type CodeRequest = {
+    /**
+     * Phone
+     */
+    phone: string;
+    purpose: CodePurpose;
+    /**
+     * Password
+     */
+    password?: string | null;
+};
+
+/**
+ * CodeSent
+ */
+export type CodeSent = {
+    /**
+     * Resendafterseconds
+     */
+    resendAfterSeconds: number;
+};
+
+/**
+ * CodeVerification
+ */
+export type CodeVerification = {
+    /**
+     * Phone
+     */
+    phone: string;
+    purpose: CodePurpose;
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Deviceid
+     */
+    deviceId: string;
+    /**
+     * Appversion
+     */
+    appVersion: string;
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Password
+     */
+    password?: string | null;
+};
+
+/**
+ * Dashboard
+ */
+export type Dashboard = {
+    /**
+     * Owedbymepaise
+     */
+    owedByMePaise: number;
+    /**
+     * Owedtomepaise
+     */
+    owedToMePaise: number;
+    /**
+     * Totalsentpaise
+     */
+    totalSentPaise: number;
+    /**
+     * Totalreceivedpaise
+     */
+    totalReceivedPaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Pendingpaymentcount
+     */
+    pendingPaymentCount: number;
+    nextDue: DueSummary | null;
+    /**
+     * Recentpayments
+     */
+    recentPayments: Array<PaymentSummary>;
+    admin: AdminDashboard | null;
+};
+
+/**
+ * Direction
+ */
+export type Direction = 'to_org' | 'to_member' | 'from_member' | 'from_org';
+
+/**
+ * Directory
+ */
+export type Directory = {
+    /**
+     * Items
+     */
+    items: Array<DirectoryEntry>;
+};
+
+/**
+ * DirectoryEntry
+ *
+ * What members see of each other.
+ */
+export type DirectoryEntry = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    role: Role;
+    status: MembershipStatus;
+};
+
+/**
+ * DueCategory
+ */
+export type DueCategory = 'savings' | 'fee' | 'fine' | 'loan_principal' | 'loan_interest' | 'chit_installment' | 'other' | 'loan_disbursement' | 'savings_withdrawal' | 'advance_refund' | 'chit_prize';
+
+/**
+ * DueCreate
+ */
+export type DueCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Debtoruserid
+     */
+    debtorUserId: string;
+    /**
+     * Creditoruserid
+     */
+    creditorUserId?: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    category?: DueCategory;
+    /**
+     * Duedate
+     */
+    dueDate?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
+ * DueShare
+ *
+ * The part of a due that one payment settles.
+ */
+export type DueShare = {
+    /**
+     * Dueid
+     */
+    dueId: string;
+    category: DueCategory;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Duedate
+     */
+    dueDate: string | null;
+    /**
+     * Effectivedate
+     */
+    effectiveDate: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+};
+
+/**
+ * DueSummary
+ */
+export type DueSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Debtoruserid
+     */
+    debtorUserId: string | null;
+    /**
+     * Creditoruserid
+     */
+    creditorUserId: string | null;
+    /**
+     * Debtordisplayname
+     */
+    debtorDisplayName: string | null;
+    /**
+     * Creditordisplayname
+     */
+    creditorDisplayName: string | null;
+    category: DueCategory;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Waivedpaise
+     */
+    waivedPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Duedate
+     */
+    dueDate: string | null;
+    /**
+     * Effectivedate
+     */
+    effectiveDate: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * DuplicatePayment
+ */
+export type DuplicatePayment = {
+    /**
+     * Reason
+     */
+    reason: 'reference' | 'image' | 'details';
+    payment: PaymentSummary;
+    image: SignedImage | null;
+};
+
+/**
+ * ErrorResponse
+ */
+export type ErrorResponse = {
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Message
+     */
+    message: string;
+    /**
+     * Details
+     */
+    details: {
+        [key: string]: JsonValue;
+    };
+};
+
+export type JsonValue = unknown;
+
+/**
+ * MembershipCreate
+ */
+export type MembershipCreate = {
+    /**
+     * Joincode
+     */
+    joinCode: string;
+};
+
+/**
+ * MembershipStatus
+ */
+export type MembershipStatus = 'pending' | 'active' | 'rejected' | 'deactivated';
+
+/**
+ * MonthlyCollection
+ */
+export type MonthlyCollection = {
+    /**
+     * Month
+     */
+    month: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+};
+
+/**
+ * OrganizationCreate
+ */
+export type OrganizationCreate = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Branch
+     */
+    branch?: string | null;
+};
+
+/**
+ * OrganizationDetail
+ *
+ * `joinCode` is null unless the caller is an admin.
+ */
+export type OrganizationDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Branch
+     */
+    branch: string | null;
+    /**
+     * Parentorgid
+     */
+    parentOrgId: string | null;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    /**
+     * Joincode
+     */
+    joinCode: string | null;
+    /**
+     * Upiid
+     */
+    upiId: string | null;
+    /**
+     * Upiidchangedat
+     */
+    upiIdChangedAt: string | null;
+    plan: Plan;
+    /**
+     * Planexpiresat
+     */
+    planExpiresAt: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * OrganizationSummary
+ *
+ * What a user sees of an organization, whatever the status of their membership.
+ */
+export type OrganizationSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Branch
+     */
+    branch: string | null;
+    /**
+     * Parentorgid
+     */
+    parentOrgId: string | null;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+};
+
+/**
+ * OwnMembership
+ */
+export type OwnMembership = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Orgid
+     */
+    orgId: string;
+    role: Role;
+    status: MembershipStatus;
+    /**
+     * Rejectreason
+     */
+    rejectReason: string | null;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    /**
+     * Joinedat
+     */
+    joinedAt: string;
+    organization: OrganizationSummary;
+};
+
+/**
+ * OwnMemberships
+ */
+export type OwnMemberships = {
+    /**
+     * Items
+     */
+    items: Array<OwnMembership>;
+};
+
+/**
+ * Page[DueSummary]
+ */
+export type PageDueSummary = {
+    /**
+     * Items
+     */
+    items: Array<DueSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[PaymentSummary]
+ */
+export type PagePaymentSummary = {
+    /**
+     * Items
+     */
+    items: Array<PaymentSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * PaymentCreate
+ */
+export type PaymentCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    direction: Direction;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId?: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method?: PaymentMethod;
+    /**
+     * Referenceid
+     */
+    referenceId?: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Imagekey
+     */
+    imageKey?: string | null;
+    ocrRaw?: RecognizedTextInput | null;
+    /**
+     * Payername
+     */
+    payerName?: string | null;
+    /**
+     * Payeename
+     */
+    payeeName?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+    /**
+     * Allocationtargets
+     */
+    allocationTargets?: Array<DueCategory>;
+};
+
+/**
+ * PaymentDetail
+ *
+ * `allocations` is a preview while the payment is submitted. Only admins get `duplicates`.
+ */
+export type PaymentDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    status: PaymentStatus;
+    direction: Direction;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method: PaymentMethod;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Submittedby
+     */
+    submittedBy: string;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId: string | null;
+    /**
+     * Payeruserid
+     */
+    payerUserId: string | null;
+    /**
+     * Payeeuserid
+     */
+    payeeUserId: string | null;
+    /**
+     * Payerdisplayname
+     */
+    payerDisplayName: string | null;
+    /**
+     * Payeedisplayname
+     */
+    payeeDisplayName: string | null;
+    /**
+     * Payername
+     */
+    payerName: string | null;
+    /**
+     * Payeename
+     */
+    payeeName: string | null;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Imagekey
+     */
+    imageKey: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Isselfverified
+     */
+    isSelfVerified: boolean;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Hasduplicate
+     */
+    hasDuplicate: boolean;
+    image: SignedImage | null;
+    ocrRaw: RecognizedTextOutput | null;
+    /**
+     * Allocationtargets
+     */
+    allocationTargets: Array<DueCategory>;
+    /**
+     * Allocations
+     */
+    allocations: Array<DueShare>;
+    /**
+     * Duplicates
+     */
+    duplicates: Array<DuplicatePayment>;
+    /**
+     * Timeline
+     */
+    timeline: Array<TimelineEntry>;
+    /**
+     * Canverify
+     */
+    canVerify: boolean;
+};
+
+/**
+ * PaymentMethod
+ */
+export type PaymentMethod = 'upi' | 'bank_transfer' | 'cheque' | 'cash';
+
+/**
+ * PaymentRejection
+ */
+export type PaymentRejection = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * PaymentStatus
+ */
+export type PaymentStatus = 'submitted' | 'verified' | 'rejected';
+
+/**
+ * PaymentSummary
+ *
+ * `payerName` and `payeeName` are as on the receipt; the display names are the members'.
+ */
+export type PaymentSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    status: PaymentStatus;
+    direction: Direction;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method: PaymentMethod;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Submittedby
+     */
+    submittedBy: string;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId: string | null;
+    /**
+     * Payeruserid
+     */
+    payerUserId: string | null;
+    /**
+     * Payeeuserid
+     */
+    payeeUserId: string | null;
+    /**
+     * Payerdisplayname
+     */
+    payerDisplayName: string | null;
+    /**
+     * Payeedisplayname
+     */
+    payeeDisplayName: string | null;
+    /**
+     * Payername
+     */
+    payerName: string | null;
+    /**
+     * Payeename
+     */
+    payeeName: string | null;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Imagekey
+     */
+    imageKey: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Isselfverified
+     */
+    isSelfVerified: boolean;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+};
+
+/**
+ * PaymentVerification
+ */
+export type PaymentVerification = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Confirmduplicate
+     */
+    confirmDuplicate?: boolean;
+};
+
+/**
+ * Plan
+ */
+export type Plan = 'free' | 'pro';
+
+/**
+ * Profile
+ */
+export type Profile = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Phone
+     */
+    phone: string | null;
+    /**
+     * Name
+     */
+    name: string;
+    photo: SignedImage | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * RecognizedText
+ *
+ * What the submitter's phone read from the image. It proves nothing.
+ */
+export type RecognizedTextInput = {
+    /**
+     * Text
+     */
+    text?: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise?: number | null;
+    /**
+     * Outcome
+     */
+    outcome?: 'success' | 'failed' | 'pending' | null;
+};
+
+/**
+ * RecognizedText
+ *
+ * What the submitter's phone read from the image. It proves nothing.
+ */
+export type RecognizedTextOutput = {
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number | null;
+    /**
+     * Outcome
+     */
+    outcome: 'success' | 'failed' | 'pending' | null;
+};
+
+/**
+ * Role
+ */
+export type Role = 'admin' | 'member';
+
+/**
+ * SignedImage
+ *
+ * The URLs are relative to the API's address and expire; `key` identifies the image in a cache.
+ */
+export type SignedImage = {
+    /**
+     * Key
+     */
+    key: string;
+    /**
+     * Url
+     */
+    url: string;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string;
+};
+
+/**
+ * SignedInUser
+ */
+export type SignedInUser = {
+    /**
+     * Token
+     */
+    token: string;
+    user: Profile;
+};
+
+/**
+ * SubmittedPayment
+ */
+export type SubmittedPayment = {
+    /**
+     * Id
+     */
+    id: string;
+    status: PaymentStatus;
+    direction: Direction;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method: PaymentMethod;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Submittedby
+     */
+    submittedBy: string;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId: string | null;
+    /**
+     * Payeruserid
+     */
+    payerUserId: string | null;
+    /**
+     * Payeeuserid
+     */
+    payeeUserId: string | null;
+    /**
+     * Payerdisplayname
+     */
+    payerDisplayName: string | null;
+    /**
+     * Payeedisplayname
+     */
+    payeeDisplayName: string | null;
+    /**
+     * Payername
+     */
+    payerName: string | null;
+    /**
+     * Payeename
+     */
+    payeeName: string | null;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Imagekey
+     */
+    imageKey: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Isselfverified
+     */
+    isSelfVerified: boolean;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Hasduplicate
+     */
+    hasDuplicate: boolean;
+};
+
+/**
+ * TimelineEntry
+ */
+export type TimelineEntry = {
+    /**
+     * Action
+     */
+    action: string;
+    /**
+     * Actorname
+     */
+    actorName: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * UploadedImage
+ */
+export type UploadedImage = {
+    /**
+     * Imagekey
+     */
+    imageKey: string;
+};
+
+export type RequestCodeData = {
+    body: CodeRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/code';
+};
+
+export type RequestCodeErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RequestCodeError = RequestCodeErrors[keyof RequestCodeErrors];
+
+export type RequestCodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: CodeSent;
+};
+
+export type RequestCodeResponse = RequestCodeResponses[keyof RequestCodeResponses];
+
+export type VerifyCodeData = {
+    body: CodeVerification;
+    path?: never;
+    query?: never;
+    url: '/auth/verify';
+};
+
+export type VerifyCodeErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type VerifyCodeError = VerifyCodeErrors[keyof VerifyCodeErrors];
+
+export type VerifyCodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: SignedInUser;
+};
+
+export type VerifyCodeResponse = VerifyCodeResponses[keyof VerifyCodeResponses];
+
+export type LogOutData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/auth/logout';
+};
+
+export type LogOutErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type LogOutError = LogOutErrors[keyof LogOutErrors];
+
+export type LogOutResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type LogOutResponse = LogOutResponses[keyof LogOutResponses];
+
+export type GetProfileData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type GetProfileErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetProfileError = GetProfileErrors[keyof GetProfileErrors];
+
+export type GetProfileResponses = {
+    /**
+     * Successful Response
+     */
+    200: Profile;
+};
+
+export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+
+export type ListOwnMembershipsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/memberships';
+};
+
+export type ListOwnMembershipsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListOwnMembershipsError = ListOwnMembershipsErrors[keyof ListOwnMembershipsErrors];
+
+export type ListOwnMembershipsResponses = {
+    /**
+     * Successful Response
+     */
+    200: OwnMemberships;
+};
+
+export type ListOwnMembershipsResponse = ListOwnMembershipsResponses[keyof ListOwnMembershipsResponses];
+
+export type JoinOrganizationData = {
+    body: MembershipCreate;
+    path?: never;
+    query?: never;
+    url: '/memberships';
+};
+
+export type JoinOrganizationErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type JoinOrganizationError = JoinOrganizationErrors[keyof JoinOrganizationErrors];
+
+export type JoinOrganizationResponses = {
+    /**
+     * Successful Response
+     */
+    201: OwnMembership;
+};
+
+export type JoinOrganizationResponse = JoinOrganizationResponses[keyof JoinOrganizationResponses];
+
+export type CreateOrganizationData = {
+    body: OrganizationCreate;
+    path?: never;
+    query?: never;
+    url: '/orgs';
+};
+
+export type CreateOrganizationErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateOrganizationError = CreateOrganizationErrors[keyof CreateOrganizationErrors];
+
+export type CreateOrganizationResponses = {
+    /**
+     * Successful Response
+     */
+    201: OrganizationDetail;
+};
+
+export type CreateOrganizationResponse = CreateOrganizationResponses[keyof CreateOrganizationResponses];
+
+export type GetOrganizationData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}';
+};
+
+export type GetOrganizationErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetOrganizationError = GetOrganizationErrors[keyof GetOrganizationErrors];
+
+export type GetOrganizationResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrganizationDetail;
+};
+
+export type GetOrganizationResponse = GetOrganizationResponses[keyof GetOrganizationResponses];
+
+export type GetDirectoryData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/directory';
+};
+
+export type GetDirectoryErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetDirectoryError = GetDirectoryErrors[keyof GetDirectoryErrors];
+
+export type GetDirectoryResponses = {
+    /**
+     * Successful Response
+     */
+    200: Directory;
+};
+
+export type GetDirectoryResponse = GetDirectoryResponses[keyof GetDirectoryResponses];
+
+export type GetDashboardData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/dashboard';
+};
+
+export type GetDashboardErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetDashboardError = GetDashboardErrors[keyof GetDashboardErrors];
+
+export type GetDashboardResponses = {
+    /**
+     * Successful Response
+     */
+    200: Dashboard;
+};
+
+export type GetDashboardResponse = GetDashboardResponses[keyof GetDashboardResponses];
+
+export type ListPaymentsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Status
+         */
+        status?: PaymentStatus | null;
+        /**
+         * Order
+         */
+        order?: 'newest' | 'oldest';
+    };
+    url: '/orgs/{orgId}/payments';
+};
+
+export type ListPaymentsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListPaymentsError = ListPaymentsErrors[keyof ListPaymentsErrors];
+
+export type ListPaymentsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePaymentSummary;
+};
+
+export type ListPaymentsResponse = ListPaymentsResponses[keyof ListPaymentsResponses];
+
+export type CreatePaymentData = {
+    body: PaymentCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments';
+};
+
+export type CreatePaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreatePaymentError = CreatePaymentErrors[keyof CreatePaymentErrors];
+
+export type CreatePaymentResponses = {
+    /**
+     * Successful Response
+     */
+    201: SubmittedPayment;
+};
+
+export type CreatePaymentResponse = CreatePaymentResponses[keyof CreatePaymentResponses];
+
+export type GetPaymentData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/{id}';
+};
+
+export type GetPaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetPaymentError = GetPaymentErrors[keyof GetPaymentErrors];
+
+export type GetPaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentDetail;
+};
+
+export type GetPaymentResponse = GetPaymentResponses[keyof GetPaymentResponses];
+
+export type VerifyPaymentData = {
+    body: PaymentVerification;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/{id}/verify';
+};
+
+export type VerifyPaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type VerifyPaymentError = VerifyPaymentErrors[keyof VerifyPaymentErrors];
+
+export type VerifyPaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentSummary;
+};
+
+export type VerifyPaymentResponse = VerifyPaymentResponses[keyof VerifyPaymentResponses];
+
+export type RejectPaymentData = {
+    body: PaymentRejection;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/{id}/reject';
+};
+
+export type RejectPaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RejectPaymentError = RejectPaymentErrors[keyof RejectPaymentErrors];
+
+export type RejectPaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentSummary;
+};
+
+export type RejectPaymentResponse = RejectPaymentResponses[keyof RejectPaymentResponses];
+
+export type ListDuesData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * State
+         */
+        state?: 'open' | null;
+        /**
+         * Debtoruserid
+         */
+        debtorUserId?: string | null;
+    };
+    url: '/orgs/{orgId}/dues';
+};
+
+export type ListDuesErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListDuesError = ListDuesErrors[keyof ListDuesErrors];
+
+export type ListDuesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageDueSummary;
+};
+
+export type ListDuesResponse = ListDuesResponses[keyof ListDuesResponses];
+
+export type CreateDueData = {
+    body: DueCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/dues';
+};
+
+export type CreateDueErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateDueError = CreateDueErrors[keyof CreateDueErrors];
+
+export type CreateDueResponses = {
+    /**
+     * Successful Response
+     */
+    201: DueSummary;
+};
+
+export type CreateDueResponse = CreateDueResponses[keyof CreateDueResponses];
+
+export type ApproveMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/approve';
+};
+
+export type ApproveMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ApproveMemberError = ApproveMemberErrors[keyof ApproveMemberErrors];
+
+export type ApproveMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ApproveMemberResponse = ApproveMemberResponses[keyof ApproveMemberResponses];
+
+export type UploadMediaData = {
+    body: BodyUploadMedia;
+    path?: never;
+    query?: {
+        /**
+         * Orgid
+         */
+        orgId?: string | null;
+    };
+    url: '/media';
+};
+
+export type UploadMediaErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UploadMediaError = UploadMediaErrors[keyof UploadMediaErrors];
+
+export type UploadMediaResponses = {
+    /**
+     * Successful Response
+     */
+    201: UploadedImage;
+};
+
+export type UploadMediaResponse = UploadMediaResponses[keyof UploadMediaResponses];
+
+export type DownloadMediaData = {
+    body?: never;
+    path: {
+        /**
+         * Key
+         */
+        key: string;
+        /**
+         * Variant
+         */
+        variant: 'full' | 'thumbnail';
+    };
+    query: {
+        /**
+         * Expires
+         */
+        expires: number;
+        /**
+         * Signature
+         */
+        signature: string;
+    };
+    url: '/media/{key}/{variant}';
+};
+
+export type DownloadMediaErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DownloadMediaError = DownloadMediaErrors[keyof DownloadMediaErrors];
+
+export type DownloadMediaResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
