@@ -2,7 +2,6 @@ from datetime import timedelta
 
 from sqlalchemy import exists, select
 
-from dev.gateways import create_dev_gateways
 from dev.seed.groups import APPLICANT_NAMES, JYOTI_NAMES, SAHYADRI_NAMES, apply_to_group, create_group, create_users
 from dev.seed.ledger import seed_jyoti_ledger, seed_monthly_savings, travel_to
 from mandali.accounts.models import User
@@ -15,7 +14,7 @@ from mandali.core.settings import Settings
 
 def seed_once(settings: Settings) -> None:
     """Fill a database that has no user yet."""
-    run_job(settings, create_dev_gateways(settings), _seed_database)
+    run_job(settings, _seed_database)
 
 
 async def _seed_database(resources: Resources) -> None:

@@ -15,6 +15,8 @@ from mandali.core.middleware import NoStoreMiddleware
 from mandali.core.resources import open_resources
 from mandali.core.settings import Settings
 from mandali.dashboard.router import router as dashboard_router
+from mandali.deletion.router import router as deletion_router
+from mandali.events.router import router as events_router
 from mandali.ledger.router import router as ledger_router
 from mandali.media.images import MAX_IMAGE_BYTES
 from mandali.media.router import router as media_router
@@ -22,6 +24,8 @@ from mandali.members.router import router as members_router
 from mandali.organizations.router import router as organizations_router
 from mandali.realtime.hub import open_hub
 from mandali.realtime.router import router as realtime_router
+from mandali.settings.router import router as settings_router
+from mandali.support.router import router as support_router
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -31,6 +35,10 @@ ROUTERS = [
     dashboard_router,
     ledger_router,
     members_router,
+    events_router,
+    settings_router,
+    support_router,
+    deletion_router,
     media_router,
     realtime_router,
 ]
@@ -39,7 +47,7 @@ ROUTERS = [
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-        async with open_resources(settings, gateways) as resources, open_hub(resources) as hub:
+        async with open_resources(settings) as resources, open_hub(resources) as hub:
             app.state.resources = resources
             app.state.hub = hub
             yield
@@ -52,6 +60,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse, "description": "Refusal"}},
         docs=None,
     )
+    app.state.gateways = gateways
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES)

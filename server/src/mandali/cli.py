@@ -6,14 +6,15 @@ import typer
 
 from mandali.core.connectivity import UnreachableServiceError, check_database
 from mandali.core.settings import DatabaseSettings
+from mandali.ledger.commands import commands as ledger_commands
 from mandali.migrations.runner import upgrade_database
+from mandali.settings.commands import commands as plan_commands
+from mandali.support.commands import commands as ticket_commands
 
-cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
-
-
-@cli.callback()
-def describe_cli() -> None:
-    """Operate a Mandali server."""
+cli = typer.Typer(help="Operate a Mandali server.", no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(ledger_commands, name="ledger")
+cli.add_typer(plan_commands, name="plans")
+cli.add_typer(ticket_commands, name="tickets")
 
 
 @cli.command("migrate")

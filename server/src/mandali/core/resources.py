@@ -9,7 +9,6 @@ from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
-from mandali.core.gateways import Gateways
 from mandali.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
@@ -18,7 +17,6 @@ CONNECT_TIMEOUT_SECONDS = 3
 @dataclass(frozen=True)
 class Resources:
     settings: Settings
-    gateways: Gateways
     engine: AsyncEngine
     redis: Redis
     celery: Celery
@@ -43,7 +41,7 @@ def create_celery(settings: Settings) -> Celery:
 
 
 @asynccontextmanager
-async def open_resources(settings: Settings, gateways: Gateways) -> AsyncIterator[Resources]:
+async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     """Connections belong to the running event loop, so a Celery task opens its own."""
     engine = create_async_engine(
         to_asyncpg_url(settings.database_url),
@@ -58,6 +56,6 @@ async def open_resources(settings: Settings, gateways: Gateways) -> AsyncIterato
     try:
         async with Redis.from_pool(pool) as redis:
             with create_celery(settings) as celery:
-                yield Resources(settings, gateways, engine, redis, celery)
+                yield Resources(settings, engine, redis, celery)
     finally:
         await engine.dispose()
