@@ -150,6 +150,10 @@ export type Dashboard = {
      */
     advancePaise: number;
     /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
      * Pendingpaymentcount
      */
     pendingPaymentCount: number;

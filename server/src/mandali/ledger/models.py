@@ -8,7 +8,17 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    LargeBinary,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -54,7 +64,8 @@ class DueCategory(enum.StrEnum):
 # Literal SQL, shared by queries and partial indexes: a prepared statement cannot match an index through a parameter.
 IS_COUNTED = text("payments.status = 'verified' AND payments.reversed_at IS NULL")
 HAS_ADVANCE = text(
-    f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL AND payments.allocated_paise < payments.amount_paise"
+    f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL"
+    " AND payments.allocated_paise + payments.refunded_paise < payments.amount_paise"
 )
 IS_OPEN = text("dues.settled_paise + dues.waived_paise < dues.amount_paise")
 
@@ -69,6 +80,7 @@ class Payment(Base):
         reference_member("payee_user_id"),
         reference_member("verified_by"),
         ForeignKeyConstraint(["org_id", "image_key"], ["media.org_id", "media.key"]),
+        ForeignKeyConstraint(["org_id", "due_id"], ["dues.org_id", "dues.id"]),
         UniqueConstraint("org_id", "receipt_number"),
         restrict_to_enum("direction", Direction),
         restrict_to_enum("method", PaymentMethod),
@@ -76,6 +88,9 @@ class Payment(Base):
         CheckConstraint(f"amount_paise BETWEEN 1 AND {MAX_AMOUNT_PAISE}", name="amount"),
         CheckConstraint("allocated_paise BETWEEN 0 AND amount_paise", name="allocated_within_amount"),
         CheckConstraint("allocated_paise = 0 OR (status = 'verified' AND reversed_at IS NULL)", name="allocated"),
+        CheckConstraint("refunded_paise BETWEEN 0 AND amount_paise - allocated_paise", name="refunded_within_amount"),
+        CheckConstraint("refunded_paise = 0 OR (status = 'verified' AND reversed_at IS NULL)", name="refunded"),
+        CheckConstraint("(direction = 'from_org') = (due_id IS NOT NULL)", name="due_when_payout"),
         CheckConstraint("payer_user_id IS DISTINCT FROM payee_user_id", name="distinct_parties"),
         CheckConstraint("(status = 'verified') = (receipt_number IS NOT NULL)", name="receipt_when_verified"),
         CheckConstraint("reversed_at IS NULL OR status = 'verified'", name="reversed_when_verified"),
@@ -83,6 +98,7 @@ class Payment(Base):
         Index(None, "org_id", "status", "paid_at", "id"),
         Index(None, "org_id", "payer_user_id", "paid_at"),
         Index(None, "org_id", "payee_user_id", "paid_at"),
+        Index(None, "org_id", "reversed_at", "id", postgresql_where=text("reversed_at IS NOT NULL")),
         Index(None, "org_id", "reference_key", postgresql_where=text("reference_key IS NOT NULL")),
         Index(None, "org_id", "image_hash", postgresql_where=text("image_hash IS NOT NULL")),
         Index(
@@ -106,7 +122,12 @@ class Payment(Base):
     payee_user_id: Mapped[UUID | None]
     amount_paise: Mapped[int]
     allocated_paise: Mapped[int] = mapped_column(default=0)
+    # The part of the advance that `advance_refund` dues have taken.
+    refunded_paise: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Due categories, and values of `Due.contract_id`.
     allocation_targets: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # The due that a `from_org` payment pays.
+    due_id: Mapped[UUID | None]
     method: Mapped[PaymentMethod]
     reference_id: Mapped[str | None]
     reference_key: Mapped[str | None]
@@ -120,16 +141,31 @@ class Payment(Base):
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.SUBMITTED)
     reason: Mapped[str | None]
     verified_by: Mapped[UUID | None]
+    verified_at: Mapped[datetime | None]
     is_self_verified: Mapped[bool] = mapped_column(default=False)
     receipt_number: Mapped[int | None]
     reversed_at: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
+    # When the last edit was made on its phone. `updated_at` is when the server last changed the row.
+    edited_at: Mapped[datetime | None]
+    edit_hashes: Mapped[list[bytes]] = mapped_column(ARRAY(LargeBinary), default=list, server_default="{}")
 
     @property
     def party_ids(self) -> list[UUID | None]:
         return [self.payer_user_id, self.payee_user_id]
+
+    @property
+    def remaining_paise(self) -> int:
+        return self.amount_paise - self.allocated_paise - self.refunded_paise
+
+    def advance_version(self) -> None:
+        self.version += 1
+        self.updated_at = get_now()
+
+
+REMAINING_PAISE = Payment.amount_paise - Payment.allocated_paise - Payment.refunded_paise
 
 
 class Due(Base):
@@ -138,6 +174,7 @@ class Due(Base):
         reference_member("debtor_user_id"),
         reference_member("creditor_user_id"),
         reference_member("created_by"),
+        ForeignKeyConstraint(["org_id", "source_payment_id"], ["payments.org_id", "payments.id"], use_alter=True),
         restrict_to_enum("category", DueCategory),
         CheckConstraint(f"amount_paise BETWEEN 1 AND {MAX_AMOUNT_PAISE}", name="amount"),
         CheckConstraint(
@@ -151,6 +188,7 @@ class Due(Base):
         Index(None, "org_id", "effective_date", "id"),
         Index(None, "org_id", "debtor_user_id", "effective_date"),
         Index(None, "org_id", "creditor_user_id", "effective_date"),
+        Index(None, "org_id", "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
         Index("ix_dues_open", "org_id", "debtor_user_id", postgresql_where=IS_OPEN),
     )
 
@@ -167,8 +205,18 @@ class Due(Base):
     due_date: Mapped[date | None]
     # `due_date`, or the local date of creation when there is none.
     effective_date: Mapped[date]
+    # The request that created this due together with other members'.
+    batch_id: Mapped[UUID | None]
+    # The loan or chit ticket that this due belongs to.
+    contract_id: Mapped[UUID | None]
+    # The advance that an `advance_refund` returns; in another category, the reversed payment that left this shortfall.
+    source_payment_id: Mapped[UUID | None]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    @property
+    def party_ids(self) -> list[UUID | None]:
+        return [self.debtor_user_id, self.creditor_user_id]
 
     @property
     def open_paise(self) -> int:
@@ -179,6 +227,8 @@ OPEN_PAISE = Due.amount_paise - Due.settled_paise - Due.waived_paise
 
 
 class Allocation(Base):
+    """A reversal sets `released_at` and keeps the row, so that a past period can still be reported."""
+
     __tablename__ = "allocations"
     __table_args__ = (
         ForeignKeyConstraint(["org_id", "payment_id"], ["payments.org_id", "payments.id"]),
@@ -191,6 +241,27 @@ class Allocation(Base):
     org_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     payment_id: Mapped[UUID]
+    due_id: Mapped[UUID]
+    amount_paise: Mapped[int]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    released_at: Mapped[datetime | None]
+
+
+IS_IN_EFFECT = Allocation.released_at.is_(None)
+
+
+class Waiver(Base):
+    """One part of `Due.waived_paise`, with its time. A reversal can reopen a due, so a due can have several."""
+
+    __tablename__ = "waivers"
+    __table_args__ = (
+        ForeignKeyConstraint(["org_id", "due_id"], ["dues.org_id", "dues.id"]),
+        CheckConstraint("amount_paise > 0", name="amount"),
+        Index(None, "org_id", "due_id"),
+    )
+
+    org_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
     due_id: Mapped[UUID]
     amount_paise: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(default=get_now)

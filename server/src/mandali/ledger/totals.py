@@ -10,7 +10,17 @@ from sqlalchemy.sql.expression import ColumnExpressionArgument, SQLColumnExpress
 
 from mandali.core.clock import get_day_start, get_month_start, get_today
 from mandali.core.schemas import ApiModel
-from mandali.ledger.models import HAS_ADVANCE, IS_COUNTED, IS_OPEN, OPEN_PAISE, Due, Payment, PaymentStatus
+from mandali.ledger.models import (
+    HAS_ADVANCE,
+    IS_COUNTED,
+    IS_OPEN,
+    OPEN_PAISE,
+    REMAINING_PAISE,
+    Due,
+    DueCategory,
+    Payment,
+    PaymentStatus,
+)
 from mandali.organizations.models import Organization
 
 CHART_MONTH_COUNT = 6
@@ -22,6 +32,7 @@ class MemberTotals(ApiModel):
     total_sent_paise: int
     total_received_paise: int
     advance_paise: int
+    savings_paise: int
     pending_payment_count: int
 
 
@@ -61,16 +72,20 @@ IS_PAYER, IS_PAYEE = Payment.payer_user_id == USER_ID, Payment.payee_user_id == 
 IS_DEBTOR, IS_CREDITOR = Due.debtor_user_id == USER_ID, Due.creditor_user_id == USER_ID
 IS_TO_ORGANIZATION = Payment.payee_user_id.is_(None)
 IS_OWED_TO_ORGANIZATION = and_(Due.org_id == ORG_ID, Due.creditor_user_id.is_(None))
+IS_SAVINGS = and_(IS_DEBTOR, Due.category == DueCategory.SAVINGS)
+IS_WITHDRAWAL = and_(IS_CREDITOR, Due.category == DueCategory.SAVINGS_WITHDRAWAL)
+SAVINGS_PAISE = sum_paise(Due.settled_paise, IS_SAVINGS) - sum_paise(Due.settled_paise, IS_WITHDRAWAL)
 
 SELECT_MEMBER_TOTALS = _join_single_rows(
     select(
         sum_paise(OPEN_PAISE, IS_DEBTOR).label("owed_by_me_paise"),
         sum_paise(OPEN_PAISE, IS_CREDITOR).label("owed_to_me_paise"),
+        SAVINGS_PAISE.label("savings_paise"),
     ).where(Due.org_id == ORG_ID, or_(IS_DEBTOR, IS_CREDITOR)),
     select(
         sum_paise(Payment.amount_paise, IS_COUNTED, IS_PAYER).label("total_sent_paise"),
         sum_paise(Payment.amount_paise, IS_COUNTED, IS_PAYEE).label("total_received_paise"),
-        sum_paise(Payment.amount_paise - Payment.allocated_paise, HAS_ADVANCE, IS_PAYER).label("advance_paise"),
+        sum_paise(REMAINING_PAISE, HAS_ADVANCE, IS_PAYER).label("advance_paise"),
         func.count().filter(Payment.status == PaymentStatus.SUBMITTED).label("pending_payment_count"),
     ).where(Payment.org_id == ORG_ID, or_(IS_PAYER, IS_PAYEE)),
 )
