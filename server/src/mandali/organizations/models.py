@@ -45,7 +45,11 @@ class Organization(Base):
 
 
 class Membership(Base):
-    """`member_number` is given on approval. `display_name`, when set, replaces the user's name in this organization."""
+    """`member_number` is given on approval. `display_name`, when set, replaces the user's name in this organization.
+
+    `placeholder_user_id` is set for a member who was added without a login. It equals `user_id` until a login is
+    linked, and is kept so that the link can be undone.
+    """
 
     __tablename__ = "memberships"
     __table_args__ = (
@@ -65,4 +69,16 @@ class Membership(Base):
     member_number: Mapped[int | None]
     display_name: Mapped[str | None]
     contact_phone: Mapped[str | None]
+    placeholder_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    request_hash: Mapped[bytes | None]
     joined_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class PlanPurchase(Base):
+    """Binds a store subscription to the one organization that it serves."""
+
+    __tablename__ = "plan_purchases"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
