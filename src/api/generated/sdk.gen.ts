@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, LogOutData, LogOutErrors, LogOutResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses } from './types.gen';
+import type { ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetEventData, GetEventErrors, GetEventResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -223,6 +223,144 @@ export const createDue = <ThrowOnError extends boolean = true>(options: Options<
 export const approveMember = <ThrowOnError extends boolean = true>(options: Options<ApproveMemberData, ThrowOnError>) => (options.client ?? client).post<ApproveMemberResponses, ApproveMemberErrors, ThrowOnError>({
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/members/{userId}/approve',
+    ...options
+});
+
+/**
+ * List Events
+ */
+export const listEvents = <ThrowOnError extends boolean = true>(options: Options<ListEventsData, ThrowOnError>) => (options.client ?? client).get<ListEventsResponses, ListEventsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events',
+    ...options
+});
+
+/**
+ * Create Event
+ */
+export const createEvent = <ThrowOnError extends boolean = true>(options: Options<CreateEventData, ThrowOnError>) => (options.client ?? client).post<CreateEventResponses, CreateEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Event
+ */
+export const getEvent = <ThrowOnError extends boolean = true>(options: Options<GetEventData, ThrowOnError>) => (options.client ?? client).get<GetEventResponses, GetEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}',
+    ...options
+});
+
+/**
+ * Edit Event
+ */
+export const editEvent = <ThrowOnError extends boolean = true>(options: Options<EditEventData, ThrowOnError>) => (options.client ?? client).put<EditEventResponses, EditEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Approve Event
+ */
+export const approveEvent = <ThrowOnError extends boolean = true>(options: Options<ApproveEventData, ThrowOnError>) => (options.client ?? client).post<ApproveEventResponses, ApproveEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}/approve',
+    ...options
+});
+
+/**
+ * Reject Event
+ */
+export const rejectEvent = <ThrowOnError extends boolean = true>(options: Options<RejectEventData, ThrowOnError>) => (options.client ?? client).post<RejectEventResponses, RejectEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}/reject',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Cancel Event
+ */
+export const cancelEvent = <ThrowOnError extends boolean = true>(options: Options<CancelEventData, ThrowOnError>) => (options.client ?? client).post<CancelEventResponses, CancelEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}/cancel',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Join Event
+ */
+export const joinEvent = <ThrowOnError extends boolean = true>(options: Options<JoinEventData, ThrowOnError>) => (options.client ?? client).post<JoinEventResponses, JoinEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}/join',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Leave Event
+ */
+export const leaveEvent = <ThrowOnError extends boolean = true>(options: Options<LeaveEventData, ThrowOnError>) => (options.client ?? client).post<LeaveEventResponses, LeaveEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}/leave',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Mark Attendance
+ */
+export const markAttendance = <ThrowOnError extends boolean = true>(options: Options<MarkAttendanceData, ThrowOnError>) => (options.client ?? client).post<MarkAttendanceResponses, MarkAttendanceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/events/{id}/attendance',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Participation
+ */
+export const getParticipation = <ThrowOnError extends boolean = true>(options: Options<GetParticipationData, ThrowOnError>) => (options.client ?? client).get<GetParticipationResponses, GetParticipationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/participation',
     ...options
 });
 

@@ -52,6 +52,157 @@ export type AdminDashboard = {
      * Pendingregistrationcount
      */
     pendingRegistrationCount: number;
+    /**
+     * Eventrequestcount
+     */
+    eventRequestCount: number;
+    /**
+     * Hasdues
+     */
+    hasDues: boolean;
+    /**
+     * Hasevents
+     */
+    hasEvents: boolean;
+};
+
+/**
+ * AttendanceMark
+ *
+ * A null `attended` clears the mark.
+ */
+export type AttendanceMark = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Attended
+     */
+    attended: boolean | null;
+};
+
+/**
+ * AttendanceResult
+ *
+ * `supersededUserIds` names the members whose mark was not applied, because a newer one differs.
+ */
+export type AttendanceResult = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Place
+     */
+    place: string | null;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    status: EventStatus;
+    /**
+     * Createdby
+     */
+    createdBy: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Decidedby
+     */
+    decidedBy: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Goingcount
+     */
+    goingCount: number;
+    /**
+     * Goingnames
+     */
+    goingNames: Array<string>;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Joined
+     */
+    joined: boolean;
+    /**
+     * Attended
+     */
+    attended: boolean | null;
+    /**
+     * Attendees
+     */
+    attendees: Array<Attendee>;
+    /**
+     * Supersededuserids
+     */
+    supersededUserIds: Array<string>;
+};
+
+/**
+ * AttendanceUpdate
+ *
+ * Members who are not in `marks` keep their mark.
+ */
+export type AttendanceUpdate = {
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Marks
+     */
+    marks: Array<AttendanceMark>;
+};
+
+/**
+ * Attendee
+ */
+export type Attendee = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Joined
+     */
+    joined: boolean;
+    /**
+     * Attended
+     */
+    attended: boolean | null;
+    /**
+     * Markedat
+     */
+    markedAt: string | null;
 };
 
 /**
@@ -162,6 +313,10 @@ export type Dashboard = {
      * Recentpayments
      */
     recentPayments: Array<PaymentSummary>;
+    /**
+     * Todayevents
+     */
+    todayEvents: Array<EventSummary>;
     admin: AdminDashboard | null;
 };
 
@@ -358,6 +513,258 @@ export type ErrorResponse = {
     };
 };
 
+/**
+ * EventCancellation
+ */
+export type EventCancellation = {
+    /**
+     * Reason
+     */
+    reason?: string | null;
+};
+
+/**
+ * EventCreate
+ *
+ * An admin's event is scheduled; a member's is requested.
+ */
+export type EventCreate = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description?: string | null;
+    /**
+     * Place
+     */
+    place?: string | null;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
+     * Id
+     */
+    id: string;
+};
+
+/**
+ * EventDetail
+ *
+ * `attendees` has every member who joined or was marked, by name.
+ */
+export type EventDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Place
+     */
+    place: string | null;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    status: EventStatus;
+    /**
+     * Createdby
+     */
+    createdBy: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Decidedby
+     */
+    decidedBy: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Goingcount
+     */
+    goingCount: number;
+    /**
+     * Goingnames
+     */
+    goingNames: Array<string>;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Joined
+     */
+    joined: boolean;
+    /**
+     * Attended
+     */
+    attended: boolean | null;
+    /**
+     * Attendees
+     */
+    attendees: Array<Attendee>;
+};
+
+/**
+ * EventEdit
+ *
+ * Replaces the content. `updatedAt` is when the edit was made, and `status` is what the editor saw.
+ */
+export type EventEdit = {
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description?: string | null;
+    /**
+     * Place
+     */
+    place?: string | null;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    status: EventStatus;
+};
+
+/**
+ * EventRejection
+ */
+export type EventRejection = {
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * EventReply
+ *
+ * `updatedAt` is when the member chose to join or leave; it defaults to the server's time.
+ */
+export type EventReply = {
+    /**
+     * Updatedat
+     */
+    updatedAt?: string | null;
+};
+
+/**
+ * EventStatus
+ */
+export type EventStatus = 'requested' | 'scheduled' | 'rejected' | 'cancelled' | 'completed';
+
+/**
+ * EventSummary
+ *
+ * `joined` and `attended` are the caller's own. `goingNames` has the first three members who joined.
+ */
+export type EventSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Description
+     */
+    description: string | null;
+    /**
+     * Place
+     */
+    place: string | null;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Endsat
+     */
+    endsAt: string;
+    status: EventStatus;
+    /**
+     * Createdby
+     */
+    createdBy: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Decidedby
+     */
+    decidedBy: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Goingcount
+     */
+    goingCount: number;
+    /**
+     * Goingnames
+     */
+    goingNames: Array<string>;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Joined
+     */
+    joined: boolean;
+    /**
+     * Attended
+     */
+    attended: boolean | null;
+};
+
 export type JsonValue = unknown;
 
 /**
@@ -542,6 +949,20 @@ export type PageDueSummary = {
 };
 
 /**
+ * Page[EventSummary]
+ */
+export type PageEventSummary = {
+    /**
+     * Items
+     */
+    items: Array<EventSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[PaymentSummary]
  */
 export type PagePaymentSummary = {
@@ -553,6 +974,56 @@ export type PagePaymentSummary = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * Participation
+ *
+ * The member was present at `attendedCount` of the `markedCount` events at which they were marked.
+ */
+export type Participation = {
+    /**
+     * Items
+     */
+    items: Array<ParticipationEntry>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Markedcount
+     */
+    markedCount: number;
+};
+
+/**
+ * ParticipationEntry
+ */
+export type ParticipationEntry = {
+    /**
+     * Eventid
+     */
+    eventId: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Joined
+     */
+    joined: boolean;
+    /**
+     * Attended
+     */
+    attended: boolean | null;
 };
 
 /**
@@ -1657,6 +2128,394 @@ export type ApproveMemberResponses = {
 };
 
 export type ApproveMemberResponse = ApproveMemberResponses[keyof ApproveMemberResponses];
+
+export type ListEventsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * View
+         */
+        view?: 'today' | 'upcoming' | 'history' | 'requests' | null;
+    };
+    url: '/orgs/{orgId}/events';
+};
+
+export type ListEventsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListEventsError = ListEventsErrors[keyof ListEventsErrors];
+
+export type ListEventsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageEventSummary;
+};
+
+export type ListEventsResponse = ListEventsResponses[keyof ListEventsResponses];
+
+export type CreateEventData = {
+    body: EventCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events';
+};
+
+export type CreateEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateEventError = CreateEventErrors[keyof CreateEventErrors];
+
+export type CreateEventResponses = {
+    /**
+     * Successful Response
+     */
+    201: EventDetail;
+};
+
+export type CreateEventResponse = CreateEventResponses[keyof CreateEventResponses];
+
+export type GetEventData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}';
+};
+
+export type GetEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetEventError = GetEventErrors[keyof GetEventErrors];
+
+export type GetEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type GetEventResponse = GetEventResponses[keyof GetEventResponses];
+
+export type EditEventData = {
+    body: EventEdit;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}';
+};
+
+export type EditEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type EditEventError = EditEventErrors[keyof EditEventErrors];
+
+export type EditEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type EditEventResponse = EditEventResponses[keyof EditEventResponses];
+
+export type ApproveEventData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}/approve';
+};
+
+export type ApproveEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ApproveEventError = ApproveEventErrors[keyof ApproveEventErrors];
+
+export type ApproveEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type ApproveEventResponse = ApproveEventResponses[keyof ApproveEventResponses];
+
+export type RejectEventData = {
+    body: EventRejection;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}/reject';
+};
+
+export type RejectEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RejectEventError = RejectEventErrors[keyof RejectEventErrors];
+
+export type RejectEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type RejectEventResponse = RejectEventResponses[keyof RejectEventResponses];
+
+export type CancelEventData = {
+    body?: EventCancellation;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}/cancel';
+};
+
+export type CancelEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelEventError = CancelEventErrors[keyof CancelEventErrors];
+
+export type CancelEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type CancelEventResponse = CancelEventResponses[keyof CancelEventResponses];
+
+export type JoinEventData = {
+    body?: EventReply;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}/join';
+};
+
+export type JoinEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type JoinEventError = JoinEventErrors[keyof JoinEventErrors];
+
+export type JoinEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type JoinEventResponse = JoinEventResponses[keyof JoinEventResponses];
+
+export type LeaveEventData = {
+    body?: EventReply;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}/leave';
+};
+
+export type LeaveEventErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type LeaveEventError = LeaveEventErrors[keyof LeaveEventErrors];
+
+export type LeaveEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: EventDetail;
+};
+
+export type LeaveEventResponse = LeaveEventResponses[keyof LeaveEventResponses];
+
+export type MarkAttendanceData = {
+    body: AttendanceUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/events/{id}/attendance';
+};
+
+export type MarkAttendanceErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type MarkAttendanceError = MarkAttendanceErrors[keyof MarkAttendanceErrors];
+
+export type MarkAttendanceResponses = {
+    /**
+     * Successful Response
+     */
+    200: AttendanceResult;
+};
+
+export type MarkAttendanceResponse = MarkAttendanceResponses[keyof MarkAttendanceResponses];
+
+export type GetParticipationData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/orgs/{orgId}/members/{userId}/participation';
+};
+
+export type GetParticipationErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetParticipationError = GetParticipationErrors[keyof GetParticipationErrors];
+
+export type GetParticipationResponses = {
+    /**
+     * Successful Response
+     */
+    200: Participation;
+};
+
+export type GetParticipationResponse = GetParticipationResponses[keyof GetParticipationResponses];
 
 export type UploadMediaData = {
     body: BodyUploadMedia;

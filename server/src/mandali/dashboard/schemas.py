@@ -1,3 +1,4 @@
+from mandali.events.schemas import EventSummary
 from mandali.ledger.due_schemas import DueSummary
 from mandali.ledger.payment_schemas import PaymentSummary
 from mandali.ledger.totals import GroupTotals, MemberTotals
@@ -6,9 +7,13 @@ from mandali.ledger.totals import GroupTotals, MemberTotals
 class AdminDashboard(GroupTotals):
     active_member_count: int
     pending_registration_count: int
+    event_request_count: int
+    has_dues: bool
+    has_events: bool
 
 
 class Dashboard(MemberTotals):
     next_due: DueSummary | None
     recent_payments: list[PaymentSummary]
+    today_events: list[EventSummary]
     admin: AdminDashboard | None

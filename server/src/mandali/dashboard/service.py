@@ -1,7 +1,10 @@
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.dashboard.schemas import AdminDashboard, Dashboard
+from mandali.events.models import Event, EventStatus
+from mandali.events.queries import IS_PUBLIC, list_events
+from mandali.events.schemas import EventQuery
 from mandali.ledger.allocation import SETTLEMENT_ORDER
 from mandali.ledger.due_queries import SELECT_DUE_SUMMARIES
 from mandali.ledger.models import IS_OPEN, Due
@@ -13,15 +16,21 @@ from mandali.organizations.directory import IS_ACTIVE
 from mandali.organizations.models import Membership, MembershipStatus
 
 RECENT_PAYMENT_COUNT = 3
+TODAY_EVENT_COUNT = 10
 
 SELECT_NEXT_DUE = (
     SELECT_DUE_SUMMARIES.where(Due.org_id == bindparam("org_id"), Due.debtor_user_id == bindparam("user_id"), IS_OPEN)
     .order_by(*SETTLEMENT_ORDER)
     .limit(1)
 )
-SELECT_MEMBER_COUNTS = select(
+SELECT_ADMIN_COUNTS = select(
     func.count().filter(IS_ACTIVE).label("active_member_count"),
     func.count().filter(Membership.status == MembershipStatus.PENDING).label("pending_registration_count"),
+    select(func.count())
+    .where(Event.org_id == bindparam("org_id"), Event.status == EventStatus.REQUESTED)
+    .label("event_request_count"),
+    exists().where(Due.org_id == bindparam("org_id")).label("has_dues"),
+    exists().where(Event.org_id == bindparam("org_id"), IS_PUBLIC).label("has_events"),
 ).where(Membership.org_id == bindparam("org_id"))
 
 
@@ -29,15 +38,17 @@ async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:
     totals = await get_member_totals(session, actor.org_id, actor.user_id)
     next_due = await session.execute(SELECT_NEXT_DUE, {"org_id": actor.org_id, "user_id": actor.user_id})
     recent_payments = await list_payments(session, actor, PaymentQuery(limit=RECENT_PAYMENT_COUNT))
+    today_events = await list_events(session, actor, EventQuery(view="today", limit=TODAY_EVENT_COUNT))
     return Dashboard(
         **dict(totals),
         next_due=next_due.first(),
         recent_payments=recent_payments.items,
+        today_events=today_events.items,
         admin=await _get_admin_dashboard(session, actor) if actor.is_admin else None,
     )
 
 
 async def _get_admin_dashboard(session: AsyncSession, actor: Actor) -> AdminDashboard:
     totals = await get_group_totals(session, actor.organization)
-    member_counts = await session.execute(SELECT_MEMBER_COUNTS, {"org_id": actor.org_id})
-    return AdminDashboard(**dict(totals), **member_counts.mappings().one())
+    counts = await session.execute(SELECT_ADMIN_COUNTS, {"org_id": actor.org_id})
+    return AdminDashboard(**dict(totals), **counts.mappings().one())
