@@ -41,6 +41,9 @@ class UserClient:
     async def post(self, path, body=None):
         return await self.request("POST", path, json=body)
 
+    async def patch(self, path, body):
+        return await self.request("PATCH", path, json=body)
+
     async def read(self, path, **params):
         return read_body(await self.get(path, **params))
 

@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetEventData, GetEventErrors, GetEventResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses } from './types.gen';
+import type { AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetEventData, GetEventErrors, GetEventResponses, GetMemberData, GetMemberErrors, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -218,11 +218,137 @@ export const createDue = <ThrowOnError extends boolean = true>(options: Options<
 });
 
 /**
+ * List Members
+ */
+export const listMembers = <ThrowOnError extends boolean = true>(options: Options<ListMembersData, ThrowOnError>) => (options.client ?? client).get<ListMembersResponses, ListMembersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members',
+    ...options
+});
+
+/**
+ * Add Member
+ */
+export const addMember = <ThrowOnError extends boolean = true>(options: Options<AddMemberData, ThrowOnError>) => (options.client ?? client).post<AddMemberResponses, AddMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Approve Members
+ */
+export const approveMembers = <ThrowOnError extends boolean = true>(options: Options<ApproveMembersData, ThrowOnError>) => (options.client ?? client).post<ApproveMembersResponses, ApproveMembersErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/approve',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Member
+ */
+export const getMember = <ThrowOnError extends boolean = true>(options: Options<GetMemberData, ThrowOnError>) => (options.client ?? client).get<GetMemberResponses, GetMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}',
+    ...options
+});
+
+/**
+ * Update Member
+ */
+export const updateMember = <ThrowOnError extends boolean = true>(options: Options<UpdateMemberData, ThrowOnError>) => (options.client ?? client).patch<UpdateMemberResponses, UpdateMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Approve Member
  */
 export const approveMember = <ThrowOnError extends boolean = true>(options: Options<ApproveMemberData, ThrowOnError>) => (options.client ?? client).post<ApproveMemberResponses, ApproveMemberErrors, ThrowOnError>({
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/members/{userId}/approve',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Unlink Member
+ *
+ * Returns the member without a login, whose `userId` differs from the path's.
+ */
+export const unlinkMember = <ThrowOnError extends boolean = true>(options: Options<UnlinkMemberData, ThrowOnError>) => (options.client ?? client).post<UnlinkMemberResponses, UnlinkMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/unlink',
+    ...options
+});
+
+/**
+ * Reject Member
+ */
+export const rejectMember = <ThrowOnError extends boolean = true>(options: Options<RejectMemberData, ThrowOnError>) => (options.client ?? client).post<RejectMemberResponses, RejectMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/reject',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Deactivate Member
+ */
+export const deactivateMember = <ThrowOnError extends boolean = true>(options: Options<DeactivateMemberData, ThrowOnError>) => (options.client ?? client).post<DeactivateMemberResponses, DeactivateMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/deactivate',
+    ...options
+});
+
+/**
+ * Reactivate Member
+ */
+export const reactivateMember = <ThrowOnError extends boolean = true>(options: Options<ReactivateMemberData, ThrowOnError>) => (options.client ?? client).post<ReactivateMemberResponses, ReactivateMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/reactivate',
+    ...options
+});
+
+/**
+ * Promote Member
+ */
+export const promoteMember = <ThrowOnError extends boolean = true>(options: Options<PromoteMemberData, ThrowOnError>) => (options.client ?? client).post<PromoteMemberResponses, PromoteMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/promote',
+    ...options
+});
+
+/**
+ * Demote Member
+ */
+export const demoteMember = <ThrowOnError extends boolean = true>(options: Options<DemoteMemberData, ThrowOnError>) => (options.client ?? client).post<DemoteMemberResponses, DemoteMemberErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/members/{userId}/demote',
     ...options
 });
 
@@ -362,6 +488,64 @@ export const getParticipation = <ThrowOnError extends boolean = true>(options: O
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/members/{userId}/participation',
     ...options
+});
+
+/**
+ * Get Organization Settings
+ */
+export const getOrganizationSettings = <ThrowOnError extends boolean = true>(options: Options<GetOrganizationSettingsData, ThrowOnError>) => (options.client ?? client).get<GetOrganizationSettingsResponses, GetOrganizationSettingsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/settings',
+    ...options
+});
+
+/**
+ * Update Organization Settings
+ */
+export const updateOrganizationSettings = <ThrowOnError extends boolean = true>(options: Options<UpdateOrganizationSettingsData, ThrowOnError>) => (options.client ?? client).patch<UpdateOrganizationSettingsResponses, UpdateOrganizationSettingsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/settings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Regenerate Join Code
+ */
+export const regenerateJoinCode = <ThrowOnError extends boolean = true>(options: Options<RegenerateJoinCodeData, ThrowOnError>) => (options.client ?? client).post<RegenerateJoinCodeResponses, RegenerateJoinCodeErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/join-code',
+    ...options
+});
+
+/**
+ * Get Plan
+ */
+export const getPlan = <ThrowOnError extends boolean = true>(options: Options<GetPlanData, ThrowOnError>) => (options.client ?? client).get<GetPlanResponses, GetPlanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/plan',
+    ...options
+});
+
+/**
+ * Redeem Plan Receipt
+ */
+export const redeemPlanReceipt = <ThrowOnError extends boolean = true>(options: Options<RedeemPlanReceiptData, ThrowOnError>) => (options.client ?? client).post<RedeemPlanReceiptResponses, RedeemPlanReceiptErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/plan',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

@@ -216,6 +216,16 @@ export type BodyUploadMedia = {
 };
 
 /**
+ * BulkApproval
+ */
+export type BulkApproval = {
+    /**
+     * Userids
+     */
+    userIds: Array<string>;
+};
+
+/**
  * CodePurpose
  */
 export type CodePurpose = 'login' | 'register';
@@ -349,12 +359,17 @@ export type DirectoryEntry = {
      * Name
      */
     name: string;
+    photo: SignedImage | null;
     /**
      * Membernumber
      */
     memberNumber: number | null;
     role: Role;
     status: MembershipStatus;
+    /**
+     * Haslogin
+     */
+    hasLogin: boolean;
 };
 
 /**
@@ -768,6 +783,213 @@ export type EventSummary = {
 export type JsonValue = unknown;
 
 /**
+ * MemberApproval
+ *
+ * `linkToUserId` names a member without a login, whose history then belongs to the applicant.
+ */
+export type MemberApproval = {
+    /**
+     * Linktouserid
+     */
+    linkToUserId?: string | null;
+};
+
+/**
+ * MemberCreate
+ *
+ * `id` becomes the member's `userId`.
+ */
+export type MemberCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Contactphone
+     */
+    contactPhone?: string | null;
+};
+
+/**
+ * MemberDetail
+ *
+ * `linkSuggestions` are the members without a login whose contact phone is this applicant's phone.
+ */
+export type MemberDetail = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Name
+     */
+    name: string;
+    photo: SignedImage | null;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    role: Role;
+    status: MembershipStatus;
+    /**
+     * Haslogin
+     */
+    hasLogin: boolean;
+    /**
+     * Phone
+     */
+    phone: string | null;
+    /**
+     * Joinedat
+     */
+    joinedAt: string;
+    /**
+     * Owedpaise
+     */
+    owedPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Accountname
+     */
+    accountName: string | null;
+    /**
+     * Loginphone
+     */
+    loginPhone: string | null;
+    /**
+     * Displayname
+     */
+    displayName: string | null;
+    /**
+     * Contactphone
+     */
+    contactPhone: string | null;
+    /**
+     * Rejectreason
+     */
+    rejectReason: string | null;
+    /**
+     * Canunlink
+     */
+    canUnlink: boolean;
+    totals: MemberTotals;
+    /**
+     * Linksuggestions
+     */
+    linkSuggestions: Array<DirectoryEntry>;
+};
+
+/**
+ * MemberRejection
+ */
+export type MemberRejection = {
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * MemberSummary
+ *
+ * `phone` is the contact phone, or else the login's. `joinedAt` is the time of registration until approval.
+ */
+export type MemberSummary = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Name
+     */
+    name: string;
+    photo: SignedImage | null;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    role: Role;
+    status: MembershipStatus;
+    /**
+     * Haslogin
+     */
+    hasLogin: boolean;
+    /**
+     * Phone
+     */
+    phone: string | null;
+    /**
+     * Joinedat
+     */
+    joinedAt: string;
+    /**
+     * Owedpaise
+     */
+    owedPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+};
+
+/**
+ * MemberTotals
+ */
+export type MemberTotals = {
+    /**
+     * Owedbymepaise
+     */
+    owedByMePaise: number;
+    /**
+     * Owedtomepaise
+     */
+    owedToMePaise: number;
+    /**
+     * Totalsentpaise
+     */
+    totalSentPaise: number;
+    /**
+     * Totalreceivedpaise
+     */
+    totalReceivedPaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Pendingpaymentcount
+     */
+    pendingPaymentCount: number;
+};
+
+/**
+ * MemberUpdate
+ *
+ * An omitted field is unchanged. Null restores the account's own name or phone.
+ */
+export type MemberUpdate = {
+    /**
+     * Displayname
+     */
+    displayName?: string | null;
+    /**
+     * Contactphone
+     */
+    contactPhone?: string | null;
+};
+
+/**
  * MembershipCreate
  */
 export type MembershipCreate = {
@@ -798,6 +1020,8 @@ export type MonthlyCollection = {
 
 /**
  * OrganizationCreate
+ *
+ * `parentOrgId` makes it a branch of an organization that the caller administers.
  */
 export type OrganizationCreate = {
     /**
@@ -808,12 +1032,16 @@ export type OrganizationCreate = {
      * Branch
      */
     branch?: string | null;
+    /**
+     * Parentorgid
+     */
+    parentOrgId?: string | null;
 };
 
 /**
  * OrganizationDetail
  *
- * `joinCode` is null unless the caller is an admin.
+ * `joinCode` is null unless the caller is an admin. `upiIdChangedAt` is null 7 days after the change.
  */
 export type OrganizationDetail = {
     /**
@@ -861,6 +1089,61 @@ export type OrganizationDetail = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * OrganizationSettings
+ */
+export type OrganizationSettings = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Branch
+     */
+    branch: string | null;
+    /**
+     * Parentorgid
+     */
+    parentOrgId: string | null;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    /**
+     * Joincode
+     */
+    joinCode: string | null;
+    /**
+     * Upiid
+     */
+    upiId: string | null;
+    /**
+     * Upiidchangedat
+     */
+    upiIdChangedAt: string | null;
+    plan: Plan;
+    /**
+     * Planexpiresat
+     */
+    planExpiresAt: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Iscurrencylocked
+     */
+    isCurrencyLocked: boolean;
 };
 
 /**
@@ -956,6 +1239,20 @@ export type PageEventSummary = {
      * Items
      */
     items: Array<EventSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[MemberSummary]
+ */
+export type PageMemberSummary = {
+    /**
+     * Items
+     */
+    items: Array<MemberSummary>;
     /**
      * Nextcursor
      */
@@ -1343,6 +1640,54 @@ export type PaymentVerification = {
 export type Plan = 'free' | 'pro';
 
 /**
+ * PlanLimits
+ */
+export type PlanLimits = {
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Monthlyeventcount
+     */
+    monthlyEventCount: number;
+};
+
+/**
+ * PlanReceipt
+ */
+export type PlanReceipt = {
+    /**
+     * Receipt
+     */
+    receipt: string;
+};
+
+/**
+ * PlanStatus
+ *
+ * `plan` is the plan in effect, so it is `free` once `planExpiresAt` has passed. `limits` is null on `pro`.
+ */
+export type PlanStatus = {
+    plan: Plan;
+    /**
+     * Planexpiresat
+     */
+    planExpiresAt: string | null;
+    /**
+     * Hasexpired
+     */
+    hasExpired: boolean;
+    limits: PlanLimits | null;
+    freeLimits: PlanLimits;
+    usage: PlanLimits;
+    /**
+     * Canpurchase
+     */
+    canPurchase: boolean;
+};
+
+/**
  * Profile
  */
 export type Profile = {
@@ -1409,6 +1754,34 @@ export type RecognizedTextOutput = {
  * Role
  */
 export type Role = 'admin' | 'member';
+
+/**
+ * SettingsUpdate
+ *
+ * An omitted field is unchanged. Null clears `branch` or `upiId`, and leaves the other fields unchanged.
+ */
+export type SettingsUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Branch
+     */
+    branch?: string | null;
+    /**
+     * Currency
+     */
+    currency?: 'INR' | 'AED' | 'AUD' | 'BDT' | 'BTN' | 'CAD' | 'EUR' | 'GBP' | 'KES' | 'LKR' | 'MUR' | 'MVR' | 'MYR' | 'NPR' | 'NZD' | 'PKR' | 'QAR' | 'SAR' | 'SGD' | 'USD' | 'ZAR' | null;
+    /**
+     * Timezone
+     */
+    timeZone?: string | null;
+    /**
+     * Upiid
+     */
+    upiId?: string | null;
+};
 
 /**
  * SignedImage
@@ -2095,8 +2468,186 @@ export type CreateDueResponses = {
 
 export type CreateDueResponse = CreateDueResponses[keyof CreateDueResponses];
 
-export type ApproveMemberData = {
+export type ListMembersData = {
     body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Search
+         */
+        search?: string | null;
+        /**
+         * Status
+         */
+        status?: MembershipStatus | null;
+    };
+    url: '/orgs/{orgId}/members';
+};
+
+export type ListMembersErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListMembersError = ListMembersErrors[keyof ListMembersErrors];
+
+export type ListMembersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMemberSummary;
+};
+
+export type ListMembersResponse = ListMembersResponses[keyof ListMembersResponses];
+
+export type AddMemberData = {
+    body: MemberCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members';
+};
+
+export type AddMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type AddMemberError = AddMemberErrors[keyof AddMemberErrors];
+
+export type AddMemberResponses = {
+    /**
+     * Successful Response
+     */
+    201: MemberDetail;
+};
+
+export type AddMemberResponse = AddMemberResponses[keyof AddMemberResponses];
+
+export type ApproveMembersData = {
+    body: BulkApproval;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/approve';
+};
+
+export type ApproveMembersErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ApproveMembersError = ApproveMembersErrors[keyof ApproveMembersErrors];
+
+export type ApproveMembersResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ApproveMembersResponse = ApproveMembersResponses[keyof ApproveMembersResponses];
+
+export type GetMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}';
+};
+
+export type GetMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetMemberError = GetMemberErrors[keyof GetMemberErrors];
+
+export type GetMemberResponses = {
+    /**
+     * Successful Response
+     */
+    200: MemberDetail;
+};
+
+export type GetMemberResponse = GetMemberResponses[keyof GetMemberResponses];
+
+export type UpdateMemberData = {
+    body: MemberUpdate;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}';
+};
+
+export type UpdateMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateMemberError = UpdateMemberErrors[keyof UpdateMemberErrors];
+
+export type UpdateMemberResponses = {
+    /**
+     * Successful Response
+     */
+    200: MemberDetail;
+};
+
+export type UpdateMemberResponse = UpdateMemberResponses[keyof UpdateMemberResponses];
+
+export type ApproveMemberData = {
+    /**
+     * Body
+     */
+    body?: MemberApproval | null;
     path: {
         /**
          * Userid
@@ -2128,6 +2679,210 @@ export type ApproveMemberResponses = {
 };
 
 export type ApproveMemberResponse = ApproveMemberResponses[keyof ApproveMemberResponses];
+
+export type UnlinkMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/unlink';
+};
+
+export type UnlinkMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UnlinkMemberError = UnlinkMemberErrors[keyof UnlinkMemberErrors];
+
+export type UnlinkMemberResponses = {
+    /**
+     * Successful Response
+     */
+    200: MemberDetail;
+};
+
+export type UnlinkMemberResponse = UnlinkMemberResponses[keyof UnlinkMemberResponses];
+
+export type RejectMemberData = {
+    body: MemberRejection;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/reject';
+};
+
+export type RejectMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RejectMemberError = RejectMemberErrors[keyof RejectMemberErrors];
+
+export type RejectMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RejectMemberResponse = RejectMemberResponses[keyof RejectMemberResponses];
+
+export type DeactivateMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/deactivate';
+};
+
+export type DeactivateMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DeactivateMemberError = DeactivateMemberErrors[keyof DeactivateMemberErrors];
+
+export type DeactivateMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeactivateMemberResponse = DeactivateMemberResponses[keyof DeactivateMemberResponses];
+
+export type ReactivateMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/reactivate';
+};
+
+export type ReactivateMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReactivateMemberError = ReactivateMemberErrors[keyof ReactivateMemberErrors];
+
+export type ReactivateMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ReactivateMemberResponse = ReactivateMemberResponses[keyof ReactivateMemberResponses];
+
+export type PromoteMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/promote';
+};
+
+export type PromoteMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PromoteMemberError = PromoteMemberErrors[keyof PromoteMemberErrors];
+
+export type PromoteMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type PromoteMemberResponse = PromoteMemberResponses[keyof PromoteMemberResponses];
+
+export type DemoteMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/members/{userId}/demote';
+};
+
+export type DemoteMemberErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DemoteMemberError = DemoteMemberErrors[keyof DemoteMemberErrors];
+
+export type DemoteMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DemoteMemberResponse = DemoteMemberResponses[keyof DemoteMemberResponses];
 
 export type ListEventsData = {
     body?: never;
@@ -2516,6 +3271,156 @@ export type GetParticipationResponses = {
 };
 
 export type GetParticipationResponse = GetParticipationResponses[keyof GetParticipationResponses];
+
+export type GetOrganizationSettingsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/settings';
+};
+
+export type GetOrganizationSettingsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetOrganizationSettingsError = GetOrganizationSettingsErrors[keyof GetOrganizationSettingsErrors];
+
+export type GetOrganizationSettingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrganizationSettings;
+};
+
+export type GetOrganizationSettingsResponse = GetOrganizationSettingsResponses[keyof GetOrganizationSettingsResponses];
+
+export type UpdateOrganizationSettingsData = {
+    body: SettingsUpdate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/settings';
+};
+
+export type UpdateOrganizationSettingsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateOrganizationSettingsError = UpdateOrganizationSettingsErrors[keyof UpdateOrganizationSettingsErrors];
+
+export type UpdateOrganizationSettingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrganizationSettings;
+};
+
+export type UpdateOrganizationSettingsResponse = UpdateOrganizationSettingsResponses[keyof UpdateOrganizationSettingsResponses];
+
+export type RegenerateJoinCodeData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/join-code';
+};
+
+export type RegenerateJoinCodeErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RegenerateJoinCodeError = RegenerateJoinCodeErrors[keyof RegenerateJoinCodeErrors];
+
+export type RegenerateJoinCodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrganizationSettings;
+};
+
+export type RegenerateJoinCodeResponse = RegenerateJoinCodeResponses[keyof RegenerateJoinCodeResponses];
+
+export type GetPlanData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/plan';
+};
+
+export type GetPlanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetPlanError = GetPlanErrors[keyof GetPlanErrors];
+
+export type GetPlanResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanStatus;
+};
+
+export type GetPlanResponse = GetPlanResponses[keyof GetPlanResponses];
+
+export type RedeemPlanReceiptData = {
+    body: PlanReceipt;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/plan';
+};
+
+export type RedeemPlanReceiptErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RedeemPlanReceiptError = RedeemPlanReceiptErrors[keyof RedeemPlanReceiptErrors];
+
+export type RedeemPlanReceiptResponses = {
+    /**
+     * Successful Response
+     */
+    200: PlanStatus;
+};
+
+export type RedeemPlanReceiptResponse = RedeemPlanReceiptResponses[keyof RedeemPlanReceiptResponses];
 
 export type UploadMediaData = {
     body: BodyUploadMedia;

@@ -1,6 +1,6 @@
 """Looks up an organization's members."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from typing import Any
 from uuid import UUID
 
@@ -10,13 +10,27 @@ from sqlalchemy.sql.expression import SQLColumnExpression
 
 from mandali.accounts.models import User
 from mandali.core.errors import NotFoundError
+from mandali.core.settings import Settings
+from mandali.media.signed_urls import sign_image
 from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.schemas import Directory, DirectoryEntry
 
 MEMBER_NAME = func.coalesce(Membership.display_name, User.name)
 IS_ACTIVE = Membership.status == MembershipStatus.ACTIVE
 # A deactivated member's money stays in the ledger.
-HAS_JOINED = Membership.status.in_([MembershipStatus.ACTIVE, MembershipStatus.DEACTIVATED])
+JOINED_STATUSES = (MembershipStatus.ACTIVE, MembershipStatus.DEACTIVATED)
+HAS_JOINED = Membership.status.in_(JOINED_STATUSES)
+HAS_LOGIN = User.phone.is_not(None)
+
+SELECT_DIRECTORY_ENTRIES = select(
+    Membership.user_id,
+    MEMBER_NAME.label("name"),
+    User.photo_key,
+    Membership.member_number,
+    Membership.role,
+    Membership.status,
+    HAS_LOGIN.label("has_login"),
+).join(User, User.id == Membership.user_id)
 
 
 def select_member_name(org_id: SQLColumnExpression[Any], user_id: SQLColumnExpression[Any]) -> ScalarSelect[str]:
@@ -33,14 +47,15 @@ def select_member_name(org_id: SQLColumnExpression[Any], user_id: SQLColumnExpre
 
 async def get_directory(session: AsyncSession, org_id: UUID) -> Directory:
     """Not paginated: the app keeps it whole, to choose a member offline."""
-    name = MEMBER_NAME.label("name")
     rows = await session.execute(
-        select(Membership.user_id, name, Membership.member_number, Membership.role, Membership.status)
-        .join(User, User.id == Membership.user_id)
-        .where(Membership.org_id == org_id, HAS_JOINED)
-        .order_by(name)
+        SELECT_DIRECTORY_ENTRIES.where(Membership.org_id == org_id, HAS_JOINED).order_by(func.lower(MEMBER_NAME))
     )
     return Directory(items=[DirectoryEntry.model_validate(row) for row in rows])
+
+
+def sign_photos(settings: Settings, entries: Iterable[DirectoryEntry]) -> None:
+    for entry in entries:
+        entry.photo = sign_image(settings, entry.photo_key) if entry.photo_key else None
 
 
 async def require_members(session: AsyncSession, org_id: UUID, user_ids: Collection[UUID]) -> None:

@@ -73,6 +73,10 @@ class Membership(Base):
     request_hash: Mapped[bytes | None]
     joined_at: Mapped[datetime] = mapped_column(default=get_now)
 
+    @property
+    def is_placeholder(self) -> bool:
+        return self.user_id == self.placeholder_user_id
+
 
 class PlanPurchase(Base):
     """Binds a store subscription to the one organization that it serves."""

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from mandali.accounts.dependencies import SignedIn
-from mandali.core.dependencies import Session
+from mandali.core.dependencies import AppResources, AppSettings, ClientAddress, Session
 from mandali.organizations import directory, service
 from mandali.organizations.dependencies import ActiveMember
 from mandali.organizations.schemas import (
@@ -22,7 +22,10 @@ async def list_own_memberships(session: Session, caller: SignedIn) -> OwnMembers
 
 
 @router.post("/memberships", status_code=201)
-async def join_organization(session: Session, caller: SignedIn, body: MembershipCreate) -> OwnMembership:
+async def join_organization(
+    session: Session, resources: AppResources, client_address: ClientAddress, caller: SignedIn, body: MembershipCreate
+) -> OwnMembership:
+    await service.limit_join_attempts(resources, caller.user_id, client_address)
     return await service.join_organization(session, caller.user_id, body.join_code)
 
 
@@ -37,5 +40,7 @@ async def get_organization(actor: ActiveMember) -> OrganizationDetail:
 
 
 @router.get("/orgs/{orgId}/directory")
-async def get_directory(session: Session, actor: ActiveMember) -> Directory:
-    return await directory.get_directory(session, actor.org_id)
+async def get_directory(session: Session, settings: AppSettings, actor: ActiveMember) -> Directory:
+    members = await directory.get_directory(session, actor.org_id)
+    directory.sign_photos(settings, members.items)
+    return members

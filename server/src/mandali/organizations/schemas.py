@@ -2,13 +2,21 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from mandali.core.schemas import ApiModel, Name, limit_text
+from mandali.media.schemas import SignedImage
 from mandali.organizations.models import MembershipStatus, Plan, Role
+
+BranchName = Annotated[str, limit_text(80)]
 
 
 class OrganizationCreate(ApiModel):
+    """`parentOrgId` makes it a branch of an organization that the caller administers."""
+
     name: Name
-    branch: Annotated[str, limit_text(80)] | None = None
+    branch: BranchName | None = None
+    parent_org_id: UUID | None = None
 
 
 class OrganizationSummary(ApiModel):
@@ -23,7 +31,7 @@ class OrganizationSummary(ApiModel):
 
 
 class OrganizationDetail(OrganizationSummary):
-    """`joinCode` is null unless the caller is an admin."""
+    """`joinCode` is null unless the caller is an admin. `upiIdChangedAt` is null 7 days after the change."""
 
     join_code: str | None
     upi_id: str | None
@@ -57,9 +65,12 @@ class DirectoryEntry(ApiModel):
 
     user_id: UUID
     name: str
+    photo_key: UUID | None = Field(default=None, exclude=True)
+    photo: SignedImage | None = None
     member_number: int | None
     role: Role
     status: MembershipStatus
+    has_login: bool
 
 
 class Directory(ApiModel):
