@@ -2,6 +2,7 @@
 
 from celery import Celery
 
+import mandali.app  # noqa: F401  Imports every domain, which registers the tables that reference uploads.
 from mandali.accounts import tasks as accounts_tasks
 from mandali.core.gateways import Gateways
 from mandali.core.resources import create_celery

@@ -1,8 +1,10 @@
 from io import BytesIO
 
 import pytest
+from limits import RateLimitItemPerHour
 from PIL import Image
 
+from mandali.media.images import process_image
 from tests.helpers.clock import advance_clock
 from tests.helpers.images import create_image, post_image, upload_image
 from tests.helpers.ledger import submit_payment
@@ -53,3 +55,25 @@ async def test_signed_url_expires_within_an_hour(client, member):
 
     with advance_clock(hours=1):
         assert read_error(await client.get(url)) == (403, "image_link_expired")
+
+
+async def test_uploads_are_rate_limited_per_user(monkeypatch, member, other_member):
+    monkeypatch.setattr("mandali.media.router.UPLOAD_LIMIT", RateLimitItemPerHour(1))
+    await upload_image(member)
+
+    assert read_error(await post_image(member, create_image())) == (429, "rate_limited")
+    assert (await post_image(other_member, create_image())).status_code == 201
+
+
+async def test_upload_holds_no_connection_during_image_work(monkeypatch, resources, member):
+    connection_counts = []
+
+    def record_connection_count(content):
+        connection_counts.append(resources.engine.pool.checkedout())
+        return process_image(content)
+
+    monkeypatch.setattr("mandali.media.service.process_image", record_connection_count)
+
+    await upload_image(member)
+
+    assert connection_counts == [0]

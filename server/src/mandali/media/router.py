@@ -3,15 +3,19 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, UploadFile
 from fastapi.responses import FileResponse
+from limits import RateLimitItemPerHour
 
 from mandali.accounts.dependencies import SignedIn
-from mandali.core.dependencies import AppSettings, Session
+from mandali.core.dependencies import AppResources, AppSettings, Session
 from mandali.core.errors import NotFoundError
+from mandali.core.rate_limits import enforce_rate_limit
 from mandali.media import service
 from mandali.media.schemas import UploadedImage
 from mandali.media.signed_urls import WINDOW_SECONDS, check_signature
 from mandali.media.storage import Variant, get_image_path
 from mandali.organizations.access import authorize_member
+
+UPLOAD_LIMIT = RateLimitItemPerHour(120)
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -19,14 +23,17 @@ router = APIRouter(prefix="/media", tags=["media"])
 @router.post("", status_code=201)
 async def upload_media(
     session: Session,
-    settings: AppSettings,
+    resources: AppResources,
     caller: SignedIn,
     file: UploadFile,
     org_id: Annotated[UUID | None, Query(alias="orgId")] = None,
 ) -> UploadedImage:
     if org_id:
         await authorize_member(session, org_id, caller.user_id)
-    key = await service.store_image(session, settings, caller.user_id, org_id, await file.read())
+    # Returns the connection to the pool: decoding an image can take seconds.
+    await session.commit()
+    await enforce_rate_limit(resources, UPLOAD_LIMIT, "upload", str(caller.user_id))
+    key = await service.store_image(session, resources.settings, caller.user_id, org_id, await file.read())
     return UploadedImage(image_key=key)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.core.database import enter_organization_scope
 from mandali.core.errors import InvalidInputError
 from mandali.core.settings import Settings
 from mandali.media.images import process_image
@@ -14,18 +15,26 @@ from mandali.media.storage import write_image
 async def store_image(
     session: AsyncSession, settings: Settings, user_id: UUID, org_id: UUID | None, content: bytes
 ) -> UUID:
+    """`session` is not used until the files are written, so it needs no connection during the image work."""
     key = uuid4()
     image = await asyncio.to_thread(process_image, content)
     await asyncio.to_thread(write_image, settings, key, image)
+    if org_id:
+        await enter_organization_scope(session, org_id)
     session.add(Media(key=key, org_id=org_id, uploaded_by=user_id, content_hash=image.content_hash))
     await session.flush()
     return key
 
 
 async def get_own_upload(session: AsyncSession, user_id: UUID, org_id: UUID | None, key: UUID) -> Media:
-    """Only its uploader can attach an image, and only in the organization that it was uploaded for."""
+    """Only its uploader can attach an image, and only in the organization that it was uploaded for.
+
+    The row lock keeps the cleanup job from deleting the upload before the caller commits.
+    """
     media = await session.scalar(
-        select(Media).where(Media.key == key, Media.uploaded_by == user_id, Media.org_id == org_id)
+        select(Media)
+        .where(Media.key == key, Media.uploaded_by == user_id, Media.org_id == org_id)
+        .with_for_update(read=True, key_share=True)
     )
     if media is None:
         raise InvalidInputError("image_key_unknown", f"imageKey {key} is not an upload of the caller.")

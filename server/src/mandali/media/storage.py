@@ -1,6 +1,6 @@
 import os
 from pathlib import Path
-from typing import Literal
+from typing import Literal, get_args
 from uuid import UUID
 
 from mandali.core.settings import Settings
@@ -17,6 +17,11 @@ def write_image(settings: Settings, key: UUID, image: ProcessedImage) -> None:
     """Blocks the thread until both files are on disk, so that an acknowledged proof survives a power failure."""
     _write_file(get_image_path(settings, key, "full"), image.full)
     _write_file(get_image_path(settings, key, "thumbnail"), image.thumbnail)
+
+
+def delete_image(settings: Settings, key: UUID) -> None:
+    for variant in get_args(Variant):
+        get_image_path(settings, key, variant).unlink(missing_ok=True)
 
 
 def _write_file(path: Path, content: bytes) -> None:
