@@ -11,17 +11,15 @@ from redis import Redis
 from sqlalchemy import make_url
 
 from dev.settings import DevSettings
-from mandali.core.connectivity import UnreachableServiceError, check_redis, connect_to_database
+from mandali.core.connectivity import check_redis, connect_to_database, exit_if_unreachable
 from mandali.migrations.runner import upgrade_database
 
 
 def prepare_database(settings: DevSettings) -> None:
     """Create the database if it is absent, and migrate it. Exit with one line if a service is unreachable."""
-    try:
+    with exit_if_unreachable():
         asyncio.run(check_redis(settings.redis_url))
         asyncio.run(_create_database(settings.database_url))
-    except UnreachableServiceError as error:
-        raise SystemExit(str(error)) from error
     upgrade_database(settings.database_url)
 
 

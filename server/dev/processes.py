@@ -22,11 +22,21 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
+def build_environment(settings: DevSettings) -> dict[str, str]:
+    """Return the variables that point a child process at the data of `settings`."""
+    return {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+    }
+
+
 @contextmanager
 def run_api(settings: DevSettings, port: int, *options: str) -> Iterator[Process]:
     arguments = ["uvicorn", "dev.api:create_dev_app", "--factory", f"--port={port}", "--log-level=warning", *options]
     with _run_module(settings, arguments) as process:
-        _wait_for_port(process, port)
+        wait_for_port(process, port)
         yield process
 
 
@@ -39,13 +49,7 @@ def run_worker(settings: DevSettings, *options: str) -> Iterator[Process]:
 
 @contextmanager
 def _run_module(settings: DevSettings, arguments: list[str]) -> Iterator[Process]:
-    environment = {
-        **os.environ,
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
+    environment = os.environ | build_environment(settings)
     with subprocess.Popen([sys.executable, "-m", *arguments], cwd=SERVER_DIRECTORY, env=environment) as process:
         try:
             yield process
@@ -53,7 +57,7 @@ def _run_module(settings: DevSettings, arguments: list[str]) -> Iterator[Process
             process.terminate()
 
 
-def _wait_for_port(process: Process, port: int) -> None:
+def wait_for_port(process: Process, port: int) -> None:
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     while process.poll() is None and time.monotonic() < deadline:
         with socket.socket() as connection:

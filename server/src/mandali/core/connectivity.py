@@ -1,6 +1,8 @@
 """Start-up checks that turn a connection failure into one line naming the variable."""
 
 import re
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import asyncpg
 from redis import RedisError
@@ -14,6 +16,14 @@ class UnreachableServiceError(Exception):
         url_without_password = re.sub(r"(://[^:/@]*):.*@", r"\1@", url).partition("?")[0]
         reason = str(cause).partition("\n")[0] or type(cause).__name__
         super().__init__(f"Cannot reach {service_name} at {variable_name}={url_without_password}: {reason}")
+
+
+@contextmanager
+def exit_if_unreachable() -> Iterator[None]:
+    try:
+        yield
+    except UnreachableServiceError as error:
+        raise SystemExit(str(error)) from error
 
 
 async def connect_to_database(database_url: str, database_name: str | None = None) -> asyncpg.Connection:
