@@ -5,6 +5,22 @@ export type ClientOptions = {
 };
 
 /**
+ * AccountDeletion
+ *
+ * `scheduledAt` is null without a pending request. Each blocking organization needs another admin first.
+ */
+export type AccountDeletion = {
+    /**
+     * Scheduledat
+     */
+    scheduledAt: string | null;
+    /**
+     * Blockingorganizations
+     */
+    blockingOrganizations: Array<BlockingOrganization>;
+};
+
+/**
  * AdminDashboard
  */
 export type AdminDashboard = {
@@ -206,6 +222,20 @@ export type Attendee = {
 };
 
 /**
+ * BlockingOrganization
+ */
+export type BlockingOrganization = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+};
+
+/**
  * Body_upload_media
  */
 export type BodyUploadMedia = {
@@ -226,11 +256,6 @@ export type BulkApproval = {
 };
 
 /**
- * CodePurpose
- */
-export type CodePurpose = 'login' | 'register';
-
-/**
  * CodeRequest
  */
 export type CodeRequest = {
@@ -238,7 +263,10 @@ export type CodeRequest = {
      * Phone
      */
     phone: string;
-    purpose: CodePurpose;
+    /**
+     * Purpose
+     */
+    purpose: 'login' | 'register' | 'password_reset';
     /**
      * Password
      */
@@ -263,7 +291,10 @@ export type CodeVerification = {
      * Phone
      */
     phone: string;
-    purpose: CodePurpose;
+    /**
+     * Purpose
+     */
+    purpose: 'login' | 'register' | 'password_reset';
     /**
      * Code
      */
@@ -1274,6 +1305,20 @@ export type PagePaymentSummary = {
 };
 
 /**
+ * Page[TicketSummary]
+ */
+export type PageTicketSummary = {
+    /**
+     * Items
+     */
+    items: Array<TicketSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Participation
  *
  * The member was present at `attendedCount` of the `markedCount` events at which they were marked.
@@ -1321,6 +1366,22 @@ export type ParticipationEntry = {
      * Attended
      */
     attended: boolean | null;
+};
+
+/**
+ * PasswordUpdate
+ *
+ * With `currentPassword`, the bearer token is a session's. Without it, the bearer token is a reset token.
+ */
+export type PasswordUpdate = {
+    /**
+     * Newpassword
+     */
+    newPassword: string;
+    /**
+     * Currentpassword
+     */
+    currentPassword?: string | null;
 };
 
 /**
@@ -1689,6 +1750,8 @@ export type PlanStatus = {
 
 /**
  * Profile
+ *
+ * `deletionScheduledAt` is set while a request to delete the account is pending.
  */
 export type Profile = {
     /**
@@ -1708,6 +1771,34 @@ export type Profile = {
      * Createdat
      */
     createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Deletionscheduledat
+     */
+    deletionScheduledAt: string | null;
+};
+
+/**
+ * ProfileEdit
+ *
+ * An omitted field is kept. `photoKey` names an image uploaded without `orgId`; null removes the photo.
+ */
+export type ProfileEdit = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Photokey
+     */
+    photoKey?: string | null;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
 };
 
 /**
@@ -1805,6 +1896,8 @@ export type SignedImage = {
 
 /**
  * SignedInUser
+ *
+ * For the purpose `password_reset`, `token` is a reset token, which only `POST /auth/password` accepts.
  */
 export type SignedInUser = {
     /**
@@ -1916,6 +2009,190 @@ export type SubmittedPayment = {
 };
 
 /**
+ * TicketCreate
+ *
+ * `imageKey` names an image that was uploaded without `orgId`.
+ */
+export type TicketCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    recipient: TicketRecipient;
+    /**
+     * Orgid
+     */
+    orgId?: string | null;
+    /**
+     * Subject
+     */
+    subject: string;
+    /**
+     * Message
+     */
+    message: string;
+    /**
+     * Imagekey
+     */
+    imageKey?: string | null;
+};
+
+/**
+ * TicketDetail
+ */
+export type TicketDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Orgid
+     */
+    orgId: string | null;
+    /**
+     * Organizationname
+     */
+    organizationName: string | null;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Requestername
+     */
+    requesterName: string;
+    recipient: TicketRecipient;
+    /**
+     * Subject
+     */
+    subject: string;
+    /**
+     * Message
+     */
+    message: string;
+    status: TicketStatus;
+    lastAuthor: TicketParty;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    image: SignedImage | null;
+    /**
+     * Replies
+     */
+    replies: Array<TicketReply>;
+};
+
+/**
+ * TicketParty
+ */
+export type TicketParty = 'requester' | 'admin' | 'operator';
+
+/**
+ * TicketRecipient
+ */
+export type TicketRecipient = 'admins' | 'operator';
+
+/**
+ * TicketReply
+ *
+ * `authorName` is the author's name in the ticket's organization; the operator has none.
+ */
+export type TicketReply = {
+    /**
+     * Id
+     */
+    id: string;
+    author: TicketParty;
+    /**
+     * Authoruserid
+     */
+    authorUserId: string | null;
+    /**
+     * Authorname
+     */
+    authorName: string | null;
+    /**
+     * Message
+     */
+    message: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * TicketReplyCreate
+ */
+export type TicketReplyCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Message
+     */
+    message: string;
+};
+
+/**
+ * TicketStatus
+ */
+export type TicketStatus = 'open' | 'closed';
+
+/**
+ * TicketSummary
+ *
+ * An open ticket awaits an answer while `lastAuthor` is `requester`.
+ */
+export type TicketSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Orgid
+     */
+    orgId: string | null;
+    /**
+     * Organizationname
+     */
+    organizationName: string | null;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Requestername
+     */
+    requesterName: string;
+    recipient: TicketRecipient;
+    /**
+     * Subject
+     */
+    subject: string;
+    /**
+     * Message
+     */
+    message: string;
+    status: TicketStatus;
+    lastAuthor: TicketParty;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+};
+
+/**
  * TimelineEntry
  */
 export type TimelineEntry = {
@@ -1997,6 +2274,31 @@ export type VerifyCodeResponses = {
 
 export type VerifyCodeResponse = VerifyCodeResponses[keyof VerifyCodeResponses];
 
+export type UpdatePasswordData = {
+    body: PasswordUpdate;
+    path?: never;
+    query?: never;
+    url: '/auth/password';
+};
+
+export type UpdatePasswordErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdatePasswordError = UpdatePasswordErrors[keyof UpdatePasswordErrors];
+
+export type UpdatePasswordResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type UpdatePasswordResponse = UpdatePasswordResponses[keyof UpdatePasswordResponses];
+
 export type LogOutData = {
     body?: never;
     path?: never;
@@ -2046,6 +2348,31 @@ export type GetProfileResponses = {
 };
 
 export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+
+export type EditProfileData = {
+    body: ProfileEdit;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type EditProfileErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type EditProfileError = EditProfileErrors[keyof EditProfileErrors];
+
+export type EditProfileResponses = {
+    /**
+     * Successful Response
+     */
+    200: Profile;
+};
+
+export type EditProfileResponse = EditProfileResponses[keyof EditProfileResponses];
 
 export type ListOwnMembershipsData = {
     body?: never;
@@ -3421,6 +3748,379 @@ export type RedeemPlanReceiptResponses = {
 };
 
 export type RedeemPlanReceiptResponse = RedeemPlanReceiptResponses[keyof RedeemPlanReceiptResponses];
+
+export type ListOwnTicketsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Status
+         */
+        status?: TicketStatus | null;
+    };
+    url: '/me/tickets';
+};
+
+export type ListOwnTicketsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListOwnTicketsError = ListOwnTicketsErrors[keyof ListOwnTicketsErrors];
+
+export type ListOwnTicketsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTicketSummary;
+};
+
+export type ListOwnTicketsResponse = ListOwnTicketsResponses[keyof ListOwnTicketsResponses];
+
+export type CreateTicketData = {
+    body: TicketCreate;
+    path?: never;
+    query?: never;
+    url: '/me/tickets';
+};
+
+export type CreateTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateTicketError = CreateTicketErrors[keyof CreateTicketErrors];
+
+export type CreateTicketResponses = {
+    /**
+     * Successful Response
+     */
+    201: TicketDetail;
+};
+
+export type CreateTicketResponse = CreateTicketResponses[keyof CreateTicketResponses];
+
+export type GetOwnTicketData = {
+    body?: never;
+    path: {
+        /**
+         * Ticketid
+         */
+        ticketId: string;
+    };
+    query?: never;
+    url: '/me/tickets/{ticketId}';
+};
+
+export type GetOwnTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetOwnTicketError = GetOwnTicketErrors[keyof GetOwnTicketErrors];
+
+export type GetOwnTicketResponses = {
+    /**
+     * Successful Response
+     */
+    200: TicketDetail;
+};
+
+export type GetOwnTicketResponse = GetOwnTicketResponses[keyof GetOwnTicketResponses];
+
+export type ReplyToOwnTicketData = {
+    body: TicketReplyCreate;
+    path: {
+        /**
+         * Ticketid
+         */
+        ticketId: string;
+    };
+    query?: never;
+    url: '/me/tickets/{ticketId}/replies';
+};
+
+export type ReplyToOwnTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReplyToOwnTicketError = ReplyToOwnTicketErrors[keyof ReplyToOwnTicketErrors];
+
+export type ReplyToOwnTicketResponses = {
+    /**
+     * Successful Response
+     */
+    201: TicketDetail;
+};
+
+export type ReplyToOwnTicketResponse = ReplyToOwnTicketResponses[keyof ReplyToOwnTicketResponses];
+
+export type CloseOwnTicketData = {
+    body?: never;
+    path: {
+        /**
+         * Ticketid
+         */
+        ticketId: string;
+    };
+    query?: never;
+    url: '/me/tickets/{ticketId}/close';
+};
+
+export type CloseOwnTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CloseOwnTicketError = CloseOwnTicketErrors[keyof CloseOwnTicketErrors];
+
+export type CloseOwnTicketResponses = {
+    /**
+     * Successful Response
+     */
+    200: TicketDetail;
+};
+
+export type CloseOwnTicketResponse = CloseOwnTicketResponses[keyof CloseOwnTicketResponses];
+
+export type ListInboxTicketsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Status
+         */
+        status?: TicketStatus | null;
+    };
+    url: '/orgs/{orgId}/tickets';
+};
+
+export type ListInboxTicketsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListInboxTicketsError = ListInboxTicketsErrors[keyof ListInboxTicketsErrors];
+
+export type ListInboxTicketsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTicketSummary;
+};
+
+export type ListInboxTicketsResponse = ListInboxTicketsResponses[keyof ListInboxTicketsResponses];
+
+export type GetInboxTicketData = {
+    body?: never;
+    path: {
+        /**
+         * Ticketid
+         */
+        ticketId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/tickets/{ticketId}';
+};
+
+export type GetInboxTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetInboxTicketError = GetInboxTicketErrors[keyof GetInboxTicketErrors];
+
+export type GetInboxTicketResponses = {
+    /**
+     * Successful Response
+     */
+    200: TicketDetail;
+};
+
+export type GetInboxTicketResponse = GetInboxTicketResponses[keyof GetInboxTicketResponses];
+
+export type ReplyToInboxTicketData = {
+    body: TicketReplyCreate;
+    path: {
+        /**
+         * Ticketid
+         */
+        ticketId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/tickets/{ticketId}/replies';
+};
+
+export type ReplyToInboxTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReplyToInboxTicketError = ReplyToInboxTicketErrors[keyof ReplyToInboxTicketErrors];
+
+export type ReplyToInboxTicketResponses = {
+    /**
+     * Successful Response
+     */
+    201: TicketDetail;
+};
+
+export type ReplyToInboxTicketResponse = ReplyToInboxTicketResponses[keyof ReplyToInboxTicketResponses];
+
+export type CloseInboxTicketData = {
+    body?: never;
+    path: {
+        /**
+         * Ticketid
+         */
+        ticketId: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/tickets/{ticketId}/close';
+};
+
+export type CloseInboxTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CloseInboxTicketError = CloseInboxTicketErrors[keyof CloseInboxTicketErrors];
+
+export type CloseInboxTicketResponses = {
+    /**
+     * Successful Response
+     */
+    200: TicketDetail;
+};
+
+export type CloseInboxTicketResponse = CloseInboxTicketResponses[keyof CloseInboxTicketResponses];
+
+export type CancelAccountDeletionData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/deletion';
+};
+
+export type CancelAccountDeletionErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelAccountDeletionError = CancelAccountDeletionErrors[keyof CancelAccountDeletionErrors];
+
+export type CancelAccountDeletionResponses = {
+    /**
+     * Successful Response
+     */
+    200: AccountDeletion;
+};
+
+export type CancelAccountDeletionResponse = CancelAccountDeletionResponses[keyof CancelAccountDeletionResponses];
+
+export type GetAccountDeletionData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/deletion';
+};
+
+export type GetAccountDeletionErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetAccountDeletionError = GetAccountDeletionErrors[keyof GetAccountDeletionErrors];
+
+export type GetAccountDeletionResponses = {
+    /**
+     * Successful Response
+     */
+    200: AccountDeletion;
+};
+
+export type GetAccountDeletionResponse = GetAccountDeletionResponses[keyof GetAccountDeletionResponses];
+
+export type RequestAccountDeletionData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me/deletion';
+};
+
+export type RequestAccountDeletionErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RequestAccountDeletionError = RequestAccountDeletionErrors[keyof RequestAccountDeletionErrors];
+
+export type RequestAccountDeletionResponses = {
+    /**
+     * Successful Response
+     */
+    200: AccountDeletion;
+};
+
+export type RequestAccountDeletionResponse = RequestAccountDeletionResponses[keyof RequestAccountDeletionResponses];
 
 export type UploadMediaData = {
     body: BodyUploadMedia;

@@ -5,7 +5,9 @@ import math
 import secrets
 from datetime import datetime, timedelta
 
+from limits import RateLimitItemPerHour
 from pydantic import JsonValue
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +15,8 @@ from mandali.accounts.models import CodePurpose, VerificationCode
 from mandali.core.clock import get_now
 from mandali.core.database import enqueue_task
 from mandali.core.errors import InvalidInputError, LockedError, RateLimitError
+from mandali.core.rate_limits import enforce_rate_limit
+from mandali.core.resources import Resources
 from mandali.core.settings import Settings
 from mandali.core.signing import sign_values
 
@@ -22,7 +26,14 @@ SEND_WINDOW = timedelta(hours=1)
 MAX_SENDS_PER_WINDOW = 4
 MAX_FAILURE_COUNT = 5
 LOCKOUT_DURATION = timedelta(minutes=10)
+STATE_RETENTION = timedelta(days=1)
+# High enough for 50 members on one Wi-Fi to register together, resends included.
+ADDRESS_CODE_LIMIT = RateLimitItemPerHour(600)
 SEND_CODE_TASK = "accounts.send_code"
+
+
+async def count_code_request(resources: Resources, client_address: str) -> None:
+    await enforce_rate_limit(resources, ADDRESS_CODE_LIMIT, "code", client_address)
 
 
 async def issue_code(session: AsyncSession, settings: Settings, phone: str, purpose: CodePurpose) -> None:
@@ -59,6 +70,10 @@ async def consume_code(session: AsyncSession, settings: Settings, phone: str, pu
     state.code_hash = None
     state.failure_count = 0
     state.send_times = []
+
+
+async def delete_stale_codes(session: AsyncSession) -> None:
+    await session.execute(delete(VerificationCode).where(VerificationCode.expires_at < get_now() - STATE_RETENTION))
 
 
 def _refuse_wrong_code(state: VerificationCode) -> None:

@@ -9,8 +9,15 @@ from mandali.core.dependencies import AppSettings, Session
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_caller(session: Session, settings: AppSettings, credentials: Credentials) -> Caller:
-    return await authenticate_token(session, settings, credentials.credentials if credentials else "")
+async def get_bearer_token(credentials: Credentials) -> str:
+    return credentials.credentials if credentials else ""
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+async def get_caller(session: Session, settings: AppSettings, token: BearerToken) -> Caller:
+    return await authenticate_token(session, settings, token)
 
 
 SignedIn = Annotated[Caller, Depends(get_caller)]

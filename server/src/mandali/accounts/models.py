@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, DateTime, ForeignKey
+from sqlalchemy import ARRAY, DateTime, ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mandali.core.clock import get_now
@@ -12,10 +12,12 @@ from mandali.core.models import Base, restrict_to_enum
 class CodePurpose(enum.StrEnum):
     LOGIN = "login"
     REGISTER = "register"
+    PASSWORD_RESET = "password_reset"
+    ACCOUNT_DELETION = "account_deletion"
 
 
 class User(Base):
-    """`phone` and `password_hash` are null for a member who has no login."""
+    """`phone` and `password_hash` are null for a member who has no login, and after `deleted_at`."""
 
     __tablename__ = "users"
 
@@ -23,8 +25,13 @@ class User(Base):
     phone: Mapped[str | None] = mapped_column(unique=True)
     name: Mapped[str]
     password_hash: Mapped[str | None]
-    photo_key: Mapped[UUID | None]
+    # `media` references `users` too, so this constraint is added after both tables exist.
+    photo_key: Mapped[UUID | None] = mapped_column(ForeignKey("media.key", use_alter=True), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    # The time of the latest edit of `name` or `photo_key`.
+    updated_at: Mapped[datetime] = mapped_column(default=get_now, server_default=func.now())
+    deletion_scheduled_at: Mapped[datetime | None] = mapped_column(index=True)
+    deleted_at: Mapped[datetime | None]
 
 
 class LoginSession(Base):

@@ -59,3 +59,13 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 async def end_session(session: AsyncSession, caller: Caller) -> None:
     await session.execute(delete(LoginSession).where(LoginSession.id == caller.session_id))
     publish_session_end(session, caller.user_id)
+
+
+async def end_user_sessions(session: AsyncSession, user_id: UUID, kept_session_id: UUID | None = None) -> None:
+    statement = delete(LoginSession).where(LoginSession.user_id == user_id)
+    await session.execute(statement.where(LoginSession.id != kept_session_id) if kept_session_id else statement)
+    publish_session_end(session, user_id)
+
+
+async def delete_idle_sessions(session: AsyncSession) -> None:
+    await session.execute(delete(LoginSession).where(LoginSession.last_used_at < get_now() - IDLE_TIMEOUT))
