@@ -21,6 +21,66 @@ export type AccountDeletion = {
 };
 
 /**
+ * ActivityEntry
+ *
+ * `subjectName` is the member whom the record concerns. A null actor is a job or the operator.
+ */
+export type ActivityEntry = {
+    /**
+     * Id
+     */
+    id: number;
+    /**
+     * Action
+     */
+    action: string;
+    /**
+     * Recordid
+     */
+    recordId: string;
+    /**
+     * Actoruserid
+     */
+    actorUserId: string | null;
+    /**
+     * Actorname
+     */
+    actorName: string | null;
+    /**
+     * Subjectname
+     */
+    subjectName: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number | null;
+    /**
+     * Oldvalues
+     */
+    oldValues: {
+        [key: string]: JsonValue;
+    } | null;
+    /**
+     * Newvalues
+     */
+    newValues: {
+        [key: string]: JsonValue;
+    } | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Isselfdecided
+     */
+    isSelfDecided: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
  * AdminDashboard
  */
 export type AdminDashboard = {
@@ -80,6 +140,77 @@ export type AdminDashboard = {
      * Hasevents
      */
     hasEvents: boolean;
+};
+
+/**
+ * Advance
+ *
+ * What remains of one payment to the organization. Its `id` is that payment's.
+ */
+export type Advance = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Memberdisplayname
+     */
+    memberDisplayName: string;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Allocationtargets
+     */
+    allocationTargets: Array<DueCategory>;
+    method: PaymentMethod;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number;
+};
+
+/**
+ * AdvanceRefund
+ *
+ * `id` becomes the id of the `advance_refund` due.
+ */
+export type AdvanceRefund = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
+ * AdvanceTargetsUpdate
+ */
+export type AdvanceTargetsUpdate = {
+    /**
+     * Allocationtargets
+     */
+    allocationTargets: Array<DueCategory>;
 };
 
 /**
@@ -222,6 +353,90 @@ export type Attendee = {
 };
 
 /**
+ * Balances
+ *
+ * `counterparties` has those with an open due: the organization first, then the largest net amounts.
+ */
+export type Balances = {
+    /**
+     * Owedbymepaise
+     */
+    owedByMePaise: number;
+    /**
+     * Owedtomepaise
+     */
+    owedToMePaise: number;
+    /**
+     * Totalsentpaise
+     */
+    totalSentPaise: number;
+    /**
+     * Totalreceivedpaise
+     */
+    totalReceivedPaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Pendingpaymentcount
+     */
+    pendingPaymentCount: number;
+    /**
+     * Withdrawablepaise
+     */
+    withdrawablePaise: number;
+    /**
+     * Counterparties
+     */
+    counterparties: Array<CounterpartyBalance>;
+};
+
+/**
+ * BatchVerification
+ */
+export type BatchVerification = {
+    /**
+     * Payments
+     */
+    payments: Array<PaymentVersion>;
+};
+
+/**
+ * BatchVerificationItem
+ *
+ * Every outcome but `verified` is also an error code. `review_required` means that the receipt is flagged.
+ */
+export type BatchVerificationItem = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Outcome
+     */
+    outcome: 'verified' | 'not_found' | 'payment_changed' | 'other_admin_required' | 'payout_exceeds_due' | 'duplicate_unconfirmed' | 'review_required';
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+};
+
+/**
+ * BatchVerificationResult
+ */
+export type BatchVerificationResult = {
+    /**
+     * Items
+     */
+    items: Array<BatchVerificationItem>;
+};
+
+/**
  * BlockingOrganization
  */
 export type BlockingOrganization = {
@@ -318,6 +533,92 @@ export type CodeVerification = {
 };
 
 /**
+ * CollectionSheet
+ */
+export type CollectionSheet = {
+    /**
+     * Items
+     */
+    items: Array<CollectionSheetRow>;
+};
+
+/**
+ * CollectionSheetRow
+ *
+ * `submittedPaise` is what the member has paid to the organization that still awaits verification.
+ */
+export type CollectionSheetRow = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Submittedpaise
+     */
+    submittedPaise: number;
+};
+
+/**
+ * CounterpartyBalance
+ *
+ * A null `userId` is the organization. `netPaise` is positive when the counterparty owes more than it is owed.
+ */
+export type CounterpartyBalance = {
+    /**
+     * Userid
+     */
+    userId: string | null;
+    /**
+     * Displayname
+     */
+    displayName: string | null;
+    /**
+     * Owedbymepaise
+     */
+    owedByMePaise: number;
+    /**
+     * Owedtomepaise
+     */
+    owedToMePaise: number;
+    /**
+     * Netpaise
+     */
+    netPaise: number;
+    /**
+     * Overduebymepaise
+     */
+    overdueByMePaise: number;
+    /**
+     * Overduetomepaise
+     */
+    overdueToMePaise: number;
+    /**
+     * Openduecount
+     */
+    openDueCount: number;
+};
+
+/**
  * Dashboard
  */
 export type Dashboard = {
@@ -359,6 +660,43 @@ export type Dashboard = {
      */
     todayEvents: Array<EventSummary>;
     admin: AdminDashboard | null;
+};
+
+/**
+ * Debtor
+ *
+ * A member, active or deactivated, with open dues to the organization.
+ */
+export type Debtor = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    status: MembershipStatus;
+    /**
+     * Phone
+     */
+    phone: string | null;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Oldestdate
+     */
+    oldestDate: string;
 };
 
 /**
@@ -404,6 +742,96 @@ export type DirectoryEntry = {
 };
 
 /**
+ * DueAllocation
+ *
+ * The part of one payment that settled a due. `releasedAt` is set if that payment was reversed.
+ */
+export type DueAllocation = {
+    /**
+     * Paymentid
+     */
+    paymentId: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method: PaymentMethod;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Releasedat
+     */
+    releasedAt: string | null;
+};
+
+/**
+ * DueBatch
+ */
+export type DueBatch = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Duecount
+     */
+    dueCount: number;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+};
+
+/**
+ * DueBatchCreate
+ *
+ * Dues to the organization. Without `debtorUserIds`, every member who is active when the request arrives gets one.
+ *
+ * With `split` set to `total`, `amountPaise` is divided, and the lowest member numbers take the odd paise.
+ */
+export type DueBatchCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Debtoruserids
+     */
+    debtorUserIds?: Array<string> | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Split
+     */
+    split?: 'each' | 'total';
+    category?: DueCategory;
+    /**
+     * Duedate
+     */
+    dueDate?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
  * DueCategory
  */
 export type DueCategory = 'savings' | 'fee' | 'fine' | 'loan_principal' | 'loan_interest' | 'chit_installment' | 'other' | 'loan_disbursement' | 'savings_withdrawal' | 'advance_refund' | 'chit_prize';
@@ -437,6 +865,93 @@ export type DueCreate = {
      * Note
      */
     note?: string | null;
+};
+
+/**
+ * DueDetail
+ *
+ * `sourcePaymentId` is the advance of a refund, or the reversed payment of a shortfall.
+ *
+ * Only admins get `debtorPhone`.
+ */
+export type DueDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Debtoruserid
+     */
+    debtorUserId: string | null;
+    /**
+     * Creditoruserid
+     */
+    creditorUserId: string | null;
+    /**
+     * Debtordisplayname
+     */
+    debtorDisplayName: string | null;
+    /**
+     * Creditordisplayname
+     */
+    creditorDisplayName: string | null;
+    category: DueCategory;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Waivedpaise
+     */
+    waivedPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Duedate
+     */
+    dueDate: string | null;
+    /**
+     * Effectivedate
+     */
+    effectiveDate: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Isoverdue
+     */
+    isOverdue: boolean;
+    /**
+     * Sourcepaymentid
+     */
+    sourcePaymentId: string | null;
+    /**
+     * Debtorphone
+     */
+    debtorPhone: string | null;
+    /**
+     * Allocations
+     */
+    allocations: Array<DueAllocation>;
+    /**
+     * Timeline
+     */
+    timeline: Array<TimelineEntry>;
+    /**
+     * Canwaive
+     */
+    canWaive: boolean;
 };
 
 /**
@@ -525,6 +1040,69 @@ export type DueSummary = {
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * DueWaiver
+ *
+ * `openPaise` is the open amount that the caller saw; the waiver is refused if it has changed.
+ */
+export type DueWaiver = {
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Openpaise
+     */
+    openPaise?: number | null;
+};
+
+/**
+ * DuplicateCheck
+ *
+ * `id` is the payment that is being edited, which is not its own duplicate.
+ */
+export type DuplicateCheck = {
+    direction: Direction;
+    /**
+     * Memberuserid
+     */
+    memberUserId?: string | null;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId?: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Referenceid
+     */
+    referenceId?: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Imagekey
+     */
+    imageKey?: string | null;
+    /**
+     * Id
+     */
+    id?: string | null;
+};
+
+/**
+ * DuplicateCheckResult
+ */
+export type DuplicateCheckResult = {
+    /**
+     * Hasduplicate
+     */
+    hasDuplicate: boolean;
 };
 
 /**
@@ -1249,6 +1827,48 @@ export type OwnMemberships = {
 };
 
 /**
+ * Page[ActivityEntry]
+ */
+export type PageActivityEntry = {
+    /**
+     * Items
+     */
+    items: Array<ActivityEntry>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[Advance]
+ */
+export type PageAdvance = {
+    /**
+     * Items
+     */
+    items: Array<Advance>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[Debtor]
+ */
+export type PageDebtor = {
+    /**
+     * Items
+     */
+    items: Array<Debtor>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[DueSummary]
  */
 export type PageDueSummary = {
@@ -1291,13 +1911,13 @@ export type PageMemberSummary = {
 };
 
 /**
- * Page[PaymentSummary]
+ * Page[PaymentListItem]
  */
-export type PagePaymentSummary = {
+export type PagePaymentListItem = {
     /**
      * Items
      */
-    items: Array<PaymentSummary>;
+    items: Array<PaymentListItem>;
     /**
      * Nextcursor
      */
@@ -1312,6 +1932,20 @@ export type PageTicketSummary = {
      * Items
      */
     items: Array<TicketSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[Transaction]
+ */
+export type PageTransaction = {
+    /**
+     * Items
+     */
+    items: Array<Transaction>;
     /**
      * Nextcursor
      */
@@ -1388,11 +2022,11 @@ export type PasswordUpdate = {
  * PaymentCreate
  */
 export type PaymentCreate = {
-    /**
-     * Id
-     */
-    id: string;
     direction: Direction;
+    /**
+     * Memberuserid
+     */
+    memberUserId?: string | null;
     /**
      * Counterpartyuserid
      */
@@ -1401,7 +2035,6 @@ export type PaymentCreate = {
      * Amountpaise
      */
     amountPaise: number;
-    method?: PaymentMethod;
     /**
      * Referenceid
      */
@@ -1414,6 +2047,11 @@ export type PaymentCreate = {
      * Imagekey
      */
     imageKey?: string | null;
+    method?: PaymentMethod;
+    /**
+     * Dueid
+     */
+    dueId?: string | null;
     ocrRaw?: RecognizedTextInput | null;
     /**
      * Payername
@@ -1431,6 +2069,10 @@ export type PaymentCreate = {
      * Allocationtargets
      */
     allocationTargets?: Array<DueCategory>;
+    /**
+     * Id
+     */
+    id: string;
 };
 
 /**
@@ -1553,9 +2195,141 @@ export type PaymentDetail = {
      */
     timeline: Array<TimelineEntry>;
     /**
+     * Reviewflags
+     */
+    reviewFlags: Array<'duplicate' | 'amount_mismatch' | 'receipt_failed' | 'receipt_pending'>;
+    /**
+     * Dueid
+     */
+    dueId: string | null;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Refundedpaise
+     */
+    refundedPaise: number;
+    /**
+     * Verifiedat
+     */
+    verifiedAt: string | null;
+    /**
      * Canverify
      */
     canVerify: boolean;
+    /**
+     * Canedit
+     */
+    canEdit: boolean;
+    /**
+     * Canreverse
+     */
+    canReverse: boolean;
+};
+
+/**
+ * PaymentListItem
+ *
+ * Only admins get `reviewFlags`, and only for submitted payments.
+ */
+export type PaymentListItem = {
+    /**
+     * Id
+     */
+    id: string;
+    status: PaymentStatus;
+    direction: Direction;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method: PaymentMethod;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Submittedby
+     */
+    submittedBy: string;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId: string | null;
+    /**
+     * Payeruserid
+     */
+    payerUserId: string | null;
+    /**
+     * Payeeuserid
+     */
+    payeeUserId: string | null;
+    /**
+     * Payerdisplayname
+     */
+    payerDisplayName: string | null;
+    /**
+     * Payeedisplayname
+     */
+    payeeDisplayName: string | null;
+    /**
+     * Payername
+     */
+    payerName: string | null;
+    /**
+     * Payeename
+     */
+    payeeName: string | null;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Imagekey
+     */
+    imageKey: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Isselfverified
+     */
+    isSelfVerified: boolean;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    image: SignedImage | null;
+    /**
+     * Reviewflags
+     */
+    reviewFlags: Array<'duplicate' | 'amount_mismatch' | 'receipt_failed' | 'receipt_pending'>;
 };
 
 /**
@@ -1567,6 +2341,20 @@ export type PaymentMethod = 'upi' | 'bank_transfer' | 'cheque' | 'cash';
  * PaymentRejection
  */
 export type PaymentRejection = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * PaymentReversal
+ */
+export type PaymentReversal = {
     /**
      * Version
      */
@@ -1682,6 +2470,72 @@ export type PaymentSummary = {
 };
 
 /**
+ * PaymentUpdate
+ *
+ * Replaces every field, except that an omitted `memberUserId` is kept. A rejected payment is submitted again.
+ *
+ * `status` and `version` are those that the editor saw. `version` tells that rejection from a later one.
+ */
+export type PaymentUpdate = {
+    direction: Direction;
+    /**
+     * Memberuserid
+     */
+    memberUserId?: string | null;
+    /**
+     * Counterpartyuserid
+     */
+    counterpartyUserId?: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Referenceid
+     */
+    referenceId?: string | null;
+    /**
+     * Paidat
+     */
+    paidAt: string;
+    /**
+     * Imagekey
+     */
+    imageKey?: string | null;
+    method?: PaymentMethod;
+    /**
+     * Dueid
+     */
+    dueId?: string | null;
+    ocrRaw?: RecognizedTextInput | null;
+    /**
+     * Payername
+     */
+    payerName?: string | null;
+    /**
+     * Payeename
+     */
+    payeeName?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+    /**
+     * Allocationtargets
+     */
+    allocationTargets?: Array<DueCategory>;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    status: PaymentStatus;
+    /**
+     * Version
+     */
+    version?: number | null;
+};
+
+/**
  * PaymentVerification
  */
 export type PaymentVerification = {
@@ -1693,6 +2547,20 @@ export type PaymentVerification = {
      * Confirmduplicate
      */
     confirmDuplicate?: boolean;
+};
+
+/**
+ * PaymentVersion
+ */
+export type PaymentVersion = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Version
+     */
+    version: number;
 };
 
 /**
@@ -2194,6 +3062,8 @@ export type TicketSummary = {
 
 /**
  * TimelineEntry
+ *
+ * `isSelfDecided` marks an admin's verification, reversal or waiver of their own money.
  */
 export type TimelineEntry = {
     /**
@@ -2209,9 +3079,105 @@ export type TimelineEntry = {
      */
     reason: string | null;
     /**
+     * Isselfdecided
+     */
+    isSelfDecided: boolean;
+    /**
      * Createdat
      */
     createdAt: string;
+};
+
+/**
+ * Transaction
+ *
+ * A verified payment on the day it was paid, or its reversal on the day it was reversed.
+ *
+ * A reversal has the `paymentId`, `type` and positive `amountPaise` of the payment that it undoes.
+ */
+export type Transaction = {
+    /**
+     * Paymentid
+     */
+    paymentId: string;
+    /**
+     * Isreversal
+     */
+    isReversal: boolean;
+    /**
+     * Type
+     */
+    type: 'received' | 'sent' | 'between_members';
+    /**
+     * Occurredat
+     */
+    occurredAt: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    direction: Direction;
+    method: PaymentMethod;
+    /**
+     * Payeruserid
+     */
+    payerUserId: string | null;
+    /**
+     * Payeeuserid
+     */
+    payeeUserId: string | null;
+    /**
+     * Payerdisplayname
+     */
+    payerDisplayName: string | null;
+    /**
+     * Payeedisplayname
+     */
+    payeeDisplayName: string | null;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+};
+
+/**
+ * TransactionTotals
+ *
+ * Each amount is net of the period's reversals.
+ */
+export type TransactionTotals = {
+    /**
+     * Receivedpaise
+     */
+    receivedPaise: number;
+    /**
+     * Sentpaise
+     */
+    sentPaise: number;
+    /**
+     * Betweenmemberspaise
+     */
+    betweenMembersPaise: number;
+    /**
+     * Transactioncount
+     */
+    transactionCount: number;
 };
 
 /**
@@ -2222,6 +3188,28 @@ export type UploadedImage = {
      * Imagekey
      */
     imageKey: string;
+};
+
+/**
+ * WithdrawalCreate
+ */
+export type WithdrawalCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Note
+     */
+    note?: string | null;
 };
 
 export type RequestCodeData = {
@@ -2561,6 +3549,18 @@ export type ListPaymentsData = {
          */
         status?: PaymentStatus | null;
         /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * Counterparty
+         */
+        counterparty?: string | 'organization' | null;
+        /**
+         * Search
+         */
+        search?: string | null;
+        /**
          * Order
          */
         order?: 'newest' | 'oldest';
@@ -2581,7 +3581,7 @@ export type ListPaymentsResponses = {
     /**
      * Successful Response
      */
-    200: PagePaymentSummary;
+    200: PagePaymentListItem;
 };
 
 export type ListPaymentsResponse = ListPaymentsResponses[keyof ListPaymentsResponses];
@@ -2616,6 +3616,66 @@ export type CreatePaymentResponses = {
 
 export type CreatePaymentResponse = CreatePaymentResponses[keyof CreatePaymentResponses];
 
+export type CheckDuplicatePaymentData = {
+    body: DuplicateCheck;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/duplicate-check';
+};
+
+export type CheckDuplicatePaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CheckDuplicatePaymentError = CheckDuplicatePaymentErrors[keyof CheckDuplicatePaymentErrors];
+
+export type CheckDuplicatePaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: DuplicateCheckResult;
+};
+
+export type CheckDuplicatePaymentResponse = CheckDuplicatePaymentResponses[keyof CheckDuplicatePaymentResponses];
+
+export type VerifyPaymentsData = {
+    body: BatchVerification;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/verify';
+};
+
+export type VerifyPaymentsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type VerifyPaymentsError = VerifyPaymentsErrors[keyof VerifyPaymentsErrors];
+
+export type VerifyPaymentsResponses = {
+    /**
+     * Successful Response
+     */
+    200: BatchVerificationResult;
+};
+
+export type VerifyPaymentsResponse = VerifyPaymentsResponses[keyof VerifyPaymentsResponses];
+
 export type GetPaymentData = {
     body?: never;
     path: {
@@ -2649,6 +3709,40 @@ export type GetPaymentResponses = {
 };
 
 export type GetPaymentResponse = GetPaymentResponses[keyof GetPaymentResponses];
+
+export type UpdatePaymentData = {
+    body: PaymentUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/{id}';
+};
+
+export type UpdatePaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdatePaymentError = UpdatePaymentErrors[keyof UpdatePaymentErrors];
+
+export type UpdatePaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: SubmittedPayment;
+};
+
+export type UpdatePaymentResponse = UpdatePaymentResponses[keyof UpdatePaymentResponses];
 
 export type VerifyPaymentData = {
     body: PaymentVerification;
@@ -2718,6 +3812,151 @@ export type RejectPaymentResponses = {
 
 export type RejectPaymentResponse = RejectPaymentResponses[keyof RejectPaymentResponses];
 
+export type ReversePaymentData = {
+    body: PaymentReversal;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/payments/{id}/reverse';
+};
+
+export type ReversePaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReversePaymentError = ReversePaymentErrors[keyof ReversePaymentErrors];
+
+export type ReversePaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentSummary;
+};
+
+export type ReversePaymentResponse = ReversePaymentResponses[keyof ReversePaymentResponses];
+
+export type ListAdvancesData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+    };
+    url: '/orgs/{orgId}/advances';
+};
+
+export type ListAdvancesErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListAdvancesError = ListAdvancesErrors[keyof ListAdvancesErrors];
+
+export type ListAdvancesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageAdvance;
+};
+
+export type ListAdvancesResponse = ListAdvancesResponses[keyof ListAdvancesResponses];
+
+export type UpdateAdvanceTargetsData = {
+    body: AdvanceTargetsUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/advances/{id}/targets';
+};
+
+export type UpdateAdvanceTargetsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateAdvanceTargetsError = UpdateAdvanceTargetsErrors[keyof UpdateAdvanceTargetsErrors];
+
+export type UpdateAdvanceTargetsResponses = {
+    /**
+     * Successful Response
+     */
+    200: Advance;
+};
+
+export type UpdateAdvanceTargetsResponse = UpdateAdvanceTargetsResponses[keyof UpdateAdvanceTargetsResponses];
+
+export type RefundAdvanceData = {
+    body: AdvanceRefund;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/advances/{id}/refund';
+};
+
+export type RefundAdvanceErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RefundAdvanceError = RefundAdvanceErrors[keyof RefundAdvanceErrors];
+
+export type RefundAdvanceResponses = {
+    /**
+     * Successful Response
+     */
+    201: DueSummary;
+};
+
+export type RefundAdvanceResponse = RefundAdvanceResponses[keyof RefundAdvanceResponses];
+
 export type ListDuesData = {
     body?: never;
     path: {
@@ -2738,11 +3977,31 @@ export type ListDuesData = {
         /**
          * State
          */
-        state?: 'open' | null;
+        state?: 'open' | 'overdue' | 'closed' | null;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * Counterparty
+         */
+        counterparty?: string | 'organization' | null;
         /**
          * Debtoruserid
          */
         debtorUserId?: string | null;
+        /**
+         * Creditoruserid
+         */
+        creditorUserId?: string | null;
+        /**
+         * Category
+         */
+        category?: DueCategory | null;
+        /**
+         * Order
+         */
+        order?: 'newest' | 'oldest';
     };
     url: '/orgs/{orgId}/dues';
 };
@@ -2794,6 +4053,462 @@ export type CreateDueResponses = {
 };
 
 export type CreateDueResponse = CreateDueResponses[keyof CreateDueResponses];
+
+export type CreateDueBatchData = {
+    body: DueBatchCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/dues/batch';
+};
+
+export type CreateDueBatchErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateDueBatchError = CreateDueBatchErrors[keyof CreateDueBatchErrors];
+
+export type CreateDueBatchResponses = {
+    /**
+     * Successful Response
+     */
+    201: DueBatch;
+};
+
+export type CreateDueBatchResponse = CreateDueBatchResponses[keyof CreateDueBatchResponses];
+
+export type GetDueData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/dues/{id}';
+};
+
+export type GetDueErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetDueError = GetDueErrors[keyof GetDueErrors];
+
+export type GetDueResponses = {
+    /**
+     * Successful Response
+     */
+    200: DueDetail;
+};
+
+export type GetDueResponse = GetDueResponses[keyof GetDueResponses];
+
+export type WaiveDueData = {
+    body: DueWaiver;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/dues/{id}/waive';
+};
+
+export type WaiveDueErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type WaiveDueError = WaiveDueErrors[keyof WaiveDueErrors];
+
+export type WaiveDueResponses = {
+    /**
+     * Successful Response
+     */
+    200: DueSummary;
+};
+
+export type WaiveDueResponse = WaiveDueResponses[keyof WaiveDueResponses];
+
+export type CreateWithdrawalData = {
+    body: WithdrawalCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/withdrawals';
+};
+
+export type CreateWithdrawalErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateWithdrawalError = CreateWithdrawalErrors[keyof CreateWithdrawalErrors];
+
+export type CreateWithdrawalResponses = {
+    /**
+     * Successful Response
+     */
+    201: DueSummary;
+};
+
+export type CreateWithdrawalResponse = CreateWithdrawalResponses[keyof CreateWithdrawalResponses];
+
+export type GetBalancesData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+    };
+    url: '/orgs/{orgId}/balances';
+};
+
+export type GetBalancesErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetBalancesError = GetBalancesErrors[keyof GetBalancesErrors];
+
+export type GetBalancesResponses = {
+    /**
+     * Successful Response
+     */
+    200: Balances;
+};
+
+export type GetBalancesResponse = GetBalancesResponses[keyof GetBalancesResponses];
+
+export type ListDebtorsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Sort
+         */
+        sort?: 'amount' | 'overdue' | 'name';
+    };
+    url: '/orgs/{orgId}/debtors';
+};
+
+export type ListDebtorsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListDebtorsError = ListDebtorsErrors[keyof ListDebtorsErrors];
+
+export type ListDebtorsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageDebtor;
+};
+
+export type ListDebtorsResponse = ListDebtorsResponses[keyof ListDebtorsResponses];
+
+export type GetCollectionSheetData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/collection-sheet';
+};
+
+export type GetCollectionSheetErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCollectionSheetError = GetCollectionSheetErrors[keyof GetCollectionSheetErrors];
+
+export type GetCollectionSheetResponses = {
+    /**
+     * Successful Response
+     */
+    200: CollectionSheet;
+};
+
+export type GetCollectionSheetResponse = GetCollectionSheetResponses[keyof GetCollectionSheetResponses];
+
+export type ListTransactionsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * From
+         */
+        from?: string | null;
+        /**
+         * To
+         */
+        to?: string | null;
+        /**
+         * Type
+         */
+        type?: 'received' | 'sent' | 'between_members' | 'reversal' | null;
+        /**
+         * Method
+         */
+        method?: PaymentMethod | null;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * Search
+         */
+        search?: string | null;
+    };
+    url: '/orgs/{orgId}/transactions';
+};
+
+export type ListTransactionsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListTransactionsError = ListTransactionsErrors[keyof ListTransactionsErrors];
+
+export type ListTransactionsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTransaction;
+};
+
+export type ListTransactionsResponse = ListTransactionsResponses[keyof ListTransactionsResponses];
+
+export type GetTransactionTotalsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * From
+         */
+        from?: string | null;
+        /**
+         * To
+         */
+        to?: string | null;
+        /**
+         * Type
+         */
+        type?: 'received' | 'sent' | 'between_members' | 'reversal' | null;
+        /**
+         * Method
+         */
+        method?: PaymentMethod | null;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * Search
+         */
+        search?: string | null;
+    };
+    url: '/orgs/{orgId}/transactions/totals';
+};
+
+export type GetTransactionTotalsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetTransactionTotalsError = GetTransactionTotalsErrors[keyof GetTransactionTotalsErrors];
+
+export type GetTransactionTotalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: TransactionTotals;
+};
+
+export type GetTransactionTotalsResponse = GetTransactionTotalsResponses[keyof GetTransactionTotalsResponses];
+
+export type ExportTransactionsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * From
+         */
+        from?: string | null;
+        /**
+         * To
+         */
+        to?: string | null;
+        /**
+         * Type
+         */
+        type?: 'received' | 'sent' | 'between_members' | 'reversal' | null;
+        /**
+         * Method
+         */
+        method?: PaymentMethod | null;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * Search
+         */
+        search?: string | null;
+    };
+    url: '/orgs/{orgId}/transactions.csv';
+};
+
+export type ExportTransactionsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportTransactionsError = ExportTransactionsErrors[keyof ExportTransactionsErrors];
+
+export type ExportTransactionsResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportTransactionsResponse = ExportTransactionsResponses[keyof ExportTransactionsResponses];
+
+export type ListActivityData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Resource
+         */
+        resource?: string | null;
+        /**
+         * Actoruserid
+         */
+        actorUserId?: string | null;
+    };
+    url: '/orgs/{orgId}/activity';
+};
+
+export type ListActivityErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListActivityError = ListActivityErrors[keyof ListActivityErrors];
+
+export type ListActivityResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageActivityEntry;
+};
+
+export type ListActivityResponse = ListActivityResponses[keyof ListActivityResponses];
 
 export type ListMembersData = {
     body?: never;

@@ -1,6 +1,7 @@
 """Keyset pagination: a page costs the same however deep it is."""
 
 import base64
+from collections.abc import Mapping
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -13,6 +14,10 @@ from mandali.core.errors import InvalidInputError
 from mandali.core.schemas import ApiModel
 
 Item = TypeVar("Item", bound=ApiModel)
+
+# Cursor values that PostgreSQL accepts.
+BigInt = Annotated[int, Field(ge=-(2**63), lt=2**63)]
+CursorText = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 
 
 class PageQuery(ApiModel):
@@ -48,13 +53,16 @@ async def fetch_page(
     query: PageQuery,
     *,
     is_descending: bool = True,
+    parameters: Mapping[str, object] | None = None,
 ) -> Page[Item]:
     """Run `statement`, whose column names are the field names of `item_type`."""
     if query.cursor:
         key, boundary = tuple_(*sort_key.columns), sort_key.decode_cursor(query.cursor)
         statement = statement.where(key < boundary if is_descending else key > boundary)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_key.columns]
-    result = await session.execute(statement.add_columns(*sort_key.labels).order_by(*ordering).limit(query.limit + 1))
+    result = await session.execute(
+        statement.add_columns(*sort_key.labels).order_by(*ordering).limit(query.limit + 1), parameters
+    )
     names, rows = list(result.keys()), result.all()
 
     next_cursor = None

@@ -1,13 +1,27 @@
 """Decides which dues a payment settles. Functions that write require the organization lock."""
 
-from collections.abc import Iterable, Sequence
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import case, select
+from sqlalchemy import any_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.ledger.models import HAS_ADVANCE, IS_OPEN, Allocation, Due, DueCategory, Payment
+from mandali.core.clock import get_now
+from mandali.ledger.models import (
+    HAS_ADVANCE,
+    IS_COUNTED,
+    IS_IN_EFFECT,
+    IS_OPEN,
+    REMAINING_PAISE,
+    Allocation,
+    Due,
+    DueCategory,
+    Payment,
+)
+from mandali.ledger.parameters import IDS, ORG_ID
 
+CONTRACT_CATEGORIES = {DueCategory.LOAN_PRINCIPAL, DueCategory.LOAN_INTEREST, DueCategory.CHIT_INSTALLMENT}
 CATEGORY_RANK = case(
     (Due.category == DueCategory.FINE, 0),
     (Due.category == DueCategory.LOAN_INTEREST, 1),
@@ -16,51 +30,60 @@ CATEGORY_RANK = case(
 )
 SETTLEMENT_ORDER = (Due.effective_date, CATEGORY_RANK, Due.created_at, Due.id)
 
-
-async def list_open_dues(
-    session: AsyncSession, org_id: UUID, debtor_user_id: UUID | None, creditor_user_id: UUID | None
-) -> Sequence[Due]:
-    dues = await session.scalars(
-        select(Due)
-        .where(Due.org_id == org_id, IS_OPEN)
-        .where(Due.debtor_user_id == debtor_user_id, Due.creditor_user_id == creditor_user_id)
-        .order_by(*SETTLEMENT_ORDER)
-    )
-    return dues.all()
+SELECT_DUES_OF_DEBTORS = (
+    select(Due).where(Due.org_id == ORG_ID, Due.debtor_user_id == any_(IDS), IS_OPEN).order_by(*SETTLEMENT_ORDER)
+)
+SELECT_DUES_BY_ID = select(Due).where(Due.org_id == ORG_ID, Due.id == any_(IDS))
+SELECT_ADVANCES = (
+    select(Payment)
+    .where(Payment.org_id == ORG_ID, Payment.payer_user_id == any_(IDS), HAS_ADVANCE)
+    .order_by(Payment.receipt_number)
+)
 
 
-def plan_allocations(available_paise: int, targets: Sequence[str], dues: Iterable[Due]) -> list[tuple[Due, int]]:
-    """Fill `dues` in the given order, skipping those outside `targets`. Changes nothing."""
-    shares = []
+async def load_payable_dues(
+    session: AsyncSession, org_id: UUID, payments: Collection[Payment]
+) -> dict[UUID, list[Due]]:
+    """Map each payment's id to the dues between its parties, in settlement order. A payout has only its own due."""
+    dues_by_parties = defaultdict(list)
+    if payer_ids := [payment.payer_user_id for payment in payments if payment.payer_user_id]:
+        for due in await session.scalars(SELECT_DUES_OF_DEBTORS, {"org_id": org_id, "ids": payer_ids}):
+            dues_by_parties[due.debtor_user_id, due.creditor_user_id].append(due)
+    named_dues = {}
+    if due_ids := [payment.due_id for payment in payments if payment.due_id]:
+        named_dues = {
+            due.id: due for due in await session.scalars(SELECT_DUES_BY_ID, {"org_id": org_id, "ids": due_ids})
+        }
+    return {
+        payment.id: [named_dues[payment.due_id]]
+        if payment.due_id
+        else dues_by_parties[payment.payer_user_id, payment.payee_user_id]
+        for payment in payments
+    }
+
+
+def matches_targets(targets: Sequence[str], due: Due) -> bool:
+    return not targets or due.category in targets or str(due.contract_id) in targets
+
+
+def accepts_advance(targets: Sequence[str], due: Due) -> bool:
+    """A loan or chit due takes an advance only if the advance names that loan or chit ticket."""
+    return str(due.contract_id) in targets if due.category in CONTRACT_CATEGORIES else matches_targets(targets, due)
+
+
+def plan_allocations(payment: Payment, dues: Iterable[Due]) -> list[tuple[Due, int]]:
+    """Fill `dues` in the given order, skipping those outside the payment's targets. Changes nothing."""
+    available_paise, shares = payment.remaining_paise, []
     for due in dues:
         share_paise = min(available_paise, due.open_paise)
-        if share_paise > 0 and (not targets or due.category in targets):
+        if share_paise > 0 and matches_targets(payment.allocation_targets, due):
             shares.append((due, share_paise))
             available_paise -= share_paise
     return shares
 
 
-async def allocate_payment(session: AsyncSession, payment: Payment) -> None:
-    dues = await list_open_dues(session, payment.org_id, payment.payer_user_id, payment.payee_user_id)
-    _settle_dues(session, payment, dues)
-
-
-async def allocate_advances(session: AsyncSession, org_id: UUID, member_user_id: UUID) -> None:
-    """Spend the member's advances, oldest first, on their open dues to the organization."""
-    advances = await session.scalars(
-        select(Payment)
-        .where(Payment.org_id == org_id, Payment.payer_user_id == member_user_id, HAS_ADVANCE)
-        .order_by(Payment.receipt_number)
-    )
-    if payments := advances.all():
-        dues = await list_open_dues(session, org_id, member_user_id, None)
-        for payment in payments:
-            _settle_dues(session, payment, dues)
-
-
-def _settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due]) -> None:
-    available_paise = payment.amount_paise - payment.allocated_paise
-    for due, share_paise in plan_allocations(available_paise, payment.allocation_targets, dues):
+def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due]) -> None:
+    for due, share_paise in plan_allocations(payment, dues):
         due.settled_paise += share_paise
         payment.allocated_paise += share_paise
         session.add(
@@ -68,3 +91,39 @@ def _settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due]) -
                 org_id=payment.org_id, id=uuid4(), payment_id=payment.id, due_id=due.id, amount_paise=share_paise
             )
         )
+
+
+async def allocate_advances(session: AsyncSession, org_id: UUID, member_user_ids: Collection[UUID]) -> None:
+    """Spend the members' advances, oldest first, on their open dues to the organization."""
+    advances = (await session.scalars(SELECT_ADVANCES, {"org_id": org_id, "ids": list(member_user_ids)})).all()
+    dues = await load_payable_dues(session, org_id, advances)
+    for advance in advances:
+        targets = advance.allocation_targets
+        settle_dues(session, advance, [due for due in dues[advance.id] if accepts_advance(targets, due)])
+
+
+async def allocate_between_members(session: AsyncSession, org_id: UUID, payer_id: UUID, payee_id: UUID) -> None:
+    """Spend what remains of the payments between two members on the dues that existed when each was verified."""
+    statement = (
+        select(Payment)
+        .where(Payment.org_id == org_id, Payment.payer_user_id == payer_id, Payment.payee_user_id == payee_id)
+        .where(IS_COUNTED, REMAINING_PAISE > 0)
+        .order_by(Payment.receipt_number)
+    )
+    payments = (await session.scalars(statement)).all()
+    dues = await load_payable_dues(session, org_id, payments)
+    for payment in payments:
+        verified_at = payment.verified_at
+        settle_dues(session, payment, [due for due in dues[payment.id] if verified_at and due.created_at < verified_at])
+
+
+async def release_allocations(session: AsyncSession, payment: Payment) -> None:
+    rows = await session.execute(
+        select(Allocation, Due)
+        .join(Due)
+        .where(Allocation.org_id == payment.org_id, Allocation.payment_id == payment.id, IS_IN_EFFECT)
+    )
+    for allocation, due in rows:
+        allocation.released_at = get_now()
+        due.settled_paise -= allocation.amount_paise
+        payment.allocated_paise -= allocation.amount_paise

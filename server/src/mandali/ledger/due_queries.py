@@ -5,10 +5,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.core.clock import get_today
+from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, SortKey, fetch_page
 from mandali.core.schemas import CalendarDate
-from mandali.ledger.due_schemas import DueQuery, DueSummary
+from mandali.ledger.access import can_read
+from mandali.ledger.due_schemas import Counterparty, DueQuery, DueSummary
 from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due
+from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import select_member_name
 
@@ -18,10 +22,12 @@ SELECT_DUE_SUMMARIES = select(
     select_member_name(Due.org_id, Due.debtor_user_id).label("debtor_display_name"),
     select_member_name(Due.org_id, Due.creditor_user_id).label("creditor_display_name"),
 )
+SELECT_DUE_SUMMARY = SELECT_DUE_SUMMARIES.where(Due.org_id == ORG_ID, Due.id == RECORD_ID)
 BY_DATE = SortKey(tuple[CalendarDate, UUID], Due.effective_date, Due.id)
 
 
-def is_due_party(user_id: UUID) -> ColumnElement[bool]:
+def is_due_party(party: Counterparty) -> ColumnElement[bool]:
+    user_id = None if party == "organization" else party
     return or_(Due.debtor_user_id == user_id, Due.creditor_user_id == user_id)
 
 
@@ -30,15 +36,31 @@ def is_due_visible_to(actor: Actor) -> ColumnElement[bool]:
     return is_in_organization if actor.is_admin else and_(is_in_organization, is_due_party(actor.user_id))
 
 
+async def load_due(session: AsyncSession, actor: Actor, due_id: UUID) -> Due:
+    due = await session.get(Due, (actor.org_id, due_id))
+    if due is None or not can_read(actor, due):
+        raise NotFoundError("Due", due_id)
+    return due
+
+
 async def summarize_due(session: AsyncSession, due: Due) -> DueSummary:
-    result = await session.execute(SELECT_DUE_SUMMARIES.where(Due.org_id == due.org_id, Due.id == due.id))
+    result = await session.execute(SELECT_DUE_SUMMARY, {"org_id": due.org_id, "record_id": due.id})
     return DueSummary.model_validate(result.one())
 
 
 async def list_dues(session: AsyncSession, actor: Actor, query: DueQuery) -> Page[DueSummary]:
-    statement = SELECT_DUE_SUMMARIES.where(is_due_visible_to(actor))
-    if query.state == "open":
-        statement = statement.where(IS_OPEN)
+    conditions = [is_due_party(party) for party in (query.member_user_id, query.counterparty) if party]
     if query.debtor_user_id:
-        statement = statement.where(Due.debtor_user_id == query.debtor_user_id)
-    return await fetch_page(session, statement, DueSummary, BY_DATE, query)
+        conditions.append(Due.debtor_user_id == query.debtor_user_id)
+    if query.creditor_user_id:
+        conditions.append(Due.creditor_user_id == query.creditor_user_id)
+    if query.category:
+        conditions.append(Due.category == query.category)
+    if query.state == "closed":
+        conditions.append(OPEN_PAISE == 0)
+    if query.state == "overdue":
+        conditions.append(Due.due_date < get_today(actor.organization.time_zone))
+    statement = SELECT_DUE_SUMMARIES.where(is_due_visible_to(actor), *conditions)
+    if query.state in ("open", "overdue"):
+        statement = statement.where(IS_OPEN)
+    return await fetch_page(session, statement, DueSummary, BY_DATE, query, is_descending=query.order == "newest")

@@ -1,16 +1,21 @@
+"""Creates single dues."""
+
+from datetime import date
+from uuid import UUID
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
 from mandali.core.clock import get_today
 from mandali.core.errors import ConflictError, InvalidInputError
 from mandali.core.schemas import hash_request
+from mandali.ledger.access import publish_record
 from mandali.ledger.allocation import allocate_advances
 from mandali.ledger.due_queries import summarize_due
 from mandali.ledger.due_schemas import DueCreate, DueSummary
 from mandali.ledger.models import Due, DueCategory
 from mandali.organizations.access import Actor, lock_organization, require_admin
-from mandali.organizations.directory import list_reader_ids, require_members
-from mandali.realtime.service import publish_change
+from mandali.organizations.directory import require_members
 
 # The other categories are created only by their own features.
 MANUAL_CATEGORIES = {DueCategory.SAVINGS, DueCategory.FEE, DueCategory.FINE, DueCategory.OTHER}
@@ -20,12 +25,52 @@ async def create_due(session: AsyncSession, actor: Actor, request: DueCreate) ->
     """Idempotent: the same creator repeating the same request gets the stored due."""
     _check_request(actor, request)
     await lock_organization(session, actor.org_id)
-    due = await session.get(Due, (actor.org_id, request.id))
+    due = await find_repeated_due(session, actor, request.id, hash_request(request))
     if due is None:
-        due = await _insert_due(session, actor, request)
-    elif due.created_by != actor.user_id or due.request_hash != hash_request(request):
-        raise ConflictError("id_conflict", f"id {request.id} belongs to a different due.")
+        due = Due(**request.model_dump(by_alias=False), request_hash=hash_request(request))
+        await require_members(session, actor.org_id, [user_id for user_id in due.party_ids if user_id])
+        await insert_due(session, actor, due)
     return await summarize_due(session, due)
+
+
+async def find_repeated_due(session: AsyncSession, actor: Actor, due_id: UUID, request_hash: bytes) -> Due | None:
+    due = await session.get(Due, (actor.org_id, due_id))
+    if due is not None:
+        check_same_request(actor, due, request_hash)
+    return due
+
+
+def check_same_request(actor: Actor, due: Due, request_hash: bytes) -> None:
+    if due.created_by != actor.user_id or due.request_hash != request_hash:
+        raise ConflictError("id_conflict", f"id {due.batch_id or due.id} belongs to a different request.")
+
+
+def check_category(category: DueCategory, creditor_user_id: UUID | None) -> None:
+    if category not in ({DueCategory.OTHER} if creditor_user_id else MANUAL_CATEGORIES):
+        raise InvalidInputError("due_category_invalid", f"category {category} is invalid for these parties.")
+
+
+def get_effective_date(actor: Actor, due_date: date | None) -> date:
+    return due_date or get_today(actor.organization.time_zone)
+
+
+async def insert_due(session: AsyncSession, actor: Actor, due: Due) -> None:
+    """Store `due` as created by `actor`, and spend its debtor's advances. Requires the organization lock."""
+    due.org_id = actor.org_id
+    due.created_by = actor.user_id
+    due.effective_date = get_effective_date(actor, due.due_date)
+    session.add(due)
+    record_action(
+        session,
+        actor.org_id,
+        actor.user_id,
+        "due.created",
+        due.id,
+        new_values={"amountPaise": due.amount_paise, "category": due.category},
+    )
+    if due.debtor_user_id and due.creditor_user_id is None:
+        await allocate_advances(session, actor.org_id, [due.debtor_user_id])
+    await publish_record(session, due)
 
 
 def _check_request(actor: Actor, request: DueCreate) -> None:
@@ -34,24 +79,4 @@ def _check_request(actor: Actor, request: DueCreate) -> None:
         require_admin(actor)
     if request.debtor_user_id == request.creditor_user_id:
         raise InvalidInputError("counterparty_invalid", "debtorUserId and creditorUserId must differ.")
-    if request.category not in ({DueCategory.OTHER} if request.creditor_user_id else MANUAL_CATEGORIES):
-        raise InvalidInputError("due_category_invalid", f"category {request.category} is invalid for these parties.")
-
-
-async def _insert_due(session: AsyncSession, actor: Actor, request: DueCreate) -> Due:
-    party_ids = [user_id for user_id in (request.debtor_user_id, request.creditor_user_id) if user_id]
-    await require_members(session, actor.org_id, party_ids)
-    due = Due(
-        **request.model_dump(by_alias=False),
-        org_id=actor.org_id,
-        request_hash=hash_request(request),
-        effective_date=request.due_date or get_today(actor.organization.time_zone),
-        created_by=actor.user_id,
-    )
-    session.add(due)
-    new_values = request.model_dump(mode="json", include={"amount_paise", "category"})
-    record_action(session, actor.org_id, actor.user_id, "due.created", due.id, new_values=new_values)
-    if request.creditor_user_id is None:
-        await allocate_advances(session, actor.org_id, request.debtor_user_id)
-    publish_change(session, actor.org_id, "due", due.id, await list_reader_ids(session, actor.org_id, party_ids))
-    return due
+    check_category(request.category, request.creditor_user_id)

@@ -1,16 +1,25 @@
+"""Finds the other payments that may record the same transfer."""
+
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, case, exists, or_, select
+from sqlalchemy import ColumnElement, FromClause, and_, bindparam, case, func, literal_column, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.core.clock import get_day_start, to_local_date
-from mandali.core.settings import Settings
 from mandali.ledger.models import Payment, PaymentStatus
-from mandali.ledger.payment_queries import SELECT_SUMMARIES
-from mandali.ledger.payment_schemas import DuplicatePayment, DuplicateReason, PaymentSummary
-from mandali.media.signed_urls import sign_image
+from mandali.ledger.parameters import ORG_ID, RECORD_ID
+from mandali.ledger.payment_schemas import DuplicateReason
+from mandali.organizations.models import Organization
 
 MAX_LISTED_DUPLICATES = 5
+# Longer than any local day, so that an index narrows the rows whose local dates are compared.
+DAY_BOUND = timedelta(hours=26)
+MATCHED_COLUMN_NAMES = (
+    *("org_id", "id", "payer_user_id", "payee_user_id"),
+    *("amount_paise", "paid_at", "reference_key", "image_hash"),
+)
+
+PAYMENTS = Payment.__table__
+OTHER = PAYMENTS.alias("other")
 
 
 def to_reference_key(reference_id: str | None) -> str | None:
@@ -18,54 +27,60 @@ def to_reference_key(reference_id: str | None) -> str | None:
     return "".join((reference_id or "").split()).upper() or None
 
 
-async def has_duplicate(session: AsyncSession, payment: Payment, time_zone: str) -> bool:
-    return bool(await session.scalar(select(exists().where(_is_duplicate_of(payment, time_zone)))))
-
-
-async def list_duplicates(
-    session: AsyncSession, settings: Settings, payment: Payment, time_zone: str
-) -> list[DuplicatePayment]:
-    """For admins only: the result shows other members' payments."""
-    reason = case(*((match, name) for name, match in _get_matches(payment, time_zone).items()))
-    rows = await session.execute(
-        SELECT_SUMMARIES.add_columns(reason.label("duplicate_reason"))
-        .where(_is_duplicate_of(payment, time_zone))
-        .order_by(Payment.created_at)
-        .limit(MAX_LISTED_DUPLICATES)
+def _list_matches(subject: FromClause) -> list[tuple[DuplicateReason, ColumnElement[bool]]]:
+    """List the ways in which `OTHER` can duplicate `subject`. Each can be answered from one index."""
+    this, other = subject.c, OTHER.c
+    time_zone = (
+        select(Organization.time_zone).where(Organization.id == this.org_id).correlate(subject).scalar_subquery()
+    )
+    is_candidate = and_(
+        other.org_id == this.org_id,
+        other.id.is_distinct_from(this.id),
+        other.status != PaymentStatus.REJECTED,
+        other.reversed_at.is_(None),
+    )
+    has_same_details = and_(
+        this.reference_key.is_(None),
+        other.amount_paise == this.amount_paise,
+        other.paid_at.between(this.paid_at - DAY_BOUND, this.paid_at + DAY_BOUND),
+        func.date(func.timezone(time_zone, other.paid_at)) == func.date(func.timezone(time_zone, this.paid_at)),
+    )
+    has_same_payer = and_(
+        other.payer_user_id == this.payer_user_id, other.payee_user_id.is_not_distinct_from(this.payee_user_id)
+    )
+    is_same_payout = and_(
+        this.payer_user_id.is_(None), other.payer_user_id.is_(None), other.payee_user_id == this.payee_user_id
     )
     return [
-        DuplicatePayment(
-            reason=row.duplicate_reason,
-            payment=PaymentSummary.model_validate(row),
-            image=sign_image(settings, row.image_key) if row.image_key else None,
-        )
-        for row in rows
+        ("reference", and_(is_candidate, other.reference_key == this.reference_key)),
+        ("image", and_(is_candidate, other.image_hash == this.image_hash)),
+        ("details", and_(is_candidate, has_same_details, has_same_payer)),
+        ("details", and_(is_candidate, has_same_details, is_same_payout)),
     ]
 
 
-def _is_duplicate_of(payment: Payment, time_zone: str) -> ColumnElement[bool]:
-    return and_(
-        Payment.org_id == payment.org_id,
-        Payment.id != payment.id,
-        Payment.status != PaymentStatus.REJECTED,
-        Payment.reversed_at.is_(None),
-        or_(*_get_matches(payment, time_zone).values()),
+def _has_duplicate(subject: FromClause) -> ColumnElement[bool]:
+    # Scalar subqueries, since PostgreSQL may answer a correlated EXISTS by hashing the whole table.
+    lookups = (
+        select(true()).select_from(OTHER).where(match).limit(literal_column("1")).correlate(subject).scalar_subquery()
+        for _, match in _list_matches(subject)
     )
+    return func.coalesce(*lookups, False)
 
 
-def _get_matches(payment: Payment, time_zone: str) -> dict[DuplicateReason, ColumnElement[bool]]:
-    matches: dict[DuplicateReason, ColumnElement[bool]] = {}
-    if payment.reference_key:
-        matches["reference"] = Payment.reference_key == payment.reference_key
-    if payment.image_hash:
-        matches["image"] = Payment.image_hash == payment.image_hash
-    if not payment.reference_key:
-        day = to_local_date(payment.paid_at, time_zone)
-        matches["details"] = and_(
-            Payment.payer_user_id == payment.payer_user_id,
-            Payment.payee_user_id == payment.payee_user_id,
-            Payment.amount_paise == payment.amount_paise,
-            Payment.paid_at >= get_day_start(day, time_zone),
-            Payment.paid_at < get_day_start(day + timedelta(days=1), time_zone),
-        )
-    return matches
+HAS_DUPLICATE = _has_duplicate(PAYMENTS)
+DRAFT = select(*(bindparam(name, type_=PAYMENTS.c[name].type).label(name) for name in MATCHED_COLUMN_NAMES)).subquery()
+SELECT_DRAFT_HAS_DUPLICATE = select(_has_duplicate(DRAFT)).select_from(DRAFT)
+SELECT_DUPLICATES = (
+    select(OTHER.c.id, case(*((match, reason) for reason, match in _list_matches(PAYMENTS))))
+    .join_from(PAYMENTS, OTHER, or_(*(match for _, match in _list_matches(PAYMENTS))))
+    .where(Payment.org_id == ORG_ID, Payment.id == RECORD_ID)
+    .order_by(OTHER.c.created_at)
+    .limit(MAX_LISTED_DUPLICATES)
+)
+
+
+async def has_duplicate(session: AsyncSession, draft: Payment) -> bool:
+    """Check a payment that is not stored."""
+    parameters = {name: getattr(draft, name) for name in MATCHED_COLUMN_NAMES}
+    return bool(await session.scalar(SELECT_DRAFT_HAS_DUPLICATE, parameters))

@@ -67,6 +67,7 @@ HAS_ADVANCE = text(
     f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL"
     " AND payments.allocated_paise + payments.refunded_paise < payments.amount_paise"
 )
+IS_SUBMITTED = text("payments.status = 'submitted'")
 IS_OPEN = text("dues.settled_paise + dues.waived_paise < dues.amount_paise")
 
 
@@ -157,10 +158,14 @@ class Payment(Base):
         return [self.payer_user_id, self.payee_user_id]
 
     @property
+    def is_counted(self) -> bool:
+        return self.status is PaymentStatus.VERIFIED and self.reversed_at is None
+
+    @property
     def remaining_paise(self) -> int:
         return self.amount_paise - self.allocated_paise - self.refunded_paise
 
-    def advance_version(self) -> None:
+    def increment_version(self) -> None:
         self.version += 1
         self.updated_at = get_now()
 

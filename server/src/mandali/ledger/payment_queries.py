@@ -1,28 +1,62 @@
 """Reads payments as the caller may see them."""
 
+from collections.abc import Collection
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnCollection, ColumnElement, Select, and_, any_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.accounts.models import User
 from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, SortKey, fetch_page
 from mandali.core.schemas import Instant
-from mandali.ledger.models import Payment
-from mandali.ledger.payment_schemas import PaymentQuery, PaymentSummary
+from mandali.core.settings import Settings
+from mandali.ledger.access import can_read
+from mandali.ledger.due_schemas import Counterparty
+from mandali.ledger.duplicates import HAS_DUPLICATE, PAYMENTS, to_reference_key
+from mandali.ledger.models import Payment, PaymentStatus
+from mandali.ledger.parameters import IDS, ORG_ID
+from mandali.ledger.payment_schemas import PaymentListItem, PaymentQuery, PaymentSummary, SubmittedPayment
+from mandali.ledger.review import list_review_flags
+from mandali.media.signed_urls import sign_image
 from mandali.organizations.access import Actor
-from mandali.organizations.directory import select_member_name
+from mandali.organizations.directory import MEMBER_NAME, select_member_name
+from mandali.organizations.models import Membership
 
-SELECT_SUMMARIES = select(
-    *(column for column in Payment.__table__.columns if column.name in PaymentSummary.model_fields),
+PaymentColumns = ColumnCollection[str, Any]
+MAX_SEARCHED_DIGIT_COUNT = 9
+
+SUMMARY_COLUMNS = [column for column in PAYMENTS.columns if column.name in PaymentSummary.model_fields]
+DISPLAY_NAMES = (
     select_member_name(Payment.org_id, Payment.payer_user_id).label("payer_display_name"),
     select_member_name(Payment.org_id, Payment.payee_user_id).label("payee_display_name"),
 )
+SELECT_SUMMARIES = select(*SUMMARY_COLUMNS, *DISPLAY_NAMES)
+SELECT_RECORDS = select(Payment, *DISPLAY_NAMES, HAS_DUPLICATE).where(Payment.org_id == ORG_ID, Payment.id == any_(IDS))
 BY_PAID_AT = SortKey(tuple[Instant, UUID], Payment.paid_at, Payment.id)
 
 
-def is_party(user_id: UUID) -> ColumnElement[bool]:
-    return or_(Payment.payer_user_id == user_id, Payment.payee_user_id == user_id)
+class PaymentRecord(NamedTuple):
+    """A payment with everything that its responses need, so that a write can answer without reading again."""
+
+    payment: Payment
+    payer_display_name: str | None
+    payee_display_name: str | None
+    has_duplicate: bool
+
+    def summarize(self) -> SubmittedPayment:
+        return SubmittedPayment(
+            **{column.name: getattr(self.payment, column.name) for column in SUMMARY_COLUMNS},
+            payer_display_name=self.payer_display_name,
+            payee_display_name=self.payee_display_name,
+            has_duplicate=self.has_duplicate,
+        )
+
+
+def is_party(party: Counterparty, columns: PaymentColumns = PAYMENTS.c) -> ColumnElement[bool]:
+    user_id = None if party == "organization" else party
+    return or_(columns.payer_user_id == user_id, columns.payee_user_id == user_id)
 
 
 def is_visible_to(actor: Actor) -> ColumnElement[bool]:
@@ -30,22 +64,69 @@ def is_visible_to(actor: Actor) -> ColumnElement[bool]:
     return is_in_organization if actor.is_admin else and_(is_in_organization, is_party(actor.user_id))
 
 
-async def load_payment(session: AsyncSession, actor: Actor, payment_id: UUID) -> Payment:
-    payment = await session.scalar(select(Payment).where(is_visible_to(actor), Payment.id == payment_id))
-    if payment is None:
+def matches_search(org_id: UUID, search: str, columns: PaymentColumns = PAYMENTS.c) -> ColumnElement[bool]:
+    """Match part of a party's name, the note or the reference, or a whole receipt number or rupee amount."""
+    member_ids = (
+        select(Membership.user_id)
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.org_id == org_id, MEMBER_NAME.icontains(search, autoescape=True))
+    )
+    matches = [
+        columns.payer_user_id.in_(member_ids),
+        columns.payee_user_id.in_(member_ids),
+        columns.note.icontains(search, autoescape=True),
+        columns.reference_key.contains(to_reference_key(search), autoescape=True),
+    ]
+    digits = search.replace(",", "")
+    if digits.isdecimal() and len(digits) <= MAX_SEARCHED_DIGIT_COUNT:
+        matches += [columns.receipt_number == int(digits), columns.amount_paise == int(digits) * 100]
+    return or_(*matches)
+
+
+async def load_records(session: AsyncSession, org_id: UUID, payment_ids: Collection[UUID]) -> dict[UUID, PaymentRecord]:
+    """Does not check who may read them."""
+    if not payment_ids:
+        return {}
+    rows = await session.execute(SELECT_RECORDS, {"org_id": org_id, "ids": list(payment_ids)})
+    return {row.Payment.id: PaymentRecord(*row) for row in rows}
+
+
+async def load_record(session: AsyncSession, actor: Actor, payment_id: UUID) -> PaymentRecord:
+    record = (await load_records(session, actor.org_id, [payment_id])).get(payment_id)
+    if record is None or not can_read(actor, record.payment):
         raise NotFoundError("Payment", payment_id)
-    return payment
+    return record
 
 
-async def summarize_payment(session: AsyncSession, payment: Payment) -> PaymentSummary:
-    result = await session.execute(SELECT_SUMMARIES.where(Payment.org_id == payment.org_id, Payment.id == payment.id))
-    return PaymentSummary.model_validate(result.one())
+async def load_payment(session: AsyncSession, actor: Actor, payment_id: UUID) -> Payment:
+    return (await load_record(session, actor, payment_id)).payment
 
 
 async def list_payments(session: AsyncSession, actor: Actor, query: PaymentQuery) -> Page[PaymentSummary]:
-    statement = SELECT_SUMMARIES.where(is_visible_to(actor))
+    statement, is_descending = _select_payments(actor, query), query.order == "newest"
+    return await fetch_page(session, statement, PaymentSummary, BY_PAID_AT, query, is_descending=is_descending)
+
+
+async def list_payment_items(
+    session: AsyncSession, settings: Settings, actor: Actor, query: PaymentQuery
+) -> Page[PaymentListItem]:
+    """List payments with their thumbnails and review flags."""
+    statement, is_descending = _select_payments(actor, query), query.order == "newest"
+    page = await fetch_page(session, statement, PaymentListItem, BY_PAID_AT, query, is_descending=is_descending)
+    review_ids = [item.id for item in page.items if actor.is_admin and item.status is PaymentStatus.SUBMITTED]
+    records = await load_records(session, actor.org_id, review_ids)
+    for item in page.items:
+        if item.image_key:
+            item.image = sign_image(settings, item.image_key)
+        if record := records.get(item.id):
+            item.review_flags = list_review_flags(record.payment, record.has_duplicate)
+    return page
+
+
+def _select_payments(actor: Actor, query: PaymentQuery) -> Select[*tuple[Any, ...]]:
+    conditions = [is_party(party) for party in (query.member_user_id, query.counterparty) if party]
     if query.status:
-        statement = statement.where(Payment.status == query.status)
-    return await fetch_page(
-        session, statement, PaymentSummary, BY_PAID_AT, query, is_descending=query.order == "newest"
-    )
+        conditions.append(Payment.status == query.status)
+    if query.search:
+        conditions.append(matches_search(actor.org_id, query.search))
+    return SELECT_SUMMARIES.where(is_visible_to(actor), *conditions)

@@ -6,12 +6,27 @@ from pydantic import Field
 
 from mandali.core.pagination import PageQuery
 from mandali.core.schemas import AmountPaise, ApiModel, Instant, Note, Reason, Version, limit_text
-from mandali.ledger.due_schemas import DueShare
+from mandali.ledger.due_schemas import Counterparty, DueShare
 from mandali.ledger.models import Direction, DueCategory, PaymentMethod, PaymentStatus
+from mandali.ledger.timeline import TimelineEntry
 from mandali.media.schemas import SignedImage
+
+MAX_BATCH_PAYMENT_COUNT = 200
 
 PartyName = Annotated[str, limit_text(120)]
 DuplicateReason = Literal["reference", "image", "details"]
+ReviewFlag = Literal["duplicate", "amount_mismatch", "receipt_failed", "receipt_pending"]
+VerificationOutcome = Literal[
+    "verified",
+    "not_found",
+    "payment_changed",
+    "other_admin_required",
+    "payout_exceeds_due",
+    "duplicate_unconfirmed",
+    "review_required",
+]
+SearchText = Annotated[str, limit_text(100)]
+AllocationTargets = Annotated[list[DueCategory], Field(max_length=20)]
 
 
 class RecognizedText(ApiModel):
@@ -22,20 +37,53 @@ class RecognizedText(ApiModel):
     outcome: Literal["success", "failed", "pending"] | None = None
 
 
-class PaymentCreate(ApiModel):
-    id: UUID
+class MatchedFields(ApiModel):
+    """The fields by which payments are compared. Only an admin can name another member in `memberUserId`."""
+
     direction: Direction
+    member_user_id: UUID | None = None
     counterparty_user_id: UUID | None = None
     amount_paise: AmountPaise
-    method: PaymentMethod = PaymentMethod.UPI
     reference_id: Annotated[str, limit_text(64)] | None = None
     paid_at: Instant
     image_key: UUID | None = None
+
+
+class DuplicateCheck(MatchedFields):
+    """`id` is the payment that is being edited, which is not its own duplicate."""
+
+    id: UUID | None = None
+
+
+class DuplicateCheckResult(ApiModel):
+    has_duplicate: bool
+
+
+class PaymentFields(MatchedFields):
+    """`dueId` names the due that a `from_org` payment pays."""
+
+    method: PaymentMethod = PaymentMethod.UPI
+    due_id: UUID | None = None
     ocr_raw: RecognizedText | None = None
     payer_name: PartyName | None = None
     payee_name: PartyName | None = None
     note: Note | None = None
-    allocation_targets: list[DueCategory] = Field(default_factory=list, max_length=20)
+    allocation_targets: AllocationTargets = Field(default_factory=list)
+
+
+class PaymentCreate(PaymentFields):
+    id: UUID
+
+
+class PaymentUpdate(PaymentFields):
+    """Replaces every field, except that an omitted `memberUserId` is kept. A rejected payment is submitted again.
+
+    `status` and `version` are those that the editor saw. `version` tells that rejection from a later one.
+    """
+
+    updated_at: Instant
+    status: PaymentStatus
+    version: Version | None = None
 
 
 class PaymentVerification(ApiModel):
@@ -48,8 +96,38 @@ class PaymentRejection(ApiModel):
     reason: Reason
 
 
+class PaymentReversal(PaymentRejection):
+    pass
+
+
+class PaymentVersion(ApiModel):
+    id: UUID
+    version: Version
+
+
+class BatchVerification(ApiModel):
+    payments: list[PaymentVersion] = Field(min_length=1, max_length=MAX_BATCH_PAYMENT_COUNT)
+
+
+class BatchVerificationItem(ApiModel):
+    """Every outcome but `verified` is also an error code. `review_required` means that the receipt is flagged."""
+
+    id: UUID
+    outcome: VerificationOutcome
+    receipt_number: int | None
+
+
+class BatchVerificationResult(ApiModel):
+    items: list[BatchVerificationItem]
+
+
 class PaymentQuery(PageQuery):
+    """`memberUserId` and `counterparty` each match either side."""
+
     status: PaymentStatus | None = None
+    member_user_id: UUID | None = None
+    counterparty: Counterparty | None = None
+    search: SearchText | None = None
     order: Literal["newest", "oldest"] = "newest"
 
 
@@ -87,11 +165,11 @@ class SubmittedPayment(PaymentSummary):
     has_duplicate: bool
 
 
-class TimelineEntry(ApiModel):
-    action: str
-    actor_name: str | None
-    reason: str | None
-    created_at: datetime
+class PaymentListItem(PaymentSummary):
+    """Only admins get `reviewFlags`, and only for submitted payments."""
+
+    image: SignedImage | None = None
+    review_flags: list[ReviewFlag] = Field(default_factory=list)
 
 
 class DuplicatePayment(ApiModel):
@@ -109,4 +187,11 @@ class PaymentDetail(SubmittedPayment):
     allocations: list[DueShare]
     duplicates: list[DuplicatePayment]
     timeline: list[TimelineEntry]
+    review_flags: list[ReviewFlag]
+    due_id: UUID | None
+    advance_paise: int
+    refunded_paise: int
+    verified_at: datetime | None
     can_verify: bool
+    can_edit: bool
+    can_reverse: bool

@@ -4,7 +4,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Uuid, and_, bindparam, cast, func, or_, select, true
+from sqlalchemy import BigInteger, ColumnElement, and_, bindparam, cast, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import ColumnExpressionArgument, SQLColumnExpression
 
@@ -21,6 +21,7 @@ from mandali.ledger.models import (
     Payment,
     PaymentStatus,
 )
+from mandali.ledger.parameters import ORG_ID, USER_ID
 from mandali.organizations.models import Organization
 
 CHART_MONTH_COUNT = 6
@@ -67,7 +68,6 @@ def _join_single_rows(*statements: Any) -> Any:
     return joined
 
 
-ORG_ID, USER_ID = bindparam("org_id", type_=Uuid()), bindparam("user_id", type_=Uuid())
 IS_PAYER, IS_PAYEE = Payment.payer_user_id == USER_ID, Payment.payee_user_id == USER_ID
 IS_DEBTOR, IS_CREDITOR = Due.debtor_user_id == USER_ID, Due.creditor_user_id == USER_ID
 IS_TO_ORGANIZATION = Payment.payee_user_id.is_(None)

@@ -1,6 +1,7 @@
-"""An admin's decision on a submitted payment."""
+"""An admin's decision on submitted payments."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -8,36 +9,121 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now
-from mandali.core.errors import ConflictError, ForbiddenError
-from mandali.ledger.allocation import allocate_payment
-from mandali.ledger.duplicates import has_duplicate
-from mandali.ledger.models import Payment, PaymentStatus
-from mandali.ledger.payment_queries import load_payment, summarize_payment
-from mandali.ledger.payment_schemas import PaymentRejection, PaymentSummary, PaymentVerification
+from mandali.core.errors import ConflictError, DomainError, ForbiddenError
+from mandali.ledger.access import Audience, has_impartial_admin, load_audience, publish_record
+from mandali.ledger.allocation import load_payable_dues, settle_dues
+from mandali.ledger.models import Due, Payment, PaymentStatus
+from mandali.ledger.parameters import ORG_ID
+from mandali.ledger.payment_queries import PaymentRecord, load_record, load_records
+from mandali.ledger.payment_schemas import (
+    BatchVerification,
+    BatchVerificationItem,
+    BatchVerificationResult,
+    PaymentRejection,
+    PaymentSummary,
+    PaymentVerification,
+)
+from mandali.ledger.review import list_review_flags
 from mandali.organizations.access import Actor, lock_organization
-from mandali.organizations.directory import list_admin_ids, list_reader_ids
-from mandali.realtime.service import publish_change
+
+SELECT_LAST_RECEIPT_NUMBER = select(func.max(Payment.receipt_number)).where(Payment.org_id == ORG_ID)
+
+
+@dataclass
+class VerificationState:
+    """All that verifying some payments reads, so that the statement count does not grow with them."""
+
+    audience: Audience
+    dues_by_payment_id: dict[UUID, list[Due]]
+    last_receipt_number: int
 
 
 async def verify_payment(
     session: AsyncSession, actor: Actor, payment_id: UUID, request: PaymentVerification
 ) -> PaymentSummary:
     await lock_organization(session, actor.org_id)
-    payment = await load_payment(session, actor, payment_id)
-    if _is_repeated_decision(payment, PaymentStatus.VERIFIED, request.version):
-        return await summarize_payment(session, payment)
-    _check_undecided(payment, request.version)
-    if await needs_other_admin(session, actor, payment.party_ids):
-        raise ForbiddenError("other_admin_required", f"The caller is a party to payment {payment_id}.")
-    is_duplicate = await has_duplicate(session, payment, actor.organization.time_zone)
-    if is_duplicate and not request.confirm_duplicate:
-        raise ConflictError("duplicate_unconfirmed", f"Payment {payment_id} has a duplicate; set confirmDuplicate.")
+    record = await load_record(session, actor, payment_id)
+    state = await _load_state(session, actor, [record])
+    _verify_record(session, actor, state, record, request)
+    return record.summarize()
 
-    last_number = await session.scalar(select(func.max(Payment.receipt_number)).where(Payment.org_id == actor.org_id))
-    payment.receipt_number = (last_number or 0) + 1
+
+async def verify_payments(session: AsyncSession, actor: Actor, request: BatchVerification) -> BatchVerificationResult:
+    """Verify the unflagged payments in the given order, and report why each other one was skipped."""
+    await lock_organization(session, actor.org_id)
+    records = await load_records(session, actor.org_id, [item.id for item in request.payments])
+    state = await _load_state(session, actor, list(records.values()))
+    items = []
+    for item in request.payments:
+        record, outcome, receipt_number = records.get(item.id), "not_found", None
+        if record:
+            try:
+                _check_receipt_unflagged(record.payment)
+                _verify_record(session, actor, state, record, PaymentVerification(version=item.version))
+                outcome, receipt_number = "verified", record.payment.receipt_number
+            except DomainError as error:
+                outcome = error.code
+        items.append(BatchVerificationItem(id=item.id, outcome=outcome, receipt_number=receipt_number))
+    return BatchVerificationResult(items=items)
+
+
+async def reject_payment(
+    session: AsyncSession, actor: Actor, payment_id: UUID, request: PaymentRejection
+) -> PaymentSummary:
+    await lock_organization(session, actor.org_id)
+    record = await load_record(session, actor, payment_id)
+    payment = record.payment
+    if not _is_repeated_decision(payment, PaymentStatus.REJECTED, request.version):
+        check_unchanged(payment, PaymentStatus.SUBMITTED, request.version)
+        payment.status = PaymentStatus.REJECTED
+        payment.reason = request.reason
+        payment.increment_version()
+        record_action(
+            session,
+            actor.org_id,
+            actor.user_id,
+            "payment.rejected",
+            payment.id,
+            new_values={"amountPaise": payment.amount_paise},
+            reason=request.reason,
+        )
+        await publish_record(session, payment)
+    return record.summarize()
+
+
+def check_unchanged(payment: Payment, status: PaymentStatus, version: int) -> None:
+    if payment.status is not status or payment.version != version or payment.reversed_at:
+        raise ConflictError(
+            "payment_changed",
+            f"Payment {payment.id} is {payment.status} at version {payment.version}; version {version} was sent.",
+        )
+
+
+async def _load_state(session: AsyncSession, actor: Actor, records: Sequence[PaymentRecord]) -> VerificationState:
+    payments = [record.payment for record in records]
+    return VerificationState(
+        audience=await load_audience(session, actor.org_id, payments),
+        dues_by_payment_id=await load_payable_dues(session, actor.org_id, payments),
+        last_receipt_number=await session.scalar(SELECT_LAST_RECEIPT_NUMBER, {"org_id": actor.org_id}) or 0,
+    )
+
+
+def _verify_record(
+    session: AsyncSession, actor: Actor, state: VerificationState, record: PaymentRecord, request: PaymentVerification
+) -> None:
+    """Changes nothing if it raises."""
+    payment = record.payment
+    if _is_repeated_decision(payment, PaymentStatus.VERIFIED, request.version):
+        return
+    _check_verifiable(actor, state, record, request)
+    state.last_receipt_number += 1
+    payment.status = PaymentStatus.VERIFIED
+    payment.receipt_number = state.last_receipt_number
     payment.verified_by = actor.user_id
+    payment.verified_at = get_now()
     payment.is_self_verified = actor.user_id in payment.party_ids
-    _set_status(payment, PaymentStatus.VERIFIED)
+    payment.increment_version()
+    settle_dues(session, payment, state.dues_by_payment_id[payment.id])
     record_action(
         session,
         actor.org_id,
@@ -46,54 +132,30 @@ async def verify_payment(
         payment.id,
         new_values={
             "amountPaise": payment.amount_paise,
-            "isSelfVerified": payment.is_self_verified,
-            "isDuplicateConfirmed": is_duplicate,
+            "isSelfDecided": payment.is_self_verified,
+            "isDuplicateConfirmed": record.has_duplicate,
         },
     )
-    await allocate_payment(session, payment)
-    return await _publish_decision(session, payment)
+    state.audience.publish_record(session, payment)
 
 
-async def reject_payment(
-    session: AsyncSession, actor: Actor, payment_id: UUID, request: PaymentRejection
-) -> PaymentSummary:
-    await lock_organization(session, actor.org_id)
-    payment = await load_payment(session, actor, payment_id)
-    if _is_repeated_decision(payment, PaymentStatus.REJECTED, request.version):
-        return await summarize_payment(session, payment)
-    _check_undecided(payment, request.version)
-    payment.reason = request.reason
-    _set_status(payment, PaymentStatus.REJECTED)
-    record_action(session, actor.org_id, actor.user_id, "payment.rejected", payment.id, reason=request.reason)
-    return await _publish_decision(session, payment)
+def _check_verifiable(
+    actor: Actor, state: VerificationState, record: PaymentRecord, request: PaymentVerification
+) -> None:
+    payment = record.payment
+    check_unchanged(payment, PaymentStatus.SUBMITTED, request.version)
+    if actor.user_id in payment.party_ids and has_impartial_admin(state.audience.admin_ids, payment.party_ids):
+        raise ForbiddenError("other_admin_required", f"The caller is a party to payment {payment.id}.")
+    if payment.due_id and payment.amount_paise > state.dues_by_payment_id[payment.id][0].open_paise:
+        raise ConflictError("payout_exceeds_due", f"Payment {payment.id} exceeds the open amount of its due.")
+    if record.has_duplicate and not request.confirm_duplicate:
+        raise ConflictError("duplicate_unconfirmed", f"Payment {payment.id} has a duplicate; set confirmDuplicate.")
 
 
-async def needs_other_admin(session: AsyncSession, actor: Actor, party_ids: Collection[UUID | None]) -> bool:
-    """An admin decides on their own money only when every other active admin is a party too."""
-    if actor.user_id not in party_ids:
-        return False
-    return any(admin_id not in party_ids for admin_id in await list_admin_ids(session, actor.org_id))
+def _check_receipt_unflagged(payment: Payment) -> None:
+    if payment.status is PaymentStatus.SUBMITTED and (flags := list_review_flags(payment, has_duplicate=False)):
+        raise ConflictError("review_required", f"Payment {payment.id} is flagged {', '.join(flags)}.")
 
 
 def _is_repeated_decision(payment: Payment, status: PaymentStatus, version: int) -> bool:
-    return payment.status is status and payment.version == version + 1
-
-
-def _check_undecided(payment: Payment, version: int) -> None:
-    if payment.status is not PaymentStatus.SUBMITTED or payment.version != version:
-        raise ConflictError(
-            "payment_changed",
-            f"Payment {payment.id} is {payment.status} at version {payment.version}; version {version} was sent.",
-        )
-
-
-def _set_status(payment: Payment, status: PaymentStatus) -> None:
-    payment.status = status
-    payment.version += 1
-    payment.updated_at = get_now()
-
-
-async def _publish_decision(session: AsyncSession, payment: Payment) -> PaymentSummary:
-    reader_ids = await list_reader_ids(session, payment.org_id, payment.party_ids)
-    publish_change(session, payment.org_id, "payment", payment.id, reader_ids)
-    return await summarize_payment(session, payment)
+    return payment.status is status and payment.version == version + 1 and payment.reversed_at is None

@@ -1,0 +1,59 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mandali.audit.service import record_action
+from mandali.core.errors import ConflictError
+from mandali.ledger.access import needs_other_admin, publish_record, require_decider
+from mandali.ledger.allocation import allocate_advances
+from mandali.ledger.due_queries import load_due, summarize_due
+from mandali.ledger.due_schemas import DueSummary, DueWaiver
+from mandali.ledger.models import Due, DueCategory, Payment, Waiver
+from mandali.organizations.access import Actor, lock_organization
+
+
+async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: DueWaiver) -> DueSummary:
+    """Waive the open part. For a refund or a withdrawal, that cancels it: the money stays the member's."""
+    await lock_organization(session, actor.org_id)
+    due = await load_due(session, actor, due_id)
+    if actor.user_id != due.creditor_user_id:
+        await require_decider(session, actor, due)
+    waived_paise = due.open_paise
+    if waived_paise == 0:
+        raise ConflictError("due_closed", f"Due {due_id} has no open amount.")
+    if request.open_paise not in (None, waived_paise):
+        raise ConflictError("due_changed", f"Due {due_id} has {waived_paise} paise open, not {request.open_paise}.")
+    add_waiver(session, actor, due, waived_paise, request.reason)
+    if due.category is DueCategory.ADVANCE_REFUND:
+        await _restore_advance(session, due, waived_paise)
+    await publish_record(session, due)
+    return await summarize_due(session, due)
+
+
+async def can_waive(session: AsyncSession, actor: Actor, due: Due) -> bool:
+    if due.open_paise == 0:
+        return False
+    is_creditor = actor.user_id == due.creditor_user_id
+    return is_creditor or (actor.is_admin and not await needs_other_admin(session, actor, due.party_ids))
+
+
+def add_waiver(session: AsyncSession, actor: Actor, due: Due, amount_paise: int, reason: str) -> None:
+    """Requires the organization lock."""
+    due.waived_paise += amount_paise
+    session.add(Waiver(org_id=due.org_id, id=uuid4(), due_id=due.id, amount_paise=amount_paise))
+    record_action(
+        session,
+        actor.org_id,
+        actor.user_id,
+        "due.waived",
+        due.id,
+        new_values={"amountPaise": amount_paise, "isSelfDecided": actor.user_id == due.debtor_user_id},
+        reason=reason,
+    )
+
+
+async def _restore_advance(session: AsyncSession, refund: Due, amount_paise: int) -> None:
+    payment = await session.get_one(Payment, (refund.org_id, refund.source_payment_id))
+    if payment.is_counted:
+        payment.refunded_paise -= amount_paise
+        await allocate_advances(session, payment.org_id, [payment.member_user_id])
