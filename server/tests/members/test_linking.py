@@ -1,9 +1,11 @@
 import asyncio
 from dataclasses import replace
+from uuid import uuid4
 
 import pytest
 
 from mandali.core.models import Base
+from tests.helpers.events import create_past_event, post_marks
 from tests.helpers.ledger import create_due, create_verified_payment, submit_payment
 from tests.helpers.members import (
     add_placeholder,
@@ -76,6 +78,26 @@ async def test_matching_contact_phone_does_not_make_a_link(admin, applicant):
 async def test_link_gives_the_history_and_number_to_the_login(linked_member):
     assert (await linked_member.read("dashboard"))["owedByMePaise"] == 1500_00
     assert (await get_own_membership(linked_member))["memberNumber"] == 2
+
+
+async def test_link_gives_the_attendance_to_the_login(admin, applicant, placeholder):
+    await post_marks(admin, await create_past_event(admin), {placeholder.user_id: True})
+    expected = await admin.read(f"members/{placeholder.user_id}/participation")
+
+    await post_action(admin, applicant, "approve", linkToUserId=placeholder.user_id)
+
+    assert expected["attendedCount"] == 1
+    assert await applicant.read(f"members/{applicant.user_id}/participation") == expected
+
+
+async def test_ticket_stays_with_the_login_through_link_and_unlink(admin, applicant, placeholder):
+    ticket = {"id": str(uuid4()), "recipient": "admins", "orgId": admin.org_id, "subject": "Hello", "message": "When?"}
+    read_body(await applicant.post("/me/tickets", ticket))
+
+    read_body(await post_action(admin, applicant, "approve", linkToUserId=placeholder.user_id))
+    read_body(await post_action(admin, applicant, "unlink"))
+
+    assert [item["id"] for item in (await applicant.read("/me/tickets"))["items"]] == [ticket["id"]]
 
 
 async def test_link_to_a_member_with_a_login_is_refused(admin, applicant, member):

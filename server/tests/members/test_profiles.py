@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from mandali.accounts.models import User
 from mandali.core.database import open_transaction
+from mandali.media.models import Media
 from tests.helpers.ledger import create_due, create_verified_payment
 from tests.helpers.members import add_placeholder, get_last_audit_entry
 from tests.helpers.responses import read_body, read_error
@@ -65,6 +66,8 @@ async def test_only_admins_read_phone_numbers(admin, member):
 async def test_photo_is_signed(resources, admin, path):
     photo_key = uuid4()
     async with open_transaction(resources) as session:
+        session.add(Media(key=photo_key, uploaded_by=UUID(admin.user_id), content_hash=b""))
+        await session.flush()
         await session.execute(update(User).where(User.id == UUID(admin.user_id)).values(photo_key=photo_key))
 
     [entry] = (await admin.read(path))["items"]

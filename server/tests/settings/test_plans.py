@@ -1,22 +1,27 @@
 import asyncio
 from dataclasses import replace
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
+from mandali.core.clock import get_now
 from mandali.core.dependencies import get_gateways
 from tests.helpers.clock import advance_clock
+from tests.helpers.events import create_event
 from tests.helpers.members import build_receipt
 from tests.helpers.responses import read_body, read_error
 
 
 async def test_free_plan_reports_usage_against_its_limits(factory, admin, member):
     await factory.create_member(admin, status="deactivated")
+    await create_event(admin, get_now())
+    await create_event(admin, get_now() + timedelta(days=40))
 
     plan = await admin.read("plan")
 
     assert plan["limits"] == {"memberCount": 25, "monthlyEventCount": 10}
-    assert plan["usage"] == {"memberCount": 2, "monthlyEventCount": 0}
+    assert plan["usage"] == {"memberCount": 2, "monthlyEventCount": 1}
 
 
 async def test_receipt_removes_the_limits(admin):
