@@ -1,16 +1,9 @@
 import asyncio
 
-import pytest
-
 from tests.helpers.clock import advance_clock
 from tests.helpers.factory import PASSWORD, generate_phone
 from tests.helpers.login import get_wrong_code
 from tests.helpers.responses import read_body, read_error
-
-
-@pytest.fixture
-async def user(factory):
-    return await factory.create_user()
 
 
 async def test_password_and_code_give_a_working_token(login, client, user):
@@ -95,3 +88,38 @@ async def test_logout_revokes_the_token(user):
 async def test_session_ends_after_thirty_idle_days(user):
     with advance_clock(days=30, minutes=1):
         assert read_error(await user.get("/me")) == (401, "session_expired")
+
+
+async def test_registered_phone_is_refused_after_the_code_and_keeps_its_account(login, user):
+    code = await login.receive_code(user.phone, "register")
+
+    response = await login.post_code(user.phone, code, "register", name="Someone Else", password="another password")
+
+    assert read_error(response) == (409, "phone_registered")
+    assert (await (await login.authenticate(user.phone)).read("/me"))["name"] == "Meena Patil"
+
+
+async def test_registration_without_a_password_keeps_the_code(login):
+    phone = generate_phone()
+    code = await login.receive_code(phone, "register")
+
+    assert read_error(await login.post_code(phone, code, "register", name="Sarala")) == (422, "invalid_input")
+    assert (await login.post_code(phone, code, "register", name="Sarala", password=PASSWORD)).is_success
+
+
+async def test_registered_member_joins_with_the_join_code(login, admin):
+    applicant = await login.authenticate(generate_phone(), "register", name="Sarala", password=PASSWORD)
+
+    membership = read_body(await applicant.post("/memberships", {"joinCode": (await admin.read(""))["joinCode"]}))
+
+    assert membership["status"] == "pending"
+
+
+async def test_phone_is_accepted_in_national_format(login, user):
+    code = await login.receive_code(user.phone)
+
+    assert (await login.post_code(f"0{user.phone[3:8]} {user.phone[8:]}", code)).is_success
+
+
+async def test_deletion_purpose_is_refused(login, user):
+    assert read_error(await login.post_code_request(user.phone, "account_deletion")) == (422, "invalid_input")
