@@ -9,6 +9,8 @@ from mandali.core.clock import get_now
 from mandali.core.database import open_transaction
 from mandali.core.models import Base
 from mandali.deletion.anonymization import anonymize_due_accounts
+from mandali.media.cleanup import delete_unreferenced_uploads
+from mandali.media.storage import get_image_path
 from mandali.organizations.access import lock_organization
 from mandali.organizations.models import Membership
 from mandali.worker import create_worker
@@ -187,3 +189,29 @@ async def test_job_sees_a_concurrent_demotion_of_the_other_admin(resources, fact
 def test_job_is_scheduled(settings):
     with create_worker(settings, create_dev_gateways(settings)) as celery:
         assert "deletion.anonymize_due_accounts" in {entry["task"] for entry in celery.conf.beat_schedule.values()}
+
+
+async def test_linked_member_keeps_no_name_that_an_admin_typed(resources, factory, admin):
+    name, placeholder_id = f"Name {uuid4().hex}", str(uuid4())
+    user = await factory.create_member(admin, status="pending")
+    read_body(await admin.post("members", {"id": placeholder_id, "name": name, "contactPhone": user.phone}))
+    read_body(await admin.post(f"members/{user.user_id}/approve", {"linkToUserId": placeholder_id}))
+
+    await delete_account(resources, user)
+
+    assert await list_tables_containing(resources, name) == []
+
+
+async def test_cleanup_then_removes_the_screenshot_file(resources, member):
+    image_key = await upload_image(member.switch_to(None))
+    await create_ticket(member, imageKey=image_key)
+    path = get_image_path(resources.settings, UUID(image_key), "full")
+    with advance_clock(days=8):
+        await delete_unreferenced_uploads(resources)
+    assert path.is_file()
+
+    await delete_account(resources, member)
+    with advance_clock(days=15):
+        await delete_unreferenced_uploads(resources)
+
+    assert not path.exists()
