@@ -1,4 +1,6 @@
+const { inlineBuildSettings } = require('./scripts/buildSettings');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [inlineBuildSettings, '@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
 };
