@@ -27,7 +27,9 @@ beforeEach(() => jest.clearAllMocks());
 
 describe('on Android', () => {
   const openDialog = jest.mocked(DateTimePickerAndroid.open);
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
 
   test('keeps one dialog across renders, and confirms through the latest callback', () => {
     const onConfirm = jest.fn();

@@ -24,7 +24,9 @@ function AndroidDatePicker(props: DatePickerProps) {
   // The library's component reopens the dialog, and so resets the selection, whenever a callback changes.
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    return () => {
+      void DateTimePickerAndroid.dismiss(mode);
+    };
   }, [mode]);
 
   return null;

@@ -1,4 +1,5 @@
 import type { Services } from '..';
+import { DatePicker } from './DatePicker';
 import { appLifecycle } from './appLifecycle';
 import { billing } from './billing';
 import { biometrics } from './biometrics';
@@ -6,7 +7,6 @@ import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { connectivity } from './connectivity';
 import { crashReporter } from './crashReporter';
-import { DatePicker } from './DatePicker';
 import { deviceInfo } from './deviceInfo';
 import { files } from './files';
 import { haptics } from './haptics';

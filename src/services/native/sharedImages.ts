@@ -68,6 +68,8 @@ export const sharedImages: SharedImages = {
       const startReceiver = Platform.OS === 'ios' ? startIosReceiver : startAndroidReceiver;
       startReceiver();
     }
-    return () => void listeners.delete(listener);
+    return () => {
+      listeners.delete(listener);
+    };
   },
 };
