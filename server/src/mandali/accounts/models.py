@@ -29,7 +29,7 @@ class User(Base):
     photo_key: Mapped[UUID | None] = mapped_column(ForeignKey("media.key", use_alter=True), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     # The time of the latest edit of `name` or `photo_key`.
-    updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    updated_at: Mapped[datetime] = mapped_column(default=get_now, server_default=func.now())
     deletion_scheduled_at: Mapped[datetime | None] = mapped_column(index=True)
     deleted_at: Mapped[datetime | None]
 
