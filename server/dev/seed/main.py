@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import exists, select
 
+from dev.seed.events import seed_jyoti_events, seed_sahyadri_events
 from dev.seed.groups import APPLICANT_NAMES, JYOTI_NAMES, SAHYADRI_NAMES, apply_to_group, create_group, create_users
 from dev.seed.ledger import seed_jyoti_ledger, seed_monthly_savings, travel_to
 from mandali.accounts.models import User
@@ -35,3 +36,5 @@ async def _seed_database(resources: Resources) -> None:
 
     await seed_jyoti_ledger(jyoti)
     await seed_monthly_savings(sahyadri, 5000_00, {"Asha Jadhav": 1, "Imran Pathan": 1})
+    await seed_jyoti_events(jyoti)
+    await seed_sahyadri_events(sahyadri)
