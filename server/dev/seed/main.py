@@ -5,6 +5,8 @@ from sqlalchemy import exists, select
 from dev.seed.events import seed_jyoti_events, seed_sahyadri_events
 from dev.seed.groups import APPLICANT_NAMES, JYOTI_NAMES, SAHYADRI_NAMES, apply_to_group, create_group, create_users
 from dev.seed.ledger import seed_jyoti_ledger, seed_monthly_savings, travel_to
+from dev.seed.members import seed_members
+from dev.seed.support import seed_support
 from mandali.accounts.models import User
 from mandali.core.clock import get_now
 from mandali.core.database import open_transaction
@@ -38,3 +40,5 @@ async def _seed_database(resources: Resources) -> None:
     await seed_monthly_savings(sahyadri, 5000_00, {"Asha Jadhav": 1, "Imran Pathan": 1})
     await seed_jyoti_events(jyoti)
     await seed_sahyadri_events(sahyadri)
+    await seed_support(jyoti)
+    await seed_members(jyoti, sahyadri)

@@ -1,11 +1,12 @@
 import asyncio
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import update
 
 from dev.gateways import create_dev_gateways
 from mandali.core.database import enter_organization_scope, open_transaction
+from mandali.core.models import Base
 from mandali.media.cleanup import delete_unreferenced_uploads
 from mandali.media.models import Media
 from mandali.media.service import get_own_upload
@@ -14,7 +15,7 @@ from mandali.worker import create_worker
 from tests.helpers.images import upload_image
 from tests.helpers.ledger import build_payment, submit_payment
 from tests.helpers.polling import wait_until
-from tests.helpers.responses import read_error
+from tests.helpers.responses import read_body, read_error
 
 
 async def create_upload(resources, user, age_days=8):
@@ -55,6 +56,17 @@ async def test_proof_of_a_payment_is_kept(resources, member):
     assert count_files(resources, key) == 2
 
 
+async def test_screenshot_of_a_ticket_is_kept(resources, factory):
+    user = await factory.create_user()
+    key = await create_upload(resources, user)
+    ticket = {"id": str(uuid4()), "subject": "Login", "message": "No code", "recipient": "operator", "imageKey": key}
+    read_body(await user.post("/me/tickets", ticket))
+
+    await delete_unreferenced_uploads(resources)
+
+    assert count_files(resources, key) == 2
+
+
 async def test_upload_that_is_being_attached_is_kept(resources, member):
     key = await create_upload(resources, member)
 
@@ -73,3 +85,10 @@ async def test_worker_runs_the_scheduled_job(resources, worker, member):
         celery.send_task(celery.conf.beat_schedule[CLEANUP_TASK]["task"])
 
     assert await wait_until(lambda: count_files(resources, key) == 0)
+
+
+def test_every_image_column_has_a_foreign_key_to_media():
+    columns = [column for table in Base.metadata.tables.values() for column in table.columns]
+    image_columns = [column for column in columns if column.name.endswith(("image_key", "photo_key"))]
+
+    assert [str(column) for column in image_columns if not column.references(Media.__table__.c.key)] == []

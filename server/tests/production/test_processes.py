@@ -3,6 +3,7 @@
 import asyncio
 import subprocess
 import sysconfig
+import time
 from contextlib import asynccontextmanager, contextmanager
 from pathlib import Path
 
@@ -13,7 +14,7 @@ from tests.helpers.factory import PASSWORD, UserClient, generate_phone
 from tests.helpers.images import upload_image
 from tests.helpers.ledger import submit_payment
 from tests.helpers.polling import wait_until
-from tests.helpers.responses import read_body
+from tests.helpers.responses import read_body, read_error
 
 EXECUTABLE = Path(sysconfig.get_path("scripts")) / "mandali"
 
@@ -65,3 +66,20 @@ async def test_logs_hold_no_secret_after_a_retried_sms_and_an_image_download(env
     assert image_path in log
     assert "status 503" in log
     assert [secret for secret in secrets if secret in log] == []
+
+
+async def test_fake_receipt_is_refused(environment, sms_server, tmp_path):
+    async with run_production(environment, tmp_path / "log") as http:
+        admin = await register_admin(http, sms_server)
+
+        response = await admin.post("plan", {"receipt": f"fake:purchase:{int(time.time()) + 3600}"})
+
+        assert read_error(response) == (409, "billing_unavailable")
+        assert (await admin.read(""))["plan"] == "free"
+
+
+async def test_beat_starts(environment, tmp_path):
+    log_path = tmp_path / "log"
+
+    with run_command(environment, log_path, "beat"):
+        assert await wait_until(lambda: "beat: Starting" in log_path.read_text())
