@@ -1,7 +1,12 @@
 import pytest
 
 from tests.helpers.images import create_image, upload_image
-from tests.helpers.ledger import post_rejection, post_verification, submit_payment
+from tests.helpers.ledger import (
+    build_payment,
+    post_rejection,
+    post_verification,
+    submit_payment,
+)
 from tests.helpers.responses import read_body, read_error
 
 
@@ -53,3 +58,37 @@ async def test_rejected_payment_is_not_a_duplicate(admin, member):
     await post_rejection(admin, await submit_payment(member, referenceId="700918245531"))
 
     assert not (await submit_payment(member, referenceId="700918245531"))["hasDuplicate"]
+
+
+async def test_same_details_on_another_local_date_are_not_a_duplicate(member):
+    await submit_payment(member, referenceId=None, paidAt="2026-03-31T23:50:00+05:30")
+
+    assert not (await submit_payment(member, referenceId=None, paidAt="2026-04-01T00:10:00+05:30"))["hasDuplicate"]
+
+
+async def test_check_reveals_only_that_a_duplicate_exists(member, other_member):
+    await submit_payment(other_member, referenceId="700918245531")
+
+    response = await member.post("payments/duplicate-check", build_payment(referenceId="7009 1824 5531"))
+
+    assert read_body(response) == {"hasDuplicate": True}
+
+
+async def test_check_matches_details(member):
+    body = build_payment(referenceId=None)
+    await member.post("payments", body)
+
+    assert read_body(await member.post("payments/duplicate-check", {**body, "id": None}))["hasDuplicate"]
+
+
+async def test_check_ignores_the_payment_being_edited(member):
+    body = build_payment()
+    await member.post("payments", body)
+
+    assert not read_body(await member.post("payments/duplicate-check", body))["hasDuplicate"]
+
+
+async def test_check_cannot_ask_about_another_member(member, other_member):
+    body = build_payment(memberUserId=other_member.user_id, referenceId=None)
+
+    assert read_error(await member.post("payments/duplicate-check", body)) == (403, "admin_required")

@@ -1,8 +1,11 @@
 import asyncio
 
 from tests.helpers.ledger import (
+    build_payment,
     create_due,
     create_verified_payment,
+    find_violations,
+    get_balance,
     post_rejection,
     post_verification,
     submit_payment,
@@ -75,3 +78,26 @@ async def test_own_payment_needs_the_other_admin(factory, admin):
     await factory.create_member(admin, role="admin")
 
     assert read_error(await post_verification(admin, await submit_payment(admin))) == (403, "other_admin_required")
+
+
+async def test_twenty_concurrent_verifications_settle_each_paisa_once(resources, admin, member):
+    for _ in range(7):
+        await create_due(admin, member, 250_01)
+    payments = [await submit_payment(member, 100_03) for _ in range(20)]
+
+    responses = await asyncio.gather(*(post_verification(admin, payment) for payment in payments))
+
+    assert sorted(read_body(response)["receiptNumber"] for response in responses) == list(range(1, 21))
+    assert await get_balance(member, "savings") == 7 * 250_01
+    assert await get_balance(member, "advance") == 20 * 100_03 - 7 * 250_01
+    assert await find_violations(resources, admin.org_id) == []
+
+
+async def test_queued_payment_arrives_after_an_earlier_one_is_verified(admin, member):
+    earlier, queued = await submit_payment(member, 200_00), build_payment(300_00)
+    await post_verification(admin, earlier)
+
+    await member.post("payments", queued)
+
+    items = (await member.read("payments"))["items"]
+    assert [(item["amountPaise"], item["status"]) for item in items] == [(300_00, "submitted"), (200_00, "verified")]

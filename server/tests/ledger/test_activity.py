@@ -1,0 +1,24 @@
+from tests.helpers.ledger import (
+    add_savings,
+    create_due,
+    post_waiver,
+    submit_payment,
+)
+
+
+async def test_log_names_the_actor_the_member_and_the_amount(admin, member):
+    await post_waiver(admin, await create_due(admin, member, 100_00))
+    await submit_payment(member, 200_00)
+
+    items = (await admin.read("activity", limit=2))["items"]
+
+    assert [(item["action"], item["actorName"], item["subjectName"], item["amountPaise"]) for item in items] == [
+        ("payment.submitted", "Sunita Devi", "Sunita Devi", 200_00),
+        ("due.waived", "Asha Jadhav", "Sunita Devi", 100_00),
+    ]
+
+
+async def test_resource_filter_narrows_the_log(admin, member):
+    await add_savings(admin, member, 100_00)
+
+    assert [item["action"] for item in (await admin.read("activity", resource="due"))["items"]] == ["due.created"]
