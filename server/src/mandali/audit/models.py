@@ -14,7 +14,7 @@ class AuditEntry(Base):
     """Append-only. It outlives account deletion, so it never holds a name, a phone number or recognized text."""
 
     __tablename__ = "audit_log"
-    __table_args__ = (Index(None, "org_id", "record_id"), Index(None, "org_id", "id"))
+    __table_args__ = (Index(None, "org_id", "record_id"), Index(None, "org_id", "created_at", "id"))
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))

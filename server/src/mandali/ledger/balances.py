@@ -124,7 +124,7 @@ async def list_debtors(session: AsyncSession, actor: Actor, query: DebtorQuery) 
 async def get_collection_sheet(session: AsyncSession, actor: Actor) -> CollectionSheet:
     """Not paginated: the app keeps it whole, for a meeting without a connection."""
     rows = await session.execute(SELECT_COLLECTION_SHEET, _get_parameters(actor))
-    return CollectionSheet(items=rows.all())
+    return CollectionSheet(items=[row._asdict() for row in rows])
 
 
 def _get_parameters(actor: Actor) -> dict[str, object]:

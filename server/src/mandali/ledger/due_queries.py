@@ -12,15 +12,15 @@ from mandali.core.schemas import CalendarDate
 from mandali.ledger.access import can_read
 from mandali.ledger.due_schemas import Counterparty, DueQuery, DueSummary
 from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due
+from mandali.ledger.names import select_party_name
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.organizations.access import Actor
-from mandali.organizations.directory import select_member_name
 
 SELECT_DUE_SUMMARIES = select(
     *(column for column in Due.__table__.columns if column.name in DueSummary.model_fields),
     OPEN_PAISE.label("open_paise"),
-    select_member_name(Due.org_id, Due.debtor_user_id).label("debtor_display_name"),
-    select_member_name(Due.org_id, Due.creditor_user_id).label("creditor_display_name"),
+    select_party_name(Due.org_id, Due.debtor_user_id).label("debtor_display_name"),
+    select_party_name(Due.org_id, Due.creditor_user_id).label("creditor_display_name"),
 )
 SELECT_DUE_SUMMARY = SELECT_DUE_SUMMARIES.where(Due.org_id == ORG_ID, Due.id == RECORD_ID)
 BY_DATE = SortKey(tuple[CalendarDate, UUID], Due.effective_date, Due.id)

@@ -110,6 +110,7 @@ class Payment(Base):
             postgresql_where=IS_COUNTED,
         ),
         Index("ix_payments_advances", "org_id", "payer_user_id", postgresql_where=HAS_ADVANCE),
+        Index("ix_payments_advances_by_time", "org_id", "paid_at", "id", postgresql_where=HAS_ADVANCE),
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), primary_key=True)
@@ -195,6 +196,7 @@ class Due(Base):
         Index(None, "org_id", "creditor_user_id", "effective_date"),
         Index(None, "org_id", "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
         Index("ix_dues_open", "org_id", "debtor_user_id", postgresql_where=IS_OPEN),
+        Index("ix_dues_open_by_date", "org_id", "effective_date", "id", postgresql_where=IS_OPEN),
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), primary_key=True)

@@ -16,12 +16,13 @@ from mandali.ledger.access import can_read
 from mandali.ledger.due_schemas import Counterparty
 from mandali.ledger.duplicates import HAS_DUPLICATE, PAYMENTS, to_reference_key
 from mandali.ledger.models import Payment, PaymentStatus
+from mandali.ledger.names import select_party_name
 from mandali.ledger.parameters import IDS, ORG_ID
 from mandali.ledger.payment_schemas import PaymentListItem, PaymentQuery, PaymentSummary, SubmittedPayment
 from mandali.ledger.review import list_review_flags
 from mandali.media.signed_urls import sign_image
 from mandali.organizations.access import Actor
-from mandali.organizations.directory import MEMBER_NAME, select_member_name
+from mandali.organizations.directory import MEMBER_NAME
 from mandali.organizations.models import Membership
 
 PaymentColumns = ColumnCollection[str, Any]
@@ -29,8 +30,8 @@ MAX_SEARCHED_DIGIT_COUNT = 9
 
 SUMMARY_COLUMNS = [column for column in PAYMENTS.columns if column.name in PaymentSummary.model_fields]
 DISPLAY_NAMES = (
-    select_member_name(Payment.org_id, Payment.payer_user_id).label("payer_display_name"),
-    select_member_name(Payment.org_id, Payment.payee_user_id).label("payee_display_name"),
+    select_party_name(Payment.org_id, Payment.payer_user_id).label("payer_display_name"),
+    select_party_name(Payment.org_id, Payment.payee_user_id).label("payee_display_name"),
 )
 SELECT_SUMMARIES = select(*SUMMARY_COLUMNS, *DISPLAY_NAMES)
 SELECT_RECORDS = select(Payment, *DISPLAY_NAMES, HAS_DUPLICATE).where(Payment.org_id == ORG_ID, Payment.id == any_(IDS))

@@ -13,11 +13,11 @@ from mandali.core.schemas import Instant
 from mandali.ledger.access import resolve_member_id
 from mandali.ledger.duplicates import PAYMENTS
 from mandali.ledger.models import PaymentStatus
+from mandali.ledger.names import select_party_name
 from mandali.ledger.payment_queries import is_party, matches_search
 from mandali.ledger.totals import sum_paise
 from mandali.ledger.transaction_schemas import Transaction, TransactionFilter, TransactionQuery, TransactionTotals
 from mandali.organizations.access import Actor
-from mandali.organizations.directory import select_member_name
 
 COLUMNS = [
     column
@@ -33,8 +33,8 @@ SIGNED_PAISE = case((HISTORY.c.is_reversal, -HISTORY.c.amount_paise), else_=HIST
 SELECT_TRANSACTIONS = select(
     *(column for column in HISTORY.c if column.name in Transaction.model_fields),
     HISTORY.c.id.label("payment_id"),
-    select_member_name(HISTORY.c.org_id, HISTORY.c.payer_user_id).label("payer_display_name"),
-    select_member_name(HISTORY.c.org_id, HISTORY.c.payee_user_id).label("payee_display_name"),
+    select_party_name(HISTORY.c.org_id, HISTORY.c.payer_user_id).label("payer_display_name"),
+    select_party_name(HISTORY.c.org_id, HISTORY.c.payee_user_id).label("payee_display_name"),
 )
 BY_TIME = SortKey(tuple[Instant, UUID], HISTORY.c.occurred_at, HISTORY.c.id)
 
