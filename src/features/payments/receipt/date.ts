@@ -3,13 +3,13 @@ const INDIA_UTC_OFFSET_MS = 5.5 * 3_600_000;
 
 // Hindi names have no nukta, which the layout removes.
 const MONTH_PATTERNS = [
-  'jan(?:uary)?|जन(?:वरी)?',
+  '[j)]an(?:uary)?|जन(?:वरी)?',
   'feb(?:ruary)?|फर(?:वरी)?',
   'mar(?:ch)?|मार्च',
   'apr(?:il)?|अप्रैल',
   'may|मई',
-  'june?|जून',
-  'ju[li1]y?|जुल(?:ाई)?',
+  '[j)]une?|जून',
+  '[j)]u[li1]y?|जुल(?:ाई)?',
   'aug(?:ust)?|अग(?:स्त)?',
   'sep(?:t|tember)?|सित(?:ंबर|म्बर)?',
   '[o0]ct(?:ober)?|अक्[टत]ू(?:बर)?',

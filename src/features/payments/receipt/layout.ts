@@ -21,11 +21,19 @@ function normalizeText(text: string): string {
   return toAsciiDigits(text.slice(0, MAX_LINE_LENGTH))
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u093c\u200b-\u200f]/g, '')
-    .replace(/\s+/g, ' ')
-    .replace(/\bUP[l1|](?!\w)/g, 'UPI')
+    .replace(/\bUP[l1|!](?!\w)|\bUP[Il](?=[Il]D\b)/g, 'UPI ')
     .replace(/(^| )[l1|]D\b/g, '$1ID')
+    .replace(/\s+/g, ' ')
     .replace(DIGIT_LIKE_RUN, run => (/\d/.test(run) ? run.replace(/[Oo]/g, '0').replace(/[Il]/g, '1') : run))
     .trim();
+}
+
+function isStatusBar({ text, top, height }: Line): boolean {
+  return STATUS_BAR_TEXT.test(text) || (/^\d{1,3}$/.test(text) && top < 1.5 * height);
+}
+
+export function hasLetters(text: string): boolean {
+  return /[a-z\u0900-\u097f]{2}/i.test(text);
 }
 
 /** Returns the normalized lines from top to bottom, without the battery level of the status bar. */
@@ -40,7 +48,7 @@ export function buildLayout(textLines: TextLine[]): Line[] {
       bottom: top + height,
       height,
     }))
-    .filter(line => /[\w\u0900-\u097f]/.test(line.text) && !STATUS_BAR_TEXT.test(line.text))
+    .filter(line => /[\w\u0900-\u097f]/.test(line.text) && !isStatusBar(line))
     .sort((first, second) => first.top - second.top || first.left - second.left);
 }
 
@@ -94,12 +102,12 @@ export function findLabels(lines: Line[], line: Line, valueIndex: number): strin
   const neighbors = [findLineToLeft(lines, line), findLineAbove(lines, line)];
   // A neighbor that contains a number has its own value.
   const neighborTexts = neighbors.map(neighbor => neighbor?.text ?? '').filter(text => !/\d{2}/.test(text));
-  return [line.text.slice(0, valueIndex), ...neighborTexts].filter(text => /[a-z\u0900-\u097f]{2}/i.test(text));
+  return [line.text.slice(0, valueIndex), ...neighborTexts].filter(hasLetters);
 }
 
 /** Removes the one- and two-character tokens that OCR produces for icons at either end of `text`. */
 export function stripIcons(text: string): string {
   return text
-    .replace(/^(?:(?:[^\w\s\u0900-\u097f₹]{1,2}|\w{0,2}[^\w\s\u0900-\u097f.:]\w?|[a-zO0QV]) )+/, '')
+    .replace(/^(?:(?:[^\w\s\u0900-\u097f₹]{1,2}|\w{0,2}[^\w\s\u0900-\u097f.:'₹]\w?|[a-zO0QV]) )+/, '')
     .replace(/(?: (?:[^\w\s\u0900-\u097f]{1,2}|[a-zOQ]))+$/, '');
 }

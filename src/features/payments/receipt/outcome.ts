@@ -1,17 +1,17 @@
+import { FIGURE_PATTERN } from './figures';
 import { stripIcons, type Line } from './layout';
 
 export type Outcome = 'success' | 'failed' | 'pending';
 
-const FIGURE = String.raw`(?:rs\.? ?|inr ?|\S ?)?\d[\d,.]*`;
-const SUBJECT = String.raw`(?:(?:your|the|upi|imps|neft|rtgs|funds?|money|amount|payment|transaction|txn|transfer|status|request|of|has|have|been|is|was|you|you've|${FIGURE})[ :-]+){0,7}`;
+const SUBJECT = String.raw`(?:(?:oops|sorry|yay|your|this|the|upi|imps|neft|rtgs|funds?|money|amount|payment|transaction|txn|transfer|status|request|of|has|have|been|is|was|still|you|you've|${FIGURE_PATTERN})[ :!,-]+){0,7}`;
 // A status is a whole line, apart from a party, a time or an amount. That excludes small print and notes.
-const TAIL = String.raw`(?:\W*$| (?:to|from|on|at|by|via|in \d|due to)\b| ?[•·|,.!-] | ${FIGURE}(?:$| to | from ))`;
+const TAIL = String.raw`(?:\W*$| (?:to|from|on|at|by|via|in \d|due to)\b| ?[^\w\s,] |,? ${FIGURE_PATTERN}(?:$| to | from |:| [a-z]{3,9},? \d))`;
 
 function buildStatusPattern(english: string, other: string): RegExp {
   return new RegExp(`^${SUBJECT}(?:${english})${TAIL}|${other}`, 'i');
 }
 
-/** In order of precedence: a failed receipt can also say "Paid to". */
+/** In order of precedence: a failed receipt can also say "Paid to", and a successful one "Initiated". */
 const STATUS_PATTERNS: [Outcome, RegExp][] = [
   [
     'failed',
@@ -31,9 +31,10 @@ const STATUS_PATTERNS: [Outcome, RegExp][] = [
     'success',
     buildStatusPattern(
       '(?:successfully )?(?:paid|sent|received|transferred|completed?|processed)(?: successfully| securely)?|success(?:fu[li1]+)?|(?:debited|credited) successfully',
-      String.raw`^(?:payment|transaction|transfer) done|^(?:\S+ ){0,4}(?:सफल|भुगतान किया|भुगतान हो गया|पूरा हुआ|पूरा हो गया|प्राप्त|भेजे गए|भेजा गया)`,
+      String.raw`^(?:payment|transaction|transfer) done|^you (?:paid|sent) | (?:paid|sent) you$|^${FIGURE_PATTERN} (?:is |was |has been )?(?:debited|credited) |(?:debited|credited) (?:by|for|with)(?: ${FIGURE_PATTERN}|$)|^(?:\S+ ){0,4}(?:सफल|भुगतान किया|भुगतान हो गया|पूरा हुआ|पूरा हो गया|प्राप्त|भेजे गए|भेजा गया)`,
     ),
   ],
+  ['pending', buildStatusPattern('initiated|submitted|scheduled', '^भुगतान शुरू')],
 ];
 
 // "Paid via" and "Sent from" name the app or the account, whatever the outcome.

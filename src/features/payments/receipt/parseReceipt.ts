@@ -2,7 +2,7 @@ import type { TextLine } from '../../../services';
 import { findAmount } from './amount';
 import { buildLayout } from './layout';
 import { findOutcome, type Outcome } from './outcome';
-import { findParties } from './parties';
+import { findParties, isPaymentList } from './parties';
 import { findReferenceId, hasReferenceLabel } from './reference';
 import { findTimestamp } from './timestamp';
 
@@ -41,7 +41,7 @@ export function parseReceipt(lines: TextLine[], capturedAt: Date): Receipt {
   const { paidOn, paidTime, isStandalone } = findTimestamp(layout, capturedAt);
   // Bills, chats and balance screens also contain amounts, dates and names.
   const isReceipt = outcome !== null || referenceId !== null || isStandalone || hasReferenceLabel(layout);
-  if (!isReceipt) {
+  if (!isReceipt || (referenceId === null && isPaymentList(layout))) {
     return { ...EMPTY_RECEIPT };
   }
   return { ...findAmount(layout), referenceId, paidOn, paidTime, ...findParties(layout), outcome };

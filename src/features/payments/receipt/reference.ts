@@ -1,11 +1,11 @@
-import { findLabels, findLineAbove, findLineBelow, type Line } from './layout';
+import { findLabels, findLineAbove, findLineBelow, isStacked, type Line } from './layout';
 
 const REFERENCE_LENGTH = 12;
-const DIGIT_RUN = /(?:^|[\s:#./-])(\d+(?: \d+)*)(?![\w@:/])/g;
+const DIGIT_RUN = /(?:^|[\s:#./-]|UTR|RRN|ID|No)(\d+(?: \d+)*)(?![\w@:/])/g;
 const PHONE_NUMBER = /^91[6-9]/;
 
 const NETWORK_LABEL =
-  /\b(utr|rrn|(upi|bank|imps|npci) ?(ref|tran|txn)|retrieval ref)|यूटीआर|(upi|यूपीआई) (लेन|संदर्भ|रेफ|ट्रां)/i;
+  /\b(utr|rrn|(upi|bank|imps|npci) ?(ref|tran|txn)|retrieval ref|unique transaction)|यूटीआर|(upi|यूपीआई) (लेन|संदर्भ|रेफ|ट्रां)/i;
 const GENERIC_LABEL = /\b(ref(erence)?|(transaction|txn|trans)\.? ?(id|no|number|ref))\b|संदर्भ|रेफरेंस|आईडी/i;
 const OTHER_NUMBER_LABEL =
   /\b(a\/c|acc(oun)?t|mobile|phone|call|helpline|consumer|customer|order|invoice|bill|aadhaar|card|policy|merchant|wallet|to|from|beneficiary)\b|खाता|मोबाइल/i;
@@ -31,8 +31,9 @@ function joinDigits(lines: Line[], line: Line, digitRun: string): string | null 
   if (digits.length === REFERENCE_LENGTH) {
     return digits;
   }
-  // More digits follow: those of another column, or the rest of a longer id that is printed in groups.
-  return groups[0]?.length === REFERENCE_LENGTH ? groups[0] : null;
+  // The digits that follow belong to another column, unless they are a second 12-digit number.
+  const [first = '', second = ''] = groups;
+  return first.length === REFERENCE_LENGTH && second.length !== REFERENCE_LENGTH ? first : null;
 }
 
 function rankReference(lines: Line[], line: Line, digits: string, valueIndex: number): number {
@@ -42,13 +43,18 @@ function rankReference(lines: Line[], line: Line, digits: string, valueIndex: nu
   if (rank !== undefined) {
     return rank;
   }
+  const labelLines = lines.filter(other => NETWORK_LABEL.test(other.text));
+  if (labelLines.length > 0) {
+    // A label that wraps is neither in the row of its value nor directly above it.
+    const isNearLabel = labelLines.some(label => !/\d{4}/.test(label.text) && isStacked(label, line));
+    return isNearLabel ? RANKS.unlabelled : RANKS.excluded;
+  }
   const lineAbove = findLineAbove(lines, line);
   const sectionLabels = lineAbove ? findLabels(lines, lineAbove, lineAbove.text.length) : [];
   const isOtherNumber =
-    /[^\d :]/.test(line.text) ||
+    !/^(?:[^\d]*:)?[\d ]+$/.test(line.text) ||
     PHONE_NUMBER.test(digits) ||
-    sectionLabels.some(label => OTHER_NUMBER_LABEL.test(label)) ||
-    lines.some(other => NETWORK_LABEL.test(other.text));
+    sectionLabels.some(label => OTHER_NUMBER_LABEL.test(label));
   return isOtherNumber ? RANKS.excluded : RANKS.unlabelled;
 }
 
@@ -61,10 +67,17 @@ export function findReferenceId(lines: Line[]): string | null {
   const candidates = lines.flatMap(line =>
     [...line.text.matchAll(DIGIT_RUN)].flatMap(match => {
       const digits = joinDigits(lines, line, match[1] ?? '');
-      return digits === null ? [] : [{ digits, rank: rankReference(lines, line, digits, match.index) }];
+      return digits === null
+        ? []
+        : [{ digits, rank: rankReference(lines, line, digits, match.index + match[0].search(/\d/)) }];
     }),
   );
-  const bestRank = Math.max(RANKS.unlabelled, ...candidates.map(candidate => candidate.rank));
+  // Next to an unreadable UTR, a plain "Transaction ID" is the app's own.
+  const minRank =
+    lines.some(line => /\b(UTR|RRN)\b/.test(line.text)) && candidates.some(({ rank }) => rank === RANKS.generic)
+      ? RANKS.network
+      : RANKS.unlabelled;
+  const bestRank = Math.max(minRank, ...candidates.map(candidate => candidate.rank));
   const [first, ...others] = candidates.filter(candidate => candidate.rank === bestRank);
   return first && others.every(other => other.digits === first.digits) ? first.digits : null;
 }
