@@ -1,6 +1,6 @@
 import { findCandidates, LABELLED_PROMINENCE, type Candidate } from './amountCandidates';
-import { findAmountInWords } from './amountInWords';
 import { findLineAbove, findLineBelow, type Line } from './layout';
+import { findSpelledAmount } from './spelledAmount';
 
 export interface Amount {
   amountPaise: number | null;
@@ -59,7 +59,7 @@ function resolveReadings(lines: Line[], candidate: Candidate, copies: Candidate[
 
 function findPossibleAmounts(lines: Line[]): number[] {
   const candidates = findCandidates(lines);
-  const wordsPaise = findAmountInWords(lines);
+  const wordsPaise = findSpelledAmount(lines);
   const [best, ...others] = rankCandidates(candidates);
   if (wordsPaise !== null && (!best || candidates.some(candidate => candidate.readingsPaise.includes(wordsPaise)))) {
     return [wordsPaise];

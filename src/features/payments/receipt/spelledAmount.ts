@@ -47,7 +47,7 @@ function parseAmountWords(text: string): number | null {
 }
 
 /** Finds "Rupees Two Thousand Only", on one line or wrapped over two, and returns it in paise. */
-export function findAmountInWords(lines: Line[]): number | null {
+export function findSpelledAmount(lines: Line[]): number | null {
   const firstLine = lines.find(line => /\b(rupees|hundred|thousand|lakhs?)\b/i.test(line.text));
   if (!firstLine) {
     return null;
