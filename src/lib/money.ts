@@ -1,0 +1,17 @@
+const CURRENCY_SYMBOLS: Record<string, string> = { INR: '₹', USD: '$', EUR: '€', GBP: '£' };
+
+export function getCurrencySymbol(currency: string): string {
+  return CURRENCY_SYMBOLS[currency] ?? `${currency} `;
+}
+
+/** Lakh grouping, with paise only when there are some. Hermes' own number formatting differs between phones. */
+export function formatFigure(paise: number): string {
+  const digits = String(Math.abs(paise)).padStart(3, '0');
+  const rupees = digits.slice(0, -2).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+  const decimals = digits.slice(-2);
+  return decimals === '00' ? rupees : `${rupees}.${decimals}`;
+}
+
+export function formatMoney(paise: number, currency = 'INR'): string {
+  return `${paise < 0 ? '−' : ''}${getCurrencySymbol(currency)}${formatFigure(paise)}`;
+}

@@ -1,0 +1,9 @@
+import { parsePhone } from './phone';
+
+test.each(['9876543210', '098765 43210', '+91-98765-43210', '९८७६५४३२१०'])('parses %s as an Indian number', text => {
+  expect(parsePhone(text)).toBe('+919876543210');
+});
+
+test.each(['', '98765', '1234567890'])('refuses "%s"', text => {
+  expect(parsePhone(text)).toBeNull();
+});

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+// Each feature adds its own routes to these interfaces, so it can open another's screen without importing it.
+declare global {
+  namespace ReactNavigation {
+    interface TabParamList {
+      Home: undefined;
+      Events: undefined;
+      Balances: undefined;
+      Members: { status?: 'pending' } | undefined;
+      More: undefined;
+    }
+
+    interface RootParamList {
+      Tabs: NavigatorScreenParams<{ [Name in keyof TabParamList]: TabParamList[Name] }> | undefined;
+    }
+  }
+}
+
+type Routes = ReactNavigation.RootParamList & ReactNavigation.TabParamList;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}
+
+export type ScreenMap = { [Name in keyof ReactNavigation.RootParamList]?: ComponentType<ScreenProps<Name>> };
+
+/** A feature's stack screens, by who can open them. */
+export interface FeatureScreens {
+  signedOut?: ScreenMap;
+  /** Needs no active membership. */
+  signedIn?: ScreenMap;
+  member?: ScreenMap;
+  admin?: ScreenMap;
+}

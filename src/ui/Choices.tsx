@@ -1,0 +1,128 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { useServices } from '../services';
+import { getColor, radii, shadows, spacing } from '../theme';
+import { Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoicesProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  choices: Choice<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({ label, choices, value, onChange }: ChoicesProps<Value>): ReactElement {
+  const { haptics } = useServices();
+  return (
+    <Track role="radiogroup" aria-label={label}>
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        return (
+          <Segment
+            key={choice.label}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: 6, bottom: 6 }}
+            $isSelected={isSelected}
+            style={isSelected && shadows.raised}
+            onPress={() => {
+              haptics.trigger('selection');
+              onChange(choice.value);
+            }}
+          >
+            <Text variant="label" color={isSelected ? 'text' : 'secondaryText'} align="center">
+              {choice.label}
+            </Text>
+          </Segment>
+        );
+      })}
+    </Track>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  isSelected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  onPress(): void;
+}
+
+export function Chip({ label, isSelected = false, role = 'button', onPress }: ChipProps): ReactElement {
+  return (
+    <ChipBody
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      hitSlop={{ top: 6, bottom: 6 }}
+      $isSelected={isSelected}
+      onPress={() => onPress()}
+    >
+      <Text variant="label" font="medium" color={isSelected ? 'onPrimary' : 'text'}>
+        {label}
+      </Text>
+    </ChipBody>
+  );
+}
+
+/** One line of chips that scrolls to the screen's edges. */
+export function ChipGroup<Value>({ label, choices, value, onChange }: ChoicesProps<Value>): ReactElement {
+  return (
+    <ChipScroller horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ChipRow role="radiogroup" aria-label={label} $gap="sm">
+        {choices.map(choice => (
+          <Chip
+            key={choice.label}
+            role="radio"
+            label={choice.label}
+            isSelected={choice.value === value}
+            onPress={() => onChange(choice.value)}
+          />
+        ))}
+      </ChipRow>
+    </ChipScroller>
+  );
+}
+
+const Track = styled.View`
+  flex-direction: row;
+  padding: ${spacing.xs}px;
+  border-radius: ${radii.field}px;
+  background-color: ${getColor('inset')};
+`;
+
+const Segment = styled(Touchable)<{ $isSelected: boolean }>`
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-height: 36px;
+  padding: 2px ${spacing.sm}px;
+  border-radius: 11px;
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.raised : 'transparent')};
+  justify-content: center;
+`;
+
+const ChipScroller = styled(ScrollView)`
+  flex-grow: 0;
+  flex-shrink: 0;
+  margin: -6px -${spacing.lg}px;
+`;
+
+const ChipRow = styled(Row)`
+  padding: 6px ${spacing.lg}px;
+`;
+
+const ChipBody = styled(Touchable)<{ $isSelected: boolean }>`
+  min-height: 36px;
+  padding: 2px ${spacing.lg}px;
+  border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};
+  border-radius: ${radii.pill}px;
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.surface)};
+  justify-content: center;
+`;

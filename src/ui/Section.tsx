@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { type ColorName, spacing } from '../theme';
+import { LinkButton } from './Button';
+import { Column, Row } from './layout';
+import type { Action } from './Notice';
+import { AmountText, Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  action?: Action | null;
+  children: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  return (
+    <SectionBody>
+      <TitleRow $justify="space-between" $gap="md">
+        <Text variant="section" role="heading">
+          {title}
+        </Text>
+        {action && <LinkButton {...action} />}
+      </TitleRow>
+      {children}
+    </SectionBody>
+  );
+}
+
+interface DetailProps {
+  label: string;
+  value: string | null | undefined;
+  trailing?: ReactNode;
+}
+
+/** A label above its value. Renders nothing without a value. */
+export function Detail({ label, value, trailing }: DetailProps): ReactElement | null {
+  return value ? (
+    <Row $gap="xs">
+      <DetailText>
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+        <Text variant="strong">{value}</Text>
+      </DetailText>
+      {trailing}
+    </Row>
+  ) : null;
+}
+
+export interface Figure {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+/** Labelled amounts side by side. They wrap when they do not fit. */
+export function FigureRow({ figures, isOnBrand = false }: { figures: Figure[]; isOnBrand?: boolean }): ReactElement {
+  return (
+    <Row $wrap $justify="space-between" $align="flex-start" $gap="md">
+      {figures.map(({ label, value, color }) => (
+        <Column key={label} accessible role="group" aria-label={`${label} ${value}`}>
+          <Text variant="caption" color={isOnBrand ? 'brandLabel' : 'secondaryText'}>
+            {label}
+          </Text>
+          <AmountText variant="section" color={color ?? (isOnBrand ? 'onBrand' : 'text')}>
+            {value}
+          </AmountText>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const SectionBody = styled.View`
+  margin-top: ${spacing.xs}px;
+  gap: ${spacing.sm}px;
+`;
+
+const TitleRow = styled(Row)`
+  padding: 0px 2px;
+`;
+
+const DetailText = styled.View`
+  flex-shrink: 1;
+`;
