@@ -1,0 +1,4 @@
+export { ApiError } from './ApiError';
+export { configureApi, readData, toApiUrl, useReachability } from './client';
+export * from './generated';
+export { uploadImage } from './uploadImage';

@@ -1,0 +1,3 @@
+export * from './activeMembership';
+export * from './preferences';
+export * from './store';

@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+import type { Services } from '../services';
+
+const TOKEN_KEY = 'token';
+const SESSION_KEY = 'session';
+
+type SessionStorage = Pick<Services, 'keyValueStorage' | 'secureStorage'>;
+
+interface StoredSession {
+  userId: string | null;
+  activeOrgId: string | null;
+}
+
+interface SessionState extends StoredSession {
+  token: string | null;
+  /** Whether the server ended the last session, which the login screen explains. */
+  hasTimedOut: boolean;
+}
+
+const SIGNED_OUT: SessionState = { token: null, userId: null, activeOrgId: null, hasTimedOut: false };
+
+export const useSession = create<SessionState>(() => SIGNED_OUT);
+
+export async function restoreSession({ keyValueStorage, secureStorage }: SessionStorage): Promise<void> {
+  const [stored, token] = await Promise.all([keyValueStorage.getItem(SESSION_KEY), secureStorage.getItem(TOKEN_KEY)]);
+  // The iOS keychain outlives an uninstall, so a token alone is not a session.
+  useSession.setState(stored && token ? { ...(JSON.parse(stored) as StoredSession), token } : SIGNED_OUT);
+}
+
+export async function startSession(storage: SessionStorage, token: string, userId: string): Promise<void> {
+  // Removed first, so that an interruption cannot pair this token with an earlier user's id.
+  await storage.keyValueStorage.removeItem(SESSION_KEY);
+  await storage.secureStorage.setItem(TOKEN_KEY, token);
+  await storeSession(storage, { userId, activeOrgId: null });
+  useSession.setState({ ...SIGNED_OUT, token, userId });
+}
+
+export async function selectOrganization(storage: SessionStorage, activeOrgId: string | null): Promise<void> {
+  useSession.setState({ activeOrgId });
+  await storeSession(storage, { userId: useSession.getState().userId, activeOrgId });
+}
+
+export async function clearSession(storage: SessionStorage, { hasTimedOut = false } = {}): Promise<void> {
+  useSession.setState({ ...SIGNED_OUT, hasTimedOut });
+  await storage.keyValueStorage.removeItem(SESSION_KEY);
+  await storage.secureStorage.removeItem(TOKEN_KEY);
+}
+
+function storeSession({ keyValueStorage }: SessionStorage, session: StoredSession): Promise<void> {
+  return keyValueStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
