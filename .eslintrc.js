@@ -60,7 +60,7 @@ module.exports = {
       'error',
       { groups: ['builtin', 'external', 'parent', ['sibling', 'index']], alphabetize: { order: 'asc' } },
     ],
-    'no-void': ['error', { allowAsStatement: true }],
+    'no-void': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },
   overrides: [

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
 // Each feature adds its own routes to these interfaces, so it can open another's screen without importing it.
@@ -6,10 +6,6 @@ declare global {
   namespace ReactNavigation {
     interface TabParamList {
       Home: undefined;
-      Events: undefined;
-      Balances: undefined;
-      Members: { status?: 'pending' } | undefined;
-      More: undefined;
     }
 
     interface RootParamList {
@@ -17,6 +13,8 @@ declare global {
     }
   }
 }
+
+export type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
 type Routes = ReactNavigation.RootParamList & ReactNavigation.TabParamList;
 
@@ -26,11 +24,12 @@ export interface ScreenProps<Name extends keyof Routes> {
 
 export type ScreenMap = { [Name in keyof ReactNavigation.RootParamList]?: ComponentType<ScreenProps<Name>> };
 
-/** A feature's stack screens, by who can open them. */
+/** A feature's screens, by who can open them. */
 export interface FeatureScreens {
   signedOut?: ScreenMap;
   /** Needs no active membership. */
   signedIn?: ScreenMap;
   member?: ScreenMap;
   admin?: ScreenMap;
+  tabs?: { [Name in keyof ReactNavigation.TabParamList]?: ComponentType<ScreenProps<Name>> };
 }

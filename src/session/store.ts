@@ -15,24 +15,39 @@ interface SessionState extends StoredSession {
   token: string | null;
   /** Whether the server ended the last session, which the login screen explains. */
   hasTimedOut: boolean;
+  /** Whether the user came through "Admin login", which only orders the list of their groups. */
+  isAdminLogin: boolean;
 }
 
-const SIGNED_OUT: SessionState = { token: null, userId: null, activeOrgId: null, hasTimedOut: false };
+const SIGNED_OUT: SessionState = {
+  token: null,
+  userId: null,
+  activeOrgId: null,
+  hasTimedOut: false,
+  isAdminLogin: false,
+};
 
 export const useSession = create<SessionState>(() => SIGNED_OUT);
 
 export async function restoreSession({ keyValueStorage, secureStorage }: SessionStorage): Promise<void> {
   const [stored, token] = await Promise.all([keyValueStorage.getItem(SESSION_KEY), secureStorage.getItem(TOKEN_KEY)]);
   // The iOS keychain outlives an uninstall, so a token alone is not a session.
-  useSession.setState(stored && token ? { ...(JSON.parse(stored) as StoredSession), token } : SIGNED_OUT);
+  useSession.setState(
+    stored && token ? { ...SIGNED_OUT, ...(JSON.parse(stored) as StoredSession), token } : SIGNED_OUT,
+  );
 }
 
-export async function startSession(storage: SessionStorage, token: string, userId: string): Promise<void> {
+export async function startSession(
+  storage: SessionStorage,
+  token: string,
+  userId: string,
+  { activeOrgId = null, isAdminLogin = false }: Partial<Pick<SessionState, 'activeOrgId' | 'isAdminLogin'>> = {},
+): Promise<void> {
   // Removed first, so that an interruption cannot pair this token with an earlier user's id.
   await storage.keyValueStorage.removeItem(SESSION_KEY);
   await storage.secureStorage.setItem(TOKEN_KEY, token);
-  await storeSession(storage, { userId, activeOrgId: null });
-  useSession.setState({ ...SIGNED_OUT, token, userId });
+  await storeSession(storage, { userId, activeOrgId });
+  useSession.setState({ ...SIGNED_OUT, token, userId, activeOrgId, isAdminLogin });
 }
 
 export async function selectOrganization(storage: SessionStorage, activeOrgId: string | null): Promise<void> {

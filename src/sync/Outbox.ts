@@ -111,6 +111,10 @@ export class Outbox {
     }
   }
 
+  findOperation(item: OutboxItem): Operation | undefined {
+    return this.options.operations.find(({ name }) => name === item.op);
+  }
+
   private async addItem<Payload>(operation: Operation<Payload>, write: Write<Payload>): Promise<OutboxItem> {
     const replacedItem = this.store.getState().items.find(item => item.id === write.replacedItemId && item.isFailed);
     try {
@@ -182,7 +186,7 @@ export class Outbox {
 
   private async attemptItem(item: OutboxItem): Promise<Attempt> {
     try {
-      const operation = this.options.operations.find(({ name }) => name === item.op);
+      const operation = this.findOperation(item);
       if (!operation) {
         throw new AppError('unknown', `Operation ${item.op} is not registered.`);
       }

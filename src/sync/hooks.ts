@@ -5,8 +5,8 @@ import { useReachability } from '../api';
 import { AppError } from '../lib/AppError';
 import { useIsConnected } from '../lib/useIsConnected';
 import { useSession } from '../session';
-import type { Operation, OutboxItem } from './operations';
 import type { Outbox } from './Outbox';
+import type { Operation, OutboxItem } from './operations';
 import { invalidateResources, type Resource } from './queries';
 
 export const OutboxContext = createContext<Outbox | null>(null);

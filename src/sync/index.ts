@@ -4,3 +4,4 @@ export type { Operation, OutboxItem } from './operations';
 export type { WriteOutcome } from './Outbox';
 export { cursorPaging, MEMBERSHIPS_KEY, type Resource, USER_SCOPE } from './queries';
 export { SyncProvider } from './SyncProvider';
+export type { Feature } from './feature';

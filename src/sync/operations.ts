@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+import type { Navigation } from '../lib/routes';
 import type { Resource } from './queries';
 
 export const OUTBOX_FORMAT_VERSION = 1;
@@ -37,4 +39,8 @@ export interface Operation<Payload = unknown, Result = unknown> {
   resources: Resource[];
   /** Makes exactly one idempotent request. */
   send(payload: Payload, imageKey: string | null): Promise<Result>;
+  /** Names the write in the user's language, for the list of unsynced items. */
+  describe(payload: Payload, t: TFunction): { title: string; amountPaise?: number };
+  /** Opens the form in which the user corrects a refused item. */
+  openEditor?(navigation: Navigation, item: OutboxItem<Payload>): void;
 }

@@ -3,9 +3,9 @@ import { toApiUrl, uploadImage } from '../api';
 import { getErrorCode } from '../lib/AppError';
 import type { Services, Unsubscribe } from '../services';
 import { clearSession, useSession } from '../session';
+import { Outbox } from './Outbox';
 import { startLiveUpdates } from './liveUpdates';
 import type { Operation } from './operations';
-import { Outbox } from './Outbox';
 import { persistCache, restoreCache } from './persistedCache';
 import { createInvalidator, createQueryClient, MEMBERSHIPS_KEY } from './queries';
 

@@ -3,9 +3,9 @@ import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../services';
 import { getColor, radii, shadows, spacing } from '../theme';
-import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { Row } from './layout';
 
 export interface Choice<Value> {
   value: Value;

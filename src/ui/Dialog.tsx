@@ -7,11 +7,11 @@ import { useServices } from '../services';
 import { getColor, radii, spacing } from '../theme';
 import { Button } from './Button';
 import { Chip } from './Choices';
-import { Column, Row } from './layout';
 import { type Action, ErrorNotice } from './Notice';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { Column, Row } from './layout';
 
 interface DialogProps {
   title: string;

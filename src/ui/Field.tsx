@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled, { css } from 'styled-components/native';
 import { getColor, radii, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { Column, Row } from './layout';
+
+const MIN_PAIR_WIDTH = 350;
 
 export interface FieldProps {
   label: string;
@@ -29,6 +32,20 @@ export function Field({ label, error, hint, children }: FieldProps & { children:
         </Text>
       ) : null}
     </Body>
+  );
+}
+
+/** Two fields side by side, or one above the other on a narrow screen or with large text. */
+export function FieldPair({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_PAIR_WIDTH ? (
+    <Column $gap="md">{children}</Column>
+  ) : (
+    <Row $gap="md" $align="flex-start">
+      {Children.map(children, child => (
+        <Column $fill>{child}</Column>
+      ))}
+    </Row>
   );
 }
 

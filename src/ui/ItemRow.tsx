@@ -2,10 +2,10 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import styled, { css } from 'styled-components/native';
 import { type ColorName, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
-import { Card, Column, Divider } from './layout';
 import { Pill, type PillProps } from './Pill';
 import { AmountText, Text } from './Text';
 import { Touchable } from './Touchable';
+import { Card, Column, Divider } from './layout';
 
 export interface ItemRowProps {
   title: string;

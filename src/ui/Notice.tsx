@@ -3,8 +3,8 @@ import styled from 'styled-components/native';
 import { type ColorName, radii, spacing, type Tone, toneColorNames } from '../theme';
 import { LinkButton } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
+import { Column } from './layout';
 import { useErrorText } from './useErrorText';
 
 const TONE_ICONS: Record<Tone, IconName> = {

@@ -9,8 +9,8 @@ import styled, { useTheme } from 'styled-components/native';
 import { useIsConnected } from '../lib/useIsConnected';
 import { getColor, radii, shadows, sizes, spacing } from '../theme';
 import { Button, type ButtonProps, IconButton } from './Button';
-import { Column, Row } from './layout';
 import { Text } from './Text';
+import { Column, Row } from './layout';
 
 interface ScreenProps {
   header?: ReactNode;

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { type ColorName, spacing } from '../theme';
 import { LinkButton } from './Button';
-import { Column, Row } from './layout';
 import type { Action } from './Notice';
 import { AmountText, Text } from './Text';
+import { Column, Row } from './layout';
 
 interface SectionProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { type ColorName, getColor, radii, shadows, spacing } from '../theme';
-import { BrandBackground } from './brand';
-import { Row } from './layout';
 import { type Figure, FigureRow } from './Section';
 import { AmountText, Text } from './Text';
+import { BrandBackground } from './brand';
+import { Row } from './layout';
 
 const LONG_AMOUNT_LENGTH = 12;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { type ColorName, getColor, spacing, type Tone, toneColorNames } from '../theme';
-import { Card, Column, Row } from './layout';
 import { Text } from './Text';
+import { Card, Column, Row } from './layout';
 
 export interface TimelineStep {
   title: string;

@@ -15,12 +15,14 @@ interface MarkProps {
 export function Mark({ size, dotColor = 'onBrand', centerColor = 'accent' }: MarkProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
-      <Circle r={16} fill={colors[centerColor]} />
-      {DOT_ANGLES.map(angle => (
-        <Circle key={angle} cx={38 * Math.cos(angle)} cy={38 * Math.sin(angle)} r={11} fill={colors[dotColor]} />
-      ))}
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+        <Circle r={16} fill={colors[centerColor]} />
+        {DOT_ANGLES.map(angle => (
+          <Circle key={angle} cx={38 * Math.cos(angle)} cy={38 * Math.sin(angle)} r={11} fill={colors[dotColor]} />
+        ))}
+      </Svg>
+    </View>
   );
 }
 

@@ -22,6 +22,7 @@ export * from './Pill';
 export * from './QueryView';
 export * from './Screen';
 export * from './Section';
+export * from './Splash';
 export * from './states';
 export * from './SummaryCard';
 export * from './Text';

@@ -6,9 +6,9 @@ import { getColor, sizes, spacing, type Tone } from '../theme';
 import { Button } from './Button';
 import { type IconName, IconTile } from './Icon';
 import { RowGroup } from './ItemRow';
-import { Card, Column, Row } from './layout';
 import type { Action } from './Notice';
 import { Text } from './Text';
+import { Card, Column, Row } from './layout';
 
 const PULSE_DURATION_MS = 800;
 

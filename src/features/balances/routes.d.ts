@@ -1,0 +1,9 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    AdminBalances: undefined;
+  }
+
+  interface TabParamList {
+    Balances: undefined;
+  }
+}

@@ -1,0 +1,5 @@
+import type { Feature } from '../../sync';
+
+export { CATEGORY_ICONS, getDueDateText, getDueTitle } from './describeDue';
+
+export const duesFeature: Feature = { screens: {} };

@@ -1,0 +1,7 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Dues: undefined;
+    DueDetail: { dueId: string };
+    DueForm: { debtorUserId?: string } | undefined;
+  }
+}

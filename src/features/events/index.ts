@@ -1,0 +1,5 @@
+import type { Feature } from '../../sync';
+
+export { EventRow } from './components/EventRow';
+
+export const eventsFeature: Feature = { screens: {} };

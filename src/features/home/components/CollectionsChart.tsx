@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { MonthlyCollection } from '../../../api';
+import { spacing } from '../../../theme';
+import { Card, Column, Row, Text, useFormat } from '../../../ui';
+import { useMaskedMoney } from './amountPrivacy';
+
+const MAX_BAR_HEIGHT = 84;
+const MIN_BAR_HEIGHT = 4;
+
+export function CollectionsChart({ collections }: { collections: MonthlyCollection[] }): ReactElement {
+  const { formatMonth, formatPattern } = useFormat();
+  const formatAmount = useMaskedMoney();
+  const maxPaise = Math.max(1, ...collections.map(({ amountPaise }) => amountPaise));
+  return (
+    <Card>
+      <Row $align="flex-end" $gap="md">
+        {collections.map(({ month, amountPaise }, index) => {
+          const isCurrent = index === collections.length - 1;
+          return (
+            <Column
+              key={month}
+              accessible
+              $fill
+              role="img"
+              aria-label={`${formatMonth(month)} ${formatAmount(amountPaise)}`}
+            >
+              <Bar
+                $isCurrent={isCurrent}
+                $height={Math.max(MIN_BAR_HEIGHT, (amountPaise / maxPaise) * MAX_BAR_HEIGHT)}
+              />
+              <Text
+                variant={isCurrent ? 'pill' : 'caption'}
+                color={isCurrent ? 'text' : 'secondaryText'}
+                align="center"
+                numberOfLines={1}
+              >
+                {formatPattern(month, 'LLL')}
+              </Text>
+            </Column>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+const Bar = styled.View<{ $isCurrent: boolean; $height: number }>`
+  height: ${({ $height }) => $height}px;
+  margin-bottom: ${spacing.xs}px;
+  border-radius: ${spacing.sm}px;
+  background-color: ${({ theme, $isCurrent }) => ($isCurrent ? theme.colors.primary : theme.colors.chartBar)};
+`;

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Dashboard } from '../../../api';
+import { Button, IconTile, ItemRow, RowGroup, SummaryCard, useFormat } from '../../../ui';
+import { getDueDateText, getDueTitle } from '../../dues';
+import { ActionTiles } from './ActionTiles';
+import { RecentPayments } from './RecentPayments';
+import { TodaySection } from './TodaySection';
+import { PrivacyButton, useMaskedMoney } from './amountPrivacy';
+
+export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const formatAmount = useMaskedMoney();
+  const { nextDue, savingsPaise, advancePaise } = dashboard;
+  return (
+    <>
+      <SummaryCard
+        label={t('home.youOwe')}
+        amount={formatAmount(dashboard.owedByMePaise)}
+        caption={nextDue ? `${getDueTitle(t, nextDue)} · ${getDueDateText(t, format, nextDue)}` : t('home.nothingDue')}
+        cornerButton={<PrivacyButton />}
+        button={
+          nextDue && (
+            <Button isCompact variant="accent" label={t('home.payNow')} onPress={() => navigation.navigate('PayNow')} />
+          )
+        }
+        figures={[
+          { label: t('home.owedToYou'), value: formatAmount(dashboard.owedToMePaise) },
+          { label: t('home.totalSent'), value: formatAmount(dashboard.totalSentPaise) },
+          { label: t('home.totalReceived'), value: formatAmount(dashboard.totalReceivedPaise) },
+        ]}
+      />
+      <ActionTiles
+        actions={[
+          {
+            icon: 'image-plus-outline',
+            label: t('home.action.upload'),
+            onPress: () => navigation.navigate('UploadPayment'),
+          },
+          {
+            icon: 'clock-outline',
+            label: t('home.action.pending'),
+            count: dashboard.pendingPaymentCount,
+            onPress: () => navigation.navigate('Tabs', { screen: 'Payments', params: { status: 'submitted' } }),
+          },
+          {
+            icon: 'calendar-plus-outline',
+            label: t('home.action.request'),
+            onPress: () => navigation.navigate('EventForm'),
+          },
+          { icon: 'history', label: t('home.action.history'), onPress: () => navigation.navigate('Transactions') },
+        ]}
+      />
+      <TodaySection events={dashboard.todayEvents} />
+      <RecentPayments payments={dashboard.recentPayments} />
+      {(savingsPaise > 0 || advancePaise > 0) && (
+        <RowGroup>
+          {savingsPaise > 0 && (
+            <ItemRow
+              title={t('home.savings')}
+              leading={<IconTile name="piggy-bank-outline" />}
+              amount={formatAmount(savingsPaise)}
+            />
+          )}
+          {advancePaise > 0 && (
+            <ItemRow
+              title={t('home.advance')}
+              leading={<IconTile name="wallet-plus-outline" tone="info" />}
+              amount={formatAmount(advancePaise)}
+            />
+          )}
+        </RowGroup>
+      )}
+    </>
+  );
+}

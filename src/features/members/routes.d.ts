@@ -1,0 +1,9 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    MemberDetail: { userId: string };
+  }
+
+  interface TabParamList {
+    Members: { status?: 'pending' } | undefined;
+  }
+}

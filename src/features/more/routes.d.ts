@@ -1,0 +1,5 @@
+declare namespace ReactNavigation {
+  interface TabParamList {
+    More: undefined;
+  }
+}

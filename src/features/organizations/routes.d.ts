@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    GroupPicker: undefined;
+    MembershipStatus: undefined;
+  }
+}

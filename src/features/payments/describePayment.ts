@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+import type { PaymentStatus } from '../../api';
+import type { Tone } from '../../theme';
+import type { PillProps } from '../../ui';
+import { getSyncPill } from '../unsynced';
+import type { ListedPayment } from './pendingPayments';
+
+const STATUS_TONES: Record<PaymentStatus, Tone> = { submitted: 'warning', verified: 'success', rejected: 'danger' };
+
+export function getPaymentPill(t: TFunction, payment: ListedPayment): PillProps {
+  if (payment.outboxItem) {
+    return getSyncPill(t, payment.outboxItem);
+  }
+  return payment.reversedAt
+    ? { label: t('payments.status.reversed'), tone: 'neutral' }
+    : { label: t(`payments.status.${payment.status}`), tone: STATUS_TONES[payment.status] };
+}
+
+/** Names the other party, or for an admin who is no party, whose payment it is. */
+export function getPaymentTitle(t: TFunction, payment: ListedPayment, viewerUserId: string | null): string {
+  const { payerUserId, payeeUserId, payerDisplayName: payer, payeeDisplayName: payee } = payment;
+  if (payerUserId === viewerUserId) {
+    return payeeUserId ? t('payments.toMember', { name: payee }) : t('payments.toGroup');
+  }
+  if (payeeUserId === viewerUserId) {
+    return payerUserId ? t('payments.fromMember', { name: payer }) : t('payments.fromGroup');
+  }
+  return payeeUserId ? t('payments.between', { payer: payer ?? t('common.group'), payee }) : (payer ?? '');
+}
+
+/** Groups a 12-digit reference in fours, for reading against a bank statement. */
+export function formatReference(referenceId: string | null): string | undefined {
+  return referenceId?.replace(/^(\d{4})(\d{4})(\d{4})$/, '$1 $2 $3');
+}

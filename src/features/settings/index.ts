@@ -1,0 +1,5 @@
+import type { Feature } from '../../sync';
+
+export { useUpgradeAction } from './useUpgradeAction';
+
+export const settingsFeature: Feature = { screens: {} };

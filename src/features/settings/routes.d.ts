@@ -1,0 +1,7 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    GroupSettings: undefined;
+    Invite: undefined;
+    Plans: undefined;
+  }
+}

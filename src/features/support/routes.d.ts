@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Support: undefined;
+    SupportInbox: undefined;
+  }
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { AppError } from '../../../lib/AppError';
+import { useSession } from '../../../session';
+import { type OutboxItem, useOutbox } from '../../../sync';
+import { spacing } from '../../../theme';
+import { Button, Column, Dialog, ErrorNotice, IconTile, ItemRow, Row, useFormat } from '../../../ui';
+import { getSyncPill } from '../getSyncPill';
+
+export function UnsyncedItem({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatDateTime } = useFormat();
+  const outbox = useOutbox();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const isEditableHere = useSession(state => item.orgId === null || item.orgId === state.activeOrgId);
+  const operation = outbox.findOperation(item);
+  const { title, amountPaise } = operation?.describe(item.payload, t) ?? { title: t('unsynced.title') };
+  const pill = getSyncPill(t, item);
+  return (
+    <Column>
+      <ItemRow
+        title={title}
+        subtitle={formatDateTime(item.createdAt)}
+        leading={<IconTile name={item.isFailed ? 'cloud-alert-outline' : 'cloud-upload-outline'} tone={pill.tone} />}
+        amount={amountPaise ? formatMoney(amountPaise) : undefined}
+        status={pill}
+      />
+      {item.isFailed && item.lastError && (
+        <Failure $gap="md">
+          <ErrorNotice error={new AppError(item.lastError.code, '', item.lastError.details)} />
+          <Row $wrap $gap="sm" $justify="flex-end">
+            <Button isCompact variant="danger" label={t('common.discard')} onPress={() => setIsDiscarding(true)} />
+            <Button isCompact variant="tonal" label={t('unsynced.retry')} onPress={() => outbox.retry(item.id)} />
+            {operation?.openEditor && isEditableHere && (
+              <Button isCompact label={t('common.edit')} onPress={() => operation.openEditor?.(navigation, item)} />
+            )}
+          </Row>
+        </Failure>
+      )}
+      {isDiscarding && (
+        <Dialog
+          isDestructive
+          title={t('unsynced.discardTitle')}
+          message={t('unsynced.discardMessage', { title })}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => outbox.discard(item.id)}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const Failure = styled(Column)`
+  padding: 0px ${spacing.lg}px ${spacing.lg}px;
+`;

@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    PaymentDetail: { paymentId: string };
+    VerifyQueue: undefined;
+  }
+}

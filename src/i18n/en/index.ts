@@ -1,0 +1,37 @@
+import account from './account.json';
+import auth from './auth.json';
+import balances from './balances.json';
+import collection from './collection.json';
+import common from './common.json';
+import dues from './dues.json';
+import events from './events.json';
+import history from './history.json';
+import home from './home.json';
+import members from './members.json';
+import more from './more.json';
+import organizations from './organizations.json';
+import payments from './payments.json';
+import settings from './settings.json';
+import support from './support.json';
+import unsynced from './unsynced.json';
+import verification from './verification.json';
+
+export const en = {
+  account,
+  auth,
+  balances,
+  collection,
+  common,
+  dues,
+  events,
+  history,
+  home,
+  members,
+  more,
+  organizations,
+  payments,
+  settings,
+  support,
+  unsynced,
+  verification,
+};
