@@ -25,6 +25,7 @@ def find_free_port() -> int:
 def build_environment(settings: DevSettings) -> dict[str, str]:
     """Return the variables that point a child process at the data of `settings`."""
     return {
+        "PYTHONWARNINGS": "ignore:You're running the worker with superuser privileges",
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": settings.redis_url,
         "REDIS_KEY_PREFIX": settings.redis_key_prefix,

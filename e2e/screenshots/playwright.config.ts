@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { createConfig } from '../support/config';
+
+const config = createConfig({ isSeeded: true });
+
+export default defineConfig({
+  ...config,
+  testMatch: '*.screens.ts',
+  projects: [
+    { name: 'light' },
+    { name: 'dark-hindi', use: { colorScheme: 'dark', locale: 'hi-IN', viewport: { width: 320, height: 700 } } },
+  ],
+});
