@@ -1,7 +1,29 @@
 declare namespace ReactNavigation {
   interface RootParamList {
-    UploadPayment: { memberUserId?: string; counterpartyUserId?: string; failedItemId?: string } | undefined;
-    PayNow: undefined;
+    UploadPayment:
+      | {
+          /** Admins only: the member whose payment is recorded. */
+          memberUserId?: string;
+          /** The other member in a payment between members. */
+          counterpartyUserId?: string;
+          /** Defaults to `to_member` with a `counterpartyUserId`, and otherwise to `to_org`. */
+          direction?: 'to_org' | 'to_member' | 'from_member';
+          method?: 'upi' | 'bank_transfer' | 'cheque' | 'cash';
+          amountPaise?: number;
+          /** Admins only: the due, owed by the group, to pay out. The member and the amount come from the due. */
+          payoutDueId?: string;
+          /** A submitted or rejected payment to edit and resubmit. */
+          paymentId?: string;
+          /** A refused Outbox item to correct. */
+          failedItemId?: string;
+          /** A draft on the device to continue. */
+          draftId?: string;
+          /** An image shared from another app, already in durable storage. */
+          sharedImage?: { uri: string; mimeType: string };
+        }
+      | undefined;
+    /** `amountPaise` defaults to what the member owes the group. */
+    PayNow: { amountPaise?: number } | undefined;
   }
 
   interface TabParamList {
