@@ -12,12 +12,22 @@ import time_machine
 from dev.seed.groups import SampleGroup
 from dev.seed.receipts import draw_receipt
 from mandali.core.clock import get_day_start, get_month_start, get_now, get_today
-from mandali.ledger.due_schemas import DueCreate
+from mandali.ledger.due_schemas import DueCreate, DueSummary, DueWaiver
 from mandali.ledger.dues import create_due
+from mandali.ledger.editing import update_payment
 from mandali.ledger.models import Direction, DueCategory, PaymentMethod
-from mandali.ledger.payment_schemas import PaymentCreate, PaymentRejection, PaymentSummary, PaymentVerification
+from mandali.ledger.payment_schemas import (
+    PaymentCreate,
+    PaymentRejection,
+    PaymentReversal,
+    PaymentSummary,
+    PaymentUpdate,
+    PaymentVerification,
+)
+from mandali.ledger.reversal import reverse_payment
 from mandali.ledger.submission import submit_payment
 from mandali.ledger.verification import reject_payment, verify_payment
+from mandali.ledger.waivers import waive_due
 from mandali.media.service import store_image
 
 TIME_ZONE = "Asia/Kolkata"
@@ -50,7 +60,7 @@ async def add_due(
     due_date: date | None = None,
     note: str | None = None,
     creditor: str | None = None,
-) -> None:
+) -> DueSummary:
     request = DueCreate(
         id=uuid4(),
         debtor_user_id=group.user_ids[debtor],
@@ -61,7 +71,7 @@ async def add_due(
         note=note,
     )
     async with group.act_as(group.admin_name) as (session, admin):
-        await create_due(session, admin, request)
+        return await create_due(session, admin, request)
 
 
 async def submit_proof(
@@ -97,6 +107,13 @@ async def verify_proof(group: SampleGroup, payment: PaymentSummary) -> PaymentSu
             return await verify_payment(session, admin, payment.id, PaymentVerification(version=payment.version))
 
 
+async def reject_proof(group: SampleGroup, payment: PaymentSummary) -> PaymentSummary:
+    with travel_to(get_now() + timedelta(hours=3)):
+        async with group.act_as(group.admin_name) as (session, admin):
+            rejection = PaymentRejection(version=payment.version, reason="Screenshot is cut off")
+            return await reject_payment(session, admin, payment.id, rejection)
+
+
 async def seed_monthly_savings(group: SampleGroup, amount_paise: int, unpaid_month_counts: dict[str, int]) -> None:
     latest = get_now() - timedelta(hours=4)
     for months_ago in reversed(range(MONTH_COUNT)):
@@ -113,17 +130,42 @@ async def seed_monthly_savings(group: SampleGroup, amount_paise: int, unpaid_mon
                     await verify_proof(group, await submit_proof(group, name, amount_paise, is_cash=is_cash))
 
 
+async def seed_corrections(group: SampleGroup) -> None:
+    """A resubmission, a reversal, a waiver and an advance. None of them leaves a due open."""
+    now = get_now()
+    with travel_to(now - timedelta(days=45)):
+        for name in ("Sunita Devi", "Anita Chavan"):
+            await add_due(group, name, 200_00, DueCategory.FEE, get_today(TIME_ZONE), "Passbook and register")
+        rejected = await reject_proof(group, await submit_proof(group, "Sunita Devi", 200_00))
+        mistake = await verify_proof(group, await submit_proof(group, "Anita Chavan", 200_00))
+    with travel_to(now - timedelta(days=44, hours=19)):
+        edit = PaymentUpdate(**dict(rejected) | {"updated_at": get_now()})
+        async with group.act_as("Sunita Devi") as (session, member):
+            resubmitted = await update_payment(session, member, rejected.id, edit)
+        await verify_proof(group, resubmitted)
+    with travel_to(now - timedelta(days=42)):
+        async with group.act_as(group.admin_name) as (session, admin):
+            reversal = PaymentReversal(version=mistake.version, reason="The bank returned the money")
+            await reverse_payment(session, admin, mistake.id, reversal)
+    with travel_to(now - timedelta(days=41)):
+        await verify_proof(group, await submit_proof(group, "Anita Chavan", 200_00, is_cash=True))
+        fine = await add_due(group, "Usha Thorat", 50_00, DueCategory.FINE, get_today(TIME_ZONE), "Absence fine")
+    with travel_to(now - timedelta(days=39)):
+        async with group.act_as(group.admin_name) as (session, admin):
+            await waive_due(session, admin, fine.id, DueWaiver(reason="She was in hospital"))
+    with travel_to(now - timedelta(hours=3)):
+        await verify_proof(group, await submit_proof(group, "Savita Bhosale", 500_00))
+
+
 async def seed_jyoti_ledger(group: SampleGroup) -> None:
     await seed_monthly_savings(group, JYOTI_SAVINGS_PAISE, JYOTI_UNPAID_MONTH_COUNTS)
+    await seed_corrections(group)
     now = get_now()
     with travel_to(now - timedelta(days=24)):
         await add_due(group, "Lata Pawar", 100_00, DueCategory.FINE, get_today(TIME_ZONE), "Absence fine")
         await add_due(group, "Meena Patil", 1000_00, DueCategory.OTHER, note="Sari fabric", creditor="Sunita Devi")
         await add_due(group, "Rekha Kale", 750_00, DueCategory.OTHER, note="Bus to the fair", creditor="Asha Jadhav")
-        cropped = await submit_proof(group, "Sunita Devi", 250_00, payee="Rekha Kale")
-        async with group.act_as(group.admin_name) as (session, admin):
-            rejection = PaymentRejection(version=cropped.version, reason="Screenshot is cut off")
-            await reject_payment(session, admin, cropped.id, rejection)
+        await reject_proof(group, await submit_proof(group, "Sunita Devi", 250_00, payee="Rekha Kale"))
     with travel_to(now - timedelta(days=4)):
         repayment = await verify_proof(group, await submit_proof(group, "Meena Patil", 400_00, payee="Sunita Devi"))
     with travel_to(now - timedelta(hours=26)):

@@ -80,6 +80,7 @@ async def refund_advance(session: AsyncSession, actor: Actor, payment_id: UUID, 
             source_payment_id=payment.id,
         )
         await insert_due(session, actor, due)
+        await publish_record(session, payment)
     return await summarize_due(session, due)
 
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, FromClause, and_, bindparam, case, func, literal_column, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.ledger.models import Payment, PaymentStatus
+from mandali.ledger.models import PAYMENTS, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.ledger.payment_schemas import DuplicateReason
 from mandali.organizations.models import Organization
@@ -18,7 +18,6 @@ MATCHED_COLUMN_NAMES = (
     *("amount_paise", "paid_at", "reference_key", "image_hash"),
 )
 
-PAYMENTS = Payment.__table__
 OTHER = PAYMENTS.alias("other")
 
 

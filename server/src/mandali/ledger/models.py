@@ -63,9 +63,9 @@ class DueCategory(enum.StrEnum):
 
 # Literal SQL, shared by queries and partial indexes: a prepared statement cannot match an index through a parameter.
 IS_COUNTED = text("payments.status = 'verified' AND payments.reversed_at IS NULL")
+IS_COLLECTED = text(f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL")
 HAS_ADVANCE = text(
-    f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL"
-    " AND payments.allocated_paise + payments.refunded_paise < payments.amount_paise"
+    f"{IS_COLLECTED.text} AND payments.allocated_paise + payments.refunded_paise < payments.amount_paise"
 )
 IS_SUBMITTED = text("payments.status = 'submitted'")
 IS_OPEN = text("dues.settled_paise + dues.waived_paise < dues.amount_paise")
@@ -102,12 +102,13 @@ class Payment(Base):
         Index(None, "org_id", "reversed_at", "id", postgresql_where=text("reversed_at IS NOT NULL")),
         Index(None, "org_id", "reference_key", postgresql_where=text("reference_key IS NOT NULL")),
         Index(None, "org_id", "image_hash", postgresql_where=text("image_hash IS NOT NULL")),
+        Index("ix_payments_collected", "org_id", "amount_paise", postgresql_where=IS_COLLECTED),
         Index(
-            "ix_payments_counted",
+            "ix_payments_collected_by_time",
             "org_id",
             "paid_at",
-            postgresql_include=["payer_user_id", "payee_user_id", "amount_paise"],
-            postgresql_where=IS_COUNTED,
+            postgresql_include=["amount_paise"],
+            postgresql_where=IS_COLLECTED,
         ),
         Index("ix_payments_advances", "org_id", "payer_user_id", postgresql_where=HAS_ADVANCE),
         Index("ix_payments_advances_by_time", "org_id", "paid_at", "id", postgresql_where=HAS_ADVANCE),
@@ -171,6 +172,7 @@ class Payment(Base):
         self.updated_at = get_now()
 
 
+PAYMENTS = Payment.__table__
 REMAINING_PAISE = Payment.amount_paise - Payment.allocated_paise - Payment.refunded_paise
 
 

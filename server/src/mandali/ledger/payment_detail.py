@@ -46,7 +46,7 @@ async def get_payment_detail(
         allocations=[_to_due_share(due, share_paise) for due, share_paise in shares],
         duplicates=await _list_duplicates(session, settings, payment) if has_duplicate and actor.is_admin else [],
         timeline=await list_timeline(session, actor.org_id, "payment", payment.id),
-        review_flags=list_review_flags(payment, has_duplicate) if is_submitted else [],
+        review_flags=list_review_flags(payment.amount_paise, payment.ocr_raw, has_duplicate) if is_submitted else [],
         due_id=payment.due_id,
         advance_paise=get_advance_paise(payment),
         refunded_paise=payment.refunded_paise,

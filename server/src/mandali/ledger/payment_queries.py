@@ -14,12 +14,12 @@ from mandali.core.schemas import Instant
 from mandali.core.settings import Settings
 from mandali.ledger.access import can_read
 from mandali.ledger.due_schemas import Counterparty
-from mandali.ledger.duplicates import HAS_DUPLICATE, PAYMENTS, to_reference_key
-from mandali.ledger.models import Payment, PaymentStatus
+from mandali.ledger.duplicates import HAS_DUPLICATE, to_reference_key
+from mandali.ledger.models import PAYMENTS, Payment, PaymentStatus
 from mandali.ledger.names import select_party_name
 from mandali.ledger.parameters import IDS, ORG_ID
 from mandali.ledger.payment_schemas import PaymentListItem, PaymentQuery, PaymentSummary, SubmittedPayment
-from mandali.ledger.review import list_review_flags
+from mandali.ledger.review import load_review_flags
 from mandali.media.signed_urls import sign_image
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import MEMBER_NAME
@@ -86,8 +86,6 @@ def matches_search(org_id: UUID, search: str, columns: PaymentColumns = PAYMENTS
 
 async def load_records(session: AsyncSession, org_id: UUID, payment_ids: Collection[UUID]) -> dict[UUID, PaymentRecord]:
     """Does not check who may read them."""
-    if not payment_ids:
-        return {}
     rows = await session.execute(SELECT_RECORDS, {"org_id": org_id, "ids": list(payment_ids)})
     return {row.Payment.id: PaymentRecord(*row) for row in rows}
 
@@ -115,12 +113,12 @@ async def list_payment_items(
     statement, is_descending = _select_payments(actor, query), query.order == "newest"
     page = await fetch_page(session, statement, PaymentListItem, BY_PAID_AT, query, is_descending=is_descending)
     review_ids = [item.id for item in page.items if actor.is_admin and item.status is PaymentStatus.SUBMITTED]
-    records = await load_records(session, actor.org_id, review_ids)
+    flags_by_id = await load_review_flags(session, actor.org_id, review_ids)
     for item in page.items:
         if item.image_key:
             item.image = sign_image(settings, item.image_key)
-        if record := records.get(item.id):
-            item.review_flags = list_review_flags(record.payment, record.has_duplicate)
+        if flags := flags_by_id.get(item.id):
+            item.review_flags = flags
     return page
 
 

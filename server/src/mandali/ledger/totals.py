@@ -12,8 +12,10 @@ from mandali.core.clock import get_day_start, get_month_start, get_today
 from mandali.core.schemas import ApiModel
 from mandali.ledger.models import (
     HAS_ADVANCE,
+    IS_COLLECTED,
     IS_COUNTED,
     IS_OPEN,
+    IS_SUBMITTED,
     OPEN_PAISE,
     REMAINING_PAISE,
     Due,
@@ -57,7 +59,8 @@ class GroupTotals(ApiModel):
 
 
 def sum_paise(amount: SQLColumnExpression[int], *conditions: ColumnExpressionArgument[bool]) -> ColumnElement[int]:
-    return cast(func.coalesce(func.sum(amount).filter(and_(true(), *conditions)), 0), BigInteger)
+    total = func.sum(amount).filter(*conditions) if conditions else func.sum(amount)
+    return cast(func.coalesce(total, 0), BigInteger)
 
 
 def _join_single_rows(*statements: Any) -> Any:
@@ -90,6 +93,10 @@ SELECT_MEMBER_TOTALS = _join_single_rows(
     ).where(Payment.org_id == ORG_ID, or_(IS_PAYER, IS_PAYEE)),
 )
 
+SELECT_COLLECTED = select(sum_paise(Payment.amount_paise)).where(Payment.org_id == ORG_ID, IS_COLLECTED)
+SELECT_PAID_OUT = select(sum_paise(Payment.amount_paise)).where(
+    Payment.org_id == ORG_ID, IS_COUNTED, Payment.payer_user_id.is_(None)
+)
 MONTH_DEBTORS = (
     select(
         sum_paise(Due.amount_paise - Due.waived_paise).label("due_paise"),
@@ -100,12 +107,7 @@ MONTH_DEBTORS = (
     .subquery()
 )
 SELECT_GROUP_TOTALS = _join_single_rows(
-    select(
-        (
-            sum_paise(Payment.amount_paise, IS_TO_ORGANIZATION)
-            - sum_paise(Payment.amount_paise, Payment.payer_user_id.is_(None))
-        ).label("balance_paise")
-    ).where(Payment.org_id == ORG_ID, IS_COUNTED),
+    select((SELECT_COLLECTED.scalar_subquery() - SELECT_PAID_OUT.scalar_subquery()).label("balance_paise")),
     select(
         sum_paise(OPEN_PAISE).label("outstanding_paise"),
         sum_paise(OPEN_PAISE, Due.due_date < bindparam("today")).label("overdue_paise"),
@@ -118,16 +120,13 @@ SELECT_GROUP_TOTALS = _join_single_rows(
         .filter(MONTH_DEBTORS.c.settled_paise == MONTH_DEBTORS.c.due_paise)
         .label("month_paid_member_count"),
     ),
-    select(func.count().label("submitted_payment_count")).where(
-        Payment.org_id == ORG_ID, Payment.status == PaymentStatus.SUBMITTED
-    ),
+    select(func.count().label("submitted_payment_count")).where(Payment.org_id == ORG_ID, IS_SUBMITTED),
 )
 SELECT_COLLECTIONS = select(
     *(
-        select(sum_paise(Payment.amount_paise, IS_TO_ORGANIZATION))
-        .where(Payment.org_id == ORG_ID, IS_COUNTED)
-        .where(Payment.paid_at >= bindparam(f"start_{index}"), Payment.paid_at < bindparam(f"start_{index + 1}"))
-        .scalar_subquery()
+        SELECT_COLLECTED.where(
+            Payment.paid_at >= bindparam(f"start_{index}"), Payment.paid_at < bindparam(f"start_{index + 1}")
+        ).scalar_subquery()
         for index in range(CHART_MONTH_COUNT)
     )
 )

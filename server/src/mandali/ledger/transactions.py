@@ -11,8 +11,7 @@ from mandali.core.clock import get_day_start
 from mandali.core.pagination import Page, SortKey, fetch_page
 from mandali.core.schemas import Instant
 from mandali.ledger.access import resolve_member_id
-from mandali.ledger.duplicates import PAYMENTS
-from mandali.ledger.models import PaymentStatus
+from mandali.ledger.models import PAYMENTS, PaymentStatus
 from mandali.ledger.names import select_party_name
 from mandali.ledger.payment_queries import is_party, matches_search
 from mandali.ledger.totals import sum_paise

@@ -153,7 +153,8 @@ def _check_verifiable(
 
 
 def _check_receipt_unflagged(payment: Payment) -> None:
-    if payment.status is PaymentStatus.SUBMITTED and (flags := list_review_flags(payment, has_duplicate=False)):
+    flags = list_review_flags(payment.amount_paise, payment.ocr_raw, has_duplicate=False)
+    if flags and payment.status is PaymentStatus.SUBMITTED:
         raise ConflictError("review_required", f"Payment {payment.id} is flagged {', '.join(flags)}.")
 
 
