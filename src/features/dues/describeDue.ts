@@ -1,6 +1,28 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import type { DueCategory, DueSummary } from '../../api';
-import type { Format, IconName } from '../../ui';
+import type { CalendarDate } from '../../lib/dates';
+import type { OutboxItem } from '../../sync';
+import type { Tone } from '../../theme';
+import type { Format, IconName, PillProps } from '../../ui';
+import { getSyncPill } from '../unsynced';
+
+/** A due as a row shows it. `outboxItem` is set until the cached data includes the due. */
+export interface ListedDue extends DueSummary {
+  outboxItem?: OutboxItem;
+}
+
+export type DueState = 'open' | 'partly_paid' | 'overdue' | 'paid' | 'waived' | 'cancelled';
+
+const STATE_TONES: Record<DueState, Tone> = {
+  open: 'warning',
+  partly_paid: 'warning',
+  overdue: 'danger',
+  paid: 'success',
+  waived: 'neutral',
+  cancelled: 'neutral',
+};
 
 export const CATEGORY_ICONS: Record<DueCategory, IconName> = {
   savings: 'piggy-bank-outline',
@@ -16,8 +38,8 @@ export const CATEGORY_ICONS: Record<DueCategory, IconName> = {
   chit_prize: 'trophy-outline',
 };
 
-export function getDueTitle(t: TFunction, due: Pick<DueSummary, 'note' | 'category'>): string {
-  return due.note || t(`dues.category.${due.category}`);
+export function getDueTitle(t: TFunction, due: Partial<Pick<DueSummary, 'note' | 'category'>>): string {
+  return due.note || t(`dues.category.${due.category ?? 'other'}`);
 }
 
 /** "due 15 Jan", or the day on which it was created. */
@@ -28,4 +50,42 @@ export function getDueDateText(
 ): string {
   const date = format.formatShortDate(due.effectiveDate);
   return due.dueDate ? t('dues.dueOn', { date }) : date;
+}
+
+/** 0 unless the due is open after its `dueDate`. */
+export function countOverdueDays(due: Pick<DueSummary, 'dueDate' | 'openPaise'>, today: CalendarDate): number {
+  const isOverdue = due.openPaise > 0 && due.dueDate !== null && due.dueDate < today;
+  return isOverdue ? differenceInCalendarDays(parseISO(today), parseISO(due.dueDate ?? today)) : 0;
+}
+
+export function getDueState(due: DueSummary, today: CalendarDate): DueState {
+  if (countOverdueDays(due, today) > 0) {
+    return 'overdue';
+  }
+  if (due.openPaise > 0) {
+    return due.settledPaise > 0 ? 'partly_paid' : 'open';
+  }
+  if (due.waivedPaise > 0) {
+    // Waiving a refund or a withdrawal leaves the money the member's.
+    return due.debtorUserId ? 'waived' : 'cancelled';
+  }
+  return 'paid';
+}
+
+export function getDuePill(t: TFunction, due: ListedDue, today: CalendarDate): PillProps {
+  const state = getDueState(due, today);
+  return due.outboxItem
+    ? getSyncPill(t, due.outboxItem)
+    : { label: t(`dues.state.${state}`), tone: STATE_TONES[state] };
+}
+
+/** "26 days late" for an overdue due, else its date. */
+export function getDueTimingText(t: TFunction, format: Format, due: DueSummary): string {
+  const count = countOverdueDays(due, format.getToday());
+  return count > 0 ? t('dues.daysLate', { count }) : getDueDateText(t, format, due);
+}
+
+/** What is open, or the full amount of a closed due. */
+export function getHeadlinePaise(due: DueSummary): number {
+  return due.openPaise || due.amountPaise;
 }

@@ -1,5 +1,17 @@
 import type { Feature } from '../../sync';
+import { createDueBatchOperation, createDueOperation } from './api';
 
-export { CATEGORY_ICONS, getDueDateText, getDueTitle } from './describeDue';
+export {
+  createDueBatchOperation,
+  createDueOperation,
+  type DueBatchPayload,
+  type DueFilter,
+  type DuePayload,
+  getDueQuery,
+  getDuesQuery,
+} from './api';
+export { DueRow } from './components/DueRow';
+export { CATEGORY_ICONS, getDueDateText, getDueTitle, type ListedDue } from './describeDue';
+export { type Reminder, useReminder } from './useReminder';
 
-export const duesFeature: Feature = { screens: {} };
+export const duesFeature: Feature = { screens: {}, operations: [createDueOperation, createDueBatchOperation] };

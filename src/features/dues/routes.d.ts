@@ -2,6 +2,6 @@ declare namespace ReactNavigation {
   interface RootParamList {
     Dues: undefined;
     DueDetail: { dueId: string };
-    DueForm: { debtorUserId?: string } | undefined;
+    DueForm: { debtorUserId?: string; failedItemId?: string } | undefined;
   }
 }
