@@ -1,8 +1,11 @@
 declare namespace ReactNavigation {
   interface RootParamList {
+    EventAttendance: { eventId: string };
     EventDetail: { eventId: string };
-    EventForm: { eventId?: string } | undefined;
+    /** With `isRepeat`, the form creates a copy of the event for next month instead of editing it. */
+    EventForm: { eventId?: string; isRepeat?: boolean } | undefined;
     EventRequests: undefined;
+    Participation: undefined;
   }
 
   interface TabParamList {
