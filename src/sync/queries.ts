@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import { ApiError } from '../api';
 
@@ -61,13 +61,23 @@ export interface Change {
 }
 
 function invalidateChanges(queryClient: QueryClient, changes: Change[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey: [scope], meta }) =>
-      changes.some(
-        ({ orgId, resource }) =>
-          (orgId === null || scope === orgId || scope === USER_SCOPE) && meta?.resources.includes(resource),
-      ),
-  });
+  return refreshQueries(queryClient, ({ queryKey: [scope], meta }) =>
+    changes.some(
+      ({ orgId, resource }) =>
+        (orgId === null || scope === orgId || scope === USER_SCOPE) && meta?.resources.includes(resource),
+    ),
+  );
+}
+
+/** Invalidates the matching queries, and resolves after those on screen are fetched again. */
+export async function refreshQueries(queryClient: QueryClient, predicate: (query: Query) => boolean): Promise<void> {
+  // An invalidation does not restart a query's first load, whose response may predate the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(query => query.state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: query => firstLoads.includes(query) });
 }
 
 /** Returns a function that invalidates a change's queries, coalescing bursts, and resolves after the refetch. */

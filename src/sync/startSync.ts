@@ -7,7 +7,7 @@ import { Outbox } from './Outbox';
 import { startLiveUpdates } from './liveUpdates';
 import type { Operation } from './operations';
 import { persistCache, restoreCache } from './persistedCache';
-import { createInvalidator, createQueryClient, MEMBERSHIPS_KEY } from './queries';
+import { createInvalidator, createQueryClient, MEMBERSHIPS_KEY, refreshQueries } from './queries';
 
 export interface Sync {
   queryClient: QueryClient;
@@ -43,7 +43,7 @@ export async function startSync(
     queryClient.getQueryCache().subscribe(event => {
       const errorCode = event.type === 'updated' && event.action.type === 'error' && getErrorCode(event.action.error);
       if (errorCode === 'membership_inactive' || errorCode === 'admin_required') {
-        void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY });
+        void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY, refreshQueries });
       }
     }),
     runWhileActive(() => {
@@ -52,7 +52,7 @@ export async function startSync(
         url: toApiUrl('/live').replace(/^http/, 'ws'),
         token,
         onChange: invalidateChange,
-        onRefreshNeeded: () => queryClient.invalidateQueries({}, { cancelRefetch: false }),
+        onRefreshNeeded: () => refreshQueries(queryClient, () => true),
         onUnauthorized: () => clearSession(services, { hasTimedOut: true }),
       });
     }),
