@@ -1,6 +1,8 @@
 declare namespace ReactNavigation {
   interface RootParamList {
     MemberDetail: { userId: string };
+    AddMember: undefined;
+    EditMember: { userId: string };
   }
 
   interface TabParamList {

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type MenuAction, MenuSheet } from '../../../ui';
+import { listTransitions, type Member } from '../memberRules';
+import type { MemberAction } from './MemberDialog';
+
+const ACTION_ICONS = {
+  promote: 'shield-account-outline',
+  demote: 'shield-off-outline',
+  deactivate: 'account-off-outline',
+  reactivate: 'account-check-outline',
+  unlink: 'link-variant-off',
+} as const;
+
+interface MemberMenuProps {
+  member: Member;
+  onSelect(action: MemberAction): void;
+  onClose(): void;
+}
+
+export function MemberMenu({ member, onSelect, onClose }: MemberMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const editAction: MenuAction = {
+    icon: 'pencil-outline',
+    label: t('members.edit.action'),
+    onPress: () => navigation.navigate('EditMember', { userId: member.userId }),
+  };
+  const dialogActions = [...(member.canUnlink ? (['unlink'] as const) : []), ...listTransitions(member)].map(
+    action => ({
+      icon: ACTION_ICONS[action],
+      label: t(`members.${action}.action`),
+      isDestructive: action === 'deactivate',
+      onPress: () => onSelect(action),
+    }),
+  );
+  return <MenuSheet title={member.name} actions={[editAction, ...dialogActions]} onClose={onClose} />;
+}
