@@ -1,6 +1,12 @@
 import type { Feature } from '../../sync';
 import { prefetchEvents } from './api';
 import { createEventOperation, editEventOperation, markAttendanceOperation, replyToEventOperation } from './operations';
+import { EventAttendanceScreen } from './screens/EventAttendanceScreen';
+import { EventDetailScreen } from './screens/EventDetailScreen';
+import { EventFormScreen } from './screens/EventFormScreen';
+import { EventRequestsScreen } from './screens/EventRequestsScreen';
+import { EventsScreen } from './screens/EventsScreen';
+import { ParticipationScreen } from './screens/ParticipationScreen';
 
 export { getEventQuery, getEventsQuery, getParticipationQuery } from './api';
 export { EventRow } from './components/EventRow';
@@ -10,7 +16,11 @@ export { markAttendanceOperation } from './operations';
 export { useEvent, useTodayEvents } from './useEvents';
 
 export const eventsFeature: Feature = {
-  screens: {},
+  screens: {
+    tabs: { Events: EventsScreen },
+    member: { EventDetail: EventDetailScreen, EventForm: EventFormScreen, Participation: ParticipationScreen },
+    admin: { EventAttendance: EventAttendanceScreen, EventRequests: EventRequestsScreen },
+  },
   operations: [createEventOperation, editEventOperation, replyToEventOperation, markAttendanceOperation],
   prefetch: prefetchEvents,
 };

@@ -69,6 +69,10 @@ export function useEventViews(isHistoryShown: boolean) {
   return {
     now,
     getQuery: (view: EventView) => lists[view].query,
+    refetchViews: () =>
+      Promise.all(
+        EVENT_VIEWS.filter(view => view !== 'history' || isHistoryShown).map(view => lists[view].query.refetch()),
+      ),
     selectEvents: (view: EventView) => selectView(events, view, now, timeZone),
   };
 }

@@ -1,0 +1,125 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getNow } from '../../../lib/serverClock';
+import type { ScreenProps } from '../../../lib/routes';
+import { useActiveMembership } from '../../../session';
+import { useOutbox } from '../../../sync';
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  ErrorNotice,
+  FigureRow,
+  Header,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+  useSubmission,
+  useToast,
+} from '../../../ui';
+import { useDirectory } from '../../organizations';
+import { AttendanceRow } from '../components/AttendanceRow';
+import { markAttendanceOperation } from '../operations';
+import { useEvent, useEventWrites } from '../useEvents';
+
+export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>): ReactElement {
+  const { eventId } = route.params;
+  const { t } = useTranslation();
+  const { orgId } = useActiveMembership();
+  const outbox = useOutbox();
+  const toast = useToast();
+  const directory = useDirectory();
+  const { query } = useEvent(eventId);
+  const event = query.data;
+  // Only these are sent, so that two admins can each mark a part of the room.
+  const [changedMarks, setChangedMarks] = useState(new Map<string, boolean | null>());
+
+  // An event whose attendees are not cached does not include its queued marks.
+  const queuedMarks = useEventWrites()
+    .attendanceUpdates.filter(item => item.recordId === eventId && !item.isFailed)
+    .flatMap(item => item.payload.body.marks);
+  const savedMarks = new Map((event?.attendees ?? queuedMarks).map(mark => [mark.userId, mark.attended]));
+  const marks = new Map([...savedMarks, ...changedMarks]);
+  const members = [...directory.values()].filter(({ userId, status }) => status === 'active' || savedMarks.has(userId));
+  const listUserIds = (attended: boolean | null): string[] =>
+    members.map(({ userId }) => userId).filter(userId => (marks.get(userId) ?? null) === attended);
+  const unmarkedIds = listUserIds(null);
+
+  function setMarks(userIds: string[], attended: boolean | null): void {
+    setChangedMarks(previous => new Map([...previous, ...userIds.map(userId => [userId, attended] as const)]));
+  }
+
+  const { submit, isBusy, isSaved, error } = useSubmission(async (title: string) => {
+    const body = {
+      updatedAt: getNow().toISOString(),
+      marks: [...changedMarks].map(([userId, attended]) => ({ userId, attended })),
+    };
+    const payload = { orgId, eventId, title, body };
+    const { isSynced } = await outbox.submit(markAttendanceOperation, { orgId, recordId: eventId, payload });
+    toast.showSuccess(t(isSynced ? 'events.attendance.saved' : 'common.savedOffline'));
+  });
+
+  const header = event && (
+    <>
+      <Card $gap="md">
+        <Text variant="strong">{event.title}</Text>
+        <FigureRow
+          figures={[
+            { label: t('events.present'), value: String(listUserIds(true).length), color: 'success' },
+            { label: t('events.absent'), value: String(listUserIds(false).length), color: 'danger' },
+            { label: t('events.notMarked'), value: String(unmarkedIds.length) },
+          ]}
+        />
+        <Row $wrap $gap="sm">
+          {[true, false].map(attended => (
+            <Button
+              key={String(attended)}
+              isCompact
+              variant="tonal"
+              label={t(attended ? 'events.attendance.restPresent' : 'events.attendance.restAbsent')}
+              isDisabled={unmarkedIds.length === 0}
+              onPress={() => setMarks(unmarkedIds, attended)}
+            />
+          ))}
+        </Row>
+      </Card>
+      {!event.attendees && !query.isFetching && <Notice tone="warning" message={t('events.attendance.notLoaded')} />}
+    </>
+  );
+  const footer = event && (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t('events.attendance.save')}
+        isBusy={isBusy || isSaved}
+        isDisabled={changedMarks.size === 0}
+        onPress={() => submit(event.title)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header title={t('events.attendance.title')} />} footer={footer}>
+      <PagedList
+        query={query}
+        items={event ? members : []}
+        getKey={member => member.userId}
+        renderItem={member => (
+          <AttendanceRow
+            member={member}
+            attended={marks.get(member.userId) ?? null}
+            onChange={attended => setMarks([member.userId], attended)}
+          />
+        )}
+        header={header}
+        empty={{
+          icon: 'account-group-outline',
+          title: t('events.attendance.emptyTitle'),
+          message: t('common.notCached'),
+        }}
+      />
+      <DiscardGuard isDirty={changedMarks.size > 0} isSaved={isSaved} />
+    </Screen>
+  );
+}
