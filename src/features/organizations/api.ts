@@ -1,5 +1,6 @@
-import { queryOptions } from '@tanstack/react-query';
-import { getDirectory, getOrganization, listOwnMemberships, readData } from '../../api';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { getDirectory, getOrganization, listOwnMemberships, type OwnMembership, readData } from '../../api';
+import { useSession } from '../../session';
 import { MEMBERSHIPS_KEY } from '../../sync';
 
 export const membershipsQuery = queryOptions({
@@ -21,3 +22,9 @@ export const getDirectoryQuery = (orgId: string) =>
     queryFn: async () => (await readData(getDirectory({ path: { orgId } }))).items,
     meta: { resources: ['membership', 'profile'] },
   });
+
+/** The membership of the group that the user opened, whatever its status. */
+export function useSelectedMembership(): OwnMembership | undefined {
+  const activeOrgId = useSession(state => state.activeOrgId);
+  return useQuery(membershipsQuery).data?.find(({ orgId }) => orgId === activeOrgId);
+}

@@ -17,5 +17,7 @@ export function useUpgradeAction(onLeave?: () => void): (error: unknown) => Acti
     navigation.navigate('Plans');
   }
   return error =>
-    isAdmin && PLAN_LIMIT_CODES.includes(getErrorCode(error) ?? '') ? { label: t('settings.upgrade'), onPress: openPlans } : undefined;
+    isAdmin && PLAN_LIMIT_CODES.includes(getErrorCode(error) ?? '')
+      ? { label: t('settings.upgrade'), onPress: openPlans }
+      : undefined;
 }

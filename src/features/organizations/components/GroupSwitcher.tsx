@@ -1,19 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useActiveMembership } from '../../../session';
+import { useSession } from '../../../session';
 import { sizes, spacing } from '../../../theme';
-import { Avatar, BottomSheet, Column, Icon, Row, Text, Touchable } from '../../../ui';
-import { membershipsQuery } from '../api';
+import { Avatar, BottomSheet, Column, Divider, Icon, Row, Text, Touchable } from '../../../ui';
+import { membershipsQuery, useSelectedMembership } from '../api';
+import { sortMemberships } from '../sortMemberships';
+import { AddGroupButtons } from './AddGroupButtons';
 import { describeMembership, MembershipRow } from './MembershipRow';
 
-/** Shows the active group, and opens the sheet that switches it. */
-export function GroupSwitcher(): ReactElement {
+/** Shows the selected group, and opens the sheet that switches it. */
+export function GroupSwitcher(): ReactElement | null {
   const { t } = useTranslation();
-  const { organization, isAdmin } = useActiveMembership();
-  const { data: memberships = [] } = useQuery(membershipsQuery);
+  const membership = useSelectedMembership();
   const [isOpen, setIsOpen] = useState(false);
+  if (!membership) {
+    return null;
+  }
+  const { organization, role } = membership;
   return (
     <>
       <Body aria-label={t('organizations.switchGroup', { name: organization.name })} onPress={() => setIsOpen(true)}>
@@ -26,18 +32,37 @@ export function GroupSwitcher(): ReactElement {
             <Icon name="chevron-down" size={18} />
           </Row>
           <Text variant="secondary" color="secondaryText" numberOfLines={1}>
-            {describeMembership(t, organization.branch, isAdmin ? 'admin' : 'member')}
+            {describeMembership(t, organization.branch, role)}
           </Text>
         </Column>
       </Body>
-      {isOpen && (
-        <BottomSheet isFlush title={t('organizations.yourGroups')} onClose={() => setIsOpen(false)}>
-          {memberships.map(membership => (
-            <MembershipRow key={membership.id} membership={membership} onSelected={() => setIsOpen(false)} />
-          ))}
-        </BottomSheet>
-      )}
+      {isOpen && <GroupSheet onClose={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+function GroupSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: memberships = [] } = useQuery(membershipsQuery);
+  const isAdminLogin = useSession(state => state.isAdminLogin);
+  return (
+    <BottomSheet isFlush title={t('organizations.yourGroups')} onClose={onClose}>
+      {sortMemberships(memberships, isAdminLogin).map((entry, index) => (
+        <Column key={entry.membership.id}>
+          {index > 0 && <Divider />}
+          <MembershipRow {...entry} onSelected={onClose} />
+        </Column>
+      ))}
+      <SheetFooter>
+        <AddGroupButtons
+          onOpen={route => {
+            onClose();
+            navigation.navigate(route);
+          }}
+        />
+      </SheetFooter>
+    </BottomSheet>
   );
 }
 
@@ -47,4 +72,8 @@ const Body = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.md}px;
+`;
+
+const SheetFooter = styled.View`
+  padding: ${spacing.md}px ${spacing.lg}px 0px;
 `;

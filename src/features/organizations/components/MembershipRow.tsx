@@ -5,7 +5,7 @@ import type { MembershipStatus, OwnMembership, Role } from '../../../api';
 import { useServices } from '../../../services';
 import { selectOrganization, useSession } from '../../../session';
 import type { Tone } from '../../../theme';
-import { Avatar, Icon, ItemRow, type PillProps } from '../../../ui';
+import { Avatar, Icon, ItemRow, type PillProps, Row } from '../../../ui';
 
 const STATUS_TONES: Record<MembershipStatus, Tone> = {
   active: 'success',
@@ -24,10 +24,12 @@ export function describeMembership(t: TFunction, branch: string | null, role: Ro
 
 interface MembershipRowProps {
   membership: OwnMembership;
+  /** Indents the row under its parent group's. */
+  isNested: boolean;
   onSelected?(): void;
 }
 
-export function MembershipRow({ membership, onSelected }: MembershipRowProps): ReactElement {
+export function MembershipRow({ membership, isNested, onSelected }: MembershipRowProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { orgId, organization, role, status } = membership;
@@ -36,8 +38,13 @@ export function MembershipRow({ membership, onSelected }: MembershipRowProps): R
     <ItemRow
       title={organization.name}
       subtitle={describeMembership(t, organization.branch, role)}
-      leading={<Avatar name={organization.name} isSolid={isActive} />}
-      status={isActive ? null : getMembershipPill(t, status)}
+      leading={
+        <Row $gap="sm">
+          {isNested && <Icon name="subdirectory-arrow-right" size={20} color="secondaryText" />}
+          <Avatar name={organization.name} isSolid={isActive} />
+        </Row>
+      }
+      status={isActive && status === 'active' ? null : getMembershipPill(t, status)}
       trailing={isActive && <Icon name="check-circle" color="primary" />}
       onPress={() => {
         onSelected?.();

@@ -1,36 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconButton, QueryView, RowGroup, Screen, TabHeader } from '../../../ui';
-import { LogOutDialog } from '../../auth';
+import type { OwnMembership } from '../../../api';
+import { useSession } from '../../../session';
+import {
+  EmptyState,
+  MissingData,
+  Notice,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Section,
+  StaleDataNotice,
+  TabHeader,
+} from '../../../ui';
 import { membershipsQuery } from '../api';
+import { AccountMenu } from '../components/AccountMenu';
+import { AddGroupButtons } from '../components/AddGroupButtons';
 import { MembershipRow } from '../components/MembershipRow';
+import { isActiveAdmin, sortMemberships } from '../sortMemberships';
 
 export function GroupPickerScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useQuery(membershipsQuery);
-  const [isLoggingOut, setIsLoggingOut] = useState(false);
-  const logOutButton = <IconButton icon="logout" label={t('auth.logOut')} onPress={() => setIsLoggingOut(true)} />;
+  // Not a QueryView, because the account menu must stay reachable when the list cannot load.
   return (
-    <Screen header={<TabHeader title={t('organizations.yourGroups')} trailing={logOutButton} />}>
-      <QueryView query={query}>
-        {memberships =>
-          memberships.length > 0 ? (
-            <RowGroup>
-              {memberships.map(membership => (
-                <MembershipRow key={membership.id} membership={membership} />
-              ))}
-            </RowGroup>
-          ) : (
-            <EmptyState
-              icon="account-group-outline"
-              title={t('organizations.noGroupsTitle')}
-              message={t('organizations.noGroupsMessage')}
-            />
-          )
-        }
-      </QueryView>
-      {isLoggingOut && <LogOutDialog onClose={() => setIsLoggingOut(false)} />}
+    <Screen header={<TabHeader title={t('organizations.yourGroups')} />}>
+      <ScrollContent onRefresh={query.refetch}>
+        <StaleDataNotice query={query} />
+        {query.data ? <MembershipList memberships={query.data} /> : <MissingData query={query} />}
+        <AddGroupButtons onOpen={route => navigation.navigate(route)} />
+        <Section title={t('organizations.yourAccount')}>
+          <AccountMenu />
+        </Section>
+      </ScrollContent>
     </Screen>
+  );
+}
+
+function MembershipList({ memberships }: { memberships: OwnMembership[] }): ReactElement {
+  const { t } = useTranslation();
+  const isAdminLogin = useSession(state => state.isAdminLogin);
+  return (
+    <>
+      {isAdminLogin && !memberships.some(isActiveAdmin) && (
+        <Notice tone="info" message={t('organizations.noAdminMembership')} />
+      )}
+      {memberships.length > 0 ? (
+        <RowGroup>
+          {sortMemberships(memberships, isAdminLogin).map(entry => (
+            <MembershipRow key={entry.membership.id} {...entry} />
+          ))}
+        </RowGroup>
+      ) : (
+        <EmptyState
+          icon="account-group-outline"
+          title={t('organizations.noGroupsTitle')}
+          message={t('organizations.noGroupsMessage')}
+        />
+      )}
+    </>
   );
 }

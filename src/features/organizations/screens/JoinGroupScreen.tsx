@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { joinOrganization, readData } from '../../../api';
+import { AppError } from '../../../lib/AppError';
+import type { ScreenProps } from '../../../lib/routes';
+import { useServices } from '../../../services';
+import { selectOrganization } from '../../../session';
+import { useOnlineAction } from '../../../sync';
+import {
+  Button,
+  DiscardGuard,
+  ErrorNotice,
+  FormTextField,
+  Header,
+  Screen,
+  ScrollContent,
+  useSubmission,
+} from '../../../ui';
+import { FormIntro } from '../components/FormIntro';
+import { parseJoinCode, parseJoinLink } from '../joinCode';
+
+// Long enough for a pasted invitation, of which the field keeps only the code.
+const MAX_PASTED_LENGTH = 1000;
+
+const createSchema = (t: TFunction) =>
+  z.object({
+    joinCode: z.string().check(z.refine(text => parseJoinCode(text) !== null, t('organizations.join.codeInvalid'))),
+  });
+
+export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createSchema(t)),
+    defaultValues: { joinCode: '' },
+  });
+  const join = useOnlineAction(['membership'], (joinCode: string) =>
+    readData(joinOrganization({ body: { joinCode: joinCode.replace(/\s/g, '') } })),
+  );
+  const { submit, isBusy, isSaved, error } = useSubmission(async ({ joinCode }: { joinCode: string }) => {
+    const { orgId } = await join.mutateAsync(joinCode);
+    await selectOrganization(services, orgId);
+  });
+
+  useEffect(() => setValue('joinCode', route.params?.joinCode ?? ''), [route.params, setValue]);
+
+  const existingOrgId = error instanceof AppError && error.details.orgId;
+  const openGroupAction = {
+    label: t('organizations.join.openGroup'),
+    onPress() {
+      navigation.goBack();
+      void selectOrganization(services, String(existingOrgId));
+    },
+  };
+  return (
+    <Screen
+      header={<Header title={t('organizations.join.title')} />}
+      footer={<Button label={t('organizations.join.submit')} isBusy={isBusy} onPress={handleSubmit(submit)} />}
+    >
+      <ScrollContent>
+        <FormIntro icon="account-multiple-plus-outline" message={t('organizations.join.message')} />
+        <FormTextField
+          isLarge
+          control={control}
+          name="joinCode"
+          label={t('organizations.joinCode')}
+          hint={t('organizations.join.codeHint')}
+          maxLength={MAX_PASTED_LENGTH}
+          autoFocus={!route.params?.joinCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="send"
+          onChangeText={text =>
+            setValue('joinCode', parseJoinLink(text) ?? text, { shouldValidate: formState.isSubmitted })
+          }
+          onSubmitEditing={handleSubmit(submit)}
+        />
+        <ErrorNotice error={error} action={existingOrgId ? openGroupAction : undefined} />
+      </ScrollContent>
+      <DiscardGuard isDirty={false} isSaved={isSaved} />
+    </Screen>
+  );
+}
