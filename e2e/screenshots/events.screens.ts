@@ -1,0 +1,54 @@
+import { createEvent, getEventTimes } from '../events/support';
+import { addMember, createGroup } from '../support/api';
+import { test } from './support';
+
+test('events of a member', async ({ openSeededPhone, capture, t }) => {
+  const phone = await openSeededPhone('member');
+  await phone.openTab(t('common.tabs.Events'));
+  for (const view of ['today', 'upcoming', 'history']) {
+    await phone.choose(t(`events.view.${view}`));
+    await capture(phone, `events-${view}`);
+  }
+  await phone.tap(new RegExp(`^${t('events.participation.title')}`));
+  await capture(phone, 'events-participation');
+  await phone.tap(new RegExp(`${t('events.present')}$`));
+  await capture(phone, 'event-completed');
+  await phone.restart();
+  await phone.openTab(t('common.tabs.Events'));
+  await phone.tap(t('events.requestEvent'));
+  await phone.tap(t('events.form.submit.request'));
+  await capture(phone, 'event-form');
+});
+
+test('events of an admin', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, 'Lakshmibai Venkataramanan Subramaniyam R');
+  await addMember(group);
+  const details = { place: 'Temple courtyard', description: 'Bring your passbook. We will also plan the bank visit.' };
+  await createEvent(group, group.admin, 'Monthly meeting', { ...details, ...getEventTimes(-0.1) });
+  await createEvent(group, member, 'Tailoring workshop', details);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.Events'));
+  await capture(phone, 'events-admin');
+  await phone.tap(new RegExp(`^${t('events.requests.title')}`));
+  await capture(phone, 'event-requests');
+  await phone.tap(t('events.requests.rejectTitled', { title: 'Tailoring workshop' }));
+  await capture(phone, 'event-reject');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('common.back'));
+  await phone.tap(/\d Monthly meeting/);
+  await capture(phone, 'event-detail');
+  await phone.tap(t('events.cancel.action'));
+  await capture(phone, 'event-cancel');
+  await phone.tap(t('events.cancel.keep'));
+  await phone.tap(t('events.attendance.title'));
+  await phone.choose(`Sunita Devi: ${t('events.absent')}`);
+  await phone.choose(`Asha Jadhav: ${t('events.present')}`);
+  await capture(phone, 'event-attendance');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('common.discard'));
+  await phone.tap(t('common.back'));
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('events.joinTitled', { title: 'Monthly meeting' }));
+  await capture(phone, 'events-offline');
+});
