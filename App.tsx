@@ -1,15 +1,25 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { configureApi } from './src/api';
+import { AppLock, createLockPolicy, ErrorBoundary } from './src/features/auth';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { operations } from './src/navigation/features';
 import { type Services, ServicesContext } from './src/services';
-import { clearSession, restorePreferences, restoreSession, usePreferences, useSession } from './src/session';
+import {
+  clearSession,
+  excludeApiErrors,
+  restorePreferences,
+  restoreSession,
+  trackCrashIdentity,
+  useLock,
+  usePreferences,
+  useSession,
+} from './src/session';
 import { SyncProvider } from './src/sync';
 import { themes } from './src/theme';
 import { Splash, Toast } from './src/ui';
@@ -19,7 +29,15 @@ export interface AppProps {
   apiUrl: string;
 }
 
-export function App({ services, apiUrl }: AppProps): ReactElement {
+export function App({ services: deviceServices, apiUrl }: AppProps): ReactElement {
+  const { services, observeLifecycle } = useMemo(
+    () => createLockPolicy({ ...deviceServices, crashReporter: excludeApiErrors(deviceServices.crashReporter) }),
+    [deviceServices],
+  );
+  useEffect(observeLifecycle, [observeLifecycle]);
+  useEffect(() => trackCrashIdentity(services.crashReporter), [services]);
+
+  const isLocked = useLock(state => state.isLocked);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = usePreferences(state => state.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
@@ -31,7 +49,7 @@ export function App({ services, apiUrl }: AppProps): ReactElement {
             <KeyboardProvider>
               <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
               <Startup services={services} apiUrl={apiUrl} />
-              <Toast />
+              {!isLocked && <Toast />}
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
@@ -61,8 +79,12 @@ function Startup({ services, apiUrl }: AppProps): ReactElement {
     return <Splash />;
   }
   return (
-    <SyncProvider operations={operations} fallback={<Splash />}>
-      <RootNavigator />
-    </SyncProvider>
+    <ErrorBoundary onError={services.crashReporter.reportError}>
+      <SyncProvider operations={operations} fallback={<Splash />}>
+        <AppLock>
+          <RootNavigator />
+        </AppLock>
+      </SyncProvider>
+    </ErrorBoundary>
   );
 }

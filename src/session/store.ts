@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { Services } from '../services';
+import { clearLock, type LockStorage, restoreLock } from './lock';
 
 const TOKEN_KEY = 'token';
 const SESSION_KEY = 'session';
@@ -29,12 +30,17 @@ const SIGNED_OUT: SessionState = {
 
 export const useSession = create<SessionState>(() => SIGNED_OUT);
 
-export async function restoreSession({ keyValueStorage, secureStorage }: SessionStorage): Promise<void> {
+export async function restoreSession(storage: SessionStorage & LockStorage): Promise<void> {
+  const { keyValueStorage, secureStorage } = storage;
   const [stored, token] = await Promise.all([keyValueStorage.getItem(SESSION_KEY), secureStorage.getItem(TOKEN_KEY)]);
   // The iOS keychain outlives an uninstall, so a token alone is not a session.
-  useSession.setState(
-    stored && token ? { ...SIGNED_OUT, ...(JSON.parse(stored) as StoredSession), token } : SIGNED_OUT,
-  );
+  if (!stored || !token) {
+    useSession.setState(SIGNED_OUT);
+    return;
+  }
+  // Read first, so that a session whose lock is unreadable stays signed out.
+  await restoreLock(storage);
+  useSession.setState({ ...SIGNED_OUT, ...(JSON.parse(stored) as StoredSession), token });
 }
 
 export async function startSession(
@@ -55,10 +61,11 @@ export async function selectOrganization(storage: SessionStorage, activeOrgId: s
   await storeSession(storage, { userId: useSession.getState().userId, activeOrgId });
 }
 
-export async function clearSession(storage: SessionStorage, { hasTimedOut = false } = {}): Promise<void> {
+export async function clearSession(storage: SessionStorage & LockStorage, { hasTimedOut = false } = {}): Promise<void> {
   useSession.setState({ ...SIGNED_OUT, hasTimedOut });
   await storage.keyValueStorage.removeItem(SESSION_KEY);
   await storage.secureStorage.removeItem(TOKEN_KEY);
+  await clearLock(storage);
 }
 
 function storeSession({ keyValueStorage }: SessionStorage, session: StoredSession): Promise<void> {

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { toAsciiDigits } from '../../../lib/typedAmount';
 import { Column, FieldBox, Row, Text } from '../../../ui';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, parseCode } from '../rules';
 
 interface CodeInputProps {
   value: string;
@@ -33,7 +31,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
         autoComplete="one-time-code"
         keyboardType="number-pad"
         value={value}
-        onChangeText={text => onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={text => onChange(parseCode(text, value))}
       />
     </Column>
   );

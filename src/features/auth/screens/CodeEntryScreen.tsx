@@ -1,69 +1,100 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../lib/AppError';
 import { formatPhone } from '../../../lib/phone';
-import { useCountdown } from '../../../lib/useCountdown';
 import { useServices } from '../../../services';
-import { Button, ErrorNotice, Header, Screen, ScrollContent, useSubmission, useToast } from '../../../ui';
-import { completeLogin, sendLoginCode, useLoginAttempt } from '../api';
-import { CODE_LENGTH, CodeInput } from '../components/CodeInput';
+import { type Action, Button, ErrorNotice, Header, Notice, Screen, ScrollContent, useToast } from '../../../ui';
+import { CodeInput } from '../components/CodeInput';
 import { StepIntro } from '../components/StepIntro';
+import { CODE_LENGTH } from '../rules';
+import { type Attempt, sendCode, submitCode, useSignIn } from '../signIn';
+import { formatCountdown, useLimitedSubmission } from '../useLimitedSubmission';
+import { useRestartFlow } from '../useRestartFlow';
 
 export function CodeEntryScreen(): ReactElement | null {
+  const { attempt, resendAfterSeconds } = useSignIn();
+  return attempt && <CodeForm attempt={attempt} resendAfterSeconds={resendAfterSeconds} />;
+}
+
+function CodeForm({ attempt, resendAfterSeconds }: { attempt: Attempt; resendAfterSeconds: number }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const toast = useToast();
-  const { attempt, resendAfterSeconds } = useLoginAttempt();
+  const restartFlow = useRestartFlow();
   const [code, setCode] = useState('');
-  const [resendSeconds, restartResendTimer] = useCountdown(resendAfterSeconds);
-  const verification = useSubmission(async (fullCode: string) => attempt && completeLogin(services, attempt, fullCode));
-  const resend = useSubmission(async () => {
-    if (attempt) {
-      restartResendTimer(await sendLoginCode(attempt));
-      setCode('');
-      toast.showSuccess(t('auth.resent'));
+  // A lockout revokes the code, so only a resend brings the input back.
+  const [isCodeRevoked, setIsCodeRevoked] = useState(false);
+  const { submit, isBusy, error, secondsLeft, restartCountdown } = useLimitedSubmission(
+    (sendRequest: () => Promise<void>) => sendRequest(),
+    resendAfterSeconds,
+  );
+  const phone = formatPhone(attempt.phone);
+
+  async function checkCode(fullCode: string): Promise<void> {
+    try {
+      const nextRoute = await submitCode(services, attempt, fullCode);
+      if (nextRoute) {
+        restartFlow(nextRoute);
+      }
+    } catch (caughtError) {
+      const errorCode = getErrorCode(caughtError);
+      setIsCodeRevoked(errorCode === 'code_locked');
+      if (errorCode === 'code_wrong' || errorCode === 'code_expired') {
+        setCode('');
+      }
+      throw caughtError;
     }
-  });
+  }
+
+  async function resendCode(): Promise<void> {
+    restartCountdown(await sendCode(attempt));
+    setCode('');
+    setIsCodeRevoked(false);
+    toast.showSuccess(t('auth.resent'));
+  }
 
   function handleChange(newCode: string): void {
     setCode(newCode);
     if (newCode.length === CODE_LENGTH && newCode !== code) {
-      void verification.submit(newCode);
+      void submit(() => checkCode(newCode));
     }
   }
 
-  const footer = (
-    <Button
-      label={t('common.continue')}
-      isDisabled={code.length < CODE_LENGTH}
-      isBusy={verification.isBusy}
-      onPress={() => verification.submit(code)}
-    />
-  );
-  const codeError = code.length === CODE_LENGTH ? verification.error : null;
-  return (
-    attempt && (
-      <Screen header={<Header />} footer={footer}>
-        <ScrollContent>
-          <StepIntro
-            icon="message-text-outline"
-            title={t('auth.codeTitle')}
-            message={t('auth.codeHint', { phone: formatPhone(attempt.phone) })}
-          />
-          <CodeInput value={code} hasError={Boolean(codeError)} onChange={handleChange} />
-          <ErrorNotice error={codeError ?? resend.error} />
-          <Button
-            variant="text"
-            label={resendSeconds > 0 ? t('auth.resendIn', { time: formatDuration(resendSeconds) }) : t('auth.resend')}
-            isDisabled={resendSeconds > 0}
-            isBusy={resend.isBusy}
-            onPress={resend.submit}
-          />
-        </ScrollContent>
-      </Screen>
-    )
-  );
-}
+  // The server has consumed the code when it gives these refusals, so the flow continues elsewhere.
+  const exitActions: Partial<Record<string, Action>> = {
+    phone_registered: {
+      label: t('auth.logIn'),
+      onPress: () => restartFlow('PhoneEntry', { role: attempt.role, phone }),
+    },
+    phone_unregistered: { label: t('auth.register.title'), onPress: () => restartFlow('Register') },
+  };
+  const exitAction = exitActions[getErrorCode(error) ?? ''];
+  const resendProps = {
+    label: secondsLeft > 0 ? t('auth.resendIn', { time: formatCountdown(secondsLeft) }) : t('auth.resend'),
+    isDisabled: secondsLeft > 0 || isBusy,
+    onPress: () => submit(resendCode),
+  };
+  const continueProps = {
+    label: t('common.continue'),
+    isDisabled: code.length < CODE_LENGTH,
+    onPress: () => submit(() => checkCode(code)),
+  };
+  const canEnterCode = !isCodeRevoked && !exitAction;
 
-function formatDuration(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return (
+    <Screen
+      header={<Header />}
+      footer={<Button isBusy={isBusy} {...(exitAction ?? (isCodeRevoked ? resendProps : continueProps))} />}
+    >
+      <ScrollContent>
+        <StepIntro icon="message-text-outline" title={t('auth.codeTitle')} message={t('auth.codeHint', { phone })} />
+        {canEnterCode && (
+          <CodeInput value={code} hasError={getErrorCode(error) === 'code_wrong' && !code} onChange={handleChange} />
+        )}
+        <ErrorNotice error={error} />
+        {isCodeRevoked && !error && <Notice tone="info" message={t('auth.lockoutEnded')} />}
+        {canEnterCode && <Button variant="text" {...resendProps} />}
+      </ScrollContent>
+    </Screen>
+  );
 }

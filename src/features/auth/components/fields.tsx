@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField, type TextFieldProps } from '../../../ui';
+
+const MAX_PASSWORD_LENGTH = 128;
+
+export function PhoneField(props: TextFieldProps): ReactElement {
+  return <TextField placeholder="98765 43210" keyboardType="phone-pad" autoComplete="tel" maxLength={24} {...props} />;
+}
+
+export function PasswordField(props: TextFieldProps): ReactElement {
+  return <TextField secureTextEntry autoComplete="current-password" maxLength={MAX_PASSWORD_LENGTH} {...props} />;
+}
+
+export function NewPasswordField(props: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return <PasswordField autoComplete="new-password" hint={t('auth.passwordHint')} {...props} />;
+}

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import type { ScreenProps } from '../../../lib/routes';
+import {
+  createPhoneRule,
+  createRequiredTextRule,
+  DiscardGuard,
+  FormTextField,
+  Header,
+  Screen,
+  ScrollContent,
+  Section,
+  Column,
+} from '../../../ui';
+import { GroupFields } from '../components/GroupFields';
+import { SendCodeFooter, useCodeRequest } from '../components/SendCodeFooter';
+import { NewPasswordField, PhoneField } from '../components/fields';
+import { createGroupRules, createNewPasswordRule, MAX_NAME_LENGTH } from '../rules';
+import type { Role } from '../signIn';
+
+export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
+  const linkedJoinCode = route.params?.joinCode;
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const [role, setRole] = useState<Role>('member');
+  const schema = z.object({
+    ...createGroupRules(t, role),
+    name: createRequiredTextRule(t('auth.register.nameRequired')),
+    phone: createPhoneRule(t),
+    password: createNewPasswordRule(t),
+  });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { joinCode: linkedJoinCode ?? '', groupName: '', branch: '', name: '', phone: '', password: '' },
+  });
+  const { control, handleSubmit, setFocus, setValue, formState } = form;
+  const request = useCodeRequest(useWatch({ control, name: 'phone' }));
+  const submitForm = handleSubmit(({ name, phone, password, ...group }) =>
+    request.submit({ purpose: 'register', role, name, phone, password, group }),
+  );
+
+  // A join link can arrive while the form is open.
+  useEffect(() => {
+    if (linkedJoinCode) {
+      setRole('member');
+      setValue('joinCode', linkedJoinCode, { shouldValidate: true });
+    }
+  }, [linkedJoinCode, setValue]);
+
+  return (
+    <Screen
+      header={<Header title={t('auth.register.title')} />}
+      footer={<SendCodeFooter request={request} onPress={submitForm} />}
+    >
+      <ScrollContent>
+        <FormProvider {...form}>
+          <GroupFields
+            role={role}
+            onRoleChange={setRole}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('name')}
+          />
+        </FormProvider>
+        <Section title={t('auth.register.aboutYou')}>
+          <Column $gap="md">
+            <FormTextField
+              control={control}
+              name="name"
+              label={t('auth.register.name')}
+              autoCapitalize="words"
+              autoComplete="name"
+              maxLength={MAX_NAME_LENGTH}
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus('phone')}
+            />
+            <FormTextField
+              component={PhoneField}
+              control={control}
+              name="phone"
+              label={t('auth.phone')}
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus('password')}
+            />
+            <FormTextField
+              component={NewPasswordField}
+              control={control}
+              name="password"
+              label={t('auth.password')}
+              returnKeyType="send"
+              onSubmitEditing={() => submitForm()}
+            />
+          </Column>
+        </Section>
+      </ScrollContent>
+      {/* The later steps replace this screen, which discards nothing. */}
+      <DiscardGuard isDirty={formState.isDirty && isFocused} isSaved={false} />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { ApiError } from '../api';
+import type { CrashReporter, Unsubscribe } from '../services';
+import { useSession } from './store';
+
+/** Keeps the user id and the organization id of crash reports equal to the session's. */
+export function trackCrashIdentity(crashReporter: CrashReporter): Unsubscribe {
+  function updateIdentity(): void {
+    const { userId, activeOrgId } = useSession.getState();
+    crashReporter.setIdentity(userId, activeOrgId);
+  }
+  updateIdentity();
+  return useSession.subscribe(updateIdentity);
+}
+
+/** A failed request is not a defect of the app, and the server's message can quote the user's input. */
+export function excludeApiErrors(crashReporter: CrashReporter): CrashReporter {
+  return {
+    ...crashReporter,
+    reportError(error) {
+      if (!(error instanceof ApiError)) {
+        crashReporter.reportError(error);
+      }
+    },
+  };
+}
