@@ -80,6 +80,11 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   );
 }
 
+/** The `query` of a list whose data is on the phone. */
+export function toLocalQuery(data: unknown, refetch: () => unknown = () => {}): ListQuery {
+  return { data, error: null, dataUpdatedAt: 0, isFetching: false, refetch: async () => refetch() };
+}
+
 export function usePageItems<Item>(data: InfiniteData<{ items: Item[] }, unknown> | undefined): Item[] {
   return useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
 }

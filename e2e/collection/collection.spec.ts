@@ -1,0 +1,76 @@
+import { callApi, listPayments } from '../support/api';
+import { expect, test } from '../support/test';
+import { createMeeting } from './meeting';
+
+test('a 20-member meeting takes 23 taps offline, survives a restart, and syncs to exactly 20 payments', async ({
+  openPhone,
+}) => {
+  const names = Array.from({ length: 19 }, (_, index) => `Member ${index + 11}`);
+  const group = await createMeeting(names, 200_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.waitForCache('collectionSheet');
+  await phone.setAirplaneMode(true);
+  await phone.restart();
+
+  const taps = [
+    'Collect',
+    ...['Asha Jadhav', ...names].map(name => `Paid all: ${name}, ₹200`),
+    'Save 20 payments · ₹4,000',
+    'Save 20 payments · ₹4,000',
+  ];
+  for (const name of taps) {
+    await phone.tap(name);
+  }
+  await expect(phone.getButton('Done')).toBeVisible();
+  await phone.restart();
+  // The 20 payments and the attendance.
+  await expect(phone.getButton('Sync status: 21 to sync')).toBeVisible();
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getButton('Sync status: Online')).toBeVisible();
+  expect(taps).toHaveLength(23);
+  expect(await listPayments(group)).toMatchObject(Array(20).fill({ amountPaise: 200_00, status: 'submitted' }));
+});
+
+test('a half-filled sheet survives a restart', async ({ openPhone }) => {
+  const group = await createMeeting(['Geeta More'], 200_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap('Collect');
+  await phone.tap(/Paid all: Geeta More/);
+  await phone.getField('Cash from Geeta More').fill('150');
+
+  await phone.restart();
+  await phone.tap('Collect');
+
+  await expect(phone.getField('Cash from Geeta More')).toHaveValue('150');
+});
+
+test('one action verifies the batch, and the absent member is fined', async ({ openPhone }) => {
+  const group = await createMeeting(['Geeta More', 'Lata Pawar'], 200_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap('Collect');
+  await phone.tap(/Paid all: Asha Jadhav/);
+  await phone.tap(/Paid all: Geeta More/);
+  await phone.tap('Save 2 payments · ₹400');
+  await phone.getField(/Fine for the 1 absent member/).fill('50');
+  await phone.tap('Save 2 payments · ₹400');
+
+  await phone.tap('Verify 2 payments · ₹400');
+
+  await expect(phone.getText(/All payments are verified/)).toBeVisible();
+  const debtors = await callApi(group.admin, 'GET', `/orgs/${group.id}/debtors`);
+  expect(debtors.items).toMatchObject([{ displayName: 'Lata Pawar', openPaise: 250_00 }]);
+});
+
+test('the shared summary names who paid and who was absent', async ({ openPhone }) => {
+  const group = await createMeeting(['Geeta More'], 200_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap('Collect');
+  await phone.tap(/Paid all: Asha Jadhav/);
+  await phone.tap('Save 1 payment · ₹200');
+  await phone.tap('Save 1 payment · ₹200');
+
+  await phone.tap('Share');
+
+  expect(await phone.getOutputs('share')).toEqual([expect.stringMatching(/Asha Jadhav: ₹200.*Absent: Geeta More/s)]);
+});

@@ -1,0 +1,37 @@
+import { createMeeting } from '../collection/meeting';
+import { test } from './support';
+
+const NAMES = [
+  'Geeta More',
+  'Kavita Shinde',
+  'Lata Pawar',
+  'Meenakshi Venkatasubramanian Ramaswamy',
+  'Nanda Gaikwad',
+  'Pooja Wagh',
+];
+
+test('collection sheet', async ({ openPhone, capture, t }) => {
+  const group = await createMeeting(NAMES, 1500_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap(t('home.action.collect'));
+  for (const name of ['Asha Jadhav', ...NAMES.slice(0, 2)]) {
+    await phone.tap(t('collection.paidAllLabel', { name, amount: '₹1,500' }));
+  }
+  await capture(phone, 'collection-sheet');
+  const saveLabel = t('collection.savePayments', { count: 3, amount: '₹4,500' });
+  await phone.setAirplaneMode(true);
+  await phone.tap(saveLabel);
+  await phone.getField(t('collection.fineLabel', { count: 4 })).fill('50');
+  await capture(phone, 'collection-confirm');
+  await phone.tap(saveLabel);
+  await capture(phone, 'collection-summary-offline');
+  await phone.tap(t('common.back'));
+  await phone.tap(new RegExp(t('unsynced.toSync', { count: 5 })));
+  await capture(phone, 'unsynced-items');
+  await phone.setAirplaneMode(false);
+  await phone.getHeading(t('unsynced.emptyTitle')).waitFor();
+  await capture(phone, 'unsynced-empty');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('home.action.collect'));
+  await capture(phone, 'collection-summary');
+});

@@ -1,0 +1,9 @@
+import { queryOptions } from '@tanstack/react-query';
+import { getCollectionSheet, readData } from '../../api';
+
+export const getCollectionSheetQuery = (orgId: string) =>
+  queryOptions({
+    queryKey: [orgId, 'collectionSheet'],
+    queryFn: async () => (await readData(getCollectionSheet({ path: { orgId } }))).items,
+    meta: { resources: ['payment', 'due', 'membership'] },
+  });

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../services';
+import { useActiveMembership } from '../../../session';
+import { useOutbox } from '../../../sync';
+import {
+  Avatar,
+  Button,
+  Column,
+  ErrorNotice,
+  type Figure,
+  Header,
+  ItemRow,
+  PagedList,
+  Row,
+  Screen,
+  SummaryCard,
+  toLocalQuery,
+  useFormat,
+  useToast,
+} from '../../../ui';
+import { type CollectionStore, NEW_COLLECTION } from '../collectionStore';
+import { queueBatch } from '../queueBatch';
+import type { Batch } from '../sheet';
+import { buildSummaryText, getCollectedPaise, listAbsentNames } from '../summaryText';
+import { BatchVerification } from './BatchVerification';
+
+interface BatchSummaryProps {
+  store: CollectionStore;
+  batch: Batch;
+  isQueued: boolean;
+}
+
+export function BatchSummary({ store, batch, isQueued }: BatchSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sharing } = useServices();
+  const toast = useToast();
+  const format = useFormat();
+  const outbox = useOutbox();
+  const membership = useActiveMembership();
+  const { mutate: startQueuing, error } = useMutation({
+    async mutationFn() {
+      await queueBatch(outbox, membership, batch);
+      await store.replaceCollection({ stage: 'queued', batch });
+    },
+  });
+  useEffect(() => {
+    if (!isQueued) {
+      startQueuing();
+    }
+  }, [isQueued, startQueuing]);
+
+  const absentCount = listAbsentNames(batch).length;
+  const figures: Figure[] = [{ label: t('common.tabs.Payments'), value: String(batch.payments.length) }];
+  if (batch.attendance.length > 0) {
+    figures.push(
+      { label: t('collection.present'), value: String(batch.attendance.length - absentCount) },
+      { label: t('collection.absent'), value: String(absentCount) },
+    );
+  }
+  if (batch.fine) {
+    figures.push({ label: t('collection.fineEach'), value: format.formatMoney(batch.fine.amountPaise) });
+  }
+
+  const shareSummary = (): Promise<void> =>
+    sharing.shareText(buildSummaryText(t, format, membership.organization.name, batch)).catch(toast.showError);
+  const finish = (): Promise<void> => store.replaceCollection(NEW_COLLECTION).then(navigation.goBack, toast.showError);
+  const footer = isQueued ? (
+    <>
+      <BatchVerification batch={batch} />
+      <Row $gap="md">
+        <Column $fill>
+          <Button variant="tonal" icon="share-variant-outline" label={t('common.share')} onPress={shareSummary} />
+        </Column>
+        <Column $fill>
+          <Button variant="tonal" label={t('common.done')} onPress={finish} />
+        </Column>
+      </Row>
+    </>
+  ) : (
+    <>
+      <ErrorNotice error={error} />
+      <Button label={t(error ? 'common.retry' : 'collection.saving')} isBusy={!error} onPress={startQueuing} />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title={t('collection.summaryTitle')} />} footer={footer}>
+      <PagedList
+        query={toLocalQuery(batch.payments)}
+        items={batch.payments}
+        getKey={payment => payment.id}
+        renderItem={({ name, amountPaise }) => (
+          <ItemRow title={name} leading={<Avatar name={name} />} amount={format.formatMoney(amountPaise)} />
+        )}
+        header={
+          <SummaryCard
+            label={t('collection.cashReceived')}
+            amount={format.formatMoney(getCollectedPaise(batch))}
+            caption={[batch.meeting?.title, format.formatDateTime(batch.collectedAt)].filter(Boolean).join(' · ')}
+            figures={figures}
+          />
+        }
+        empty={{
+          icon: 'account-check-outline',
+          title: t('collection.noCashTitle'),
+          message: t('collection.noCashMessage'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import type { CollectionSheetRow } from '../../../api';
+import { getCurrencySymbol } from '../../../lib/money';
+import { parseAmount } from '../../../lib/typedAmount';
+import { sizes, spacing } from '../../../theme';
+import {
+  Button,
+  Checkbox,
+  CheckMark,
+  Column,
+  type Format,
+  Input,
+  Row,
+  Text,
+  toAmountText,
+  useFormat,
+} from '../../../ui';
+import { type CollectionStore, selectSheet } from '../collectionStore';
+import { EMPTY_ENTRY, type Entry, getPayablePaise, parseCash } from '../sheet';
+
+interface MemberEntryProps {
+  member: CollectionSheetRow;
+  store: CollectionStore;
+  hasAttendance: boolean;
+  onChange(userId: string, changes: Partial<Entry>): void;
+}
+
+/** Subscribes to its own entry, so that a keystroke renders one row. */
+export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { userId, displayName: name } = member;
+  const { isPresent, cashText } = useStore(store.state, state => selectSheet(state).entries[userId] ?? EMPTY_ENTRY);
+  const payablePaise = getPayablePaise(member);
+  const amountError = parseCash(cashText) === null ? parseAmount(cashText ?? '').error : undefined;
+  const description = describeDebt(t, format, member);
+  const identity = (
+    <Column $fill>
+      <Text variant="strong" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="secondary" color="secondaryText">
+        {description}
+      </Text>
+    </Column>
+  );
+  return (
+    <Body>
+      <Row $gap="sm">
+        {hasAttendance ? (
+          <PresenceBox
+            label={t('collection.presentLabel', { name, description })}
+            isChecked={isPresent}
+            onChange={isChecked => onChange(userId, { isPresent: isChecked })}
+          >
+            <CheckMark isChecked={isPresent} />
+            {identity}
+          </PresenceBox>
+        ) : (
+          identity
+        )}
+        {cashText === null ? (
+          <Button
+            isCompact
+            variant={payablePaise > 0 ? 'tonal' : 'text'}
+            label={t(payablePaise > 0 ? 'collection.paidAll' : 'collection.addCash')}
+            accessibilityLabel={t(payablePaise > 0 ? 'collection.paidAllLabel' : 'collection.addCashLabel', {
+              name,
+              amount: format.formatMoney(payablePaise),
+            })}
+            onPress={() => onChange(userId, { cashText: toAmountText(payablePaise), isPresent: hasAttendance })}
+          />
+        ) : (
+          <CashBox>
+            <Input
+              selectTextOnFocus
+              label={t('collection.cashLabel', { name })}
+              value={cashText}
+              hasError={amountError !== undefined}
+              keyboardType="decimal-pad"
+              maxLength={14}
+              leading={<Text variant="strong">{getCurrencySymbol(format.currency)}</Text>}
+              onChangeText={text => onChange(userId, { cashText: text })}
+            />
+          </CashBox>
+        )}
+      </Row>
+      {amountError && (
+        <Text variant="secondary" color="danger" role="alert" align="right">
+          {t(`common.amountError.${amountError}`)}
+        </Text>
+      )}
+    </Body>
+  );
+}
+
+function describeDebt(t: TFunction, { formatMoney }: Format, member: CollectionSheetRow): string {
+  const payablePaise = getPayablePaise(member);
+  const latePaise = Math.min(payablePaise, member.overduePaise - member.submittedPaise);
+  return [
+    payablePaise > 0 ? t('collection.owes', { amount: formatMoney(payablePaise) }) : t('collection.nothingDue'),
+    latePaise > 0 && t('collection.late', { amount: formatMoney(latePaise) }),
+    member.submittedPaise > 0 && t('collection.awaiting', { amount: formatMoney(member.submittedPaise) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+const Body = styled.View`
+  min-height: ${sizes.row + 2}px;
+  padding: 6px ${spacing.md}px 6px ${spacing.lg}px;
+  justify-content: center;
+`;
+
+const PresenceBox = styled(Checkbox)`
+  flex: 1;
+  min-height: ${sizes.control}px;
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+`;
+
+const CashBox = styled.View`
+  width: 108px;
+`;

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { useStore } from 'zustand';
+import type { CollectionSheetRow } from '../../../api';
+import { getNow } from '../../../lib/serverClock';
+import { parseAmount } from '../../../lib/typedAmount';
+import { AmountField, Button, Dialog, Notice, useFormat } from '../../../ui';
+import { useDirectory } from '../../organizations';
+import { type CollectionStore, selectSheet } from '../collectionStore';
+import { buildBatch, getTotals, parseCash } from '../sheet';
+
+interface SaveButtonProps {
+  store: CollectionStore;
+  members: CollectionSheetRow[];
+  hasAttendance: boolean;
+}
+
+/** States the total, and confirms it together with the fine for those who are absent. */
+export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const directory = useDirectory();
+  const sheet = useStore(store.state, selectSheet);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [fineText, setFineText] = useState('');
+  const { cashPaise, paymentCount, presentCount, invalidCount } = getTotals(sheet);
+  const absentCount =
+    hasAttendance && presentCount > 0 ? members.filter(({ userId }) => !sheet.entries[userId]?.isPresent).length : 0;
+  const fineError = absentCount > 0 && parseCash(fineText) === null ? parseAmount(fineText).error : undefined;
+  const label =
+    paymentCount === 0 && presentCount > 0
+      ? t('collection.saveAttendance')
+      : t('collection.savePayments', { count: paymentCount, amount: formatMoney(cashPaise) });
+
+  function saveSheet(): Promise<void> {
+    const batch = buildBatch(sheet, {
+      members,
+      hasAttendance,
+      fine: { amountPaise: parseCash(fineText) ?? 0, note: t('collection.fineNote') },
+      getName: userId =>
+        members.find(member => member.userId === userId)?.displayName ?? directory.get(userId)?.name ?? '',
+      now: getNow().toISOString(),
+      createId: () => createUuid(),
+    });
+    return store.replaceCollection({ stage: 'queuing', batch });
+  }
+
+  return (
+    <>
+      {invalidCount > 0 && <Notice tone="danger" message={t('collection.invalidAmounts')} />}
+      <Button
+        label={paymentCount + presentCount > 0 ? label : t('common.save')}
+        isDisabled={invalidCount > 0 || paymentCount + presentCount === 0}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Dialog
+          title={
+            paymentCount > 0
+              ? t('collection.confirmTitle', { amount: formatMoney(cashPaise) })
+              : t('collection.confirmAttendanceTitle')
+          }
+          message={paymentCount > 0 ? t('collection.confirmMessage', { count: paymentCount }) : undefined}
+          confirmLabel={label}
+          onConfirm={() => !fineError && saveSheet()}
+          onClose={() => setIsConfirming(false)}
+        >
+          {absentCount > 0 && (
+            <AmountField
+              label={t('collection.fineLabel', { count: absentCount })}
+              value={fineText}
+              error={fineError && t(`common.amountError.${fineError}`)}
+              onChangeText={setFineText}
+            />
+          )}
+        </Dialog>
+      )}
+    </>
+  );
+}

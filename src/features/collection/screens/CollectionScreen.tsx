@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { ScreenProps } from '../../../lib/routes';
+import { useActiveMembership } from '../../../session';
+import { Header, Screen } from '../../../ui';
+import { useEvent, useTodayEvents } from '../../events';
+import { getDashboardQuery } from '../../home';
+import { type CollectionStore, useCollectionStore } from '../collectionStore';
+import { BatchSummary } from '../components/BatchSummary';
+import { SheetForm } from '../components/SheetForm';
+import type { Meeting } from '../sheet';
+
+export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactElement {
+  const { t } = useTranslation();
+  const store = useCollectionStore();
+  const eventId = route.params?.eventId;
+  if (!store) {
+    return <Screen header={<Header title={t('collection.title')} />}>{null}</Screen>;
+  }
+  return eventId ? <EventCollection store={store} eventId={eventId} /> : <TodayCollection store={store} />;
+}
+
+function EventCollection({ store, eventId }: { store: CollectionStore; eventId: string }): ReactElement {
+  const event = useEvent(eventId).query.data;
+  return <Collection store={store} events={event ? [event] : []} />;
+}
+
+function TodayCollection({ store }: { store: CollectionStore }): ReactElement {
+  const dashboard = useQuery(getDashboardQuery(useActiveMembership().orgId)).data;
+  const events = useTodayEvents(dashboard?.todayEvents ?? []);
+  return (
+    <Collection
+      store={store}
+      events={events.filter(({ status }) => status === 'scheduled' || status === 'completed')}
+    />
+  );
+}
+
+function Collection({ store, events }: { store: CollectionStore; events: Meeting[] }): ReactElement {
+  const saved = useStore(store.state, collection => (collection.stage === 'filling' ? null : collection));
+  return saved ? (
+    <BatchSummary store={store} batch={saved.batch} isQueued={saved.stage === 'queued'} />
+  ) : (
+    <SheetForm store={store} meetings={events.map(({ id, title, startsAt }) => ({ id, title, startsAt }))} />
+  );
+}
