@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import throttle from 'lodash/throttle';
 import { useEffect, useRef } from 'react';
 import type { OwnMembership } from '../api';
 import { useIsConnected } from '../lib/useIsConnected';
@@ -8,21 +9,35 @@ import { features } from './features';
 
 // Lets the open screen's own requests go first.
 const PREFETCH_DELAY_MS = 1000;
+const REFRESH_INTERVAL_MS = 20_000;
 
-/** Fills the cache for offline use after sign-in, a switch of organization, a reconnect, and when the Outbox empties. */
+/**
+ * Fills the cache for offline use after sign-in, a switch of organization, a reconnect and when the Outbox empties,
+ * and keeps it current as records change.
+ */
 export function usePrefetch(membership: ActiveMembership): void {
   const queryClient = useQueryClient();
   const isConnected = useIsConnected();
-  const hasUnsentItems = useUnsyncedItems().some(item => !item.isFailed);
+  const isSending = useUnsyncedItems().some(item => !item.isFailed);
   useEffect(() => {
-    if (isConnected && !hasUnsentItems) {
-      const timer = setTimeout(
-        () => Promise.allSettled(features.map(feature => feature.prefetch?.(queryClient, membership))),
-        PREFETCH_DELAY_MS,
-      );
-      return () => clearTimeout(timer);
+    if (!isConnected || isSending) {
+      return;
     }
-  }, [queryClient, membership, isConnected, hasUnsentItems]);
+    // A query that is still fresh makes no request.
+    const prefetchAll = () => Promise.allSettled(features.map(feature => feature.prefetch?.(queryClient, membership)));
+    const prefetchLater = throttle(prefetchAll, REFRESH_INTERVAL_MS, { leading: false });
+    const timer = setTimeout(prefetchAll, PREFETCH_DELAY_MS);
+    const unsubscribe = queryClient.getQueryCache().subscribe(event => {
+      if (event.type === 'updated' && event.action.type === 'invalidate') {
+        void prefetchLater();
+      }
+    });
+    return () => {
+      clearTimeout(timer);
+      prefetchLater.cancel();
+      unsubscribe();
+    };
+  }, [queryClient, membership, isConnected, isSending]);
 }
 
 /** Drops the cached data of an organization in which the user is no longer active, or has another role. */

@@ -8,7 +8,8 @@ export type Resource = 'payment' | 'due' | 'membership' | 'organization' | 'even
 export const USER_SCOPE = 'me';
 export const MEMBERSHIPS_KEY = [USER_SCOPE, 'memberships'];
 
-const STALE_TIME_MS = 30_000;
+// Live updates invalidate what changes, so this only bounds the age of what they do not announce.
+const STALE_TIME_MS = 2 * 60_000;
 const INVALIDATION_INTERVAL_MS = 500;
 
 declare module '@tanstack/react-query' {

@@ -43,7 +43,7 @@ export async function startSync(
     queryClient.getQueryCache().subscribe(event => {
       const errorCode = event.type === 'updated' && event.action.type === 'error' && getErrorCode(event.action.error);
       if (errorCode === 'membership_inactive' || errorCode === 'admin_required') {
-        void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY, refreshQueries });
+        void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY });
       }
     }),
     runWhileActive(() => {

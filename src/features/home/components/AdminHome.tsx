@@ -48,7 +48,7 @@ export function AdminHome({ dashboard, group }: { dashboard: Dashboard; group: A
         ]}
       />
       <FirstSteps group={group} />
-      <TodaySection events={dashboard.todayEvents} />
+      <TodaySection serverEvents={dashboard.todayEvents} />
       <Section title={t('home.ownMoney')} action={ownMoneyAction}>
         <Card>
           <FigureRow

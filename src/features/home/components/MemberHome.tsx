@@ -54,7 +54,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
           { icon: 'history', label: t('home.action.history'), onPress: () => navigation.navigate('Transactions') },
         ]}
       />
-      <TodaySection events={dashboard.todayEvents} />
+      <TodaySection serverEvents={dashboard.todayEvents} />
       <RecentPayments payments={dashboard.recentPayments} />
       {(savingsPaise > 0 || advancePaise > 0) && (
         <RowGroup>

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '../../../api';
 import { IconTile, ItemRow, RowGroup, Section } from '../../../ui';
-import { EventRow } from '../../events';
+import { EventRow, useTodayEvents } from '../../events';
 
-export function TodaySection({ events }: { events: EventSummary[] }): ReactElement {
+export function TodaySection({ serverEvents }: { serverEvents: EventSummary[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const events = useTodayEvents(serverEvents);
   const openEvents = (): void => navigation.navigate('Tabs', { screen: 'Events' });
   return (
     <Section title={t('common.today')} action={{ label: t('common.seeAll'), onPress: openEvents }}>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { AppError } from '../../../lib/AppError';
-import { useSession } from '../../../session';
+import { ActiveMembershipContext } from '../../../session';
 import { type OutboxItem, useOutbox } from '../../../sync';
 import { spacing } from '../../../theme';
 import { Button, Column, Dialog, ErrorNotice, IconTile, ItemRow, Row, useFormat } from '../../../ui';
+import { membershipsQuery } from '../../organizations';
+import { useUpgradeAction } from '../../settings';
 import { getSyncPill } from '../getSyncPill';
 
 export function UnsyncedItem({ item }: { item: OutboxItem }): ReactElement {
@@ -15,22 +18,31 @@ export function UnsyncedItem({ item }: { item: OutboxItem }): ReactElement {
   const { formatMoney, formatDateTime } = useFormat();
   const outbox = useOutbox();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const isEditableHere = useSession(state => item.orgId === null || item.orgId === state.activeOrgId);
+  const activeOrgId = useContext(ActiveMembershipContext)?.orgId;
+  const memberships = useQuery(membershipsQuery).data;
+  const otherGroupName = memberships?.find(({ orgId }) => orgId === item.orgId && orgId !== activeOrgId)?.organization
+    .name;
+  const isEditableHere = item.orgId === null || item.orgId === activeOrgId;
   const operation = outbox.findOperation(item);
   const { title, amountPaise } = operation?.describe(item.payload, t) ?? { title: t('unsynced.title') };
+  const error = item.lastError && new AppError(item.lastError.code, 'Stored refusal.', item.lastError.details);
+  const getUpgradeAction = useUpgradeAction();
+  const isRetrying = !item.isFailed && item.attempts > 0;
   const pill = getSyncPill(t, item);
   return (
     <Column>
       <ItemRow
         title={title}
-        subtitle={formatDateTime(item.createdAt)}
+        subtitle={[otherGroupName, formatDateTime(item.createdAt), isRetrying && t('unsynced.retrying')]
+          .filter(Boolean)
+          .join(' · ')}
         leading={<IconTile name={item.isFailed ? 'cloud-alert-outline' : 'cloud-upload-outline'} tone={pill.tone} />}
         amount={amountPaise ? formatMoney(amountPaise) : undefined}
         status={pill}
       />
-      {item.isFailed && item.lastError && (
+      {item.isFailed && (
         <Failure $gap="md">
-          <ErrorNotice error={new AppError(item.lastError.code, '', item.lastError.details)} />
+          <ErrorNotice error={error} action={isEditableHere ? getUpgradeAction(error) : undefined} />
           <Row $wrap $gap="sm" $justify="flex-end">
             <Button isCompact variant="danger" label={t('common.discard')} onPress={() => setIsDiscarding(true)} />
             <Button isCompact variant="tonal" label={t('unsynced.retry')} onPress={() => outbox.retry(item.id)} />
