@@ -5,10 +5,13 @@ import {
   listPayments,
   type ListPaymentsData,
   type PaymentCreate,
+  type PaymentUpdate,
   readData,
   type SubmittedPayment,
+  updatePayment,
 } from '../../api';
-import { cursorPaging, type Operation } from '../../sync';
+import type { Navigation } from '../../lib/routes';
+import { cursorPaging, type Operation, type OutboxItem } from '../../sync';
 
 export type PaymentFilter = Omit<NonNullable<ListPaymentsData['query']>, 'cursor'>;
 
@@ -17,7 +20,7 @@ export const getPaymentsQuery = (orgId: string, filter: PaymentFilter = {}) =>
     ...cursorPaging,
     queryKey: [orgId, 'payments', filter],
     queryFn: ({ pageParam }) => readData(listPayments({ path: { orgId }, query: { ...filter, cursor: pageParam } })),
-    meta: { resources: ['payment'] },
+    meta: { resources: ['payment'], isTransient: Boolean(filter.search) },
   });
 
 export const getPaymentQuery = (orgId: string, id: string) =>
@@ -32,9 +35,30 @@ export interface PaymentPayload {
   body: Omit<PaymentCreate, 'imageKey'>;
 }
 
+/** `body.imageKey` is the stored image to keep. An image of the Outbox item replaces it. */
+export interface PaymentEditPayload {
+  orgId: string;
+  id: string;
+  body: PaymentUpdate;
+}
+
+function openEditor(navigation: Navigation, item: OutboxItem): void {
+  navigation.navigate('UploadPayment', { failedItemId: item.id });
+}
+
 export const createPaymentOperation: Operation<PaymentPayload, SubmittedPayment> = {
   name: 'payment.create',
   resources: ['payment'],
   send: ({ orgId, body }, imageKey) => readData(createPayment({ path: { orgId }, body: { ...body, imageKey } })),
   describe: ({ body }, t) => ({ title: t('payments.unsyncedPayment'), amountPaise: body.amountPaise }),
+  openEditor,
+};
+
+export const updatePaymentOperation: Operation<PaymentEditPayload, SubmittedPayment> = {
+  name: 'payment.update',
+  resources: ['payment'],
+  send: ({ orgId, id, body }, imageKey) =>
+    readData(updatePayment({ path: { orgId, id }, body: { ...body, imageKey: imageKey ?? body.imageKey } })),
+  describe: ({ body }, t) => ({ title: t('payments.unsyncedEdit'), amountPaise: body.amountPaise }),
+  openEditor,
 };

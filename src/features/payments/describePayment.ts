@@ -3,6 +3,7 @@ import type { PaymentStatus } from '../../api';
 import type { Tone } from '../../theme';
 import type { PillProps } from '../../ui';
 import { getSyncPill } from '../unsynced';
+import type { NamedParties } from './parties';
 import type { ListedPayment } from './pendingPayments';
 
 const STATUS_TONES: Record<PaymentStatus, Tone> = { submitted: 'warning', verified: 'success', rejected: 'danger' };
@@ -17,7 +18,7 @@ export function getPaymentPill(t: TFunction, payment: ListedPayment): PillProps 
 }
 
 /** Names the other party, or for an admin who is no party, whose payment it is. */
-export function getPaymentTitle(t: TFunction, payment: ListedPayment, viewerUserId: string | null): string {
+export function getPaymentTitle(t: TFunction, payment: NamedParties, viewerUserId: string | null): string {
   const { payerUserId, payeeUserId, payerDisplayName: payer, payeeDisplayName: payee } = payment;
   if (payerUserId === viewerUserId) {
     return payeeUserId ? t('payments.toMember', { name: payee }) : t('payments.toGroup');

@@ -1,15 +1,26 @@
 import type { Feature } from '../../sync';
-import { createPaymentOperation, getPaymentsQuery } from './api';
+import { createPaymentOperation, getPaymentsQuery, updatePaymentOperation } from './api';
+import { ShareListener } from './drafts/ShareListener';
+import { getOpenDuesQuery } from './openDues';
+import { PayNowScreen } from './screens/PayNowScreen';
 import { PaymentsScreen } from './screens/PaymentsScreen';
 import { UploadPaymentScreen } from './screens/UploadPaymentScreen';
 
-export { createPaymentOperation, getPaymentQuery, getPaymentsQuery } from './api';
+export { createPaymentOperation, getPaymentQuery, getPaymentsQuery, updatePaymentOperation } from './api';
 export { PaymentRow } from './components/PaymentRow';
 export { formatReference, getPaymentPill, getPaymentTitle } from './describePayment';
 export { type ListedPayment, useWithPendingPayments } from './pendingPayments';
 
 export const paymentsFeature: Feature = {
-  screens: { tabs: { Payments: PaymentsScreen }, member: { UploadPayment: UploadPaymentScreen } },
-  operations: [createPaymentOperation],
-  prefetch: (queryClient, { orgId }) => queryClient.infiniteQuery(getPaymentsQuery(orgId)),
+  screens: {
+    tabs: { Payments: PaymentsScreen },
+    member: { UploadPayment: UploadPaymentScreen, PayNow: PayNowScreen },
+  },
+  operations: [createPaymentOperation, updatePaymentOperation],
+  prefetch: (queryClient, { orgId, userId }) =>
+    Promise.all([
+      queryClient.infiniteQuery(getPaymentsQuery(orgId)),
+      queryClient.infiniteQuery(getOpenDuesQuery(orgId, userId)),
+    ]),
+  Listener: ShareListener,
 };

@@ -3,9 +3,10 @@ import type { DirectoryEntry, PaymentSummary } from '../../api';
 import { useActiveMembership } from '../../session';
 import { type OutboxItem, usePendingWrites } from '../../sync';
 import { useDirectory } from '../organizations';
-import { createPaymentOperation, type PaymentPayload } from './api';
+import { createPaymentOperation, type PaymentEditPayload, type PaymentPayload, updatePaymentOperation } from './api';
+import { getNamedParties } from './parties';
 
-/** A payment as a row shows it. `outboxItem` is set until the cached data includes the payment. */
+/** A payment as a row shows it. `outboxItem` is set until the cached data includes the payment or its edit. */
 export interface ListedPayment extends Pick<
   PaymentSummary,
   | 'id'
@@ -22,36 +23,51 @@ export interface ListedPayment extends Pick<
   | 'reason'
   | 'reversedAt'
 > {
-  outboxItem?: OutboxItem<PaymentPayload>;
+  outboxItem?: PaymentItem;
 }
 
-/** Puts the payments that are still on the phone before `payments`, newest first. */
+export type PaymentItem = OutboxItem<PaymentPayload | PaymentEditPayload>;
+type Directory = Map<string, DirectoryEntry>;
+
+/** Puts the payments that are still on the phone before `payments`, newest first, and applies queued edits. */
 export function useWithPendingPayments(payments: PaymentSummary[]): ListedPayment[] {
-  const items = usePendingWrites(createPaymentOperation, useActiveMembership().orgId);
+  const { orgId } = useActiveMembership();
+  const createItems = usePendingWrites(createPaymentOperation, orgId);
+  const editItems = usePendingWrites(updatePaymentOperation, orgId);
   const directory = useDirectory();
-  return useMemo(() => {
-    const storedIds = new Set(payments.map(payment => payment.id));
-    const pendingItems = items.filter(item => !storedIds.has(item.recordId)).reverse();
-    return [...pendingItems.map(item => toListedPayment(item, directory)), ...payments];
-  }, [payments, items, directory]);
+  return useMemo(
+    () => mergePendingPayments(payments, createItems, editItems, directory),
+    [payments, createItems, editItems, directory],
+  );
 }
 
-function toListedPayment(item: OutboxItem<PaymentPayload>, directory: Map<string, DirectoryEntry>): ListedPayment {
+/** An edit that was refused, or that will be because the payment is verified, leaves the stored values in the row. */
+export function mergePendingPayments(
+  payments: PaymentSummary[],
+  createItems: PaymentItem[],
+  editItems: PaymentItem[],
+  directory: Directory,
+): ListedPayment[] {
+  const storedIds = new Set(payments.map(payment => payment.id));
+  const newItems = createItems.filter(item => !storedIds.has(item.recordId)).reverse();
+  const latestEdits = new Map(editItems.filter(item => !item.isFailed).map(item => [item.recordId, item]));
+  return [...newItems.map(item => toListedPayment(item, directory)), ...payments].map((payment: ListedPayment) => {
+    const editItem = latestEdits.get(payment.id);
+    const isEditApplied = editItem && payment.status !== 'verified' && !payment.outboxItem?.isFailed;
+    return isEditApplied ? { ...payment, ...toListedPayment(editItem, directory) } : payment;
+  });
+}
+
+function toListedPayment(item: PaymentItem, directory: Directory): ListedPayment {
   const { body } = item.payload;
-  const parties = [item.userId, body.counterpartyUserId ?? null];
-  const isIncoming = body.direction === 'from_member' || body.direction === 'from_org';
-  const [payerUserId = null, payeeUserId = null] = isIncoming ? parties.reverse() : parties;
   return {
-    id: body.id,
+    id: item.recordId,
     status: 'submitted',
     amountPaise: body.amountPaise,
     method: body.method ?? 'upi',
     referenceId: body.referenceId ?? null,
     paidAt: body.paidAt,
-    payerUserId,
-    payeeUserId,
-    payerDisplayName: directory.get(payerUserId ?? '')?.name ?? null,
-    payeeDisplayName: directory.get(payeeUserId ?? '')?.name ?? null,
+    ...getNamedParties({ ...body, memberUserId: body.memberUserId ?? item.userId }, directory),
     note: body.note ?? null,
     reason: null,
     reversedAt: null,

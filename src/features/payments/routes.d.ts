@@ -18,8 +18,6 @@ declare namespace ReactNavigation {
           failedItemId?: string;
           /** A draft on the device to continue. */
           draftId?: string;
-          /** An image shared from another app, already in durable storage. */
-          sharedImage?: { uri: string; mimeType: string };
         }
       | undefined;
     /** `amountPaise` defaults to what the member owes the group. */

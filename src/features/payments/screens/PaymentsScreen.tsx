@@ -1,23 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import type { PaymentStatus } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
+import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
+import { spacing } from '../../../theme';
 import {
   ChipGroup,
   type EmptyStateProps,
   FloatingButton,
+  IconButton,
   PagedList,
   Screen,
+  SearchField,
   TabHeader,
+  useDebouncedValue,
   useFormat,
   usePageItems,
 } from '../../../ui';
 import { SyncBadge } from '../../unsynced';
 import { getPaymentsQuery } from '../api';
 import { PaymentRow } from '../components/PaymentRow';
+import { VerifyBanner } from '../components/VerifyBanner';
+import { DraftRow } from '../drafts/DraftRow';
+import { useUnsubmittedDrafts } from '../drafts/usePaymentDrafts';
 import { useWithPendingPayments } from '../pendingPayments';
 
 const STATUSES: PaymentStatus[] = ['submitted', 'verified', 'rejected'];
@@ -25,46 +34,95 @@ const STATUSES: PaymentStatus[] = ['submitted', 'verified', 'rejected'];
 export function PaymentsScreen({ route: { params } }: ScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { orgId } = useActiveMembership();
+  const { isAdmin } = useActiveMembership();
   const { formatMonth } = useFormat();
   const [status, setStatus] = useState<PaymentStatus | undefined>(params?.status);
   useEffect(() => setStatus(params?.status), [params]);
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+  const search = useDebouncedValue(searchText?.trim() || undefined);
+  const { query, items } = usePaymentList(status, search);
 
-  const query = useInfiniteQuery(getPaymentsQuery(orgId, { status }));
-  const payments = useWithPendingPayments(usePageItems(query.data));
-  const openUpload = (): void => navigation.navigate('UploadPayment');
-  const empty: EmptyStateProps = status
-    ? {
-        icon: 'filter-outline',
-        title: t('payments.emptyFilterTitle'),
-        message: t('payments.emptyFilterMessage'),
-        action: { label: t('payments.showAll'), onPress: () => setStatus(undefined) },
-      }
-    : { icon: 'receipt-text-outline', title: t('payments.emptyTitle'), message: t('payments.emptyMessage') };
+  function clearFilters(): void {
+    setStatus(undefined);
+    setSearchText(null);
+  }
+
+  const empty: EmptyStateProps =
+    status || search
+      ? {
+          icon: search ? 'magnify' : 'filter-outline',
+          title: t('payments.emptyFilterTitle'),
+          message: t(search ? 'payments.emptySearchMessage' : 'payments.emptyFilterMessage'),
+          action: { label: t('payments.showAll'), onPress: clearFilters },
+        }
+      : { icon: 'receipt-text-outline', title: t('payments.emptyTitle'), message: t('payments.emptyMessage') };
+  const headerButtons = (
+    <>
+      <SyncBadge />
+      <IconButton
+        icon={isSearching ? 'close' : 'magnify'}
+        label={t(isSearching ? 'payments.closeSearch' : 'payments.search')}
+        onPress={() => setSearchText(isSearching ? null : '')}
+      />
+    </>
+  );
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Payments')} trailing={<SyncBadge />} />}>
+    <Screen header={<TabHeader title={t('common.tabs.Payments')} trailing={headerButtons} />}>
+      {isSearching && (
+        <SearchBar>
+          <SearchField autoFocus label={t('payments.searchHint')} value={searchText} onChangeText={setSearchText} />
+        </SearchBar>
+      )}
       <PagedList
         hasFloatingButton
         query={query}
-        items={payments.filter(payment => !status || payment.status === status)}
-        getKey={payment => payment.id}
-        getSectionTitle={payment => formatMonth(payment.paidAt)}
-        renderItem={payment => <PaymentRow payment={payment} />}
+        items={items}
+        getKey={item => item.id}
+        getSectionTitle={item => ('savedAt' in item ? t('payments.draft.section') : formatMonth(item.paidAt))}
+        renderItem={item => ('savedAt' in item ? <DraftRow draft={item} /> : <PaymentRow payment={item} />)}
         header={
-          <ChipGroup
-            label={t('payments.filterLabel')}
-            choices={[
-              { value: undefined, label: t('common.all') },
-              ...STATUSES.map(value => ({ value, label: t(`payments.status.${value}`) })),
-            ]}
-            value={status}
-            onChange={setStatus}
-          />
+          <>
+            {isAdmin && !isSearching && <VerifyBanner />}
+            <ChipGroup
+              label={t('payments.filterLabel')}
+              choices={[
+                { value: undefined, label: t('common.all') },
+                ...STATUSES.map(value => ({ value, label: t(`payments.status.${value}`) })),
+              ]}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
         }
         empty={empty}
       />
-      <FloatingButton label={t('payments.upload')} onPress={openUpload} />
+      {!isSearching && (
+        <FloatingButton label={t('payments.upload')} onPress={() => navigation.navigate('UploadPayment')} />
+      )}
     </Screen>
   );
 }
+
+/** Drafts, then pending payments, then the server's. A search covers only the server's. */
+function usePaymentList(status: PaymentStatus | undefined, search: string | undefined) {
+  const { orgId } = useActiveMembership();
+  const queryClient = useQueryClient();
+  // Offline, a status that was never loaded is taken from the cached list of all payments.
+  const usesFullList = !useIsConnected() && !queryClient.getQueryData(getPaymentsQuery(orgId, { status }).queryKey);
+  const query = useInfiniteQuery(getPaymentsQuery(orgId, { status: usesFullList ? undefined : status, search }));
+  const storedPayments = usePageItems(query.data);
+  const payments = useWithPendingPayments(storedPayments);
+  const drafts = useUnsubmittedDrafts(payments);
+  const matches = payments.filter(
+    payment =>
+      (!status || payment.status === status) && (!search || storedPayments.some(({ id }) => id === payment.id)),
+  );
+  return { query, items: status || search ? matches : [...drafts, ...matches] };
+}
+
+const SearchBar = styled.View`
+  padding: 0px ${spacing.lg}px ${spacing.sm}px;
+`;

@@ -1,0 +1,77 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActiveMembership } from '../../../session';
+import { Button, Dialog, IconButton, useToast } from '../../../ui';
+import type { FormSource } from '../upload/formSource';
+import type { PaymentFormValues } from '../upload/paymentForm';
+import type { Screenshot } from '../upload/useScreenshot';
+import { useDraftStore } from './usePaymentDrafts';
+
+interface SaveDraftGuardProps {
+  isDirty: boolean;
+  source: FormSource;
+  screenshot: Screenshot;
+  getValues(): PaymentFormValues;
+}
+
+/** Offers to keep a new payment as a draft when its form is left. */
+export function SaveDraftGuard({ isDirty, source, screenshot, getValues }: SaveDraftGuardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId, orgId } = useActiveMembership();
+  const draftStore = useDraftStore();
+  const toast = useToast();
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) => setLeaveAction(data.action));
+  if (!leaveAction) {
+    return null;
+  }
+
+  const saveAndLeave = async (): Promise<void> => {
+    const { image, receipt, ocrRaw } = screenshot;
+    await draftStore.saveDraft({ id: source.paymentId, userId, orgId, values: getValues(), image, receipt, ocrRaw });
+    toast.showSuccess(t('payments.draft.saved'));
+    navigation.dispatch(leaveAction);
+  };
+  const discardAndLeave = (): Promise<void> =>
+    draftStore.deleteDraft(source.paymentId).then(() => navigation.dispatch(leaveAction), toast.showError);
+
+  return (
+    <Dialog
+      title={t('payments.draft.saveTitle')}
+      message={t('payments.draft.saveMessage')}
+      confirmLabel={t('payments.draft.save')}
+      cancelLabel={t('common.keepEditing')}
+      onConfirm={saveAndLeave}
+      onClose={() => setLeaveAction(null)}
+    >
+      <Button
+        variant="danger"
+        label={t(source.isDraft ? 'payments.draft.delete' : 'common.discard')}
+        onPress={discardAndLeave}
+      />
+    </Dialog>
+  );
+}
+
+export function DeleteDraftButton({ draftId, onDeleted }: { draftId: string; onDeleted(): void }): ReactElement {
+  const { t } = useTranslation();
+  const draftStore = useDraftStore();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton icon="trash-can-outline" label={t('payments.draft.delete')} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <Dialog
+          isDestructive
+          title={t('payments.draft.deleteTitle')}
+          message={t('payments.draft.deleteMessage')}
+          confirmLabel={t('payments.draft.delete')}
+          onConfirm={() => draftStore.deleteDraft(draftId).then(onDeleted)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { v4 as createUuid } from 'uuid';
+import { createStore } from 'zustand';
+import { AppError } from '../../../lib/AppError';
+import { getNow } from '../../../lib/serverClock';
+import type { Services } from '../../../services';
+import type { LocalImage } from '../../../services/checkImage';
+import type { PaymentFormValues } from '../upload/paymentForm';
+import type { Screenshot } from '../upload/useScreenshot';
+
+const KEY_PREFIX = 'paymentDraft:';
+
+/** A file in the `durable` area. */
+export interface StoredImage {
+  fileName: string;
+  mimeType: string;
+}
+
+export interface PaymentDraft extends Pick<Screenshot, 'receipt' | 'ocrRaw'> {
+  /** The id of the payment that it becomes. */
+  id: string;
+  /** Null for an image that was shared while no user was signed in. */
+  userId: string | null;
+  /** Null for a shared image whose organization is not chosen yet. */
+  orgId: string | null;
+  values: Partial<PaymentFormValues>;
+  image: StoredImage | null;
+  savedAt: string;
+}
+
+export type DraftContent = Omit<PaymentDraft, 'image' | 'savedAt'> & { image: LocalImage | null };
+
+/** The unsubmitted payments on this phone, of every user. */
+export class DraftStore {
+  readonly store = createStore(() => ({ drafts: [] as PaymentDraft[] }));
+
+  /** Every write waits for it, so that loading cannot undo one. */
+  private readonly loading: Promise<void>;
+
+  constructor(private readonly services: Pick<Services, 'crashReporter' | 'files' | 'keyValueStorage'>) {
+    this.loading = this.loadDrafts().catch(services.crashReporter.reportError);
+  }
+
+  /** Replaces the draft with the same id. The old image is removed only after the new draft is stored. */
+  async saveDraft({ image, ...content }: DraftContent): Promise<void> {
+    try {
+      const storedImage = image && (await this.copyImage(image));
+      const replacedDraft = await this.findDraft(content.id);
+      await this.writeDraft({ ...content, image: storedImage, savedAt: getNow().toISOString() });
+      await this.removeImage(replacedDraft);
+    } catch (error) {
+      throw new AppError('storage_failed', `Draft ${content.id} was not stored: ${String(error)}`);
+    }
+  }
+
+  assignDraft(draft: PaymentDraft, userId: string, orgId: string): Promise<void> {
+    return this.writeDraft({ ...draft, userId, orgId });
+  }
+
+  /** Does nothing if there is no such draft. */
+  async deleteDraft(id: string): Promise<void> {
+    const draft = await this.findDraft(id);
+    if (draft) {
+      await this.services.keyValueStorage.removeItem(KEY_PREFIX + id);
+      this.store.setState(({ drafts }) => ({ drafts: drafts.filter(other => other.id !== id) }));
+      await this.removeImage(draft);
+    }
+  }
+
+  private async loadDrafts(): Promise<void> {
+    const { keyValueStorage } = this.services;
+    const keys = (await keyValueStorage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+    const values = Object.values(await keyValueStorage.getMany(keys));
+    this.store.setState({ drafts: values.flatMap(value => (value ? [JSON.parse(value) as PaymentDraft] : [])) });
+  }
+
+  private async findDraft(id: string): Promise<PaymentDraft | undefined> {
+    await this.loading;
+    return this.store.getState().drafts.find(draft => draft.id === id);
+  }
+
+  private async writeDraft(draft: PaymentDraft): Promise<void> {
+    await this.services.keyValueStorage.setItem(KEY_PREFIX + draft.id, JSON.stringify(draft));
+    this.store.setState(({ drafts }) => ({ drafts: [...drafts.filter(({ id }) => id !== draft.id), draft] }));
+  }
+
+  private async copyImage({ uri, mimeType }: LocalImage): Promise<StoredImage> {
+    const fileName = `draft-${createUuid()}.${mimeType === 'image/png' ? 'png' : 'jpg'}`;
+    await this.services.files.copyFile(uri, 'durable', fileName);
+    return { fileName, mimeType };
+  }
+
+  private async removeImage(draft: PaymentDraft | undefined): Promise<void> {
+    if (draft?.image) {
+      await this.services.files.removeFile('durable', draft.image.fileName).catch(this.services.crashReporter.reportError);
+    }
+  }
+}

@@ -1,0 +1,81 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import sumBy from 'lodash/sumBy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../lib/routes';
+import { getNow } from '../../../lib/serverClock';
+import { useActiveMembership } from '../../../session';
+import { Button, EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat, usePageItems } from '../../../ui';
+import { getOrganizationQuery } from '../../organizations';
+import { getPaymentsQuery } from '../api';
+import { useOpenDues } from '../openDues';
+import { UpiInstructions } from '../payNow/UpiInstructions';
+import { isRecentUpiChange } from '../payNow/upi';
+import { useWithPendingPayments } from '../pendingPayments';
+
+export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { orgId, userId, isAdmin } = useActiveMembership();
+  const { formatMoney, formatShortDate } = useFormat();
+  // Money must not go to a replaced UPI id, so the cached one is checked on every visit.
+  const query = useQuery({ ...getOrganizationQuery(orgId), refetchOnMount: 'always' });
+  const dues = useOpenDues(userId, { payerUserId: userId, payeeUserId: null });
+  const amountPaise = params?.amountPaise ?? (dues && sumBy(dues, due => due.openPaise));
+  const unverifiedPaise = useUnverifiedPaise();
+  const openUpload = (): void => navigation.dispatch(StackActions.replace('UploadPayment'));
+  return (
+    <Screen
+      header={<Header title={t('payments.payNow.title')} />}
+      footer={<Button icon="image-plus-outline" label={t('payments.payNow.upload')} onPress={openUpload} />}
+    >
+      <QueryView query={query}>
+        {({ name, upiId, upiIdChangedAt }) => (
+          <>
+            {amountPaise !== undefined && (
+              <SummaryCard
+                label={t('payments.payNow.payTo', { name })}
+                amount={formatMoney(amountPaise)}
+                caption={amountPaise === 0 ? t('payments.payNow.nothingOwed') : undefined}
+              />
+            )}
+            {unverifiedPaise > 0 && (
+              <Notice tone="info" message={t('payments.payNow.unverified', { amount: formatMoney(unverifiedPaise) })} />
+            )}
+            {upiId && upiIdChangedAt && isRecentUpiChange(upiIdChangedAt, getNow()) ? (
+              <Notice
+                tone="warning"
+                title={t('payments.payNow.changedTitle', { date: formatShortDate(upiIdChangedAt) })}
+                message={t('payments.payNow.changedMessage')}
+              />
+            ) : null}
+            {upiId ? (
+              <UpiInstructions upiId={upiId} amountPaise={amountPaise ?? 0} />
+            ) : (
+              <EmptyState
+                icon="qrcode-remove"
+                title={t('payments.payNow.noUpiTitle')}
+                message={t(isAdmin ? 'payments.payNow.noUpiAdmin' : 'payments.payNow.noUpiMember')}
+                action={
+                  isAdmin
+                    ? { label: t('payments.payNow.addUpiId'), onPress: () => navigation.navigate('GroupSettings') }
+                    : undefined
+                }
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** The user's recent payments to the organization that no admin has decided yet, which they must not pay again. */
+function useUnverifiedPaise(): number {
+  const { orgId, userId } = useActiveMembership();
+  const payments = useWithPendingPayments(usePageItems(useInfiniteQuery(getPaymentsQuery(orgId)).data));
+  return sumBy(payments, ({ status, payerUserId, payeeUserId, amountPaise }) =>
+    status === 'submitted' && payerUserId === userId && payeeUserId === null ? amountPaise : 0,
+  );
+}

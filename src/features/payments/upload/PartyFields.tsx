@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useActiveMembership } from '../../../session';
+import { SegmentedControl } from '../../../ui';
+import { MemberField } from '../../organizations';
+import { type PaymentControl, SELECTABLE_DIRECTIONS } from './paymentForm';
+
+/** Who paid whom. Only an admin can name a member other than themselves. */
+export function PartyFields({ control }: { control: PaymentControl }): ReactElement {
+  const { t } = useTranslation();
+  const { userId, isAdmin } = useActiveMembership();
+  const { field: member } = useController({ control, name: 'memberUserId' });
+  const { field: direction } = useController({ control, name: 'direction' });
+  const { field: counterparty, fieldState } = useController({ control, name: 'counterpartyUserId' });
+  const owner = member.value === userId ? 'own' : 'other';
+  return (
+    <>
+      {isAdmin && (
+        <MemberField
+          label={t('payments.member')}
+          value={member.value}
+          isEligible={() => true}
+          onChange={member.onChange}
+        />
+      )}
+      <SegmentedControl
+        label={t('payments.directionLabel')}
+        choices={SELECTABLE_DIRECTIONS.map(value => ({
+          value,
+          label: t(value === 'from_member' && owner === 'other' ? 'payments.fromAMember' : `payments.direction.${value}`),
+        }))}
+        value={direction.value}
+        onChange={direction.onChange}
+      />
+      {(direction.value === 'to_member' || direction.value === 'from_member') && (
+        <MemberField
+          label={t(`payments.counterparty.${owner}.${direction.value}`)}
+          value={counterparty.value}
+          error={fieldState.error?.message}
+          isEligible={entry => entry.userId !== member.value}
+          onChange={counterparty.onChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { PaymentMethod } from '../../../api';
+import { ChipGroup, FieldPair, useFormat } from '../../../ui';
+import type { Receipt } from '../receipt/parseReceipt';
+import { PaidOnField, RecognizedTextField } from './RecognizedFields';
+import { METHODS, type PaymentFormValues, type ValidPaymentForm } from './paymentForm';
+
+interface TransferFieldsProps {
+  form: UseFormReturn<PaymentFormValues, unknown, ValidPaymentForm>;
+  receipt: Receipt | null;
+}
+
+/** How and when the money moved. Cash has only a date. */
+export function TransferFields({ form, receipt }: TransferFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { getToday } = useFormat();
+  const { control, getValues, setFocus, setValue } = form;
+  const { field: method } = useController({ control, name: 'method' });
+  const binding = { control, receipt };
+
+  function changeMethod(value: PaymentMethod): void {
+    method.onChange(value);
+    if (value === 'cash' && getValues('paidOn') === '') {
+      setValue('paidOn', getToday(), { shouldValidate: true });
+    }
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t('payments.methodLabel')}
+        choices={METHODS.map(value => ({ value, label: t(`payments.method.${value}`) }))}
+        value={method.value}
+        onChange={changeMethod}
+      />
+      {method.value === 'cash' ? (
+        <PaidOnField {...binding} />
+      ) : (
+        <>
+          <FieldPair>
+            <RecognizedTextField
+              {...binding}
+              name="referenceId"
+              label={t(method.value === 'cheque' ? 'payments.chequeNumber' : 'payments.referenceId')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              maxLength={64}
+            />
+            <PaidOnField {...binding} />
+          </FieldPair>
+          <FieldPair>
+            <RecognizedTextField
+              {...binding}
+              name="payerName"
+              label={t('payments.paidBy')}
+              autoCapitalize="words"
+              maxLength={120}
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus('payeeName')}
+            />
+            <RecognizedTextField
+              {...binding}
+              name="payeeName"
+              label={t('payments.paidTo')}
+              autoCapitalize="words"
+              maxLength={120}
+            />
+          </FieldPair>
+        </>
+      )}
+    </>
+  );
+}
