@@ -25,3 +25,15 @@ for (const { description, buffer, message } of REFUSED_FILES) {
     await expect(phone.getField('Amount')).toHaveValue('750');
   });
 }
+
+test('with photo access denied, the form explains why and opens Settings', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(await addMember(group), group.id);
+  await phone.setDevice({ isPhotoAccessAllowed: false });
+  await phone.tap('Upload');
+
+  await phone.tap('Choose screenshot');
+  await phone.tap('Open Settings');
+
+  expect(await phone.getOutputs('settings')).toHaveLength(1);
+});

@@ -4,14 +4,12 @@ import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
-import { getNow } from '../../../lib/serverClock';
 import { useActiveMembership } from '../../../session';
 import { Button, EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat, usePageItems } from '../../../ui';
 import { getOrganizationQuery } from '../../organizations';
 import { getPaymentsQuery } from '../api';
 import { useOpenDues } from '../openDues';
 import { UpiInstructions } from '../payNow/UpiInstructions';
-import { isRecentUpiChange } from '../payNow/upi';
 import { useWithPendingPayments } from '../pendingPayments';
 
 export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): ReactElement {
@@ -43,7 +41,8 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
             {unverifiedPaise > 0 && (
               <Notice tone="info" message={t('payments.payNow.unverified', { amount: formatMoney(unverifiedPaise) })} />
             )}
-            {upiId && upiIdChangedAt && isRecentUpiChange(upiIdChangedAt, getNow()) ? (
+            {/* The server reports a change for 7 days. */}
+            {upiId && upiIdChangedAt ? (
               <Notice
                 tone="warning"
                 title={t('payments.payNow.changedTitle', { date: formatShortDate(upiIdChangedAt) })}

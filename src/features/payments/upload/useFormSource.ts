@@ -37,7 +37,7 @@ export function useFormSource(params: Params): LoadedSource {
   const isMissing = Boolean((params.draftId && !draft) || (params.failedItemId && !item));
 
   function resolveSource(): FormSource | undefined {
-    if (isMissing || paymentQuery.isFetching || (params.payoutDueId && !dueQuery.data)) {
+    if (isMissing || (item?.isFailed && paymentQuery.isFetching) || (params.payoutDueId && !dueQuery.data)) {
       return undefined;
     }
     if (draft) {

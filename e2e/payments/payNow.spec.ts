@@ -1,0 +1,21 @@
+import { addMember, createDue, createGroup } from '../support/api';
+import { expect, test } from '../support/test';
+import { setUpiId } from './steps';
+
+test('Pay now copies the UPI id, says that it changed, and leads to the upload', async ({ openPhone }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  await createDue(group, member, 1500_00);
+  await setUpiId(group, 'old@okaxis');
+  await setUpiId(group, 'jyoti@okaxis');
+  const phone = await openPhone(member, group.id);
+
+  await phone.tap('Pay now');
+  await phone.tap('Copy UPI ID');
+  await phone.tap('Copy amount');
+
+  expect(await phone.getOutputs('clipboard')).toEqual(['jyoti@okaxis', '1500']);
+  await expect(phone.getText(/This UPI ID was changed/)).toBeVisible();
+  await phone.tap('Upload the screenshot');
+  await expect(phone.getHeading('Upload payment')).toBeVisible();
+});
