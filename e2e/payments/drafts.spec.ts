@@ -55,7 +55,8 @@ test('a shared image becomes a draft of the chosen group only, and keeps its ima
 test('a draft that outlives its Submit is not offered again', async ({ openPhone }) => {
   const group = await createGroup();
   const phone = await openPhone(await addMember(group), group.id);
-  const readDrafts = () => phone.page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes('paymentDraft')));
+  const readDrafts = () =>
+    phone.page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes('paymentDraft')));
   await fillCashPayment(phone, '500');
   await saveDraft(phone);
   const [storedDraft] = await readDrafts();

@@ -16,5 +16,5 @@ export async function shareReceipt(phone: Phone, filePath = RECEIPT_1500): Promi
 }
 
 export function setUpiId(group: Group, upiId: string): Promise<unknown> {
-  return callApi(group.admin, 'PATCH', `/orgs/${group.id}`, { upiId });
+  return callApi(group.admin, 'PATCH', `/orgs/${group.id}/settings`, { upiId });
 }

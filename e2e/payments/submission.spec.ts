@@ -82,7 +82,9 @@ test('a refused payment is corrected from the unsynced items, under the same id'
   await phone.setAirplaneMode(true);
   await phone.tap('Submit ₹500');
   await expect(phone.getButton(/₹500.*Pending sync/)).toBeVisible();
-  const refusedRequest = phone.page.waitForRequest(request => request.method() === 'POST' && request.url().endsWith('/payments'));
+  const refusedRequest = phone.page.waitForRequest(
+    request => request.method() === 'POST' && request.url().endsWith('/payments'),
+  );
   await phone.page.route(/\/payments$/, route => {
     const body = route.request().postDataJSON();
     const invalidBody = { ...body, counterpartyUserId: randomUUID() };
@@ -90,7 +92,7 @@ test('a refused payment is corrected from the unsynced items, under the same id'
   });
   await phone.setAirplaneMode(false);
 
-  await phone.tap(/not sent$/);
+  await phone.tap(/^Sync status/);
   await phone.tap('Edit');
   await phone.getField('Amount').fill('600');
   await phone.tap('Submit ₹600');

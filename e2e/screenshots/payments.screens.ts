@@ -1,5 +1,10 @@
+import path from 'node:path';
+import { setUpiId, shareReceipt } from '../payments/steps';
 import { RECEIPT_1500 } from '../support/Phone';
+import { addMember, createDue, createGroup, submitPayment } from '../support/api';
 import { expect, test } from './support';
+
+const FAILED_RECEIPT = path.join(path.dirname(RECEIPT_1500), 'cred-dark-failed.jpg');
 
 test('payments and upload', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
@@ -13,4 +18,60 @@ test('payments and upload', async ({ openSeededPhone, capture, t }) => {
   await phone.setAirplaneMode(true);
   await phone.tap(t('payments.submitAmount', { amount: '₹1,500' }));
   await capture(phone, 'payments-offline');
+});
+
+test('shares, warnings and drafts', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(await createGroup('Sakhi Bachat Gat'), await addMember(group));
+  await createDue(group, member, 1500_00, { note: 'Monthly savings, January' });
+  const phone = await openPhone(member, group.id);
+  await phone.openTab(t('common.tabs.Payments'));
+  await shareReceipt(phone, FAILED_RECEIPT);
+  await expect(phone.getHeading(t('payments.share.chooseGroup'))).toBeVisible();
+  await capture(phone, 'share-group-choice');
+  await phone.tap(/Jyoti Self-Help Group/);
+  await expect(phone.getText(t('payments.outcome.failed.title'))).toBeVisible({ timeout: 90_000 });
+  await phone.getField(t('common.amount')).fill('10000000');
+  await capture(phone, 'upload-warnings');
+  await phone.tap(t('payments.addPurpose'));
+  await phone.getField(t('payments.note')).focus();
+  await capture(phone, 'upload-purpose');
+  await phone.tap(t('common.back'));
+  await capture(phone, 'draft-save-dialog');
+  await phone.tap(t('payments.draft.save'));
+  await capture(phone, 'payments-draft');
+  await phone.tap(/1,00,00,000/);
+  await phone.tap(t('payments.draft.delete'));
+  await capture(phone, 'draft-delete-dialog');
+});
+
+test('pay now', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  await createDue(group, member, 1500_00);
+  const phone = await openPhone(member, group.id);
+  await phone.tap(t('home.payNow'));
+  await capture(phone, 'pay-now-no-upi');
+  await setUpiId(group, 'jyotishg@okaxis');
+  await expect(phone.getButton(t('payments.payNow.copyUpiId'))).toBeVisible();
+  await capture(phone, 'pay-now');
+});
+
+test("an admin's list, search and entry", async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  await submitPayment(group, await addMember(group), 500_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.Payments'));
+  await capture(phone, 'payments-admin');
+  await phone.tap(t('payments.search'));
+  await phone.getField(t('payments.searchHint')).fill('Sunita');
+  await capture(phone, 'payments-search');
+  await phone.tap(t('payments.closeSearch'));
+  await phone.tap(t('payments.upload'));
+  await phone.tap(new RegExp(`^${t('payments.member')}`));
+  await phone.tap(/Sunita Devi/);
+  await phone.getField(t('common.amount')).fill('500');
+  await phone.choose(t('payments.method.cash'));
+  await expect(phone.getText(t('payments.duplicateTitle'))).toBeVisible();
+  await capture(phone, 'upload-admin-cash');
 });

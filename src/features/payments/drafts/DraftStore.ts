@@ -91,7 +91,9 @@ export class DraftStore {
 
   private async removeImage(draft: PaymentDraft | undefined): Promise<void> {
     if (draft?.image) {
-      await this.services.files.removeFile('durable', draft.image.fileName).catch(this.services.crashReporter.reportError);
+      await this.services.files
+        .removeFile('durable', draft.image.fileName)
+        .catch(this.services.crashReporter.reportError);
     }
   }
 }

@@ -28,7 +28,12 @@ export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountP
       <Card $gap="md">
         <Detail label={t('payments.payNow.upiId')} value={upiId} />
         <Column $gap="xs">
-          <Button variant="tonal" icon="content-copy" label={t('payments.payNow.copyUpiId')} onPress={() => copyText(upiId)} />
+          <Button
+            variant="tonal"
+            icon="content-copy"
+            label={t('payments.payNow.copyUpiId')}
+            onPress={() => copyText(upiId)}
+          />
           {amountPaise > 0 && (
             <Button
               isCompact

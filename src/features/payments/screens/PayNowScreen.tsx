@@ -5,7 +5,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Button, EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat, usePageItems } from '../../../ui';
+import {
+  Button,
+  EmptyState,
+  Header,
+  Notice,
+  QueryView,
+  Screen,
+  SummaryCard,
+  useFormat,
+  usePageItems,
+} from '../../../ui';
 import { getOrganizationQuery } from '../../organizations';
 import { getPaymentsQuery } from '../api';
 import { useOpenDues } from '../openDues';

@@ -28,7 +28,9 @@ export function PartyFields({ control }: { control: PaymentControl }): ReactElem
         label={t('payments.directionLabel')}
         choices={SELECTABLE_DIRECTIONS.map(value => ({
           value,
-          label: t(value === 'from_member' && owner === 'other' ? 'payments.fromAMember' : `payments.direction.${value}`),
+          label: t(
+            value === 'from_member' && owner === 'other' ? 'payments.fromAMember' : `payments.direction.${value}`,
+          ),
         }))}
         value={direction.value}
         onChange={direction.onChange}

@@ -44,7 +44,11 @@ function useHasDuplicate({ control, paymentId, screenshot }: PaymentWarningsProp
   const values = useDebouncedValue(useWatch({ control }));
   const form = useMemo(() => createPaymentSchema(t).safeParse(values).data, [t, values]);
   const fields = form && toPaymentFields(form, organization.timeZone);
-  const matchedFields = fields && { ...pick(fields, MATCHED_FIELDS), id: paymentId, imageKey: screenshot.storedImageKey };
+  const matchedFields = fields && {
+    ...pick(fields, MATCHED_FIELDS),
+    id: paymentId,
+    imageKey: screenshot.storedImageKey,
+  };
   const { data } = useQuery({
     // The server compares local dates, so the key has the date and not `paidAt`, which may be the current time.
     queryKey: [orgId, 'duplicateCheck', matchedFields, form?.paidOn],

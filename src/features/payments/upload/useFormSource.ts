@@ -58,7 +58,11 @@ export function useFormSource(params: Params): LoadedSource {
   if (resolvedSource !== source) {
     setSource(resolvedSource);
   }
-  return { source: useWithImageFile(source), query: params.payoutDueId ? dueQuery : paymentQuery, isMissing: isMissing && !source };
+  return {
+    source: useWithImageFile(source),
+    query: params.payoutDueId ? dueQuery : paymentQuery,
+    isMissing: isMissing && !source,
+  };
 }
 
 /** A refused item holds back the later items of its payment, so it is corrected first. */
@@ -84,7 +88,12 @@ function useWithImageFile(source: FormSource | undefined): FormSource | null {
   return source && !source.imageFile ? source : loadedSource;
 }
 
-function createNewValues(params: Params, due: DueSummary | undefined, userId: string, today: string): PaymentFormValues {
+function createNewValues(
+  params: Params,
+  due: DueSummary | undefined,
+  userId: string,
+  today: string,
+): PaymentFormValues {
   const memberUserId = due?.creditorUserId ?? params.memberUserId ?? userId;
   const method = params.method ?? (due || memberUserId !== userId ? 'cash' : 'upi');
   return {

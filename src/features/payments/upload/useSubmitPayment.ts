@@ -29,7 +29,10 @@ export function useSubmitPayment(
     const image = screenshot.image ? { ...screenshot.image, orgId } : undefined;
     const write = { orgId, recordId: paymentId, image, replacedItemId: failedItem?.id };
     if (!editBase) {
-      return outbox.submit(createPaymentOperation, { ...write, payload: { orgId, body: { ...fields, id: paymentId } } });
+      return outbox.submit(createPaymentOperation, {
+        ...write,
+        payload: { orgId, body: { ...fields, id: paymentId } },
+      });
     }
     const updatedAt = getEditTime(editBase.updatedAt);
     const body = { ...fields, ...editBase, updatedAt, imageKey: screenshot.storedImageKey };
