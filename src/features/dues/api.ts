@@ -1,5 +1,6 @@
 import { infiniteQueryOptions, queryOptions, type UseMutationResult } from '@tanstack/react-query';
 import {
+  type Advance,
   createDue,
   createDueBatch,
   type DueBatch,
@@ -8,13 +9,17 @@ import {
   type DueSummary,
   type DueWaiver,
   getDue,
+  listAdvances,
   listDues,
   type ListDuesData,
+  type PageAdvance,
   readData,
   waiveDue,
 } from '../../api';
 import { cursorPaging, type Operation, useOnlineAction } from '../../sync';
 import { getDueTitle } from './describeDue';
+
+const MAX_PAGE_SIZE = 200;
 
 export type DueFilter = Omit<NonNullable<ListDuesData['query']>, 'cursor'>;
 
@@ -30,6 +35,25 @@ export const getDueQuery = (orgId: string, id: string) =>
   queryOptions({
     queryKey: [orgId, 'due', id],
     queryFn: () => readData(getDue({ path: { orgId, id } })),
+    meta: { resources: ['due', 'payment'] },
+  });
+
+/** Every advance that the user may read, from all pages, because the due form needs them all and works offline. */
+export const getAdvancesQuery = (orgId: string) =>
+  queryOptions({
+    queryKey: [orgId, 'advances'],
+    async queryFn() {
+      const advances: Advance[] = [];
+      let cursor: string | null = null;
+      do {
+        const page: PageAdvance = await readData(
+          listAdvances({ path: { orgId }, query: { cursor, limit: MAX_PAGE_SIZE } }),
+        );
+        advances.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return advances;
+    },
     meta: { resources: ['due', 'payment'] },
   });
 

@@ -24,6 +24,9 @@ const STATE_TONES: Record<DueState, Tone> = {
   cancelled: 'neutral',
 };
 
+/** The categories of the dues that an admin creates with the form. */
+export const MANUAL_CATEGORIES = ['savings', 'fee', 'fine', 'other'] as const;
+
 export const CATEGORY_ICONS: Record<DueCategory, IconName> = {
   savings: 'piggy-bank-outline',
   fee: 'tag-outline',
@@ -53,9 +56,8 @@ export function getDueDateText(
 }
 
 /** 0 unless the due is open after its `dueDate`. */
-export function countOverdueDays(due: Pick<DueSummary, 'dueDate' | 'openPaise'>, today: CalendarDate): number {
-  const isOverdue = due.openPaise > 0 && due.dueDate !== null && due.dueDate < today;
-  return isOverdue ? differenceInCalendarDays(parseISO(today), parseISO(due.dueDate ?? today)) : 0;
+function countOverdueDays({ dueDate, openPaise }: DueSummary, today: CalendarDate): number {
+  return openPaise > 0 && dueDate && dueDate < today ? differenceInCalendarDays(parseISO(today), parseISO(dueDate)) : 0;
 }
 
 export function getDueState(due: DueSummary, today: CalendarDate): DueState {
@@ -88,4 +90,9 @@ export function getDueTimingText(t: TFunction, format: Format, due: DueSummary):
 /** What is open, or the full amount of a closed due. */
 export function getHeadlinePaise(due: DueSummary): number {
   return due.openPaise || due.amountPaise;
+}
+
+export function getDueIcon(due: ListedDue, today: CalendarDate): { name: IconName; tone: Tone } {
+  const tone = STATE_TONES[getDueState(due, today)];
+  return { name: CATEGORY_ICONS[due.category], tone: tone === 'warning' ? 'primary' : tone };
 }

@@ -1,5 +1,8 @@
 import type { Feature } from '../../sync';
-import { createDueBatchOperation, createDueOperation } from './api';
+import { createDueBatchOperation, createDueOperation, getAdvancesQuery, getDuesQuery } from './api';
+import { DueDetailScreen } from './screens/DueDetailScreen';
+import { DueFormScreen } from './screens/DueFormScreen';
+import { DuesScreen } from './screens/DuesScreen';
 
 export {
   createDueBatchOperation,
@@ -7,11 +10,21 @@ export {
   type DueBatchPayload,
   type DueFilter,
   type DuePayload,
+  getAdvancesQuery,
   getDueQuery,
   getDuesQuery,
 } from './api';
 export { DueRow } from './components/DueRow';
-export { CATEGORY_ICONS, getDueDateText, getDueTitle, type ListedDue } from './describeDue';
+export { CATEGORY_ICONS, getDueDateText, getDueTitle, type ListedDue, MANUAL_CATEGORIES } from './describeDue';
+export { useDues } from './useDues';
 export { type Reminder, useReminder } from './useReminder';
 
-export const duesFeature: Feature = { screens: {}, operations: [createDueOperation, createDueBatchOperation] };
+export const duesFeature: Feature = {
+  screens: { member: { Dues: DuesScreen, DueDetail: DueDetailScreen, DueForm: DueFormScreen } },
+  operations: [createDueOperation, createDueBatchOperation],
+  prefetch: (queryClient, { orgId }) =>
+    Promise.all([
+      queryClient.infiniteQuery(getDuesQuery(orgId, { state: 'open' })),
+      queryClient.query(getAdvancesQuery(orgId)),
+    ]),
+};

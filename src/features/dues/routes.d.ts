@@ -1,6 +1,6 @@
 declare namespace ReactNavigation {
   interface RootParamList {
-    Dues: undefined;
+    Dues: { memberUserId?: string; category?: import('../../api').DueCategory } | undefined;
     DueDetail: { dueId: string };
     DueForm: { debtorUserId?: string; failedItemId?: string } | undefined;
   }

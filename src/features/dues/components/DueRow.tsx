@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ItemRow, useFormat } from '../../../ui';
 import {
-  CATEGORY_ICONS,
+  getDueIcon,
   getDuePill,
   getDueTimingText,
   getDueTitle,
@@ -22,7 +22,7 @@ export const DueRow = memo(function DueRowContent({ due, ownerUserId }: DueRowPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const pill = getDuePill(t, due, format.getToday());
+  const today = format.getToday();
   const dueTitle = getDueTitle(t, due);
   const [title, detail] = ownerUserId
     ? [dueTitle, getCounterpartyText(t, due, ownerUserId)]
@@ -31,9 +31,9 @@ export const DueRow = memo(function DueRowContent({ due, ownerUserId }: DueRowPr
     <ItemRow
       title={title}
       subtitle={[detail, getDueTimingText(t, format, due)].filter(Boolean).join(' · ')}
-      leading={<IconTile name={CATEGORY_ICONS[due.category]} tone={pill.tone === 'warning' ? 'primary' : pill.tone} />}
+      leading={<IconTile {...getDueIcon(due, today)} />}
       amount={format.formatMoney(getHeadlinePaise(due))}
-      status={pill}
+      status={getDuePill(t, due, today)}
       onPress={() =>
         due.outboxItem ? navigation.navigate('UnsyncedItems') : navigation.navigate('DueDetail', { dueId: due.id })
       }

@@ -1,0 +1,58 @@
+import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
+import { test } from './support';
+
+const LONG_NAME = 'Lakshmibai Venkataraman Subramaniam Iyer';
+
+test("a member's dues", async ({ openSeededPhone, capture, t }) => {
+  const phone = await openSeededPhone('member');
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Dues'));
+  await phone.choose(t('common.all'));
+  await capture(phone, 'dues-member');
+  await phone
+    .getButton(new RegExp(`${t('dues.state.paid')}$`))
+    .first()
+    .click();
+  await capture(phone, 'due-paid');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('dues.addOwnDebt'));
+  await capture(phone, 'due-form-member');
+});
+
+test("the group's dues and the form", async ({ openSeededPhone, capture, t }) => {
+  const phone = await openSeededPhone('admin');
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Dues'));
+  await capture(phone, 'dues-admin');
+  await phone.tap(t('dues.filterByCategory'));
+  await capture(phone, 'dues-filter');
+  await phone.tap(t('dues.category.fee'));
+  await phone.choose(t('dues.filter.overdue'));
+  await capture(phone, 'dues-filtered');
+  await phone.tap(t('dues.addDue'));
+  await phone.getField(t('common.amount')).fill('10000.01');
+  await phone.choose(t('dues.form.split.total'));
+  await capture(phone, 'due-form');
+  await phone.tap(/₹10,000.01/);
+  await capture(phone, 'due-form-confirm');
+  await phone.tap(t('common.cancel'));
+  await phone.choose(t('dues.form.scope.selected'));
+  await phone.tap(new RegExp(`^${t('dues.form.members')}:`));
+  await phone.page.getByRole('checkbox').nth(1).click();
+  await capture(phone, 'due-form-members');
+});
+
+test('an overdue due with a long name and the largest amount', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, LONG_NAME);
+  await createDue(group, member, 1_000_000_000, { dueDate: '2026-12-15', note: 'Monthly savings' });
+  await verifyPayment(group, await submitPayment(group, member, 250_000_000));
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Dues'));
+  await capture(phone, 'dues-long');
+  await phone.tap(new RegExp(LONG_NAME));
+  await capture(phone, 'due-overdue');
+  await phone.tap(t('dues.waiver.open'));
+  await capture(phone, 'due-waive');
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Balances } from '../../../api';
+import { useActiveMembership } from '../../../session';
+import { IconTile, ItemRow, RowGroup, Section, useFormat } from '../../../ui';
+import { useDirectory } from '../../organizations';
+import { useCreateWithdrawal } from '../api';
+import { PayoutDueDialog } from './PayoutDueDialog';
+
+export function SavingsSection({ userId, balances }: { userId: string; balances: Balances }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { orgId, isAdmin } = useActiveMembership();
+  const { formatMoney } = useFormat();
+  const name = useDirectory().get(userId)?.name;
+  const createWithdrawal = useCreateWithdrawal(orgId);
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const canWithdraw = isAdmin && balances.withdrawablePaise > 0;
+  return (
+    <Section
+      title={t('balances.heldByGroup')}
+      action={canWithdraw ? { label: t('balances.withdrawal.open'), onPress: () => setIsWithdrawing(true) } : null}
+    >
+      <RowGroup>
+        <ItemRow
+          title={t('balances.savings')}
+          subtitle={t('balances.savingsHint')}
+          leading={<IconTile name="piggy-bank-outline" tone="success" />}
+          amount={formatMoney(balances.savingsPaise)}
+          onPress={() => navigation.navigate('Dues', { memberUserId: userId, category: 'savings' })}
+        />
+        <ItemRow
+          title={t('balances.advance')}
+          subtitle={t('balances.advanceHint')}
+          leading={<IconTile name="wallet-plus-outline" />}
+          amount={formatMoney(balances.advancePaise)}
+          onPress={() => navigation.navigate('Advances', { userId })}
+        />
+      </RowGroup>
+      {isWithdrawing && (
+        <PayoutDueDialog
+          kind="withdrawal"
+          name={name ?? ''}
+          availablePaise={balances.withdrawablePaise}
+          createDue={request => createWithdrawal.mutateAsync({ ...request, memberUserId: userId })}
+          onClose={() => setIsWithdrawing(false)}
+        />
+      )}
+    </Section>
+  );
+}

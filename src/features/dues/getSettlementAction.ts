@@ -1,0 +1,38 @@
+import type { DueSummary } from '../../api';
+import type { Navigation } from '../../lib/routes';
+import type { ActiveMembership } from '../../session';
+
+export interface SettlementAction {
+  kind: 'pay' | 'upload' | 'receive' | 'record' | 'payout';
+  openScreen(navigation: Navigation): void;
+}
+
+/** How the viewer can settle `due`. Null if it is closed, or if only an admin can pay it out. */
+export function getSettlementAction(
+  due: DueSummary,
+  { userId, isAdmin }: Pick<ActiveMembership, 'userId' | 'isAdmin'>,
+): SettlementAction | null {
+  const { debtorUserId, openPaise: amountPaise } = due;
+  const creditorUserId = due.creditorUserId ?? undefined;
+  if (amountPaise === 0) {
+    return null;
+  }
+  if (debtorUserId === null) {
+    return isAdmin ? createFormAction('payout', { payoutDueId: due.id }) : null;
+  }
+  if (debtorUserId === userId) {
+    return creditorUserId
+      ? createFormAction('upload', { counterpartyUserId: creditorUserId, amountPaise })
+      : { kind: 'pay', openScreen: navigation => navigation.navigate('PayNow', { amountPaise }) };
+  }
+  return creditorUserId === userId
+    ? createFormAction('receive', { counterpartyUserId: debtorUserId, direction: 'from_member', amountPaise })
+    : createFormAction('record', { memberUserId: debtorUserId, counterpartyUserId: creditorUserId, amountPaise });
+}
+
+function createFormAction(
+  kind: SettlementAction['kind'],
+  params: ReactNavigation.RootParamList['UploadPayment'],
+): SettlementAction {
+  return { kind, openScreen: navigation => navigation.navigate('UploadPayment', params) };
+}

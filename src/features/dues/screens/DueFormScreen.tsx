@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import type { ScreenProps } from '../../../lib/routes';
+import { useActiveMembership } from '../../../session';
+import { useOutbox, usePendingWrites } from '../../../sync';
+import {
+  Button,
+  type ButtonProps,
+  Dialog,
+  DiscardGuard,
+  ErrorNotice,
+  Header,
+  Screen,
+  ScrollContent,
+  useFormat,
+  useSubmission,
+  useToast,
+} from '../../../ui';
+import { useDirectory } from '../../organizations';
+import { createDueBatchOperation, createDueOperation } from '../api';
+import { DueFields } from '../form/DueFields';
+import { DuePreview } from '../form/DuePreview';
+import {
+  createDueSchema,
+  getInitialValues,
+  listDebtorIds,
+  toDueBody,
+  toFormValues,
+  type ValidDueForm,
+} from '../form/dueForm';
+import { sumShares } from '../form/shares';
+import { type DueFormControl, useDuePreview } from '../form/useDuePreview';
+
+export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { orgId, userId, isAdmin } = useActiveMembership();
+  const outbox = useOutbox();
+  const toast = useToast();
+  const members = [...useDirectory().values()];
+  const failedItem = [
+    ...usePendingWrites(createDueOperation, orgId),
+    ...usePendingWrites(createDueBatchOperation, orgId),
+  ].find(item => item.id === params?.failedItemId);
+  // One id for the life of the form, so that no repeat of the request can create the dues twice.
+  const [recordId] = useState(() => failedItem?.recordId ?? createUuid());
+  const [unconfirmedValues, setUnconfirmedValues] = useState<ValidDueForm | null>(null);
+  const initialValues = isAdmin
+    ? getInitialValues(params?.debtorUserId ? 'selected' : 'all', params?.debtorUserId)
+    : getInitialValues('between', userId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createDueSchema(t, members)),
+    defaultValues: failedItem ? toFormValues(failedItem.payload.body) : initialValues,
+  });
+
+  const { submit, isBusy, isSaved, error } = useSubmission(async (values: ValidDueForm) => {
+    const body = toDueBody(recordId, values, members);
+    const write = { orgId, recordId, replacedItemId: failedItem?.id };
+    const { isSynced } = await ('debtorUserId' in body
+      ? outbox.submit(createDueOperation, { ...write, payload: { orgId, body } })
+      : outbox.submit(createDueBatchOperation, { ...write, payload: { orgId, body } }));
+    const count = listDebtorIds(values, members).length;
+    toast.showSuccess(isSynced ? t('dues.form.added', { count }) : t('common.savedOffline'));
+  });
+
+  // A due cannot be deleted, and a mistaken batch would have to be waived one member at a time.
+  const submitOrConfirm = handleSubmit(values =>
+    listDebtorIds(values, members).length > 1 ? setUnconfirmedValues(values) : submit(values),
+  );
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <SubmitButton control={control} isBusy={isBusy || isSaved} onPress={submitOrConfirm} />
+    </>
+  );
+  return (
+    <Screen header={<Header title={t(isAdmin ? 'dues.addDue' : 'dues.addOwnDebt')} />} footer={footer}>
+      <ScrollContent>
+        <DueFields control={control} />
+      </ScrollContent>
+      {unconfirmedValues && (
+        <Dialog
+          title={t('dues.form.confirmTitle', { memberCount: listDebtorIds(unconfirmedValues, members).length })}
+          message={t('dues.form.confirmMessage')}
+          confirmLabel={t('dues.form.confirm')}
+          onConfirm={() => void submit(unconfirmedValues)}
+          onClose={() => setUnconfirmedValues(null)}
+        >
+          <DuePreview control={control} />
+        </Dialog>
+      )}
+      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
+    </Screen>
+  );
+}
+
+function SubmitButton({ control, ...props }: Omit<ButtonProps, 'label'> & { control: DueFormControl }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { shares } = useDuePreview(control);
+  const values = { count: shares.length, amount: formatMoney(sumShares(shares)) };
+  return <Button {...props} label={shares.length > 0 ? t('dues.form.submit', values) : t('dues.addDue')} />;
+}
