@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getNow } from '../../../lib/serverClock';
 import type { ScreenProps } from '../../../lib/routes';
+import { getNow } from '../../../lib/serverClock';
 import { useActiveMembership } from '../../../session';
 import { useOutbox } from '../../../sync';
 import {
