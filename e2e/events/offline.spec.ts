@@ -45,6 +45,7 @@ test('a day later and offline, Today has the meeting, and it can be joined', asy
 
   await phone.page.clock.install({ time: Date.now() + 24 * HOUR_MS });
   await phone.restart();
+  await expect(phone.getButton(/Monthly meeting/)).toBeVisible();
   await phone.openTab('Events');
   await phone.choose('Today');
   await phone.tap('Join Monthly meeting');
@@ -71,4 +72,24 @@ test('an offline edit that loses to an approval is explained', async ({ openPhon
 
   await expect(phone.getText(/^An admin approved this request before your change arrived/)).toBeVisible();
   await expect(phone.getHeading('Picnic')).toBeVisible();
+});
+
+test('an offline mark that loses to a newer one is explained, and the others are saved', async ({ openPhone }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  const { id } = await createEvent(group, group.admin, 'Monthly meeting', getEventTimes(-0.5));
+  const phone = await openPhone(group.admin, group.id);
+  await goOffline(phone);
+  await openEvent(phone, 'Monthly meeting');
+  await phone.tap('Mark attendance');
+  await phone.tap('Rest present');
+  await phone.tap('Save attendance');
+  await expect(phone.getText('Pending sync')).toBeVisible();
+
+  const body = { updatedAt: new Date().toISOString(), marks: [{ userId: member.id, attended: false }] };
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/events/${id}/attendance`, body);
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getText(/^Attendance for Sunita Devi was marked again/)).toBeVisible();
+  expect(await listEvents(group)).toMatchObject([{ attendedCount: 1, attended: true }]);
 });

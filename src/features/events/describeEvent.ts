@@ -44,10 +44,9 @@ export function isApproved({ status }: ListedEvent): boolean {
   return status === 'scheduled' || status === 'completed';
 }
 
-/** "Thu, 5:00 pm · Temple courtyard" */
-export function summarizeEvent({ formatPattern, formatTime }: Format, event: ListedEvent): string {
-  const start = `${formatPattern(event.startsAt, 'EEE')}, ${formatTime(event.startsAt)}`;
-  return [start, event.place].filter(Boolean).join(' · ');
+/** "Thu, 5:00 pm" */
+export function formatStart({ formatPattern, formatTime }: Format, event: ListedEvent): string {
+  return `${formatPattern(event.startsAt, 'EEE')}, ${formatTime(event.startsAt)}`;
 }
 
 /** "5:00 pm – 6:00 pm", with the end's date when it is another day. */

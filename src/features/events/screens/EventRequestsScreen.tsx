@@ -19,7 +19,7 @@ export function EventRequestsScreen(): ReactElement {
         getKey={event => event.id}
         renderItem={event => (
           <Column key={event.id}>
-            <EventRow event={event} {...(!event.outboxItem && { status: null })} />
+            <EventRow isPlaceShown event={event} {...(!event.outboxItem && { status: null })} />
             <Body $gap="md">
               <Column $gap="xs">
                 {event.description ? <Text numberOfLines={3}>{event.description}</Text> : null}

@@ -36,18 +36,24 @@ export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId, isAdmin } = useActiveMembership();
-  const { formatMonth, timeZone } = useFormat();
+  const { formatMonth, formatPattern, timeZone } = useFormat();
   const [chosenView, setChosenView] = useState<TabView | null>(null);
   const { now, getQuery, selectEvents, refetchViews } = useEventViews(chosenView === 'history');
   const view = chosenView ?? (selectEvents('today').length > 0 ? 'today' : 'upcoming');
   const requests = selectEvents('requests');
   const openRequestCount = requests.filter(isOpenRequest).length;
 
+  function getMonthTitle({ startsAt }: ListedEvent): string {
+    return formatMonth(startsAt) === formatMonth(now) ? t('events.laterThisMonth') : formatMonth(startsAt);
+  }
+
   function listEntries(): Entry[] {
     const events = selectEvents(view);
-    const toMonthEntry = (event: ListedEvent): Entry => ({ event, sectionTitle: formatMonth(event.startsAt) });
     if (view !== 'upcoming') {
-      return events.map(event => (view === 'history' ? toMonthEntry(event) : { event, sectionTitle: '' }));
+      return events.map(event => ({
+        event,
+        sectionTitle: view === 'history' ? formatPattern(event.startsAt, 'yyyy') : '',
+      }));
     }
     const [eventsThisWeek, laterEvents] = partition(events, event =>
       isSameWeek(toWallTime(event.startsAt, timeZone), toWallTime(now, timeZone)),
@@ -56,7 +62,7 @@ export function EventsScreen(): ReactElement {
     return [
       ...eventsThisWeek.map(event => ({ event, sectionTitle: t('events.thisWeek') })),
       ...ownRequests.map(event => ({ event, sectionTitle: t('events.yourRequests') })),
-      ...laterEvents.map(toMonthEntry),
+      ...laterEvents.map(event => ({ event, sectionTitle: getMonthTitle(event) })),
     ];
   }
 
