@@ -13,6 +13,7 @@ from dev.settings import DevSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 STARTUP_TIMEOUT_SECONDS = 60
+SHUTDOWN_TIMEOUT_SECONDS = 10
 
 Process = subprocess.Popen[bytes]
 
@@ -55,7 +56,16 @@ def _run_module(settings: DevSettings, arguments: list[str]) -> Iterator[Process
         try:
             yield process
         finally:
-            process.terminate()
+            stop_process(process)
+
+
+def stop_process(process: Process) -> None:
+    """Celery can lose a SIGTERM that arrives while it is starting."""
+    process.terminate()
+    try:
+        process.wait(SHUTDOWN_TIMEOUT_SECONDS)
+    except subprocess.TimeoutExpired:
+        process.kill()
 
 
 def wait_for_port(process: Process, port: int) -> None:

@@ -9,7 +9,7 @@ from pathlib import Path
 
 from httpx2 import AsyncClient
 
-from dev.processes import find_free_port, wait_for_port
+from dev.processes import find_free_port, stop_process, wait_for_port
 from tests.helpers.factory import PASSWORD, UserClient, generate_phone
 from tests.helpers.images import upload_image
 from tests.helpers.ledger import submit_payment
@@ -26,7 +26,7 @@ def run_command(environment, log_path, *arguments):
         try:
             yield process
         finally:
-            process.terminate()
+            stop_process(process)
 
 
 @asynccontextmanager
