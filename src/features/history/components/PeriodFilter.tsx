@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { ChipGroup, DateField, Row, useFormat } from '../../../ui';
+import { type DateRange, getPresetRange, type Preset, PRESETS, setRangeEnd } from '../periods';
+
+export interface Period extends DateRange {
+  name: Preset | 'custom';
+}
+
+export function PeriodFilter({ period, onChange }: { period: Period; onChange(period: Period): void }): ReactElement {
+  const { t } = useTranslation();
+  const today = useFormat().getToday();
+
+  function selectPeriod(name: Period['name']): void {
+    const range =
+      name === 'custom' ? { ...getPresetRange('thisMonth', today), to: today } : getPresetRange(name, today);
+    onChange({ name, ...range });
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t('history.periodLabel')}
+        choices={[...PRESETS, 'custom' as const].map(value => ({ value, label: t(`history.period.${value}`) }))}
+        value={period.name}
+        onChange={name => name !== period.name && selectPeriod(name)}
+      />
+      {period.name === 'custom' && (
+        <Row $wrap $gap="md" $align="flex-start">
+          {(['from', 'to'] as const).map(end => (
+            <DateSlot key={end}>
+              <DateField
+                label={t(`history.${end}`)}
+                value={period[end] ?? ''}
+                maximumDate={today}
+                onChange={date => onChange({ name: 'custom', ...setRangeEnd(period, end, date) })}
+              />
+            </DateSlot>
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const DateSlot = styled.View`
+  flex-grow: 1;
+  flex-basis: 150px;
+`;

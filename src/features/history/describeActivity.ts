@@ -1,0 +1,112 @@
+import type { TFunction } from 'i18next';
+import type { ActivityEntry } from '../../api';
+import type { Navigation } from '../../lib/routes';
+import type { Tone } from '../../theme';
+import type { Format, IconName } from '../../ui';
+
+const ACTION_TONES = {
+  'payment.submitted': 'warning',
+  'payment.edited': 'info',
+  'payment.resubmitted': 'warning',
+  'payment.verified': 'success',
+  'payment.rejected': 'danger',
+  'payment.reversed': 'danger',
+  'payment.targets_changed': 'info',
+  'due.created': 'primary',
+  'due.waived': 'warning',
+  'due_batch.created': 'primary',
+  'membership.requested': 'warning',
+  'membership.approved': 'success',
+  'membership.rejected': 'danger',
+  'membership.added': 'primary',
+  'membership.edited': 'info',
+  'membership.deactivated': 'danger',
+  'membership.reactivated': 'success',
+  'membership.promoted': 'primary',
+  'membership.demoted': 'warning',
+  'membership.linked': 'info',
+  'membership.unlinked': 'warning',
+  'membership.anonymized': 'neutral',
+  'event.created': 'primary',
+  'event.requested': 'warning',
+  'event.approved': 'success',
+  'event.rejected': 'danger',
+  'event.edited': 'info',
+  'event.cancelled': 'danger',
+  'event.attendance_marked': 'info',
+  'organization.created': 'primary',
+  'organization.edited': 'info',
+  'organization.join_code_regenerated': 'info',
+  'organization.plan_changed': 'primary',
+} as const satisfies Record<string, Tone>;
+
+const RESOURCE_ICONS: Record<string, IconName> = {
+  payment: 'receipt-text-outline',
+  due: 'clipboard-text-outline',
+  due_batch: 'clipboard-text-multiple-outline',
+  membership: 'account-outline',
+  event: 'calendar-blank-outline',
+  organization: 'cog-outline',
+};
+
+const COMPARED_FIELDS = ['amountPaise', 'referenceId', 'name', 'branch', 'upiId', 'currency', 'timeZone'] as const;
+
+export interface ActivityDescription {
+  sentence: string;
+  /** The changed values, the reason and the like, one a line. */
+  details: string[];
+  icon: IconName;
+  tone: Tone;
+}
+
+const isKnownAction = (action: string): action is keyof typeof ACTION_TONES => action in ACTION_TONES;
+const getResource = ({ action }: ActivityEntry): string => action.slice(0, action.indexOf('.'));
+
+export function describeActivity(t: TFunction, format: Format, entry: ActivityEntry): ActivityDescription {
+  const { action, reason } = entry;
+  const values = {
+    actor: entry.actorName ?? t('common.appName'),
+    subject: entry.subjectName ?? t('history.unnamedMember'),
+    amount: format.formatMoney(entry.amountPaise ?? 0),
+    count: Number(entry.newValues?.dueCount ?? 0),
+  };
+  return {
+    // A newer server can write an action that this version of the app has no text for.
+    sentence: isKnownAction(action) ? t(`history.action.${action}`, values) : t('history.otherAction', values),
+    details: [
+      ...listChanges(t, format, entry),
+      ...(reason ? [`${t('common.reason')}: ${reason}`] : []),
+      ...(entry.isSelfDecided ? [t('history.selfDecided')] : []),
+      ...(entry.newValues?.isDuplicateConfirmed ? [t('history.duplicateConfirmed')] : []),
+    ],
+    icon: RESOURCE_ICONS[getResource(entry)] ?? 'timeline-text-outline',
+    tone: isKnownAction(action) ? ACTION_TONES[action] : 'neutral',
+  };
+}
+
+function listChanges(t: TFunction, format: Format, { oldValues, newValues }: ActivityEntry): string[] {
+  if (!oldValues || !newValues) {
+    return [];
+  }
+  return COMPARED_FIELDS.filter(field => oldValues[field] !== newValues[field]).map(field => {
+    const [before, after] = [oldValues[field], newValues[field]].map(value =>
+      field === 'amountPaise' ? format.formatMoney(Number(value)) : (value ?? t('history.noValue')),
+    );
+    return `${t(`history.field.${field}`)}: ${before} → ${after}`;
+  });
+}
+
+/** Returns undefined when the entry's record has no screen. */
+export function getRecordOpener(navigation: Navigation, entry: ActivityEntry): (() => void) | undefined {
+  const { recordId } = entry;
+  const openers: Record<string, (() => void) | undefined> = {
+    payment: () => navigation.navigate('PaymentDetail', { paymentId: recordId }),
+    due: () => navigation.navigate('DueDetail', { dueId: recordId }),
+    due_batch: () => navigation.navigate('Dues'),
+    event: () => navigation.navigate('EventDetail', { eventId: recordId }),
+    // Linking changes a member's user id, so older entries refer to no membership.
+    membership: entry.subjectName ? () => navigation.navigate('MemberDetail', { userId: recordId }) : undefined,
+    organization: () => navigation.navigate(entry.action === 'organization.plan_changed' ? 'Plans' : 'GroupSettings'),
+  };
+  return openers[getResource(entry)];
+}

@@ -1,0 +1,46 @@
+import { addYears } from 'date-fns/addYears';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
+import type { CalendarDate } from '../../lib/dates';
+
+const APRIL_INDEX = 3;
+
+export const PRESETS = ['all', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
+
+export type Preset = (typeof PRESETS)[number];
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  from?: CalendarDate;
+  to?: CalendarDate;
+}
+
+/** A year is the financial year, which starts on 1 April. */
+export function getPresetRange(preset: Preset, today: CalendarDate): DateRange {
+  if (preset === 'all') {
+    return {};
+  }
+  const date = parseISO(today);
+  if (preset === 'thisMonth' || preset === 'lastMonth') {
+    const month = subMonths(date, preset === 'lastMonth' ? 1 : 0);
+    return toRange(startOfMonth(month), endOfMonth(month));
+  }
+  const startYear = subMonths(date, APRIL_INDEX).getFullYear() - (preset === 'lastYear' ? 1 : 0);
+  const start = new Date(startYear, APRIL_INDEX, 1);
+  return toRange(start, subDays(addYears(start, 1), 1));
+}
+
+/** Sets one end of `range`, and moves the other end if it would be on the wrong side. */
+export function setRangeEnd(range: DateRange, end: keyof DateRange, date: CalendarDate): DateRange {
+  const changedRange: DateRange = { ...range, [end]: date };
+  const { from = date, to = date } = changedRange;
+  return from > to ? { from: date, to: date } : { from, to };
+}
+
+function toRange(from: Date, to: Date): DateRange {
+  return { from: format(from, 'yyyy-MM-dd'), to: format(to, 'yyyy-MM-dd') };
+}
