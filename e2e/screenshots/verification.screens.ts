@@ -1,10 +1,13 @@
+import { addMember, callApi, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
 import { test } from './support';
+
+const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
 
 test('payment detail', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
   await phone.openTab(t('common.tabs.Payments'));
   await phone
-    .getButton(new RegExp(`${t('payments.toGroup')}.*UPI`))
+    .getButton(new RegExp(`${t('payments.toGroup')}.*UPI.*${t('payments.status.verified')}`))
     .first()
     .click();
   await capture(phone, 'payment-detail');
@@ -19,4 +22,47 @@ test('verify queue', async ({ openSeededPhone, capture, t }) => {
   await capture(phone, 'verify-queue');
   await phone.tap(t('verification.reject'));
   await capture(phone, 'verify-reject');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('verification.batch.title'));
+  await phone.tap(t('verification.batch.selectAll'));
+  await capture(phone, 'verify-batch');
+  await phone.tap(/ · ₹[\d,]+$/);
+  await capture(phone, 'verify-batch-confirm');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(new RegExp(t('verification.flag.duplicate.title')));
+  await capture(phone, 'payment-detail-flagged');
+  await phone.tap(t('verification.compare'));
+  await capture(phone, 'verify-compare');
+});
+
+test('warnings and reversal', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, LONG_NAME);
+  await createDue(group, member, 500_00);
+  await verifyPayment(group, await submitPayment(group, member, 800_00));
+  await submitPayment(group, member, 1_00_00_000_00, { ocrRaw: { amountPaise: 1000_00, outcome: 'failed' } });
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap(new RegExp(`^${t('home.action.verify')}, `));
+  await capture(phone, 'verify-warnings');
+  await phone.tap(t('verification.verifyAmount', { amount: '₹1,00,00,000' }));
+  await capture(phone, 'verify-warning-confirm');
+  await phone.restart();
+  await phone.tap(new RegExp(`${LONG_NAME}.*₹800`));
+  await phone.tap(t('verification.reverse'));
+  await phone.tap(t('verification.reverseReason.bounced'));
+  await capture(phone, 'payment-reverse');
+  await phone.tap(t('verification.reverseConfirm', { amount: '₹800' }));
+  await phone.getText(t('verification.reversedTitle')).scrollIntoViewIfNeeded();
+  await capture(phone, 'payment-detail-reversed');
+});
+
+test('rejected payment', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  const { id, version } = await submitPayment(group, member, 500_00);
+  const reason = t('verification.rejectReason.missing');
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/payments/${id}/reject`, { version, reason });
+  const phone = await openPhone(member, group.id);
+  await phone.tap(new RegExp(reason));
+  await capture(phone, 'payment-detail-rejected');
 });

@@ -3,18 +3,24 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '../../../api';
 import { Button, Column, Dialog, Notice, ReasonDialog, Row, useFormat, useToast } from '../../../ui';
 import { useRejectPayment, useVerifyPayment } from '../api';
-import { DuplicateNotices } from './DuplicateNotices';
+import { getPaymentSubject } from '../describePayment';
+import { ReviewNotices } from './ReviewNotices';
 
-const REJECT_REASONS = ['unclear', 'amount', 'missing'] as const;
+const REJECT_REASONS = ['unclear', 'amount', 'missing', 'duplicate'] as const;
 
-export function DecisionButtons({ payment }: { payment: PaymentDetail }): ReactElement {
+interface DecisionButtonsProps {
+  payment: PaymentDetail;
+  isDisabled?: boolean;
+}
+
+export function DecisionButtons({ payment, isDisabled = false }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const { formatMoney } = useFormat();
   const verification = useVerifyPayment(payment);
   const rejection = useRejectPayment(payment);
-  const [dialog, setDialog] = useState<'reject' | 'duplicate' | null>(null);
-  const subject = { name: payment.payerDisplayName ?? t('common.group'), amount: formatMoney(payment.amountPaise) };
+  const [dialog, setDialog] = useState<'reject' | 'warning' | null>(null);
+  const subject = getPaymentSubject(t, useFormat(), payment);
+  const isFlagged = payment.reviewFlags.length > 0;
 
   async function verify(confirmDuplicate: boolean): Promise<void> {
     await verification.mutateAsync(confirmDuplicate);
@@ -30,13 +36,18 @@ export function DecisionButtons({ payment }: { payment: PaymentDetail }): ReactE
     <>
       {!payment.canVerify && <Notice tone="info" message={t('verification.errors.other_admin_required')} />}
       <Row $gap="md">
-        <Button variant="danger" label={t('verification.reject')} onPress={() => setDialog('reject')} />
+        <Button
+          variant="danger"
+          label={t('verification.reject')}
+          isDisabled={verification.isPending}
+          onPress={() => setDialog('reject')}
+        />
         <Column $fill>
           <Button
             label={t('verification.verifyAmount', subject)}
             isBusy={verification.isPending}
-            isDisabled={!payment.canVerify}
-            onPress={() => (payment.hasDuplicate ? setDialog('duplicate') : verify(false).catch(toast.showError))}
+            isDisabled={isDisabled || !payment.canVerify}
+            onPress={() => (isFlagged ? setDialog('warning') : verify(false).catch(toast.showError))}
           />
         </Column>
       </Row>
@@ -50,15 +61,17 @@ export function DecisionButtons({ payment }: { payment: PaymentDetail }): ReactE
           onClose={() => setDialog(null)}
         />
       )}
-      {dialog === 'duplicate' && (
+      {dialog === 'warning' && (
         <Dialog
-          title={t('verification.duplicateTitle')}
-          message={t('verification.duplicateMessage', subject)}
+          title={payment.hasDuplicate ? t('verification.duplicateTitle') : t('verification.flaggedTitle', subject)}
+          message={
+            payment.hasDuplicate ? t('verification.duplicateMessage', subject) : t('verification.flaggedMessage')
+          }
           confirmLabel={t('verification.duplicateConfirm')}
-          onConfirm={() => verify(true)}
+          onConfirm={() => verify(payment.hasDuplicate)}
           onClose={() => setDialog(null)}
         >
-          <DuplicateNotices payment={payment} />
+          <ReviewNotices payment={payment} canCompare={false} />
         </Dialog>
       )}
     </>

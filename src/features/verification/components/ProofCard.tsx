@@ -1,21 +1,58 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import type { PaymentDetail } from '../../../api';
-import { useCachedImage } from '../../../sync';
+import type { PaymentListItem } from '../../../api';
 import { spacing } from '../../../theme';
 import { AmountText, Card, Column, Detail, Divider, ImagePreview, ItemRow, Row, Text, useFormat } from '../../../ui';
 import { MemberAvatar, useDirectory } from '../../organizations';
 import { formatReference, getPaymentTitle } from '../../payments';
+import { getMemberName } from '../describePayment';
+import { useProofImage } from '../useProofImage';
 
-/** The screenshot beside the fields that the member entered. */
-export function ProofCard({ payment }: { payment: PaymentDetail }): ReactElement {
+const MIN_SIDE_BY_SIDE_WIDTH = 340;
+const MAX_SIDE_BY_SIDE_AMOUNT_LENGTH = 8;
+
+/** The screenshot beside the fields that the member entered, or between them where half the width is unreadable. */
+export function ProofCard({ payment }: { payment: PaymentListItem }): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { formatMoney, formatDateTime } = useFormat();
-  const imageSource = useCachedImage(payment.image, 'full');
+  const imageSource = useProofImage(payment.image);
   const member = useDirectory().get(payment.memberUserId);
-  const isMemberPayer = payment.payerUserId === payment.memberUserId;
-  const name = (isMemberPayer ? payment.payerDisplayName : payment.payeeDisplayName) ?? '';
+  const name = getMemberName(payment);
+  const amount = formatMoney(payment.amountPaise);
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH || amount.length > MAX_SIDE_BY_SIDE_AMOUNT_LENGTH;
+
+  const image = payment.image && (
+    <ImagePreview
+      hasZoomIcon
+      source={imageSource}
+      label={t('payments.screenshot')}
+      width={isStacked ? '100%' : '50%'}
+    />
+  );
+  const keyFields = (
+    <>
+      <Column>
+        <Text variant="caption" color="secondaryText">
+          {t('common.amount')}
+        </Text>
+        <AmountText variant="title">{amount}</AmountText>
+      </Column>
+      <Detail label={t('payments.referenceId')} value={formatReference(payment.referenceId)} />
+    </>
+  );
+  const otherFields = (
+    <>
+      <Detail label={t('payments.paidOn')} value={formatDateTime(payment.paidAt)} />
+      <Detail label={t('verification.method')} value={t(`payments.method.${payment.method}`)} />
+      <Detail label={t('payments.paidBy')} value={payment.payerName} />
+      <Detail label={t('payments.paidTo')} value={payment.payeeName} />
+      <Detail label={t('payments.note')} value={payment.note} />
+    </>
+  );
+
   return (
     <Card $flush>
       <ItemRow
@@ -27,29 +64,29 @@ export function ProofCard({ payment }: { payment: PaymentDetail }): ReactElement
         leading={<MemberAvatar name={name} photo={member?.photo} />}
       />
       <Divider />
-      <Body $align="flex-start" $gap="lg">
-        {payment.image && (
-          <ImagePreview hasZoomIcon source={imageSource} label={t('payments.screenshot')} width="48%" />
-        )}
-        <Column $fill $gap="sm">
-          <Column>
-            <Text variant="caption" color="secondaryText">
-              {t('common.amount')}
-            </Text>
-            <AmountText variant="title">{formatMoney(payment.amountPaise)}</AmountText>
+      <Body>
+        {isStacked ? (
+          <Column $gap="sm">
+            <Row $wrap $justify="space-between" $align="flex-start" $gap="sm">
+              {keyFields}
+            </Row>
+            {image}
+            {otherFields}
           </Column>
-          <Detail label={t('payments.referenceId')} value={formatReference(payment.referenceId)} />
-          <Detail label={t('payments.paidOn')} value={formatDateTime(payment.paidAt)} />
-          <Detail label={t('verification.method')} value={t(`payments.method.${payment.method}`)} />
-          <Detail label={t('payments.paidBy')} value={payment.payerName} />
-          <Detail label={t('payments.paidTo')} value={payment.payeeName} />
-          <Detail label={t('payments.note')} value={payment.note} />
-        </Column>
+        ) : (
+          <Row $align="flex-start" $gap="md">
+            {image}
+            <Column $fill $gap="sm">
+              {keyFields}
+              {otherFields}
+            </Column>
+          </Row>
+        )}
       </Body>
     </Card>
   );
 }
 
-const Body = styled(Row)`
+const Body = styled.View`
   padding: ${spacing.lg}px;
 `;

@@ -1,47 +1,86 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
+import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { Header, Notice, QueryView, Screen, ScrollContent } from '../../../ui';
-import { getPaymentQuery, useWithPendingPayments } from '../../payments';
+import { useIsOnline, useOutbox } from '../../../sync';
+import { Button, Header, IconButton, QueryView, Screen, Skeleton, useFormat, useToast } from '../../../ui';
 import { DecisionButtons } from '../components/DecisionButtons';
-import { DuplicateNotices } from '../components/DuplicateNotices';
-import { PaymentOverview } from '../components/PaymentOverview';
+import { PaymentFacts, PaymentHeadline } from '../components/PaymentOverview';
 import { PaymentTimeline } from '../components/PaymentTimeline';
+import { ReverseButton } from '../components/ReverseButton';
+import { ReviewNotices } from '../components/ReviewNotices';
 import { Settlement } from '../components/Settlement';
+import { StatusNotice } from '../components/StatusNotice';
+import { formatReceiptText, hasReceipt } from '../describePayment';
+import type { PartialPayment } from '../findCachedPayment';
+import { usePayment } from '../usePayment';
 
 export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): ReactElement {
   const { paymentId } = route.params;
   const { t } = useTranslation();
-  const { orgId, isAdmin } = useActiveMembership();
-  const pendingPayment = useWithPendingPayments([]).find(({ id }) => id === paymentId);
-  const query = useQuery({ ...getPaymentQuery(orgId, paymentId), enabled: !pendingPayment });
+  const navigation = useNavigation();
+  const outbox = useOutbox();
+  const isOnline = useIsOnline();
+  const { isAdmin } = useActiveMembership();
+  const { query, detail } = usePayment(paymentId);
+  const outboxItem = query.data?.outboxItem;
+  const openEditor = (): void => navigation.navigate('UploadPayment', { paymentId });
+
+  function renderHeaderAction(): ReactNode {
+    if (detail?.canEdit && detail.status === 'submitted') {
+      return <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openEditor} />;
+    }
+    return query.data && hasReceipt(query.data) && <ShareReceiptButton payment={query.data} />;
+  }
+
+  function renderFooter(): ReactNode {
+    const label = t('verification.editAndResubmit');
+    if (outboxItem?.isFailed) {
+      const openItemEditor = outbox.findOperation(outboxItem)?.openEditor;
+      return openItemEditor && <Button label={label} onPress={() => openItemEditor(navigation, outboxItem)} />;
+    }
+    if (detail?.status === 'rejected' && detail.canEdit) {
+      return <Button label={label} onPress={openEditor} />;
+    }
+    return isAdmin && detail?.status === 'submitted' && <DecisionButtons payment={detail} />;
+  }
+
   return (
     <Screen
-      header={<Header title={t('verification.detailTitle')} />}
-      footer={isAdmin && query.data?.status === 'submitted' && <DecisionButtons payment={query.data} />}
+      header={<Header title={t('verification.detailTitle')} trailing={renderHeaderAction()} />}
+      footer={renderFooter()}
     >
-      {pendingPayment ? (
-        <ScrollContent>
-          <PaymentOverview payment={pendingPayment} />
-          <Notice tone="info" icon="cloud-upload-outline" message={t('verification.waitingToSync')} />
-        </ScrollContent>
-      ) : (
-        <QueryView query={query}>
-          {payment => (
-            <>
-              <PaymentOverview payment={payment} />
-              {payment.status === 'rejected' && (
-                <Notice tone="danger" title={t('verification.rejectedTitle')} message={payment.reason ?? ''} />
-              )}
-              <DuplicateNotices payment={payment} />
-              <Settlement payment={payment} />
-              <PaymentTimeline entries={payment.timeline} />
-            </>
-          )}
-        </QueryView>
-      )}
+      <QueryView query={query}>
+        {payment => (
+          <>
+            <PaymentHeadline payment={payment} />
+            <StatusNotice payment={payment} />
+            {detail && <ReviewNotices payment={detail} />}
+            <PaymentFacts payment={payment} />
+            {detail && <Settlement payment={detail} />}
+            {detail && <PaymentTimeline entries={detail.timeline} />}
+            {detail && isAdmin && hasReceipt(detail) && <ReverseButton payment={detail} />}
+            {!detail && !outboxItem && isOnline && !query.error && <Skeleton rowCount={2} />}
+          </>
+        )}
+      </QueryView>
     </Screen>
+  );
+}
+
+function ShareReceiptButton({ payment }: { payment: PartialPayment }): ReactElement {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const toast = useToast();
+  const format = useFormat();
+  const { organization } = useActiveMembership();
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      label={t('verification.shareReceipt')}
+      onPress={() => sharing.shareText(formatReceiptText(t, format, organization.name, payment)).catch(toast.showError)}
+    />
   );
 }

@@ -1,88 +1,144 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PaymentListItem } from '../../../api';
+import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
-import { Button, EmptyState, Header, QueryView, Screen, Text, usePageItems } from '../../../ui';
+import { useCachedImage } from '../../../sync';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Header,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+  useDebouncedValue,
+  usePageItems,
+} from '../../../ui';
 import { getPaymentQuery } from '../../payments';
 import { getQueueQuery } from '../api';
 import { DecisionButtons } from '../components/DecisionButtons';
-import { DuplicateNotices } from '../components/DuplicateNotices';
 import { ProofCard } from '../components/ProofCard';
+import { ReviewNotices } from '../components/ReviewNotices';
 import { Settlement } from '../components/Settlement';
+import { getQueueEmptyState } from '../describePayment';
 
 export function VerifyQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queue = useInfiniteQuery(getQueueQuery(useActiveMembership().orgId));
-  const paymentIds = usePageItems(queue.data).map(payment => payment.id);
-  // Follows the payment and not its position, so that a live update cannot swap it under the admin's thumb.
+  const payments = usePageItems(queue.data);
+  // Follows the payment and not its position, so that a live update cannot swap it during a press.
   const [shown, setShown] = useState({ id: '', index: 0 });
-  const index = paymentIds.includes(shown.id) ? paymentIds.indexOf(shown.id) : shown.index % (paymentIds.length || 1);
-  const paymentId = paymentIds[index];
-  if (paymentId && (paymentId !== shown.id || index !== shown.index)) {
-    setShown({ id: paymentId, index });
+  const foundIndex = payments.findIndex(({ id }) => id === shown.id);
+  const index = foundIndex >= 0 ? foundIndex : shown.index % (payments.length || 1);
+  const payment = payments[index];
+  if (payment && (payment.id !== shown.id || index !== shown.index)) {
+    setShown({ id: payment.id, index });
   }
+  // The second press of a double tap must not verify the payment that replaces this one.
+  const isNewlyShown = useDebouncedValue(payment?.id) !== payment?.id;
 
-  if (!paymentId) {
+  const { hasNextPage, isFetching, isError, fetchNextPage } = queue;
+  const shouldFetchNextPage = hasNextPage && !isFetching && !isError && index >= payments.length - 2;
+  useEffect(() => {
+    if (shouldFetchNextPage) {
+      void fetchNextPage();
+    }
+  }, [shouldFetchNextPage, fetchNextPage]);
+
+  if (!payment) {
     return (
       <Screen header={<Header title={t('verification.queueTitle')} />}>
-        <QueryView query={queue}>
-          {() => (
-            <EmptyState
-              icon="check-decagram-outline"
-              tone="success"
-              title={t('verification.queueEmptyTitle')}
-              message={t('verification.queueEmptyMessage')}
-              action={{ label: t('common.done'), onPress: navigation.goBack }}
-            />
-          )}
-        </QueryView>
+        <QueryView query={queue}>{() => <EmptyState {...getQueueEmptyState(t, navigation.goBack)} />}</QueryView>
       </Screen>
     );
   }
+  const nextPayment = payments.length > 1 ? payments[(index + 1) % payments.length] : undefined;
   return (
-    <QueuedPayment
-      key={paymentId}
-      paymentId={paymentId}
-      position={t('verification.position', {
-        position: index + 1,
-        total: `${paymentIds.length}${queue.hasNextPage ? '+' : ''}`,
-      })}
-      onSkip={paymentIds.length > 1 ? () => setShown({ id: '', index: index + 1 }) : null}
-    />
+    <>
+      <QueuedPayment
+        key={payment.id}
+        row={payment}
+        position={t('verification.position', {
+          position: index + 1,
+          total: `${payments.length}${hasNextPage ? '+' : ''}`,
+        })}
+        isNewlyShown={isNewlyShown}
+        onSkip={nextPayment && (() => setShown({ id: nextPayment.id, index }))}
+      />
+      {nextPayment && <ProofPreloader payment={nextPayment} />}
+    </>
   );
 }
 
-interface QueuedPaymentProps {
-  paymentId: string;
-  position: string;
-  onSkip: (() => void) | null;
+function ProofPreloader({ payment }: { payment: PaymentListItem }): null {
+  useQuery(getPaymentQuery(useActiveMembership().orgId, payment.id));
+  useCachedImage(payment.image, 'full');
+  return null;
 }
 
-function QueuedPayment({ paymentId, position, onSkip }: QueuedPaymentProps): ReactElement {
+interface QueuedPaymentProps {
+  row: PaymentListItem;
+  position: string;
+  isNewlyShown: boolean;
+  onSkip: (() => void) | undefined;
+}
+
+function QueuedPayment({ row, position, isNewlyShown, onSkip }: QueuedPaymentProps): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(getPaymentQuery(useActiveMembership().orgId, paymentId));
+  const navigation = useNavigation();
+  const {
+    data: detail,
+    error,
+    dataUpdatedAt,
+    refetch,
+  } = useQuery(getPaymentQuery(useActiveMembership().orgId, row.id));
   const positionText = (
     <Text variant="secondary" color="secondaryText">
       {position}
     </Text>
   );
+  const footer = (
+    <>
+      {onSkip && (
+        <Row $wrap $justify="space-between">
+          <Button
+            isCompact
+            variant="text"
+            label={t('verification.batch.title')}
+            onPress={() => navigation.navigate('VerifyBatch')}
+          />
+          <Button isCompact variant="text" label={t('verification.skip')} onPress={onSkip} />
+        </Row>
+      )}
+      {detail?.status === 'submitted' && <DecisionButtons payment={detail} isDisabled={isNewlyShown} />}
+    </>
+  );
   return (
-    <Screen
-      header={<Header title={t('verification.queueTitle')} trailing={positionText} />}
-      footer={query.data?.status === 'submitted' && <DecisionButtons payment={query.data} />}
-    >
-      <QueryView query={query}>
+    <Screen header={<Header title={t('verification.queueTitle')} trailing={positionText} />} footer={footer}>
+      <QueryView query={{ data: detail ?? row, error, dataUpdatedAt, refetch }}>
         {payment => (
           <>
+            {detail ? <ReviewNotices payment={detail} /> : <MissingDetailNotice error={error} onRetry={refetch} />}
             <ProofCard payment={payment} />
-            <DuplicateNotices payment={payment} />
-            <Settlement payment={payment} />
-            {onSkip && <Button variant="text" label={t('verification.skip')} onPress={onSkip} />}
+            {detail && <Settlement payment={detail} />}
           </>
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function MissingDetailNotice({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+  const { t } = useTranslation();
+  return useIsConnected() ? (
+    <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: onRetry }} />
+  ) : (
+    <Notice tone="info" icon="cloud-off-outline" message={t('verification.offlineQueue')} />
   );
 }
