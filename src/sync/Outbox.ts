@@ -5,10 +5,17 @@ import { ApiError } from '../api';
 import { AppError, getErrorCode } from '../lib/AppError';
 import { getNow } from '../lib/serverClock';
 import type { FormFile } from '../services';
-import type { LocalImage } from '../services/checkImage';
 import { getRetryDelay } from './backoff';
-import { type Operation, OUTBOX_FORMAT_VERSION, type OutboxImage, type OutboxItem } from './operations';
-import { deleteImage, deleteItem, loadItems, type OutboxStorage, saveItem } from './outboxStorage';
+import { type AttachedImage, type Operation, OUTBOX_FORMAT_VERSION, type OutboxItem } from './operations';
+import {
+  deleteImage,
+  deleteItem,
+  loadImage,
+  loadItems,
+  type OutboxStorage,
+  saveImage,
+  saveItem,
+} from './outboxStorage';
 
 const FIRST_ATTEMPT_TIMEOUT_MS = 3000;
 
@@ -28,7 +35,7 @@ export interface Write<Payload> {
   orgId: string | null;
   recordId: string;
   payload: Payload;
-  image?: LocalImage & { orgId: string | null };
+  image?: AttachedImage;
   /** The id of a failed item that this write corrects. */
   replacedItemId?: string;
 }
@@ -128,7 +135,7 @@ export class Outbox {
         orgId: write.orgId,
         recordId: write.recordId,
         payload: write.payload,
-        image: write.image ? await this.copyImage(write.image) : null,
+        image: write.image ? await saveImage(this.options.storage, write.image) : null,
         attempts: 0,
         lastError: null,
         isFailed: false,
@@ -141,12 +148,6 @@ export class Outbox {
     } catch (error) {
       throw new AppError('storage_failed', `Operation ${operation.name} was not stored: ${String(error)}`);
     }
-  }
-
-  private async copyImage({ uri, mimeType, orgId }: NonNullable<Write<unknown>['image']>): Promise<OutboxImage> {
-    const fileName = `${createUuid()}.${mimeType === 'image/png' ? 'png' : 'jpg'}`;
-    await this.options.storage.files.copyFile(uri, 'durable', fileName);
-    return { fileName, mimeType, orgId, uploadedKey: null };
   }
 
   private waitForAttempt(itemId: string): Promise<Attempt> {
@@ -205,12 +206,7 @@ export class Outbox {
     if (!image || image.uploadedKey) {
       return image?.uploadedKey ?? null;
     }
-    const { files } = this.options.storage;
-    const uri = await files.findFile('durable', image.fileName);
-    if (!uri) {
-      throw new AppError('image_missing', `File ${image.fileName} is missing.`);
-    }
-    const file = await files.toFormFile(uri, image.mimeType);
+    const file = await loadImage(this.options.storage, image);
     this.checkCanSend();
     const uploadedKey = await this.options.uploadImage(file, image.orgId);
     this.checkCanSend();

@@ -1,8 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Navigation } from '../lib/routes';
+import type { LocalImage } from '../services/checkImage';
 import type { Resource } from './queries';
 
 export const OUTBOX_FORMAT_VERSION = 1;
+
+export type AttachedImage = LocalImage & Pick<OutboxImage, 'orgId'>;
 
 export interface OutboxImage {
   /** The name of its copy in the `durable` file area. */

@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy';
-import type { Services } from '../services';
-import type { OutboxItem } from './operations';
+import { v4 as createUuid } from 'uuid';
+import { AppError } from '../lib/AppError';
+import type { FormFile, Services } from '../services';
+import type { AttachedImage, OutboxImage, OutboxItem } from './operations';
 
 export type OutboxStorage = Pick<Services, 'files' | 'keyValueStorage'>;
 
@@ -21,6 +23,25 @@ export function saveItem({ keyValueStorage }: OutboxStorage, item: OutboxItem): 
 
 export function deleteItem({ keyValueStorage }: OutboxStorage, item: OutboxItem): Promise<void> {
   return keyValueStorage.removeItem(getKeyPrefix(item.userId) + item.id);
+}
+
+/** The system may delete a picked file at any time, so the Outbox keeps its own copy. */
+export async function saveImage(
+  { files }: OutboxStorage,
+  { uri, mimeType, orgId }: AttachedImage,
+): Promise<OutboxImage> {
+  const fileName = `${createUuid()}.${mimeType === 'image/png' ? 'png' : 'jpg'}`;
+  await files.copyFile(uri, 'durable', fileName);
+  return { fileName, mimeType, orgId, uploadedKey: null };
+}
+
+/** Checks that the file exists, because uploading a missing one looks like a network error. */
+export async function loadImage({ files }: OutboxStorage, { fileName, mimeType }: OutboxImage): Promise<FormFile> {
+  const uri = await files.findFile('durable', fileName);
+  if (!uri) {
+    throw new AppError('image_missing', `File ${fileName} is missing.`);
+  }
+  return files.toFormFile(uri, mimeType);
 }
 
 export async function deleteImage({ files }: OutboxStorage, item: OutboxItem): Promise<void> {
