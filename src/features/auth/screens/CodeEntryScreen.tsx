@@ -87,7 +87,15 @@ function CodeForm({ attempt, resendAfterSeconds }: { attempt: Attempt; resendAft
       footer={<Button isBusy={isBusy} {...(exitAction ?? (isCodeRevoked ? resendProps : continueProps))} />}
     >
       <ScrollContent>
-        <StepIntro icon="message-text-outline" title={t('auth.codeTitle')} message={t('auth.codeHint', { phone })} />
+        {isCodeRevoked ? (
+          <StepIntro
+            icon="timer-lock-outline"
+            title={t('auth.lockoutTitle')}
+            message={t('auth.lockoutHint', { phone })}
+          />
+        ) : (
+          <StepIntro icon="message-text-outline" title={t('auth.codeTitle')} message={t('auth.codeHint', { phone })} />
+        )}
         {canEnterCode && (
           <CodeInput value={code} hasError={getErrorCode(error) === 'code_wrong' && !code} onChange={handleChange} />
         )}
