@@ -1,6 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { type Phone, RECEIPT_1500 } from '../support/Phone';
-import { callApi, type Group } from '../support/api';
+import {
+  addMember,
+  callApi,
+  createDue,
+  createGroup,
+  type Group,
+  listPayments,
+  submitPayment,
+  verifyPayment,
+} from '../support/api';
 
 /** From Home, opens the payment form and fills in a cash payment. */
 export async function fillCashPayment(phone: Phone, amount: string): Promise<void> {
@@ -17,4 +27,20 @@ export async function shareReceipt(phone: Phone, filePath = RECEIPT_1500): Promi
 
 export function setUpiId(group: Group, upiId: string): Promise<unknown> {
   return callApi(group.admin, 'PATCH', `/orgs/${group.id}/settings`, { upiId });
+}
+
+/** A group that owes Sunita Devi a withdrawal of ₹400. */
+export async function createGroupWithPayout(): Promise<Group> {
+  const group = await createGroup();
+  const member = await addMember(group);
+  await createDue(group, member, 1000_00);
+  await verifyPayment(group, await submitPayment(group, member, 1000_00));
+  const withdrawal = { id: randomUUID(), memberUserId: member.id, amountPaise: 400_00 };
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/withdrawals`, withdrawal);
+  return group;
+}
+
+export async function rejectLatestPayment(group: Group, reason: string) {
+  const [{ id, version }] = await listPayments(group);
+  return callApi(group.admin, 'POST', `/orgs/${group.id}/payments/${id}/reject`, { version, reason });
 }

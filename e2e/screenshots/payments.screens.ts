@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { setUpiId, shareReceipt } from '../payments/steps';
+import { createGroupWithPayout, rejectLatestPayment, setUpiId, shareReceipt } from '../payments/steps';
 import { RECEIPT_1500 } from '../support/Phone';
 import { addMember, createDue, createGroup, submitPayment } from '../support/api';
 import { expect, test } from './support';
@@ -74,4 +74,22 @@ test("an admin's list, search and entry", async ({ openPhone, capture, t }) => {
   await phone.choose(t('payments.method.cash'));
   await expect(phone.getText(t('payments.duplicateTitle'))).toBeVisible();
   await capture(phone, 'upload-admin-cash');
+});
+
+test('a payout, and an edit after a rejection', async ({ openPhone, capture, t }) => {
+  const group = await createGroupWithPayout();
+  await submitPayment(group, group.admin, 250_00);
+  await rejectLatestPayment(group, 'Amount does not match');
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.Payments'));
+  await phone.tap(/₹250/);
+  await phone.tap(t('verification.editAndResubmit'));
+  await capture(phone, 'upload-edit');
+  await phone.restart();
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('dues.title'));
+  await phone.tap(/Sunita Devi.*₹400|₹400.*Sunita Devi/);
+  await phone.tap(/₹400/);
+  await expect(phone.getHeading(t('payments.payoutTitle'))).toBeVisible();
+  await capture(phone, 'upload-payout');
 });

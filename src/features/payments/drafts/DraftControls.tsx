@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { Button, Dialog, IconButton, useToast } from '../../../ui';
+import { Dialog, IconButton, LinkButton, useToast } from '../../../ui';
 import type { FormSource } from '../upload/formSource';
 import type { PaymentFormValues } from '../upload/paymentForm';
 import type { Screenshot } from '../upload/useScreenshot';
@@ -46,8 +46,8 @@ export function SaveDraftGuard({ isDirty, source, screenshot, getValues }: SaveD
       onConfirm={saveAndLeave}
       onClose={() => setLeaveAction(null)}
     >
-      <Button
-        variant="danger"
+      <LinkButton
+        color="danger"
         label={t(source.isDraft ? 'payments.draft.delete' : 'common.discard')}
         onPress={discardAndLeave}
       />

@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
 import { getColor, radii, spacing } from '../../../theme';
-import { Button, Card, Column, Detail, Text, toAmountText, useToast } from '../../../ui';
+import { Button, Card, Detail, Row, Text, toAmountText, useToast } from '../../../ui';
 import { createUpiUri } from './upi';
 
 const QR_CODE_SIZE = 148;
@@ -27,8 +27,9 @@ export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountP
     <>
       <Card $gap="md">
         <Detail label={t('payments.payNow.upiId')} value={upiId} />
-        <Column $gap="xs">
+        <Row $wrap $gap="sm">
           <Button
+            isCompact
             variant="tonal"
             icon="content-copy"
             label={t('payments.payNow.copyUpiId')}
@@ -37,12 +38,12 @@ export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountP
           {amountPaise > 0 && (
             <Button
               isCompact
-              variant="text"
+              variant="tonal"
               label={t('payments.payNow.copyAmount')}
               onPress={() => copyText(toAmountText(amountPaise))}
             />
           )}
-        </Column>
+        </Row>
         <Text variant="secondary" color="secondaryText">
           {t('payments.payNow.steps')}
         </Text>
