@@ -1,4 +1,5 @@
 import { addMember, applyToGroup, callApi, createGroup, createUser } from '../support/api';
+import { logIn } from '../support/flows';
 import { expect, test } from '../support/test';
 
 test('a user joins by a typed code, and the group opens on approval', async ({ openPhone }) => {
@@ -51,4 +52,18 @@ test("a member who enters their own group's code is led to the group", async ({ 
   await phone.tap('Open the group');
 
   await expect(phone.page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a join link opens Register when signed out, and survives a login instead', async ({ openPhone }) => {
+  const user = await createUser('Sunita Devi');
+  const phone = await openPhone();
+  await expect(phone.getButton('Member login')).toBeVisible();
+
+  await phone.page.evaluate(() => window.device.openLink('mandali://join/ACDE3467'));
+  await expect(phone.getField('Join code')).toHaveValue('ACDE3467');
+  await phone.tap('Back');
+  await logIn(phone, user);
+
+  await expect(phone.getHeading('Join a group')).toBeVisible();
+  await expect(phone.getField('Join code')).toHaveValue('ACDE3467');
 });

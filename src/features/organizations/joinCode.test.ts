@@ -1,11 +1,13 @@
-import { createJoinLink, parseJoinCode, parseJoinLink } from './joinCode';
+import { createJoinCodeRule, createJoinLink, parseJoinLink } from './joinCode';
 
-test('a typed code ignores case and spaces', () => {
-  expect(parseJoinCode(' acde 3467 ')).toBe('ACDE3467');
+const rule = createJoinCodeRule(key => key);
+
+test('a typed code ignores case, separators and the script of its digits', () => {
+  expect(rule.parse(' acde-34६७ ')).toBe('ACDE3467');
 });
 
-test.each(['', 'ACDE346', 'ACDE34679', 'ACDE-346'])('%p is not a code', text => {
-  expect(parseJoinCode(text)).toBeNull();
+test.each(['', 'ACDE346', 'ACDE34679', 'ACDE_346'])('%p is not a code', text => {
+  expect(rule.safeParse(text).success).toBe(false);
 });
 
 test('the code is found in an invitation', () => {

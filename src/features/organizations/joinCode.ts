@@ -1,3 +1,7 @@
+import type { TFunction } from 'i18next';
+import * as z from 'zod/mini';
+import { toAsciiDigits } from '../../lib/typedAmount';
+
 const JOIN_CODE_PATTERN = /^[A-Z0-9]{8}$/;
 const JOIN_LINK_PATTERN = /mandali:\/\/join\/([A-Z0-9]{8})\b/i;
 
@@ -10,8 +14,8 @@ export function parseJoinLink(text: string): string | null {
   return JOIN_LINK_PATTERN.exec(text)?.[1]?.toUpperCase() ?? null;
 }
 
-/** Ignores case and spaces, as the server does. */
-export function parseJoinCode(text: string): string | null {
-  const joinCode = text.replace(/\s/g, '').toUpperCase();
-  return JOIN_CODE_PATTERN.test(joinCode) ? joinCode : null;
-}
+export const createJoinCodeRule = (t: TFunction) =>
+  z.string().check(
+    z.overwrite(text => toAsciiDigits(text).replace(/[\s-]/g, '').toUpperCase()),
+    z.regex(JOIN_CODE_PATTERN, t('organizations.join.codeInvalid')),
+  );

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { PlanStatus } from '../../api';
 import type { Format } from '../../ui';
 
-/** The line under a plan's name: its expiry, or its limits. */
+/** The line under a plan's name: its expiry, or its member limit. */
 export function describePlan(t: TFunction, { formatDate }: Pick<Format, 'formatDate'>, status: PlanStatus): string {
   const { plan, planExpiresAt, hasExpired, freeLimits } = status;
   if (planExpiresAt && (plan === 'pro' || hasExpired)) {
@@ -10,5 +10,5 @@ export function describePlan(t: TFunction, { formatDate }: Pick<Format, 'formatD
       date: formatDate(planExpiresAt),
     });
   }
-  return plan === 'pro' ? t('settings.plans.noExpiry') : t('settings.plans.freeLimits', { ...freeLimits });
+  return plan === 'pro' ? t('settings.plans.noExpiry') : t('settings.plans.memberLimit', { limit: freeLimits.memberCount });
 }

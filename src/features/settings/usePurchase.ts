@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { AppError } from '../../lib/AppError';
 import { type PurchaseResult, useServices } from '../../services';
 import { useActiveMembership } from '../../session';
@@ -14,7 +15,7 @@ export interface Purchase {
   runningAction: 'buy' | 'restore' | null;
   outcome: PurchaseOutcome | null;
   error: unknown;
-  /** A paid receipt that the server has not accepted yet. */
+  /** The latest paid receipt that the server has not accepted yet. */
   undeliveredItem: OutboxItem | undefined;
 }
 
@@ -33,7 +34,7 @@ export function usePurchase(): Purchase {
     if (result.status === 'purchased') {
       const payload = { orgId, receipt: result.entitlement.receipt };
       // Unlike `submit`, `enqueue` keeps the item when the server refuses it.
-      await outbox.enqueue(redeemReceiptOperation, { orgId, recordId: `plan:${orgId}`, payload }).catch(error => {
+      await outbox.enqueue(redeemReceiptOperation, { orgId, recordId: createUuid(), payload }).catch(error => {
         throw new AppError('receipt_not_stored', `The receipt of planId ${planId} was not stored: ${String(error)}`);
       });
     }
@@ -60,6 +61,6 @@ export function usePurchase(): Purchase {
     runningAction: buy.isPending ? 'buy' : restore.isPending ? 'restore' : null,
     outcome,
     error,
-    undeliveredItem: pendingItems[0],
+    undeliveredItem: pendingItems.at(-1),
   };
 }

@@ -16,7 +16,7 @@ jest.mock('@react-navigation/native', () => ({
 function launchWithLink(url, userId) {
   const navigate = jest.fn();
   useNavigation.mockReturnValue({ navigate });
-  useSession.setState({ userId });
+  useSession.setState({ userId, activeOrgId: null });
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const { services } = createFakeDevice();
   services.links.subscribe = listener => {
@@ -54,4 +54,15 @@ test('signed in, the link waits for the memberships and then opens JoinGroup', a
   queryClient.setQueryData(membershipsQuery.queryKey, []);
 
   await waitFor(() => expect(navigate.mock.calls).toEqual([['JoinGroup', { joinCode: 'ACDE3467' }]]));
+});
+
+test('the link is spent once the user has registered with it', async () => {
+  const { navigate, queryClient, mountListener } = launchWithLink('mandali://join/ACDE3467', null);
+  (await mountListener()).unmount();
+
+  useSession.setState({ userId: 'user', activeOrgId: 'org' });
+  queryClient.setQueryData(membershipsQuery.queryKey, []);
+  await mountListener();
+
+  expect(navigate.mock.calls).toEqual([['Register', { joinCode: 'ACDE3467' }]]);
 });

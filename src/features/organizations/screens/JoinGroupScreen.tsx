@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,26 +21,21 @@ import {
   useSubmission,
 } from '../../../ui';
 import { FormIntro } from '../components/FormIntro';
-import { parseJoinCode, parseJoinLink } from '../joinCode';
+import { createJoinCodeRule, parseJoinLink } from '../joinCode';
 
 // Long enough for a pasted invitation, of which the field keeps only the code.
 const MAX_PASTED_LENGTH = 1000;
-
-const createSchema = (t: TFunction) =>
-  z.object({
-    joinCode: z.string().check(z.refine(text => parseJoinCode(text) !== null, t('organizations.join.codeInvalid'))),
-  });
 
 export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(createSchema(t)),
+    resolver: zodResolver(z.object({ joinCode: createJoinCodeRule(t) })),
     defaultValues: { joinCode: '' },
   });
   const join = useOnlineAction(['membership'], (joinCode: string) =>
-    readData(joinOrganization({ body: { joinCode: joinCode.replace(/\s/g, '') } })),
+    readData(joinOrganization({ body: { joinCode } })),
   );
   const { submit, isBusy, isSaved, error } = useSubmission(async ({ joinCode }: { joinCode: string }) => {
     const { orgId } = await join.mutateAsync(joinCode);

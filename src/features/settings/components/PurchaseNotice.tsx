@@ -11,7 +11,7 @@ export function PurchaseNotice({ purchase, status }: { purchase: Purchase; statu
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outcome, error, undeliveredItem } = purchase;
-  const refusal = undeliveredItem?.isFailed && undeliveredItem.lastError;
+  const refusal = status.plan === 'free' && undeliveredItem?.isFailed && undeliveredItem.lastError;
   if (error || refusal) {
     return (
       <ErrorNotice
@@ -20,7 +20,7 @@ export function PurchaseNotice({ purchase, status }: { purchase: Purchase; statu
       />
     );
   }
-  if (undeliveredItem) {
+  if (undeliveredItem && !undeliveredItem.isFailed) {
     return <Notice tone="info" icon="cloud-upload-outline" message={t('settings.plans.undelivered')} />;
   }
   if (outcome === 'cancelled') {
