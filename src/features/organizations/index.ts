@@ -7,11 +7,11 @@ import { JoinGroupScreen } from './screens/JoinGroupScreen';
 import { MembershipStatusScreen } from './screens/MembershipStatusScreen';
 
 export { getDirectoryQuery, getOrganizationQuery, membershipsQuery } from './api';
+export { createGroupNameRules, GroupNameFields } from './components/GroupNameFields';
 export { GroupSwitcher } from './components/GroupSwitcher';
 export { MemberAvatar } from './components/MemberAvatar';
 export { MemberField } from './components/MemberField';
 export { getMembershipPill } from './components/MembershipRow';
-export { createGroupNameRules, MAX_GROUP_NAME_LENGTH } from './groupName';
 export { createJoinLink } from './joinCode';
 export { useDirectory } from './useDirectory';
 

@@ -10,5 +10,7 @@ export function describePlan(t: TFunction, { formatDate }: Pick<Format, 'formatD
       date: formatDate(planExpiresAt),
     });
   }
-  return plan === 'pro' ? t('settings.plans.noExpiry') : t('settings.plans.memberLimit', { limit: freeLimits.memberCount });
+  return plan === 'pro'
+    ? t('settings.plans.noExpiry')
+    : t('settings.plans.memberLimit', { limit: freeLimits.memberCount });
 }

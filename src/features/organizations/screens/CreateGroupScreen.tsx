@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { createOrganization, type OrganizationCreate, readData } from '../../../api';
@@ -10,20 +10,10 @@ import type { ScreenProps } from '../../../lib/routes';
 import { useServices } from '../../../services';
 import { selectOrganization } from '../../../session';
 import { useOnlineAction } from '../../../sync';
-import {
-  Button,
-  createRequiredTextRule,
-  DiscardGuard,
-  ErrorNotice,
-  FormTextField,
-  Header,
-  Screen,
-  ScrollContent,
-  useSubmission,
-} from '../../../ui';
+import { Button, DiscardGuard, ErrorNotice, Header, Screen, ScrollContent, useSubmission } from '../../../ui';
 import { membershipsQuery } from '../api';
 import { FormIntro } from '../components/FormIntro';
-import { createGroupNameRules, MAX_GROUP_NAME_LENGTH } from '../groupName';
+import { createGroupNameRules, GroupNameFields } from '../components/GroupNameFields';
 import { isActiveAdmin } from '../sortMemberships';
 
 /** Creates a group, or with `parentOrgId` a branch, and opens it. */
@@ -34,11 +24,10 @@ export function CreateGroupScreen({ route }: ScreenProps<'CreateGroup'>): ReactE
   const ownGroups = memberships.filter(isActiveAdmin).map(({ organization }) => organization);
   const parentOrgId = route.params?.parentOrgId;
   const parentName = ownGroups.find(({ id }) => id === parentOrgId)?.name ?? '';
-  const textKey = parentOrgId ? 'organizations.createBranch' : 'organizations.create';
-  const rules = createGroupNameRules(t);
-  const branchRule = parentOrgId ? createRequiredTextRule(t('organizations.branchRequired')) : rules.branch;
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(z.object({ ...rules, branch: branchRule })),
+  const isBranch = parentOrgId !== undefined;
+  const textKey = isBranch ? 'organizations.createBranch' : 'organizations.create';
+  const form = useForm({
+    resolver: zodResolver(z.object(createGroupNameRules(t, isBranch))),
     defaultValues: { name: parentName, branch: '' },
   });
   const create = useOnlineAction(['membership'], (body: OrganizationCreate) => readData(createOrganization({ body })));
@@ -53,35 +42,23 @@ export function CreateGroupScreen({ route }: ScreenProps<'CreateGroup'>): ReactE
   return (
     <Screen
       header={<Header title={t(`${textKey}.title`)} />}
-      footer={<Button label={t(`${textKey}.submit`)} isBusy={isBusy} onPress={handleSubmit(submit)} />}
+      footer={<Button label={t(`${textKey}.submit`)} isBusy={isBusy} onPress={form.handleSubmit(submit)} />}
     >
       <ScrollContent>
         <FormIntro
-          icon={parentOrgId ? 'source-branch' : 'account-group-outline'}
+          icon={isBranch ? 'source-branch' : 'account-group-outline'}
           message={t(`${textKey}.message`, { name: parentName })}
         />
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('organizations.groupName')}
-          maxLength={MAX_GROUP_NAME_LENGTH}
-          autoCapitalize="words"
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('branch')}
-        />
-        <FormTextField
-          control={control}
-          name="branch"
-          label={t(parentOrgId ? 'organizations.branch' : 'organizations.optionalBranch')}
-          hint={t('organizations.branchHint')}
-          maxLength={MAX_GROUP_NAME_LENGTH}
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={handleSubmit(submit)}
-        />
+        <FormProvider {...form}>
+          <GroupNameFields
+            isBranchRequired={isBranch}
+            returnKeyType="done"
+            onSubmitEditing={form.handleSubmit(submit)}
+          />
+        </FormProvider>
         <ErrorNotice error={error} />
       </ScrollContent>
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard isDirty={form.formState.isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Controller, type UseFormReturn } from 'react-hook-form';
+import { Controller, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { OrganizationSettings } from '../../../api';
 import { Column, Field, FieldBox, FormTextField, Icon, Section, Text } from '../../../ui';
-import { MAX_GROUP_NAME_LENGTH } from '../../organizations';
+import { GroupNameFields } from '../../organizations';
 import { CURRENCIES, TIME_ZONES } from '../regions';
 import { MAX_UPI_ID_LENGTH, type SettingsValues, type toFormValues } from '../settingsForm';
 import { ChoiceField } from './ChoiceField';
@@ -13,31 +13,17 @@ interface SettingsFieldsProps {
   settings: OrganizationSettings;
 }
 
-export function SettingsFields({ form: { control, setFocus }, settings }: SettingsFieldsProps): ReactElement {
+export function SettingsFields({ form, settings }: SettingsFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { control, setFocus } = form;
   const currencies = CURRENCIES.map(value => ({ value, label: `${t(`settings.currencies.${value}`)} (${value})` }));
   const timeZones = TIME_ZONES.map(value => ({ value, label: t(`settings.timeZones.${value}`) }));
   return (
     <Section title={t('settings.details')}>
       <Column $gap="md">
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('organizations.groupName')}
-          maxLength={MAX_GROUP_NAME_LENGTH}
-          autoCapitalize="words"
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('branch')}
-        />
-        <FormTextField
-          control={control}
-          name="branch"
-          label={t('organizations.optionalBranch')}
-          maxLength={MAX_GROUP_NAME_LENGTH}
-          autoCapitalize="words"
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('upiId')}
-        />
+        <FormProvider {...form}>
+          <GroupNameFields returnKeyType="next" onSubmitEditing={() => setFocus('upiId')} />
+        </FormProvider>
         <FormTextField
           control={control}
           name="upiId"

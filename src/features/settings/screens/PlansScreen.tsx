@@ -20,10 +20,7 @@ export function PlansScreen(): ReactElement {
   const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
   const controls = query.data && <PurchaseControls status={query.data} />;
   return (
-    <Screen
-      header={<Header title={t('settings.plans.title')} />}
-      footer={hasFooter && controls}
-    >
+    <Screen header={<Header title={t('settings.plans.title')} />} footer={hasFooter && controls}>
       <QueryView query={query}>
         {status => (
           <>
@@ -32,7 +29,7 @@ export function PlansScreen(): ReactElement {
               <Notice tone="warning" title={describePlan(t, format, status)} message={t('settings.plans.expired')} />
             )}
             <PlanComparison freeLimits={status.freeLimits} />
-{!hasFooter && controls}
+            {!hasFooter && controls}
           </>
         )}
       </QueryView>
