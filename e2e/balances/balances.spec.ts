@@ -1,5 +1,5 @@
-import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
 import type { Phone } from '../support/Phone';
+import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
 import { expect, test } from '../support/test';
 
 async function openAdminBalances(phone: Phone): Promise<void> {

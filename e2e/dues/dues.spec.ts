@@ -1,5 +1,5 @@
-import { addMember, callApi, createDue, createGroup, type Group, submitPayment, verifyPayment } from '../support/api';
 import type { Phone } from '../support/Phone';
+import { addMember, callApi, createDue, createGroup, type Group, submitPayment, verifyPayment } from '../support/api';
 import { expect, test } from '../support/test';
 
 async function openDues(phone: Phone): Promise<void> {
