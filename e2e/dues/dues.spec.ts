@@ -98,6 +98,29 @@ test('an overdue due opens offline from its row', async ({ openPhone }) => {
   await expect(phone.getButton('Pay ₹500 now')).toBeVisible();
 });
 
+test('a queued due that the server refused can be corrected', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(group.admin, group.id);
+  await phone.waitForCache('directory');
+  await phone.setAirplaneMode(true);
+  await openDues(phone);
+  await phone.tap('Add due');
+  await phone.getField('Amount').fill('500');
+  await phone.tap('Add due of ₹500');
+  const refusal = { status: 422, headers: { 'Access-Control-Allow-Origin': '*' }, json: { code: 'invalid_input' } };
+  await phone.page.route('**/dues', route => route.fulfill(refusal), { times: 1 });
+  await phone.setAirplaneMode(false);
+
+  await phone.tap(/Asha Jadhav.*₹500.*Not sent/);
+  await phone.tap(/^Edit/);
+  await expect(phone.getField('Amount')).toHaveValue('500');
+  await phone.getField('Amount').fill('600');
+  await phone.tap('Add due of ₹600');
+
+  await expect.poll(() => listDueAmounts(group)).toEqual([60_000]);
+  await expect(phone.getButton(/^Edit/)).toBeHidden();
+});
+
 test.describe('on a phone in America/Los_Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

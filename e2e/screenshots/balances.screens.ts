@@ -16,7 +16,7 @@ test('who owes the group', async ({ openSeededPhone, capture, t }) => {
   await phone.openTab(t('common.tabs.More'));
   await phone.tap(t('more.item.AdminBalances'));
   await capture(phone, 'balances-admin');
-  await phone.tap(/^Geeta More/);
+  await phone.tap(/^Geeta More.*₹/);
   await capture(phone, 'balances-of-member');
   await phone.tap(t('balances.withdrawal.open'));
   await capture(phone, 'withdrawal');

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Balances } from '../../../api';
 import { useActiveMembership } from '../../../session';
-import { ItemRow, IconTile, Notice, QueryView, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
+import { Button, ItemRow, IconTile, Notice, QueryView, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
 import { getBalancesQuery } from '../api';
 import { getCounterpartyBalance } from '../describeBalance';
 import { usePerspective } from '../usePerspective';
@@ -23,8 +23,9 @@ function BalanceSections({ userId, balances }: { userId: string; balances: Balan
   const { isAdmin } = useActiveMembership();
   const { formatMoney } = useFormat();
   const perspective = usePerspective(userId);
+  const organizationBalance = getCounterpartyBalance(balances, null);
   const counterparties = [
-    getCounterpartyBalance(balances, null),
+    organizationBalance,
     ...balances.counterparties.filter(counterparty => counterparty.userId !== null),
   ];
   const openDues = (): void => navigation.navigate('Dues', isAdmin ? { memberUserId: userId } : undefined);
@@ -33,6 +34,17 @@ function BalanceSections({ userId, balances }: { userId: string; balances: Balan
       <SummaryCard
         label={t(`balances.${perspective}.totalPayable`)}
         amount={formatMoney(balances.owedByMePaise)}
+        button={
+          perspective === 'own' &&
+          organizationBalance.owedByMePaise > 0 && (
+            <Button
+              isCompact
+              variant="accent"
+              label={t('balances.payNow')}
+              onPress={() => navigation.navigate('PayNow')}
+            />
+          )
+        }
         figures={[
           { label: t(`balances.${perspective}.receivable`), value: formatMoney(balances.owedToMePaise) },
           { label: t('balances.totalSent'), value: formatMoney(balances.totalSentPaise) },

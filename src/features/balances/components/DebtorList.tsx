@@ -20,6 +20,7 @@ import {
 } from '../../../ui';
 import { useReminder } from '../../dues';
 import { getDashboardQuery } from '../../home';
+import { MemberField } from '../../organizations';
 import { DEBTOR_SORTS, type DebtorSort, getDebtorsQuery } from '../api';
 
 /** Who owes the organization. */
@@ -52,6 +53,12 @@ export function DebtorList(): ReactElement {
           }
         />
       )}
+      <MemberField
+        label={t('balances.anyMember')}
+        value=""
+        isEligible={() => true}
+        onChange={userId => navigation.navigate('MemberBalances', { userId })}
+      />
       <ChipGroup
         label={t('balances.sortLabel')}
         choices={DEBTOR_SORTS.map(value => ({ value, label: t(`balances.sort.${value}`) }))}
@@ -81,14 +88,14 @@ export function DebtorList(): ReactElement {
 function DebtorRow({ debtor }: { debtor: Debtor }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatShortDate } = useFormat();
+  const { formatMoney } = useFormat();
   const sendReminder = useReminder();
   const { userId, displayName: name, phone, openPaise, overduePaise } = debtor;
   const details = [
     debtor.status === 'deactivated' && t('organizations.status.deactivated'),
     overduePaise > 0
       ? t('balances.overdueAmount', { amount: formatMoney(overduePaise) })
-      : t('dues.dueOn', { date: formatShortDate(debtor.oldestDate) }),
+      : t('balances.nothingOverdue'),
   ];
   return (
     <DebtorBody>

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Header, PagedList, Screen, SegmentedControl, useFormat, usePageItems } from '../../../ui';
+import { Header, PagedList, Screen, SegmentedControl, usePageItems } from '../../../ui';
 import { DueRow, useDues } from '../../dues';
 import { useDirectory } from '../../organizations';
 import { getPaymentsQuery, PaymentRow, useWithPendingPayments } from '../../payments';
@@ -67,7 +67,6 @@ function DueEntries({ filter, header, state }: EntriesProps & { state: 'open' | 
 
 function PaymentEntries({ filter, header }: EntriesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth } = useFormat();
   const query = useInfiniteQuery(getPaymentsQuery(useActiveMembership().orgId, filter));
   const payments = useWithPendingPayments(usePageItems(query.data)).filter(({ payerUserId, payeeUserId }) =>
     [payerUserId, payeeUserId].every(party =>
@@ -79,7 +78,6 @@ function PaymentEntries({ filter, header }: EntriesProps): ReactElement {
       query={query}
       items={payments}
       getKey={payment => payment.id}
-      getSectionTitle={payment => formatMonth(payment.paidAt)}
       renderItem={payment => <PaymentRow payment={payment} />}
       header={header}
       empty={{

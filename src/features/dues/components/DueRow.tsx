@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import upperFirst from 'lodash/upperFirst';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ItemRow, useFormat } from '../../../ui';
@@ -24,13 +25,14 @@ export const DueRow = memo(function DueRowContent({ due, ownerUserId }: DueRowPr
   const format = useFormat();
   const today = format.getToday();
   const dueTitle = getDueTitle(t, due);
+  const timingText = getDueTimingText(t, format, due);
   const [title, detail] = ownerUserId
     ? [dueTitle, getCounterpartyText(t, due, ownerUserId)]
     : [getPartiesText(t, due), dueTitle];
   return (
     <ItemRow
       title={title}
-      subtitle={[detail, getDueTimingText(t, format, due)].filter(Boolean).join(' · ')}
+      subtitle={detail ? `${detail} · ${timingText}` : upperFirst(timingText)}
       leading={<IconTile {...getDueIcon(due, today)} />}
       amount={format.formatMoney(getHeadlinePaise(due))}
       status={getDuePill(t, due, today)}
