@@ -101,3 +101,16 @@ test('a member who was never opened shows after an offline restart', async ({ op
 
   await expect(phone.page.getByRole('group', { name: 'Owes ₹700' })).toBeVisible();
 });
+
+test('a reminder asks only for what is owed to the group', async ({ openPhone }) => {
+  const group = await createGroup();
+  const member = await addMemberWithoutLogin(group, 'Kamla Bai', '+917020011223');
+  await createDue(group, member, 700_00);
+  await createDue(group, member, 50_00, { creditorUserId: group.admin.id, category: 'other' });
+  const phone = await openPhone(group.admin, group.id);
+  await openMember(phone, member.name);
+
+  await phone.tap('Remind');
+
+  await expect.poll(async () => decodeURIComponent(String(await phone.getOutputs('url')))).toContain('₹700');
+});

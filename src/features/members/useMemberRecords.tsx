@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../session';
 import { type PagedListProps, usePageItems } from '../../ui';
-import { DueRow, getDuesQuery } from '../dues';
+import { DueRow, useDues } from '../dues';
 import { getParticipationQuery, ParticipationRow } from '../events';
 import { getPaymentsQuery, PaymentRow, useWithPendingPayments } from '../payments';
 
@@ -20,10 +20,9 @@ export type RecordList = Pick<PagedListProps<RecordRow>, 'query' | 'items' | 'em
 export function useMemberRecords(userId: string): Record<RecordKind, RecordList> {
   const { t } = useTranslation();
   const { orgId } = useActiveMembership();
-  const duesQuery = useInfiniteQuery(getDuesQuery(orgId, { memberUserId: userId }));
+  const dues = useDues({ memberUserId: userId });
   const paymentsQuery = useInfiniteQuery(getPaymentsQuery(orgId, { memberUserId: userId }));
   const attendanceQuery = useInfiniteQuery(getParticipationQuery(orgId, userId));
-  const dues = usePageItems(duesQuery.data);
   const payments = useWithPendingPayments(usePageItems(paymentsQuery.data)).filter(
     payment => payment.payerUserId === userId || payment.payeeUserId === userId,
   );
@@ -36,8 +35,8 @@ export function useMemberRecords(userId: string): Record<RecordKind, RecordList>
 
   return {
     dues: {
-      query: duesQuery,
-      items: dues.map(due => ({ key: due.id, element: <DueRow due={due} ownerUserId={userId} /> })),
+      query: dues.query,
+      items: dues.items.map(due => ({ key: due.id, element: <DueRow due={due} ownerUserId={userId} /> })),
       empty: { icon: 'piggy-bank-outline', ...getEmptyTexts('dues') },
     },
     payments: {

@@ -55,16 +55,18 @@ export function JoinedMember({ member, query, onReactivate }: JoinedMemberProps)
     <>
       <PagedList
         {...list}
-        hasFloatingButton
+        hasFloatingButton={segment !== 'profile'}
         query={{ ...list.query, refetch: () => Promise.all([list.query.refetch(), query.refetch()]) }}
         getKey={row => row.key}
         renderItem={row => row.element}
         header={header}
       />
-      <FloatingButton
-        label={t('members.recordPayment')}
-        onPress={() => navigation.navigate('UploadPayment', { memberUserId: member.userId })}
-      />
+      {segment !== 'profile' && (
+        <FloatingButton
+          label={t('members.recordPayment')}
+          onPress={() => navigation.navigate('UploadPayment', { memberUserId: member.userId })}
+        />
+      )}
     </>
   );
 }

@@ -1,29 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { AppError } from '../../../lib/AppError';
-import { formatPhone } from '../../../lib/phone';
-import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import {
-  Button,
-  type ButtonProps,
-  Card,
-  Column,
-  Divider,
-  FigureRow,
-  Pill,
-  Row,
-  Text,
-  useFormat,
-  useToast,
-} from '../../../ui';
-import { useReminder } from '../../dues';
+import { Card, Column, Divider, FigureRow, Pill, Row, Text, useFormat } from '../../../ui';
 import { getParticipationQuery } from '../../events';
 import { getMembershipPill, MemberAvatar } from '../../organizations';
 import { hasJoined, type Member } from '../memberRules';
+import { QuickActions } from './QuickActions';
 
 const UNKNOWN_VALUE = '–';
 
@@ -61,44 +44,6 @@ export function MemberCard({ member }: { member: Member }): ReactElement {
   );
 }
 
-function QuickActions({ member }: { member: Member }): ReactElement | null {
-  const { userId, name, phone, status, owedPaise } = member;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
-  const { links } = useServices();
-  const sendReminder = useReminder();
-  const isSelf = useActiveMembership().userId === userId;
-
-  async function dialNumber(number: string): Promise<void> {
-    if (!(await links.openUrl(`tel:${number}`))) {
-      toast.showError(new AppError('dialer_unavailable', 'No app opens tel: URLs.', { phone: formatPhone(number) }));
-    }
-  }
-
-  const actions: ButtonProps[] = [];
-  if (phone && !isSelf) {
-    actions.push({ icon: 'phone-outline', label: t('members.call'), onPress: () => dialNumber(phone) });
-  }
-  if (owedPaise > 0 && !isSelf) {
-    const reminder = { name, phone, amountPaise: owedPaise };
-    actions.push({ icon: 'bell-outline', label: t('members.remind'), onPress: () => sendReminder(reminder) });
-  }
-  if (status === 'active') {
-    const openDueForm = (): void => navigation.navigate('DueForm', { debtorUserId: userId });
-    actions.push({ icon: 'plus', label: t('members.addDue'), onPress: openDueForm });
-  }
-  return actions.length > 0 ? (
-    <Row $wrap $gap="sm">
-      {actions.map(action => (
-        <ActionSlot key={action.label}>
-          <Button isCompact variant="tonal" {...action} />
-        </ActionSlot>
-      ))}
-    </Row>
-  ) : null;
-}
-
 function MemberFigures({ member: { userId, owedPaise, totals } }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -117,7 +62,3 @@ function MemberFigures({ member: { userId, owedPaise, totals } }: { member: Memb
     />
   );
 }
-
-const ActionSlot = styled.View`
-  flex-grow: 1;
-`;
