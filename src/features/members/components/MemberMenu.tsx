@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type MenuAction, MenuSheet } from '../../../ui';
-import { listTransitions, type Member } from '../memberRules';
+import { hasJoined, listTransitions, type Member } from '../memberRules';
 import type { MemberAction } from './MemberDialog';
 
 const ACTION_ICONS = {
@@ -27,6 +27,11 @@ export function MemberMenu({ member, onSelect, onClose }: MemberMenuProps): Reac
     label: t('members.edit.action'),
     onPress: () => navigation.navigate('EditMember', { userId: member.userId }),
   };
+  const balancesAction: MenuAction = {
+    icon: 'wallet-outline',
+    label: t('common.tabs.Balances'),
+    onPress: () => navigation.navigate('MemberBalances', { userId: member.userId }),
+  };
   const dialogActions = [...(member.canUnlink ? (['unlink'] as const) : []), ...listTransitions(member)].map(
     action => ({
       icon: ACTION_ICONS[action],
@@ -35,5 +40,6 @@ export function MemberMenu({ member, onSelect, onClose }: MemberMenuProps): Reac
       onPress: () => onSelect(action),
     }),
   );
-  return <MenuSheet title={member.name} actions={[editAction, ...dialogActions]} onClose={onClose} />;
+  const actions = [editAction, ...(hasJoined(member) ? [balancesAction] : []), ...dialogActions];
+  return <MenuSheet title={member.name} actions={actions} onClose={onClose} />;
 }
