@@ -1,6 +1,9 @@
 declare namespace ReactNavigation {
   interface RootParamList {
     Support: undefined;
+    NewTicket: { refusedItemId: string } | undefined;
+    Ticket: { ticketId: string };
     SupportInbox: undefined;
+    InboxTicket: { ticketId: string };
   }
 }

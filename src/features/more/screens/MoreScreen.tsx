@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { Button, IconTile, ItemRow, RowGroup, Screen, ScrollContent, Section, TabHeader } from '../../../ui';
-import { LogOutDialog, profileQuery } from '../../auth';
-import { MemberAvatar } from '../../organizations';
+import { Avatar, Button, IconTile, ItemRow, RowGroup, Screen, ScrollContent, Section, TabHeader } from '../../../ui';
+import { useProfile } from '../../account';
+import { LogOutDialog } from '../../auth';
 import { SyncBadge } from '../../unsynced';
 
 const MENU = [
@@ -26,7 +25,8 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useActiveMembership();
-  const { data: profile } = useQuery(profileQuery);
+  const { query, photoUri } = useProfile();
+  const profile = query.data;
   const [isLoggingOut, setIsLoggingOut] = useState(false);
   const items = MENU.filter(item => isAdmin || !item.isAdminOnly);
   const sections = [...new Set(items.map(item => item.section))];
@@ -36,8 +36,8 @@ export function MoreScreen(): ReactElement {
         <RowGroup>
           <ItemRow
             title={profile?.name ?? t('more.viewProfile')}
-            subtitle={profile && t('more.viewProfile')}
-            leading={<MemberAvatar name={profile?.name ?? ''} photo={profile?.photo} size={56} />}
+            subtitle={profile && t(profile.deletionScheduledAt ? 'more.deletionScheduled' : 'more.viewProfile')}
+            leading={<Avatar name={profile?.name ?? ''} photoUri={photoUri} size={56} />}
             onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
