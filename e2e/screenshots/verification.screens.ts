@@ -6,11 +6,14 @@ const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
 test('payment detail', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
   await phone.openTab(t('common.tabs.Payments'));
-  await phone
-    .getButton(new RegExp(`${t('payments.toGroup')}.*UPI.*${t('payments.status.verified')}`))
-    .first()
-    .click();
+  const row = phone.getButton(new RegExp(`${t('payments.toGroup')}.*UPI.*${t('payments.status.verified')}`)).first();
+  await row.click();
   await capture(phone, 'payment-detail');
+  await phone.setAirplaneMode(true);
+  await phone.restart();
+  await phone.openTab(t('common.tabs.Payments'));
+  await row.click();
+  await capture(phone, 'payment-detail-offline');
   await phone.tap(t('payments.screenshot'));
   await capture(phone, 'image-viewer');
 });
@@ -56,13 +59,24 @@ test('warnings and reversal', async ({ openPhone, capture, t }) => {
   await capture(phone, 'payment-detail-reversed');
 });
 
-test('rejected payment', async ({ openPhone, capture, t }) => {
+test('rejected, queued and refused payment', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  const { id, version } = await submitPayment(group, member, 500_00);
+  const { id, version, paidAt } = await submitPayment(group, member, 500_00);
   const reason = t('verification.rejectReason.missing');
   await callApi(group.admin, 'POST', `/orgs/${group.id}/payments/${id}/reject`, { version, reason });
   const phone = await openPhone(member, group.id);
   await phone.tap(new RegExp(reason));
   await capture(phone, 'payment-detail-rejected');
+  await phone.tap(t('verification.editAndResubmit'));
+  await phone.getField(t('common.amount')).fill('400');
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('payments.submitAmount', { amount: '₹400' }));
+  await capture(phone, 'payment-detail-queued');
+  const edit = { direction: 'to_org', method: 'cash', amountPaise: 500_00, paidAt, status: 'rejected' };
+  const updatedAt = new Date().toISOString();
+  await callApi(member, 'PUT', `/orgs/${group.id}/payments/${id}`, { ...edit, updatedAt });
+  await phone.setAirplaneMode(false);
+  await phone.getText(t('verification.refusedEditTitle')).waitFor();
+  await capture(phone, 'payment-detail-refused');
 });

@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import type { PaymentDetail } from '../../api';
 import { getErrorCode } from '../../lib/AppError';
 import { useActiveMembership } from '../../session';
+import { type OutboxItem, usePendingWrites } from '../../sync';
 import type { QueryState } from '../../ui';
-import { getPaymentQuery, useWithPendingPayments } from '../payments';
+import { getPaymentQuery, updatePaymentOperation, useWithPendingPayments } from '../payments';
 import { findCachedPayment, type PartialPayment } from './findCachedPayment';
 
 interface PaymentState {
@@ -33,4 +34,10 @@ export function usePayment(paymentId: string): PaymentState {
     return { query: { data: cached.payment, error, dataUpdatedAt: cached.dataUpdatedAt, refetch }, detail: undefined };
   }
   return { query: { data, error, dataUpdatedAt, refetch }, detail: data };
+}
+
+/** The write of `payment` that the server refused: its creation, or an edit. */
+export function useRefusedItem(payment: PartialPayment | undefined): OutboxItem | undefined {
+  const editItems = usePendingWrites(updatePaymentOperation, useActiveMembership().orgId);
+  return [payment?.outboxItem, ...editItems].find(item => item?.isFailed && item.recordId === payment?.id);
 }

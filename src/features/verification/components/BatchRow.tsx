@@ -31,12 +31,10 @@ export function BatchRow({ payment, warning, isSelected, onToggle }: BatchRowPro
         onPress={warning ? openPayment : onToggle}
       >
         <Column $fill>
-          <Row $wrap $justify="space-between" $gap="xs">
-            <Text variant="strong" numberOfLines={2}>
-              {getPaymentTitle(t, payment, '')}
-            </Text>
-            <AmountText>{formatMoney(payment.amountPaise)}</AmountText>
-          </Row>
+          <Text variant="strong" numberOfLines={2}>
+            {getPaymentTitle(t, payment, '')}
+          </Text>
+          <AmountText variant="section">{formatMoney(payment.amountPaise)}</AmountText>
           <Text variant="secondary" color="secondaryText">
             {`${formatShortDate(payment.paidAt)} · ${source}`}
           </Text>

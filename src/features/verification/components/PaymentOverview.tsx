@@ -75,22 +75,22 @@ export function PaymentFacts({ payment }: { payment: PartialPayment }): ReactEle
   }
 
   return (
-    <Card>
+    <Card $gap="sm">
+      <Detail
+        label={t('payments.referenceId')}
+        value={formatReference(payment.referenceId)}
+        trailing={
+          <IconButton
+            isPlain
+            icon="content-copy"
+            color="primary"
+            label={t('verification.copyReference')}
+            onPress={copyReference}
+          />
+        }
+      />
       <Row $align="flex-start" $gap="md">
         <Column $fill $gap="sm">
-          <Detail
-            label={t('payments.referenceId')}
-            value={formatReference(payment.referenceId)}
-            trailing={
-              <IconButton
-                isPlain
-                icon="content-copy"
-                color="primary"
-                label={t('verification.copyReference')}
-                onPress={copyReference}
-              />
-            }
-          />
           <Detail label={t('payments.paidOn')} value={`${formatDate(payment.paidAt)}, ${formatTime(payment.paidAt)}`} />
           <Detail label={t('verification.method')} value={t(`payments.method.${payment.method}`)} />
           <Detail label={t('verification.receiptNumber')} value={payment.receiptNumber?.toString()} />

@@ -30,6 +30,7 @@ export function ReverseButton({ payment }: { payment: PaymentDetail }): ReactEle
           title={t('verification.reverseTitle', subject)}
           message={t('verification.reverseMessage')}
           confirmLabel={t('verification.reverseConfirm', subject)}
+          cancelLabel={t('verification.keepPayment')}
           suggestions={REVERSE_REASONS.map(key => t(`verification.reverseReason.${key}`))}
           onConfirm={reverse}
           onClose={() => setIsOpen(false)}

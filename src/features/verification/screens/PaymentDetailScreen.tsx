@@ -12,10 +12,10 @@ import { PaymentTimeline } from '../components/PaymentTimeline';
 import { ReverseButton } from '../components/ReverseButton';
 import { ReviewNotices } from '../components/ReviewNotices';
 import { Settlement } from '../components/Settlement';
-import { StatusNotice } from '../components/StatusNotice';
+import { RefusalNotice, StatusNotice } from '../components/StatusNotice';
 import { formatReceiptText, hasReceipt } from '../describePayment';
 import type { PartialPayment } from '../findCachedPayment';
-import { usePayment } from '../usePayment';
+import { usePayment, useRefusedItem } from '../usePayment';
 
 export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): ReactElement {
   const { paymentId } = route.params;
@@ -25,7 +25,7 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
   const isOnline = useIsOnline();
   const { isAdmin } = useActiveMembership();
   const { query, detail } = usePayment(paymentId);
-  const outboxItem = query.data?.outboxItem;
+  const refusedItem = useRefusedItem(query.data);
   const openEditor = (): void => navigation.navigate('UploadPayment', { paymentId });
 
   function renderHeaderAction(): ReactNode {
@@ -37,9 +37,9 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
 
   function renderFooter(): ReactNode {
     const label = t('verification.editAndResubmit');
-    if (outboxItem?.isFailed) {
-      const openItemEditor = outbox.findOperation(outboxItem)?.openEditor;
-      return openItemEditor && <Button label={label} onPress={() => openItemEditor(navigation, outboxItem)} />;
+    if (refusedItem && query.data?.status !== 'verified') {
+      const openItemEditor = outbox.findOperation(refusedItem)?.openEditor;
+      return openItemEditor && <Button label={label} onPress={() => openItemEditor(navigation, refusedItem)} />;
     }
     if (detail?.status === 'rejected' && detail.canEdit) {
       return <Button label={label} onPress={openEditor} />;
@@ -56,13 +56,14 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
         {payment => (
           <>
             <PaymentHeadline payment={payment} />
+            {refusedItem && <RefusalNotice item={refusedItem} />}
             <StatusNotice payment={payment} />
             {detail && <ReviewNotices payment={detail} />}
             <PaymentFacts payment={payment} />
             {detail && <Settlement payment={detail} />}
             {detail && <PaymentTimeline entries={detail.timeline} />}
             {detail && isAdmin && hasReceipt(detail) && <ReverseButton payment={detail} />}
-            {!detail && !outboxItem && isOnline && !query.error && <Skeleton rowCount={2} />}
+            {!detail && !payment.outboxItem && isOnline && !query.error && <Skeleton rowCount={2} />}
           </>
         )}
       </QueryView>

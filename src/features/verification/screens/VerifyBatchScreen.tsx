@@ -88,7 +88,7 @@ export function VerifyBatchScreen(): ReactElement {
         </Text>
       </Column>
       <LinkButton
-        label={t(isAllSelected ? 'common.clear' : 'verification.batch.selectAll')}
+        label={t(isAllSelected ? 'verification.batch.selectNone' : 'verification.batch.selectAll')}
         onPress={() => setSelectedKeys(isAllSelected ? [] : unflagged.map(getSelectionKey))}
       />
     </Row>
