@@ -35,7 +35,7 @@ test('account deletion', async ({ openPhone, capture, t }) => {
   await phone.tap(t('account.deletion.confirm'));
   await phone.getButton(t('account.deletion.cancel')).waitFor();
   await phone.tap(t('common.back'));
-  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.page.getByText(t('account.deletion.scheduledMessage')).first().scrollIntoViewIfNeeded();
   await capture(phone, 'profile-deletion-scheduled');
 });
 

@@ -9,6 +9,7 @@ import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import {
+  Button,
   Card,
   Dialog,
   ErrorNotice,
@@ -60,11 +61,11 @@ function Conversation({ inboxId, ticketId }: { inboxId: InboxId; ticketId: strin
   const isClosed = ticket.status === 'closed';
   const refusal = ticket.unsentItem?.isFailed ? ticket.unsentItem.lastError : null;
   const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
-  const newTicketAction = { label: t('support.newTicket'), onPress: () => navigation.navigate('NewTicket') };
   const footer = (
     <>
-      {isClosed && (
-        <Notice tone="neutral" message={t('support.ticket.closed')} action={isInbox ? undefined : newTicketAction} />
+      {isClosed && <Notice tone="neutral" message={t('support.ticket.closed')} />}
+      {isClosed && !isInbox && (
+        <Button variant="tonal" label={t('support.newTicket')} onPress={() => navigation.navigate('NewTicket')} />
       )}
       <ReplyComposer inboxId={inboxId} ticket={ticket} />
     </>
