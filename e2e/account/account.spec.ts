@@ -91,3 +91,15 @@ test('the last admin is sent to appoint another before deletion', async ({ openP
   await phone.tap('Choose a new admin');
   await expect(phone.getButton(/^Sunita Devi/)).toBeVisible();
 });
+
+test('the lock switch is hidden without biometric hardware', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(group.admin, group.id);
+  await openProfile(phone, 'Asha Jadhav');
+  await expect(phone.getText('Fingerprint lock')).toBeVisible();
+  await phone.setDevice({ biometricResult: 'no_hardware' });
+  await phone.restart();
+  await openProfile(phone, 'Asha Jadhav');
+  await expect(phone.getButton('Change password')).toBeVisible();
+  await expect(phone.getText('Fingerprint lock')).toBeHidden();
+});
