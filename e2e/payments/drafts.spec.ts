@@ -1,3 +1,4 @@
+import { logInAndEnableLock } from '../auth/support';
 import type { Phone } from '../support/Phone';
 import { addMember, createGroup, listPayments } from '../support/api';
 import { logIn } from '../support/flows';
@@ -72,4 +73,18 @@ test('a draft that outlives its Submit is not offered again', async ({ openPhone
 
   await expect.poll(readDrafts).toEqual([]);
   await expect(phone.getButton(/₹500/)).toHaveText([/Submitted/]);
+});
+
+test('an image shared while the app is locked shows only after it is unlocked', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await logInAndEnableLock(phone, (await createGroup()).admin);
+  await phone.setDevice({ isForeground: false });
+  await expect(phone.getHeading('Mandali is locked')).toBeVisible();
+
+  await shareReceipt(phone);
+  await expect(phone.page.getByText('Upload payment')).toBeAttached();
+  await expect(phone.getHeading('Upload payment')).toBeHidden();
+  await phone.setDevice({ isForeground: true });
+
+  await expect(phone.getButton('Submit ₹1,500')).toBeVisible({ timeout: READ_TIMEOUT_MS });
 });

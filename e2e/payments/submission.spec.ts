@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { RECEIPT_1500 } from '../support/Phone';
 import { addMember, callApi, createDue, createGroup, listPayments, submitPayment } from '../support/api';
 import { expect, test } from '../support/test';
 import { fillCashPayment } from './steps';
@@ -99,4 +100,15 @@ test('a refused payment is corrected from the unsynced items, under the same id'
 
   const { id } = (await refusedRequest).postDataJSON();
   await expect.poll(() => listPayments(group)).toMatchObject([{ id, amountPaise: 600_00 }]);
+});
+
+test('a UPI screenshot turns a cash entry into a UPI payment, and keeps the typed amount', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(await addMember(group), group.id);
+  await fillCashPayment(phone, '500');
+
+  await phone.pickFile('Choose screenshot', RECEIPT_1500);
+
+  await expect(phone.getField('Reference ID')).toHaveValue('618784452726', { timeout: 90_000 });
+  await expect(phone.getField('Amount')).toHaveValue('500');
 });

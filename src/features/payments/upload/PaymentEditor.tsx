@@ -54,6 +54,10 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
       });
       form.setValue(name, value, { shouldDirty: true, shouldValidate: value !== '' });
     }
+    // Cash has no reference, so it would drop the one by which a duplicate is found.
+    if (receipt.referenceId && form.getValues('method') === 'cash') {
+      form.setValue('method', 'upi', { shouldDirty: true });
+    }
   }
 
   const picker = useScreenshot(source.screenshot, fillFields);
