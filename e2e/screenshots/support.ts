@@ -6,6 +6,7 @@ import type { Phone } from '../support/Phone';
 import { authenticate, callApi, type User } from '../support/api';
 import { API_URL } from '../support/config';
 import { test as base, expect } from '../support/test';
+import { findAccessibilityViolations } from './accessibility';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const SETTLE_DELAY_MS = 400;
@@ -45,6 +46,7 @@ export const test = base.extend<Fixtures>({
       }).toPass({ intervals: [0], timeout: 30_000 });
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'build/screenshots', project.name, `${name}.png`) });
+      expect.soft(await findAccessibilityViolations(page), `Accessibility of ${name}`).toEqual([]);
     });
   },
 });

@@ -19,6 +19,7 @@ interface DialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   /** The dialog closes when this resolves. It stays open when this rejects, and shows the error, or returns false. */
   onConfirm(): unknown;
   onClose(): void;
@@ -67,6 +68,7 @@ export function Dialog({ title, message, onConfirm, onClose, ...props }: DialogP
                   variant={props.isDestructive ? 'danger' : 'primary'}
                   label={props.confirmLabel}
                   isBusy={isBusy}
+                  isDisabled={props.isConfirmDisabled}
                   onPress={handleConfirm}
                 />
                 <Button

@@ -21,6 +21,7 @@ export * from './Notice';
 export * from './Overlay';
 export * from './PagedList';
 export * from './Pill';
+export * from './QrCode';
 export * from './QueryView';
 export * from './Screen';
 export * from './Section';
