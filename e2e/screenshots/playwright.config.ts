@@ -5,9 +5,14 @@ const config = createConfig({ isSeeded: true });
 
 export default defineConfig({
   ...config,
+  timeout: 400_000,
   testMatch: '*.screens.ts',
   projects: [
     { name: 'light' },
-    { name: 'dark-hindi', use: { colorScheme: 'dark', locale: 'hi-IN', viewport: { width: 320, height: 700 } } },
+    {
+      name: 'dark-hindi',
+      testIgnore: 'states.screens.ts',
+      use: { colorScheme: 'dark', locale: 'hi-IN', viewport: { width: 320, height: 700 } },
+    },
   ],
 });

@@ -1,6 +1,6 @@
 export { useIsOnline, useOnlineAction, useOutbox, usePendingWrites, useUnsyncedItems } from './hooks';
 export { useCachedImage, useQueuedImage } from './images';
-export type { Operation, OutboxItem } from './operations';
+export { getItemError, type Operation, type OutboxItem } from './operations';
 export type { Outbox, WriteOutcome } from './Outbox';
 export { cursorPaging, MEMBERSHIPS_KEY, type Resource, USER_SCOPE } from './queries';
 export { SyncProvider } from './SyncProvider';

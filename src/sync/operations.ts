@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { AppError } from '../lib/AppError';
 import type { Navigation } from '../lib/routes';
 import type { LocalImage } from '../services/checkImage';
 import type { Resource } from './queries';
@@ -46,4 +47,9 @@ export interface Operation<Payload = unknown, Result = unknown> {
   describe(payload: Payload, t: TFunction): { title: string; amountPaise?: number };
   /** Opens the form in which the user corrects a refused item. */
   openEditor?(navigation: Navigation, item: OutboxItem<Payload>): void;
+}
+
+/** Why the item's last attempt failed, for `ErrorNotice`. */
+export function getItemError({ id, lastError }: OutboxItem): AppError | null {
+  return lastError && new AppError(lastError.code, `The last attempt of item ${id} failed.`, lastError.details);
 }

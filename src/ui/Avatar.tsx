@@ -5,6 +5,11 @@ import { type ColorName, type Tone, toneColorNames } from '../theme';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['warning', 'info', 'success', 'primary'];
+const TEXT_VARIANTS = [
+  { minSize: 80, variant: 'headline' },
+  { minSize: 56, variant: 'heading' },
+  { minSize: 36, variant: 'label' },
+] as const;
 const SOLID_COLORS = { foreground: 'onPrimary', tint: 'primary' } as const;
 
 export interface AvatarProps {
@@ -29,7 +34,7 @@ export function Avatar({ name, photoUri, size = 40, isSolid = false }: AvatarPro
         <Photo source={{ uri: photoUri }} />
       ) : (
         <Text
-          variant={size >= 56 ? 'heading' : size >= 36 ? 'label' : 'pill'}
+          variant={TEXT_VARIANTS.find(({ minSize }) => size >= minSize)?.variant ?? 'pill'}
           color={foreground}
           allowFontScaling={false}
         >
