@@ -51,6 +51,8 @@ export function BottomSheet({ title, onClose, isFlush = false, children }: Botto
     <BottomSheetModal
       ref={sheet}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       animationConfigs={ANIMATION}
