@@ -13,6 +13,7 @@ import {
   type WithdrawalCreate,
 } from '../../api';
 import { cursorPaging, useOnlineAction } from '../../sync';
+import { LEDGER_RESOURCES } from '../dues';
 
 export const DEBTOR_SORTS = ['amount', 'overdue', 'name'] as const;
 
@@ -22,7 +23,7 @@ export const getBalancesQuery = (orgId: string, memberUserId: string) =>
   queryOptions({
     queryKey: [orgId, 'balances', memberUserId],
     queryFn: () => readData(getBalances({ path: { orgId }, query: { memberUserId } })),
-    meta: { resources: ['due', 'payment', 'membership'] },
+    meta: { resources: LEDGER_RESOURCES },
   });
 
 export const getDebtorsQuery = (orgId: string, sort: DebtorSort) =>
@@ -30,7 +31,7 @@ export const getDebtorsQuery = (orgId: string, sort: DebtorSort) =>
     ...cursorPaging,
     queryKey: [orgId, 'debtors', sort],
     queryFn: ({ pageParam }) => readData(listDebtors({ path: { orgId }, query: { sort, cursor: pageParam } })),
-    meta: { resources: ['due', 'payment', 'membership'] },
+    meta: { resources: LEDGER_RESOURCES },
   });
 
 export function useUpdateAdvanceTargets(orgId: string, id: string): UseMutationResult<Advance, Error, DueCategory[]> {

@@ -16,10 +16,13 @@ import {
   readData,
   waiveDue,
 } from '../../api';
-import { cursorPaging, type Operation, useOnlineAction } from '../../sync';
+import { cursorPaging, type Operation, type Resource, useOnlineAction } from '../../sync';
 import { getDueTitle } from './describeDue';
 
 const MAX_PAGE_SIZE = 200;
+
+/** Payments and dues change each other, and their rows hold members' names and ids, which an edit or a link changes. */
+export const LEDGER_RESOURCES: Resource[] = ['payment', 'due', 'membership'];
 
 export type DueFilter = Omit<NonNullable<ListDuesData['query']>, 'cursor'>;
 
@@ -28,14 +31,14 @@ export const getDuesQuery = (orgId: string, filter: DueFilter = {}) =>
     ...cursorPaging,
     queryKey: [orgId, 'dues', filter],
     queryFn: ({ pageParam }) => readData(listDues({ path: { orgId }, query: { ...filter, cursor: pageParam } })),
-    meta: { resources: ['due', 'payment'] },
+    meta: { resources: LEDGER_RESOURCES },
   });
 
 export const getDueQuery = (orgId: string, id: string) =>
   queryOptions({
     queryKey: [orgId, 'due', id],
     queryFn: () => readData(getDue({ path: { orgId, id } })),
-    meta: { resources: ['due', 'payment'] },
+    meta: { resources: LEDGER_RESOURCES },
   });
 
 /** Every advance that the user may read, from all pages, because the due form needs them all and works offline. */
@@ -54,7 +57,7 @@ export const getAdvancesQuery = (orgId: string) =>
       } while (cursor);
       return advances;
     },
-    meta: { resources: ['due', 'payment'] },
+    meta: { resources: LEDGER_RESOURCES },
   });
 
 export function useWaiveDue(orgId: string, id: string): UseMutationResult<DueSummary, Error, DueWaiver> {

@@ -13,6 +13,7 @@ export {
   getAdvancesQuery,
   getDueQuery,
   getDuesQuery,
+  LEDGER_RESOURCES,
 } from './api';
 export { DueRow } from './components/DueRow';
 export { CATEGORY_ICONS, getDueDateText, getDueTitle, type ListedDue, MANUAL_CATEGORIES } from './describeDue';

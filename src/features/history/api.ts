@@ -12,6 +12,7 @@ import { AppError } from '../../lib/AppError';
 import { useServices } from '../../services';
 import { useActiveMembership, useSession } from '../../session';
 import { cursorPaging, useOnlineAction } from '../../sync';
+import { LEDGER_RESOURCES } from '../dues';
 
 export type TransactionFilter = NonNullable<ExportTransactionsData['query']>;
 
@@ -21,14 +22,14 @@ export const getTransactionsQuery = (orgId: string, filter: TransactionFilter = 
     queryKey: [orgId, 'transactions', filter],
     queryFn: ({ pageParam }) =>
       readData(listTransactions({ path: { orgId }, query: { ...filter, cursor: pageParam } })),
-    meta: { resources: ['payment'], isTransient: Boolean(filter.search) },
+    meta: { resources: LEDGER_RESOURCES, isTransient: Boolean(filter.search) },
   });
 
 export const getTransactionTotalsQuery = (orgId: string, filter: TransactionFilter = {}) =>
   queryOptions({
     queryKey: [orgId, 'transactionTotals', filter],
     queryFn: () => readData(getTransactionTotals({ path: { orgId }, query: filter })),
-    meta: { resources: ['payment'], isTransient: Boolean(filter.search) },
+    meta: { resources: LEDGER_RESOURCES, isTransient: Boolean(filter.search) },
   });
 
 export const getActivityQuery = (orgId: string, resource: string | null = null) =>
@@ -36,7 +37,7 @@ export const getActivityQuery = (orgId: string, resource: string | null = null) 
     ...cursorPaging,
     queryKey: [orgId, 'activity', resource],
     queryFn: ({ pageParam }) => readData(listActivity({ path: { orgId }, query: { resource, cursor: pageParam } })),
-    meta: { resources: ['payment', 'due', 'membership', 'organization', 'event'] },
+    meta: { resources: [...LEDGER_RESOURCES, 'organization', 'event'] },
   });
 
 /** Streams the CSV to a file, since it can be too large for memory, and opens the share sheet. */
