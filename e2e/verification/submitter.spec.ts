@@ -1,3 +1,4 @@
+import { fillCashPayment } from '../payments/steps';
 import { addMember, callApi, createGroup, listPayments, submitPayment, verifyPayment } from '../support/api';
 import { expect, test } from '../support/test';
 
@@ -45,4 +46,20 @@ test("the submitter is warned of a duplicate without the other member's name", a
 
   await expect(phone.getText('This may be a duplicate')).toBeVisible();
   await expect(phone.getText(/Rekha/)).toBeHidden();
+});
+
+test('a payment that is still on the phone is edited from its detail, and is stored once', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(await addMember(group), group.id);
+  await fillCashPayment(phone, '5000');
+  await phone.setAirplaneMode(true);
+  await phone.tap('Submit ₹5,000');
+
+  await phone.tap(/To the group.*₹5,000/);
+  await phone.tap('Edit');
+  await phone.getField('Amount').fill('500');
+  await phone.tap('Submit ₹500');
+  await phone.setAirplaneMode(false);
+
+  await expect.poll(() => listPayments(group)).toMatchObject([{ amountPaise: 500_00 }]);
 });

@@ -18,10 +18,12 @@ const MAX_BATCH_PAYMENT_COUNT = 200;
 export const getQueueQuery = (orgId: string) => getPaymentsQuery(orgId, { status: 'submitted', order: 'oldest' });
 
 /** Sends the version that the admin saw, so a payment that changed since is not verified. */
-export function useVerifyPayment({ id, version }: PaymentSummary) {
+export function useVerifyPayment() {
   const { orgId } = useActiveMembership();
-  return useOnlineAction(['payment'], (confirmDuplicate: boolean) =>
-    readData(verifyPayment({ path: { orgId, id }, body: { version, confirmDuplicate } })),
+  return useOnlineAction(
+    ['payment'],
+    ({ id, version, confirmDuplicate }: PaymentVersion & { confirmDuplicate: boolean }) =>
+      readData(verifyPayment({ path: { orgId, id }, body: { version, confirmDuplicate } })),
   );
 }
 
@@ -38,9 +40,9 @@ export function useVerifyPayments() {
   });
 }
 
-export function useRejectPayment({ id, version }: PaymentSummary) {
+export function useRejectPayment() {
   const { orgId } = useActiveMembership();
-  return useOnlineAction(['payment'], (reason: string) =>
+  return useOnlineAction(['payment'], ({ id, version, reason }: PaymentVersion & { reason: string }) =>
     readData(rejectPayment({ path: { orgId, id }, body: { version, reason } })),
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { useOutbox, usePendingWrites } from '../../../sync';
+import { getItemError, useOutbox, usePendingWrites } from '../../../sync';
 import {
   Button,
   type ButtonProps,
@@ -78,6 +78,7 @@ export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): Re
   return (
     <Screen header={<Header title={t(isAdmin ? 'dues.addDue' : 'dues.addOwnDebt')} />} footer={footer}>
       <ScrollContent>
+        {failedItem && !error && !isBusy && <ErrorNotice error={getItemError(failedItem)} />}
         <DueFields control={control} />
       </ScrollContent>
       {unconfirmedValues && (

@@ -32,7 +32,7 @@ export function BatchRow({ payment, warning, isSelected, onToggle }: BatchRowPro
       >
         <Column $fill>
           <Text variant="strong" numberOfLines={2}>
-            {getPaymentTitle(t, payment, '')}
+            {getPaymentTitle(t, payment, null)}
           </Text>
           <AmountText variant="section">{formatMoney(payment.amountPaise)}</AmountText>
           <Text variant="secondary" color="secondaryText">

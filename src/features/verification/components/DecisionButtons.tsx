@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '../../../api';
-import { Button, Column, Dialog, Notice, ReasonDialog, Row, useFormat, useToast } from '../../../ui';
+import { Button, Column, Dialog, Notice, ReasonDialog, Row, useDebouncedValue, useFormat, useToast } from '../../../ui';
 import { useRejectPayment, useVerifyPayment } from '../api';
 import { getPaymentSubject } from '../describePayment';
 import { ReviewNotices } from './ReviewNotices';
@@ -16,22 +16,21 @@ interface DecisionButtonsProps {
 export function DecisionButtons({ payment, isDisabled = false }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const verification = useVerifyPayment(payment);
-  const rejection = useRejectPayment(payment);
-  const [dialog, setDialog] = useState<'reject' | 'warning' | null>(null);
-  const subject = getPaymentSubject(t, useFormat(), payment);
-  const isFlagged = payment.reviewFlags.length > 0;
+  const format = useFormat();
+  const verification = useVerifyPayment();
+  // A dialog holds a snapshot, so that the server refuses the decision if the payment changes while it is open.
+  const [paymentToConfirm, setPaymentToConfirm] = useState<PaymentDetail | null>(null);
+  const [paymentToReject, setPaymentToReject] = useState<PaymentDetail | null>(null);
+  // A press that was meant for the previous version must not verify this one.
+  const isNewVersion = useDebouncedValue(payment.version) !== payment.version;
 
-  async function verify(confirmDuplicate: boolean): Promise<void> {
-    await verification.mutateAsync(confirmDuplicate);
-    toast.showSuccess(t('verification.verified', subject));
+  async function verifyPayment(seenPayment: PaymentDetail): Promise<void> {
+    const { id, version, hasDuplicate } = seenPayment;
+    await verification.mutateAsync({ id, version, confirmDuplicate: hasDuplicate });
+    toast.showSuccess(t('verification.verified', getPaymentSubject(t, format, seenPayment)));
   }
 
-  async function reject(reason: string): Promise<void> {
-    await rejection.mutateAsync(reason);
-    toast.showSuccess(t('verification.rejected'));
-  }
-
+  const isFlagged = payment.hasDuplicate || payment.reviewFlags.length > 0;
   return (
     <>
       {!payment.canVerify && <Notice tone="info" message={t('verification.errors.other_admin_required')} />}
@@ -40,40 +39,64 @@ export function DecisionButtons({ payment, isDisabled = false }: DecisionButtons
           variant="danger"
           label={t('verification.reject')}
           isDisabled={verification.isPending}
-          onPress={() => setDialog('reject')}
+          onPress={() => setPaymentToReject(payment)}
         />
         <Column $fill>
           <Button
-            label={t('verification.verifyAmount', subject)}
+            label={t('verification.verifyAmount', getPaymentSubject(t, format, payment))}
             isBusy={verification.isPending}
-            isDisabled={isDisabled || !payment.canVerify}
-            onPress={() => (isFlagged ? setDialog('warning') : verify(false).catch(toast.showError))}
+            isDisabled={isDisabled || isNewVersion || !payment.canVerify}
+            onPress={() => (isFlagged ? setPaymentToConfirm(payment) : verifyPayment(payment).catch(toast.showError))}
           />
         </Column>
       </Row>
-      {dialog === 'reject' && (
-        <ReasonDialog
-          title={t('verification.rejectTitle', subject)}
-          message={t('verification.rejectMessage')}
-          confirmLabel={t('verification.rejectConfirm')}
-          suggestions={REJECT_REASONS.map(key => t(`verification.rejectReason.${key}`))}
-          onConfirm={reject}
-          onClose={() => setDialog(null)}
+      {paymentToReject && <RejectionDialog payment={paymentToReject} onClose={() => setPaymentToReject(null)} />}
+      {paymentToConfirm && (
+        <WarningDialog
+          payment={paymentToConfirm}
+          onConfirm={() => verifyPayment(paymentToConfirm)}
+          onClose={() => setPaymentToConfirm(null)}
         />
       )}
-      {dialog === 'warning' && (
-        <Dialog
-          title={payment.hasDuplicate ? t('verification.duplicateTitle') : t('verification.flaggedTitle', subject)}
-          message={
-            payment.hasDuplicate ? t('verification.duplicateMessage', subject) : t('verification.flaggedMessage')
-          }
-          confirmLabel={t('verification.duplicateConfirm')}
-          onConfirm={() => verify(payment.hasDuplicate)}
-          onClose={() => setDialog(null)}
-        >
-          <ReviewNotices payment={payment} canCompare={false} />
-        </Dialog>
-      )}
     </>
+  );
+}
+
+interface DecisionDialogProps {
+  payment: PaymentDetail;
+  onClose(): void;
+}
+
+function RejectionDialog({ payment, onClose }: DecisionDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const rejection = useRejectPayment();
+  return (
+    <ReasonDialog
+      title={t('verification.rejectTitle', getPaymentSubject(t, useFormat(), payment))}
+      message={t('verification.rejectMessage')}
+      confirmLabel={t('verification.rejectConfirm')}
+      suggestions={REJECT_REASONS.map(key => t(`verification.rejectReason.${key}`))}
+      onConfirm={async reason => {
+        await rejection.mutateAsync({ id: payment.id, version: payment.version, reason });
+        toast.showSuccess(t('verification.rejected'));
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+function WarningDialog({ payment, ...handlers }: DecisionDialogProps & { onConfirm(): Promise<void> }): ReactElement {
+  const { t } = useTranslation();
+  const subject = getPaymentSubject(t, useFormat(), payment);
+  return (
+    <Dialog
+      {...handlers}
+      title={payment.hasDuplicate ? t('verification.duplicateTitle') : t('verification.flaggedTitle', subject)}
+      message={payment.hasDuplicate ? t('verification.duplicateMessage', subject) : t('verification.flaggedMessage')}
+      confirmLabel={t('verification.duplicateConfirm')}
+    >
+      <ReviewNotices payment={payment} canCompare={false} />
+    </Dialog>
   );
 }

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppError } from '../../../lib/AppError';
-import type { OutboxItem } from '../../../sync';
+import { getItemError, type OutboxItem } from '../../../sync';
 import { Notice, useErrorText } from '../../../ui';
 import { createPaymentOperation, type ListedPayment } from '../../payments';
 
@@ -21,7 +20,7 @@ export function StatusNotice({ payment }: { payment: ListedPayment }): ReactElem
   ) : null;
 }
 
-export function RefusalNotice({ item: { op, lastError } }: { item: OutboxItem }): ReactElement {
+export function RefusalNotice({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorText = useErrorText();
@@ -30,8 +29,8 @@ export function RefusalNotice({ item: { op, lastError } }: { item: OutboxItem })
   return (
     <Notice
       tone="danger"
-      title={t(op === createPaymentOperation.name ? 'verification.refusedTitle' : 'verification.refusedEditTitle')}
-      message={getErrorText(lastError && new AppError(lastError.code, '', lastError.details))}
+      title={t(item.op === createPaymentOperation.name ? 'verification.refusedTitle' : 'verification.refusedEditTitle')}
+      message={getErrorText(getItemError(item))}
       action={{ label: t('verification.retryOrDiscard'), onPress: openUnsyncedItems }}
     />
   );

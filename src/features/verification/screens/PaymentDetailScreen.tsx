@@ -29,7 +29,8 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
   const openEditor = (): void => navigation.navigate('UploadPayment', { paymentId });
 
   function renderHeaderAction(): ReactNode {
-    if (detail?.canEdit && detail.status === 'submitted') {
+    const isQueued = query.data?.outboxItem !== undefined && !refusedItem;
+    if (isQueued || (detail?.canEdit && detail.status === 'submitted')) {
       return <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openEditor} />;
     }
     return query.data && hasReceipt(query.data) && <ShareReceiptButton payment={query.data} />;

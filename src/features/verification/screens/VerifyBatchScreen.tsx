@@ -66,18 +66,20 @@ export function VerifyBatchScreen(): ReactElement {
     }
   }
 
-  const footer = (
+  const footer = (skippedItems.length > 0 || unflagged.length > 0) && (
     <>
       {skippedItems.length > 0 && (
         <Notice tone="warning" message={t('verification.batch.skipped', { count: skippedItems.length })} />
       )}
-      <Button
-        label={
-          selected.length > 0 ? t('verification.batch.verify', summarize(selected)) : t('verification.batch.select')
-        }
-        isDisabled={selected.length === 0}
-        onPress={() => setBatch(selected)}
-      />
+      {unflagged.length > 0 && (
+        <Button
+          label={
+            selected.length > 0 ? t('verification.batch.verify', summarize(selected)) : t('verification.batch.select')
+          }
+          isDisabled={selected.length === 0}
+          onPress={() => setBatch(selected)}
+        />
+      )}
     </>
   );
   const listHeader = (
@@ -95,7 +97,7 @@ export function VerifyBatchScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<Header title={t('verification.batch.title')} />} footer={unflagged.length > 0 && footer}>
+    <Screen header={<Header title={t('verification.batch.title')} />} footer={footer}>
       <PagedList
         query={queue}
         items={[...unflagged, ...flagged]}
