@@ -12,7 +12,6 @@ import { operations } from './src/navigation/features';
 import { type Services, ServicesContext } from './src/services';
 import {
   clearSession,
-  excludeApiErrors,
   restorePreferences,
   restoreSession,
   trackCrashIdentity,
@@ -30,10 +29,7 @@ export interface AppProps {
 }
 
 export function App({ services: deviceServices, apiUrl }: AppProps): ReactElement {
-  const { services, observeLifecycle } = useMemo(
-    () => createLockPolicy({ ...deviceServices, crashReporter: excludeApiErrors(deviceServices.crashReporter) }),
-    [deviceServices],
-  );
+  const { services, observeLifecycle } = useMemo(() => createLockPolicy(deviceServices), [deviceServices]);
   useEffect(observeLifecycle, [observeLifecycle]);
   useEffect(() => trackCrashIdentity(services.crashReporter), [services]);
 

@@ -1,4 +1,3 @@
-import { ApiError } from '../api';
 import type { CrashReporter, Unsubscribe } from '../services';
 import { useSession } from './store';
 
@@ -10,16 +9,4 @@ export function trackCrashIdentity(crashReporter: CrashReporter): Unsubscribe {
   }
   updateIdentity();
   return useSession.subscribe(updateIdentity);
-}
-
-/** A failed request is not a defect of the app, and the server's message can quote the user's input. */
-export function excludeApiErrors(crashReporter: CrashReporter): CrashReporter {
-  return {
-    ...crashReporter,
-    reportError(error) {
-      if (!(error instanceof ApiError)) {
-        crashReporter.reportError(error);
-      }
-    },
-  };
 }

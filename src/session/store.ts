@@ -62,9 +62,13 @@ export async function selectOrganization(storage: SessionStorage, activeOrgId: s
 }
 
 export async function clearSession(storage: SessionStorage & LockStorage, { hasTimedOut = false } = {}): Promise<void> {
+  // After a logout the server also closes the socket as unauthorized, which is not a timeout.
+  if (hasTimedOut && useSession.getState().token === null) {
+    return;
+  }
   useSession.setState({ ...SIGNED_OUT, hasTimedOut });
-  await storage.keyValueStorage.removeItem(SESSION_KEY);
-  await storage.secureStorage.removeItem(TOKEN_KEY);
+  // Either removal ends the stored session, so a failure of one must not skip the other.
+  await Promise.all([storage.keyValueStorage.removeItem(SESSION_KEY), storage.secureStorage.removeItem(TOKEN_KEY)]);
   await clearLock(storage);
 }
 

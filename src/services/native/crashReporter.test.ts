@@ -1,7 +1,9 @@
 import Bugsnag from '@bugsnag/react-native';
-import { crashReporter } from './crashReporter';
+import { ApiError } from '../../api';
+import { crashReporter, startCrashReporter } from './crashReporter';
 
 jest.mock('@bugsnag/react-native', () => ({
+  start: jest.fn(),
   isStarted: jest.fn(),
   setUser: jest.fn(),
   addMetadata: jest.fn(),
@@ -38,4 +40,13 @@ test('reports an error', () => {
   const error = new Error('failure');
   crashReporter.reportError(error);
   expect(Bugsnag.notify).toHaveBeenCalledWith(error);
+});
+
+test.each([
+  ['drops an ApiError', new ApiError(409, 'edit_conflict', 'updatedAt is older than the stored value.'), false],
+  ['sends a defect', new TypeError('payment is undefined.'), true],
+])('the filter of handled and unhandled errors %s', (_title, originalError, expectedIsSent) => {
+  startCrashReporter();
+  const [{ onError }] = jest.mocked(Bugsnag.start).mock.lastCall;
+  expect(onError({ originalError })).toBe(expectedIsSent);
 });
