@@ -69,10 +69,12 @@ export async function beginAttempt(attempt: Attempt): Promise<void> {
   try {
     await sendCode(attempt);
   } catch (error) {
-    const { attempt: previous, sentAt } = useSignIn.getState();
+    const { attempt: previous, sentAt, grant } = useSignIn.getState();
     const isResendRefused = ['resend_too_soon', 'resend_limit_reached'].includes(getErrorCode(error) ?? '');
     const isSameCode = previous?.phone === attempt.phone && previous.purpose === attempt.purpose;
-    if (!isResendRefused || !isSameCode || Date.now() - sentAt >= CODE_LIFETIME_MS) {
+    // A grant means that the code was consumed, and it must not serve an attempt that has entered no code.
+    const isCodeValid = grant === null && Date.now() - sentAt < CODE_LIFETIME_MS;
+    if (!isResendRefused || !isSameCode || !isCodeValid) {
       throw error;
     }
     useSignIn.setState({ attempt, resendAfterSeconds: getRetrySeconds(error) });
