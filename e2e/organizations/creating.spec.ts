@@ -9,7 +9,7 @@ test('an admin creates a branch, which opens', async ({ openPhone }) => {
   await phone.openTab('More');
   await phone.tap('Group settings');
   await phone.tap(/^Create a branch/);
-  await phone.getField('Branch').fill('Sinnar');
+  await phone.getField('Branch or village').fill('Sinnar');
   await phone.tap('Create branch');
 
   await expect(phone.getText('Sinnar · Admin')).toBeVisible();

@@ -32,7 +32,7 @@ test('registration', async ({ openPhone, capture, t }) => {
   await phone.choose(t('auth.register.role.admin'));
   await capture(phone, 'register-admin');
   await phone.choose(t('auth.register.role.member'));
-  await phone.getField(t('auth.register.joinCode')).fill('ZZZZZZZZ');
+  await phone.getField(t('organizations.joinCode')).fill('ZZZZZZZZ');
   await phone.getField(t('auth.register.name')).fill('Meena Pawar');
   await phone.getField(t('auth.phone')).fill(phoneNumber);
   await phone.getField(t('auth.password')).fill(PASSWORD);

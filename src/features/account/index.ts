@@ -6,7 +6,6 @@ import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { EditProfileScreen } from './screens/EditProfileScreen';
 import { ProfileScreen } from './screens/ProfileScreen';
 
-export { type ImageDraft, useImageDraft } from './useImageDraft';
 export { useProfile } from './useProfile';
 
 export const accountFeature: Feature = {

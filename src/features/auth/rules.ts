@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 import * as z from 'zod/mini';
 import { toAsciiDigits } from '../../lib/typedAmount';
-import { createRequiredTextRule } from '../../ui';
+import { createGroupNameRules, createJoinCodeRule } from '../../ui';
 import type { GroupValues, Role } from './signIn';
 
 export const CODE_LENGTH = 6;
-export const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 
 type TextRule = z.ZodMiniType<string, string>;
@@ -21,13 +20,9 @@ export function createNewPasswordRule(t: TFunction): TextRule {
 
 /** Checks only the fields that `role` sees. */
 export function createGroupRules(t: TFunction, role: Role): Record<keyof GroupValues, TextRule> {
-  const joinCodeRule = z.string().check(
-    z.overwrite(text => toAsciiDigits(text).replace(/[\s-]/g, '').toUpperCase()),
-    z.regex(/^[A-Z0-9]{8}$/, t('auth.register.joinCodeInvalid')),
-  );
   return {
-    joinCode: role === 'member' ? joinCodeRule : z.string(),
-    groupName: role === 'admin' ? createRequiredTextRule(t('auth.register.groupNameRequired')) : z.string(),
+    joinCode: role === 'member' ? createJoinCodeRule(t) : z.string(),
+    groupName: role === 'admin' ? createGroupNameRules(t).name : z.string(),
     branch: z.string().check(z.trim()),
   };
 }

@@ -7,12 +7,10 @@ import { JoinGroupScreen } from './screens/JoinGroupScreen';
 import { MembershipStatusScreen } from './screens/MembershipStatusScreen';
 
 export { getDirectoryQuery, getOrganizationQuery, membershipsQuery } from './api';
-export { createGroupNameRules, GroupNameFields } from './components/GroupNameFields';
 export { GroupSwitcher } from './components/GroupSwitcher';
 export { MemberAvatar } from './components/MemberAvatar';
 export { MemberField } from './components/MemberField';
 export { getMembershipPill } from './components/MembershipRow';
-export { createJoinLink } from './joinCode';
 export { useDirectory } from './useDirectory';
 
 export const organizationsFeature: Feature = {

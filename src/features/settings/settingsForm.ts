@@ -2,8 +2,7 @@ import type { TFunction } from 'i18next';
 import pickBy from 'lodash/pickBy';
 import * as z from 'zod/mini';
 import type { OrganizationSettings, SettingsUpdate } from '../../api';
-import { optionalTextRule } from '../../ui';
-import { createGroupNameRules } from '../organizations';
+import { createGroupNameRules, optionalTextRule } from '../../ui';
 import { CURRENCIES } from './regions';
 
 export const MAX_UPI_ID_LENGTH = 100;

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { getEditTime } from '../../../lib/serverClock';
-import { useOutbox } from '../../../sync';
+import { useOutbox, useQueuedImage } from '../../../sync';
 import {
   Avatar,
   Button,
@@ -14,19 +14,19 @@ import {
   ErrorNotice,
   FormTextField,
   Header,
+  NameField,
   QueryView,
   Row,
   Screen,
   ScrollContent,
+  useImageDraft,
   useSubmission,
   useToast,
 } from '../../../ui';
 import { editProfileOperation } from '../api';
 import type { MergedProfile, ProfileEditItem } from '../mergeProfileEdits';
-import { useImageDraft } from '../useImageDraft';
 import { useProfile } from '../useProfile';
 
-const MAX_NAME_LENGTH = 80;
 const MAX_PHOTO_SIDE_PIXELS = 512;
 
 export function EditProfileScreen(): ReactElement {
@@ -57,7 +57,7 @@ function ProfileForm({ profile, photoUri, refusedEdit }: ProfileFormProps): Reac
     resolver: zodResolver(z.object({ name: createRequiredTextRule(t('account.profile.nameRequired')) })),
     defaultValues: { name: refusedEdit?.payload.name ?? profile.name },
   });
-  const photo = useImageDraft(MAX_PHOTO_SIDE_PIXELS, refusedEdit);
+  const photo = useImageDraft(MAX_PHOTO_SIDE_PIXELS, useQueuedImage(refusedEdit).uri);
   const isRemovalRefused = Boolean(refusedEdit?.payload.isPhotoChanged && !refusedEdit.image);
   const isPhotoChanged = photo.isDirty || photo.image !== null || isRemovalRefused;
   const hasPhoto = Boolean(isPhotoChanged ? photo.image : (profile.photo ?? profile.photoEdit?.image));
@@ -109,12 +109,11 @@ function ProfileForm({ profile, photoUri, refusedEdit }: ProfileFormProps): Reac
         </Card>
         <ErrorNotice {...photo.notice} />
         <FormTextField
+          component={NameField}
           control={control}
           name="name"
           label={t('account.profile.name')}
           hint={t('account.profile.nameHint')}
-          maxLength={MAX_NAME_LENGTH}
-          autoCapitalize="words"
           autoComplete="name"
           returnKeyType="done"
         />

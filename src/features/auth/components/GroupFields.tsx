@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, SegmentedControl } from '../../../ui';
-import { MAX_NAME_LENGTH } from '../rules';
+import { FormTextField, GroupNameFields, JoinCodeField, SegmentedControl } from '../../../ui';
 import type { GroupValues, Role } from '../signIn';
 
 const ROLES: Role[] = ['member', 'admin'];
@@ -18,7 +17,7 @@ interface GroupFieldsProps {
 /** The group to join or create. Needs a `FormProvider` whose values include `GroupValues`. */
 export function GroupFields({ role, onRoleChange, ...lastFieldProps }: GroupFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, setFocus } = useFormContext<GroupValues>();
+  const { control } = useFormContext<GroupValues>();
   return (
     <>
       <SegmentedControl
@@ -27,40 +26,17 @@ export function GroupFields({ role, onRoleChange, ...lastFieldProps }: GroupFiel
         value={role}
         onChange={onRoleChange}
       />
-      {role === 'member' && (
+      {role === 'member' ? (
         <FormTextField
+          component={JoinCodeField}
           control={control}
           name="joinCode"
-          label={t('auth.register.joinCode')}
-          hint={t('auth.register.joinCodeHint')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          maxLength={32}
+          label={t('organizations.joinCode')}
+          hint={t('organizations.join.codeHint')}
           {...lastFieldProps}
         />
-      )}
-      {role === 'admin' && (
-        <>
-          <FormTextField
-            control={control}
-            name="groupName"
-            label={t('auth.register.groupName')}
-            hint={t('auth.register.groupNameHint')}
-            autoCapitalize="words"
-            maxLength={MAX_NAME_LENGTH}
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('branch')}
-          />
-          <FormTextField
-            control={control}
-            name="branch"
-            label={t('auth.register.branch')}
-            autoCapitalize="words"
-            maxLength={MAX_NAME_LENGTH}
-            {...lastFieldProps}
-          />
-        </>
+      ) : (
+        <GroupNameFields nameKey="groupName" nameHint={t('auth.register.groupNameHint')} {...lastFieldProps} />
       )}
     </>
   );

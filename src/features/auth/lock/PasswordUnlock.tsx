@@ -20,7 +20,7 @@ import {
 } from '../../../ui';
 import { LogOutDialog } from '../components/LogOutDialog';
 import { StepIntro } from '../components/StepIntro';
-import { PasswordField } from '../components/fields';
+import { PasswordField } from '../components/passwordFields';
 import { createPasswordRule } from '../rules';
 import { enableLock, unlockWithPassword } from './actions';
 

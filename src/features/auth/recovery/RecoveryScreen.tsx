@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../services';
 import { useSession } from '../../../session';
-import { Button, Dialog, HeaderBar, Notice, Screen, ScrollContent } from '../../../ui';
-import { endSession } from '../api';
+import { Button, HeaderBar, Notice, Screen, ScrollContent } from '../../../ui';
+import { BaseLogOutDialog } from '../components/LogOutDialog';
 import { StepIntro } from '../components/StepIntro';
 
 /** Renders outside the navigator, the query cache and the Outbox, since any of them may be what failed. */
 export function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const isSignedIn = useSession(state => state.token !== null);
   const [isLoggingOut, setIsLoggingOut] = useState(false);
   // Logging out empties the cache, whose data could make every retry fail.
@@ -20,16 +18,7 @@ export function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactElement {
         <StepIntro icon="lifebuoy" title={t('auth.recovery.title')} message={t('auth.recovery.message')} />
         {isSignedIn && <Notice tone="neutral" message={t('auth.recovery.logOutHint')} action={logOutAction} />}
       </ScrollContent>
-      {isLoggingOut && (
-        <Dialog
-          isDestructive
-          title={t('auth.logOutTitle')}
-          message={t('auth.logOutMessage')}
-          confirmLabel={t('auth.logOut')}
-          onConfirm={() => endSession(services).then(onRetry)}
-          onClose={() => setIsLoggingOut(false)}
-        />
-      )}
+      {isLoggingOut && <BaseLogOutDialog onLoggedOut={onRetry} onClose={() => setIsLoggingOut(false)} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import {
   useToast,
 } from '../../../ui';
 import { changePassword } from '../api';
-import { NewPasswordField, PasswordField } from '../components/fields';
+import { NewPasswordField, PasswordField } from '../components/passwordFields';
 import { createNewPasswordRule, createPasswordRule } from '../rules';
 
 export function ChangePasswordScreen(): ReactElement {

@@ -4,10 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import type { ScreenProps } from '../../../lib/routes';
-import { createPhoneRule, FormTextField, Header, Screen, ScrollContent } from '../../../ui';
+import { createPhoneRule, FormTextField, Header, PhoneField, Screen, ScrollContent } from '../../../ui';
 import { SendCodeFooter, useCodeRequest } from '../components/SendCodeFooter';
 import { StepIntro } from '../components/StepIntro';
-import { PhoneField } from '../components/fields';
 
 export function ForgotPasswordScreen({ route: { params } }: ScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();

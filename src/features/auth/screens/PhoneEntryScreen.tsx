@@ -5,10 +5,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import type { ScreenProps } from '../../../lib/routes';
-import { Button, createPhoneRule, FormTextField, Header, Screen, ScrollContent } from '../../../ui';
+import { Button, createPhoneRule, FormTextField, Header, PhoneField, Screen, ScrollContent } from '../../../ui';
 import { SendCodeFooter, useCodeRequest } from '../components/SendCodeFooter';
 import { StepIntro } from '../components/StepIntro';
-import { PasswordField, PhoneField } from '../components/fields';
+import { PasswordField } from '../components/passwordFields';
 import { createPasswordRule } from '../rules';
 
 export function PhoneEntryScreen({ route }: ScreenProps<'PhoneEntry'>): ReactElement {

@@ -6,20 +6,22 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import type { ScreenProps } from '../../../lib/routes';
 import {
+  Column,
   createPhoneRule,
   createRequiredTextRule,
   DiscardGuard,
   FormTextField,
   Header,
+  NameField,
+  PhoneField,
   Screen,
   ScrollContent,
   Section,
-  Column,
 } from '../../../ui';
 import { GroupFields } from '../components/GroupFields';
 import { SendCodeFooter, useCodeRequest } from '../components/SendCodeFooter';
-import { NewPasswordField, PhoneField } from '../components/fields';
-import { createGroupRules, createNewPasswordRule, MAX_NAME_LENGTH } from '../rules';
+import { NewPasswordField } from '../components/passwordFields';
+import { createGroupRules, createNewPasswordRule } from '../rules';
 import type { Role } from '../signIn';
 
 export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
@@ -68,12 +70,11 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
         <Section title={t('auth.register.aboutYou')}>
           <Column $gap="md">
             <FormTextField
+              component={NameField}
               control={control}
               name="name"
               label={t('auth.register.name')}
-              autoCapitalize="words"
               autoComplete="name"
-              maxLength={MAX_NAME_LENGTH}
               returnKeyType="next"
               onSubmitEditing={() => setFocus('phone')}
             />

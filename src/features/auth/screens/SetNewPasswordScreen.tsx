@@ -16,7 +16,7 @@ import {
   useToast,
 } from '../../../ui';
 import { StepIntro } from '../components/StepIntro';
-import { NewPasswordField } from '../components/fields';
+import { NewPasswordField } from '../components/passwordFields';
 import { createNewPasswordRule } from '../rules';
 import { type Attempt, type Grant, resetPassword, useSignIn } from '../signIn';
 import { useRestartFlow } from '../useRestartFlow';

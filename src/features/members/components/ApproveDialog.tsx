@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectoryEntry } from '../../../api';
 import { useActiveMembership } from '../../../session';
-import { Dialog, Notice, RowGroup, useToast } from '../../../ui';
+import { Dialog, ErrorNotice, Notice, RowGroup, useToast } from '../../../ui';
 import { useUpgradeAction } from '../../settings';
 import { getMemberQuery, useApproveMember } from '../api';
 import { CheckRow } from './CheckRow';
@@ -24,18 +24,12 @@ export function ApproveDialog({ member, linkTarget, onClose }: ApproveDialogProp
   const approval = useApproveMember(userId, link?.userId ?? null);
   const getErrorAction = useUpgradeAction(onClose);
   const suggestions = linkTarget ? [] : (detailQuery.data?.linkSuggestions ?? []);
+  // An approved member cannot be linked later, so the admin must see the suggestions first.
+  const areSuggestionsUnknown = !linkTarget && !detailQuery.data;
 
-  async function approveApplicant(): Promise<boolean> {
-    // An approved member cannot be linked later, so a suggestion that is still loading must be shown first.
-    if (!link && detailQuery.isLoading) {
-      const { data } = await detailQuery.refetch({ cancelRefetch: false, throwOnError: true });
-      if (data?.linkSuggestions.length) {
-        return false;
-      }
-    }
+  async function approveApplicant(): Promise<void> {
     await approval.mutateAsync();
     toast.showSuccess(t('members.approve.done', { name }));
-    return true;
   }
 
   const unlinkedLabel = t(suggestions.length > 0 ? 'members.link.approveAsNew' : 'members.approve.action');
@@ -48,10 +42,14 @@ export function ApproveDialog({ member, linkTarget, onClose }: ApproveDialogProp
           : t('members.approve.message')
       }
       confirmLabel={link ? t('members.link.confirm') : unlinkedLabel}
+      isConfirmDisabled={areSuggestionsUnknown && (detailQuery.isFetching || detailQuery.isError)}
       getErrorAction={getErrorAction}
       onConfirm={approveApplicant}
       onClose={onClose}
     >
+      {areSuggestionsUnknown && (
+        <ErrorNotice error={detailQuery.error} action={{ label: t('common.retry'), onPress: detailQuery.refetch }} />
+      )}
       {suggestions.length > 0 && (
         <>
           <Notice tone="info" icon="link-variant" message={t('members.link.suggestion')} />

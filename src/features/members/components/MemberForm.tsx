@@ -11,6 +11,8 @@ import {
   ErrorNotice,
   FormTextField,
   Header,
+  NameField,
+  PhoneField,
   Screen,
   ScrollContent,
   useSubmission,
@@ -60,24 +62,21 @@ export function MemberForm({ title, saveLabel, defaultValues, onSave, ...props }
       <ScrollContent>
         {props.children}
         <FormTextField
+          component={NameField}
           control={control}
           name="name"
           label={t('members.form.name')}
-          autoCapitalize="words"
           autoComplete="off"
-          autoCorrect={false}
-          maxLength={80}
           returnKeyType="next"
           onSubmitEditing={() => setFocus('contactPhone')}
         />
         <FormTextField
+          component={PhoneField}
           control={control}
           name="contactPhone"
           label={t('members.form.phone')}
           hint={props.phoneHint}
-          keyboardType="phone-pad"
           autoComplete="off"
-          maxLength={24}
           returnKeyType="done"
           onSubmitEditing={() => submitForm()}
         />

@@ -23,12 +23,17 @@ export function AccountMenu(): ReactElement {
           />
         )}
         <ItemRow
-          title={t('organizations.support')}
+          title={t('account.appearance.title')}
+          leading={<IconTile name="translate" />}
+          onPress={() => navigation.navigate('Appearance')}
+        />
+        <ItemRow
+          title={t('support.title')}
           leading={<IconTile name="lifebuoy" />}
           onPress={() => navigation.navigate('Support')}
         />
         <ItemRow
-          title={t('organizations.deleteAccount')}
+          title={t('account.deletion.title')}
           leading={<IconTile name="account-remove-outline" tone="neutral" />}
           onPress={() => navigation.navigate('DeleteAccount')}
         />

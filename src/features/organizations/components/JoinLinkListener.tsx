@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import memoize from 'lodash/memoize';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
+import { parseJoinLink } from '../../../lib/joinCode';
 import { type Links, useServices } from '../../../services';
 import { useSession } from '../../../session';
 import { membershipsQuery } from '../api';
-import { parseJoinLink } from '../joinCode';
 
 // A Listener remounts with each navigator, and each subscription replays the launch link. So there is one
 // subscription for the life of the app, and its store holds the code until a navigator has handled it.

@@ -26,7 +26,7 @@ interface MembershipRowProps {
   membership: OwnMembership;
   /** Indents the row under its parent group's. */
   isNested: boolean;
-  onSelected?(): void;
+  onSelected(): void;
 }
 
 export function MembershipRow({ membership, isNested, onSelected }: MembershipRowProps): ReactElement {
@@ -47,7 +47,7 @@ export function MembershipRow({ membership, isNested, onSelected }: MembershipRo
       status={isActive && status === 'active' ? null : getMembershipPill(t, status)}
       trailing={isActive && <Icon name="check-circle" color="primary" />}
       onPress={() => {
-        onSelected?.();
+        onSelected();
         void selectOrganization(services, orgId);
       }}
     />

@@ -10,10 +10,19 @@ import type { ScreenProps } from '../../../lib/routes';
 import { useServices } from '../../../services';
 import { selectOrganization } from '../../../session';
 import { useOnlineAction } from '../../../sync';
-import { Button, DiscardGuard, ErrorNotice, Header, Screen, ScrollContent, useSubmission } from '../../../ui';
+import {
+  Button,
+  createGroupNameRules,
+  DiscardGuard,
+  ErrorNotice,
+  GroupNameFields,
+  Header,
+  Screen,
+  ScrollContent,
+  useSubmission,
+} from '../../../ui';
 import { membershipsQuery } from '../api';
 import { FormIntro } from '../components/FormIntro';
-import { createGroupNameRules, GroupNameFields } from '../components/GroupNameFields';
 import { isActiveAdmin } from '../sortMemberships';
 
 /** Creates a group, or with `parentOrgId` a branch, and opens it. */
@@ -42,7 +51,12 @@ export function CreateGroupScreen({ route }: ScreenProps<'CreateGroup'>): ReactE
   return (
     <Screen
       header={<Header title={t(`${textKey}.title`)} />}
-      footer={<Button label={t(`${textKey}.submit`)} isBusy={isBusy} onPress={form.handleSubmit(submit)} />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label={t(`${textKey}.submit`)} isBusy={isBusy} onPress={form.handleSubmit(submit)} />
+        </>
+      }
     >
       <ScrollContent>
         <FormIntro
@@ -56,7 +70,6 @@ export function CreateGroupScreen({ route }: ScreenProps<'CreateGroup'>): ReactE
             onSubmitEditing={form.handleSubmit(submit)}
           />
         </FormProvider>
-        <ErrorNotice error={error} />
       </ScrollContent>
       <DiscardGuard isDirty={form.formState.isDirty} isSaved={isSaved} />
     </Screen>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import type { OwnMembership } from '../../../api';
 import { useSession } from '../../../session';
 import {
   EmptyState,
+  Header,
   MissingData,
   Notice,
   RowGroup,
@@ -25,12 +26,22 @@ export function GroupPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useQuery(membershipsQuery);
+  const title = t('organizations.yourGroups');
+  // Account deletion opens this screen above another. Otherwise it is the root of its stack.
+  const isRoot = useNavigationState(state => state.routes[0]?.name === 'GroupPicker');
   // Not a QueryView, because the account menu must stay reachable when the list cannot load.
   return (
-    <Screen header={<TabHeader title={t('organizations.yourGroups')} />}>
+    <Screen header={isRoot ? <TabHeader title={title} /> : <Header title={title} />}>
       <ScrollContent onRefresh={query.refetch}>
         <StaleDataNotice query={query} />
-        {query.data ? <MembershipList memberships={query.data} /> : <MissingData query={query} />}
+        {query.data ? (
+          <MembershipList
+            memberships={query.data}
+            onSelected={() => navigation.canGoBack() && navigation.dispatch(StackActions.popToTop())}
+          />
+        ) : (
+          <MissingData query={query} />
+        )}
         <AddGroupButtons onOpen={route => navigation.navigate(route)} />
         <Section title={t('organizations.yourAccount')}>
           <AccountMenu />
@@ -40,7 +51,12 @@ export function GroupPickerScreen(): ReactElement {
   );
 }
 
-function MembershipList({ memberships }: { memberships: OwnMembership[] }): ReactElement {
+interface MembershipListProps {
+  memberships: OwnMembership[];
+  onSelected(): void;
+}
+
+function MembershipList({ memberships, onSelected }: MembershipListProps): ReactElement {
   const { t } = useTranslation();
   const isAdminLogin = useSession(state => state.isAdminLogin);
   return (
@@ -51,7 +67,7 @@ function MembershipList({ memberships }: { memberships: OwnMembership[] }): Reac
       {memberships.length > 0 ? (
         <RowGroup>
           {sortMemberships(memberships, isAdminLogin).map(entry => (
-            <MembershipRow key={entry.membership.id} {...entry} />
+            <MembershipRow key={entry.membership.id} {...entry} onSelected={onSelected} />
           ))}
         </RowGroup>
       ) : (

@@ -12,25 +12,23 @@ import { selectOrganization } from '../../../session';
 import { useOnlineAction } from '../../../sync';
 import {
   Button,
+  createJoinCodeRule,
   DiscardGuard,
   ErrorNotice,
   FormTextField,
   Header,
+  JoinCodeField,
   Screen,
   ScrollContent,
   useSubmission,
 } from '../../../ui';
 import { FormIntro } from '../components/FormIntro';
-import { createJoinCodeRule, parseJoinLink } from '../joinCode';
-
-// Long enough for a pasted invitation, of which the field keeps only the code.
-const MAX_PASTED_LENGTH = 1000;
 
 export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(z.object({ joinCode: createJoinCodeRule(t) })),
     defaultValues: { joinCode: '' },
   });
@@ -55,28 +53,26 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactEleme
   return (
     <Screen
       header={<Header title={t('organizations.join.title')} />}
-      footer={<Button label={t('organizations.join.submit')} isBusy={isBusy} onPress={handleSubmit(submit)} />}
+      footer={
+        <>
+          <ErrorNotice error={error} action={existingOrgId ? openGroupAction : undefined} />
+          <Button label={t('organizations.join.submit')} isBusy={isBusy} onPress={handleSubmit(submit)} />
+        </>
+      }
     >
       <ScrollContent>
         <FormIntro icon="account-multiple-plus-outline" message={t('organizations.join.message')} />
         <FormTextField
           isLarge
+          component={JoinCodeField}
           control={control}
           name="joinCode"
           label={t('organizations.joinCode')}
           hint={t('organizations.join.codeHint')}
-          maxLength={MAX_PASTED_LENGTH}
           autoFocus={!route.params?.joinCode}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
           returnKeyType="send"
-          onChangeText={text =>
-            setValue('joinCode', parseJoinLink(text) ?? text, { shouldValidate: formState.isSubmitted })
-          }
           onSubmitEditing={handleSubmit(submit)}
         />
-        <ErrorNotice error={error} action={existingOrgId ? openGroupAction : undefined} />
       </ScrollContent>
       <DiscardGuard isDirty={false} isSaved={isSaved} />
     </Screen>

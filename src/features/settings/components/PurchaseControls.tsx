@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,14 @@ import { useIsConnected } from '../../../lib/useIsConnected';
 import { useServices } from '../../../services';
 import { Button, Notice, SegmentedControl } from '../../../ui';
 import { getStoreQuery } from '../api';
+import { useContactSupportAction } from '../useContactSupportAction';
 import { usePurchase } from '../usePurchase';
 import { PurchaseNotice } from './PurchaseNotice';
 
 /** Buys or restores Pro, or leads to Support when the phone or the server has no store. */
 export function PurchaseControls({ status }: { status: PlanStatus }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const contactSupportAction = useContactSupportAction();
   const isConnected = useIsConnected();
   const store = useQuery(getStoreQuery(useServices().billing));
   const purchase = usePurchase();
@@ -38,11 +38,7 @@ export function PurchaseControls({ status }: { status: PlanStatus }): ReactEleme
     return (
       <>
         <Notice tone="info" message={t('settings.plans.unavailable')} />
-        <Button
-          icon="lifebuoy"
-          label={t('settings.plans.contactSupport')}
-          onPress={() => navigation.navigate('Support')}
-        />
+        <Button icon="lifebuoy" {...contactSupportAction} />
       </>
     );
   }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import QRCode from 'react-native-qrcode-svg';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { readData, regenerateJoinCode } from '../../../api';
+import { createJoinLink } from '../../../lib/joinCode';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
 import { useOnlineAction } from '../../../sync';
@@ -18,16 +18,14 @@ import {
   Header,
   IconTile,
   ItemRow,
+  QrCode,
   QueryView,
   RowGroup,
   Screen,
   Text,
   useToast,
 } from '../../../ui';
-import { createJoinLink } from '../../organizations';
 import { getSettingsQuery } from '../api';
-
-const QR_CODE_SIZE = 176;
 
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
@@ -105,22 +103,13 @@ export function InviteScreen(): ReactElement {
 
 function JoinCodeCard({ groupName, joinCode }: { groupName: string; joinCode: string }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <CardBody $align="center" $gap="lg" style={shadows.floating}>
       <BrandBackground markSize={180} />
       <Text variant="section" color="onBrand" align="center">
         {groupName}
       </Text>
-      {/* Dark on white in both themes, because some scanners cannot read an inverted code. */}
-      <QuietZone accessible role="img" aria-label={t('settings.invite.qrLabel')}>
-        <QRCode
-          value={createJoinLink(joinCode)}
-          size={QR_CODE_SIZE}
-          color={colors.brandStart}
-          backgroundColor={colors.onBrand}
-        />
-      </QuietZone>
+      <QrCode value={createJoinLink(joinCode)} label={t('settings.invite.qrLabel')} />
       <Column $align="center">
         <Text variant="secondary" color="brandLabel">
           {t('organizations.joinCode')}
@@ -141,12 +130,6 @@ const CardBody = styled(Column)`
   border-radius: ${radii.summary}px;
   background-color: ${getColor('brandStart')};
   overflow: hidden;
-`;
-
-const QuietZone = styled.View`
-  padding: ${spacing.xl}px;
-  border-radius: ${radii.card}px;
-  background-color: ${getColor('onBrand')};
 `;
 
 const CodeText = styled(AmountText)`

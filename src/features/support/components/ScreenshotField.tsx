@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, ErrorNotice, Field, ImagePreview, Row } from '../../../ui';
-import type { ImageDraft } from '../../account';
+import { Button, Card, Column, ErrorNotice, Field, type ImageDraft, ImagePreview, Row } from '../../../ui';
 
 export function ScreenshotField({ draft }: { draft: ImageDraft }): ReactElement {
   const { t } = useTranslation();

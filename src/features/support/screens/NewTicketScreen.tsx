@@ -8,7 +8,7 @@ import * as z from 'zod/mini';
 import type { TicketCreate } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
 import { useSession } from '../../../session';
-import { useOutbox, usePendingWrites } from '../../../sync';
+import { useOutbox, usePendingWrites, useQueuedImage } from '../../../sync';
 import {
   Button,
   createRequiredTextRule,
@@ -18,10 +18,10 @@ import {
   Header,
   Screen,
   ScrollContent,
+  useImageDraft,
   useSubmission,
   useToast,
 } from '../../../ui';
-import { useImageDraft } from '../../account';
 import { membershipsQuery } from '../../organizations';
 import { createTicketOperation, MAX_MESSAGE_LENGTH, MAX_SUBJECT_LENGTH } from '../api';
 import { RecipientField } from '../components/RecipientField';
@@ -40,16 +40,18 @@ export function NewTicketScreen({ route: { params } }: ScreenProps<'NewTicket'>)
   const refusedBody = refusedItem?.payload.body;
   // One id for the life of the form, so that no repeat of Send can make a second ticket.
   const [ticketId] = useState(() => refusedBody?.id ?? createUuid());
-  const [choice, setChoice] = useState<DestinationChoice>(refusedBody ?? { orgId: activeOrgId });
+  const [choice, setChoice] = useState<DestinationChoice>(
+    refusedBody ?? { orgId: activeOrgId, recipient: params?.recipient },
+  );
   const destination = resolveDestination(memberships, choice);
-  const screenshot = useImageDraft(MAX_SCREENSHOT_SIDE_PIXELS, refusedItem);
+  const screenshot = useImageDraft(MAX_SCREENSHOT_SIDE_PIXELS, useQueuedImage(refusedItem).uri);
   const schema = z.object({
     subject: createRequiredTextRule(t('support.form.subjectRequired')),
     message: createRequiredTextRule(t('support.form.messageRequired')),
   });
   const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { subject: refusedBody?.subject ?? '', message: refusedBody?.message ?? '' },
+    defaultValues: { subject: refusedBody?.subject ?? params?.subject ?? '', message: refusedBody?.message ?? '' },
   });
 
   const { submit, isBusy, isSaved, error } = useSubmission(async (texts: Pick<TicketCreate, 'subject' | 'message'>) => {

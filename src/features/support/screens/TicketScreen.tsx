@@ -3,10 +3,10 @@ import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
-import { AppError } from '../../../lib/AppError';
 import type { ScreenProps } from '../../../lib/routes';
 import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
+import { getItemError } from '../../../sync';
 import { spacing } from '../../../theme';
 import {
   Button,
@@ -59,7 +59,7 @@ function Conversation({ inboxId, ticketId }: { inboxId: InboxId; ticketId: strin
 
   const isInbox = inboxId !== null;
   const isClosed = ticket.status === 'closed';
-  const refusal = ticket.unsentItem?.isFailed ? ticket.unsentItem.lastError : null;
+  const refusal = ticket.unsentItem?.isFailed ? getItemError(ticket.unsentItem) : null;
   const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
   const footer = (
     <>
@@ -107,7 +107,7 @@ function Conversation({ inboxId, ticketId }: { inboxId: InboxId; ticketId: strin
               <Notice tone="info" icon="cloud-off-outline" message={t('support.ticket.repliesNotCached')} />
             ))}
           <ErrorNotice
-            error={refusal && new AppError(refusal.code, 'Stored refusal.', refusal.details)}
+            error={refusal}
             action={{ label: t('support.ticket.review'), onPress: () => navigation.navigate('UnsyncedItems') }}
           />
         </Content>

@@ -1,6 +1,4 @@
-import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
-import { toAsciiDigits } from '../../lib/typedAmount';
+import { toAsciiDigits } from './typedAmount';
 
 const JOIN_CODE_PATTERN = /^[A-Z0-9]{8}$/;
 const JOIN_LINK_PATTERN = /mandali:\/\/join\/([A-Z0-9]{8})\b/i;
@@ -14,8 +12,8 @@ export function parseJoinLink(text: string): string | null {
   return JOIN_LINK_PATTERN.exec(text)?.[1]?.toUpperCase() ?? null;
 }
 
-export const createJoinCodeRule = (t: TFunction) =>
-  z.string().check(
-    z.overwrite(text => toAsciiDigits(text).replace(/[\s-]/g, '').toUpperCase()),
-    z.regex(JOIN_CODE_PATTERN, t('organizations.join.codeInvalid')),
-  );
+/** Returns the canonical form of a typed code, or null if `text` is not one. */
+export function parseJoinCode(text: string): string | null {
+  const joinCode = toAsciiDigits(text).replace(/[\s-]/g, '').toUpperCase();
+  return JOIN_CODE_PATTERN.test(joinCode) ? joinCode : null;
+}

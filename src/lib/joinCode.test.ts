@@ -1,13 +1,11 @@
-import { createJoinCodeRule, createJoinLink, parseJoinLink } from './joinCode';
-
-const rule = createJoinCodeRule(key => key);
+import { createJoinLink, parseJoinCode, parseJoinLink } from './joinCode';
 
 test('a typed code ignores case, separators and the script of its digits', () => {
-  expect(rule.parse(' acde-34६७ ')).toBe('ACDE3467');
+  expect(parseJoinCode(' acde-34६७ ')).toBe('ACDE3467');
 });
 
 test.each(['', 'ACDE346', 'ACDE34679', 'ACDE_346'])('%p is not a code', text => {
-  expect(rule.safeParse(text).success).toBe(false);
+  expect(parseJoinCode(text)).toBeNull();
 });
 
 test('the code is found in an invitation', () => {

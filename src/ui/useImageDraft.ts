@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { AppError } from '../../lib/AppError';
-import { useServices } from '../../services';
-import type { LocalImage } from '../../services/checkImage';
-import { type OutboxItem, useQueuedImage } from '../../sync';
-import { type ImagePickerState, useImagePicker, useSubmission } from '../../ui';
+import { AppError } from '../lib/AppError';
+import { useServices } from '../services';
+import type { LocalImage } from '../services/checkImage';
+import { type ImagePickerState, useImagePicker } from './useImagePicker';
+import { useSubmission } from './useSubmission';
 
 export interface ImageDraft extends Pick<ImagePickerState, 'notice'> {
   /** An Outbox write's `image`. */
@@ -15,22 +15,21 @@ export interface ImageDraft extends Pick<ImagePickerState, 'notice'> {
   removeImage(): void;
 }
 
-/** A form's image that belongs to no organization, downscaled to `maxSidePixels`. It starts as that of `refusedItem`. */
-export function useImageDraft(maxSidePixels: number, refusedItem: OutboxItem | undefined): ImageDraft {
+/** A form's image that belongs to no organization, downscaled to `maxSidePixels`. */
+export function useImageDraft(maxSidePixels: number, initialUri: string | null): ImageDraft {
   const { imageResizer } = useServices();
   const picker = useImagePicker();
-  const refusedImage = useQueuedImage(refusedItem);
   const [selection, setSelection] = useState<{ uri: string | null }>();
   const { submit, isBusy, error } = useSubmission(async () => {
     const original = await picker.pickImage();
     if (original) {
-      const uri = await imageResizer.downscaleImage(original.uri, maxSidePixels).catch((cause: unknown) => {
+      const downscaledUri = await imageResizer.downscaleImage(original.uri, maxSidePixels).catch((cause: unknown) => {
         throw new AppError('image_unsupported', `The image could not be decoded: ${String(cause)}`);
       });
-      setSelection({ uri });
+      setSelection({ uri: downscaledUri });
     }
   });
-  const { uri } = selection ?? refusedImage;
+  const uri = selection ? selection.uri : initialUri;
   return {
     image: uri ? { uri, mimeType: 'image/jpeg', orgId: null } : null,
     isDirty: selection !== undefined,

@@ -4,10 +4,6 @@ import { TextField, type TextFieldProps } from '../../../ui';
 
 const MAX_PASSWORD_LENGTH = 128;
 
-export function PhoneField(props: TextFieldProps): ReactElement {
-  return <TextField placeholder="98765 43210" keyboardType="phone-pad" autoComplete="tel" maxLength={24} {...props} />;
-}
-
 export function PasswordField(props: TextFieldProps): ReactElement {
   return <TextField secureTextEntry autoComplete="current-password" maxLength={MAX_PASSWORD_LENGTH} {...props} />;
 }
