@@ -85,7 +85,9 @@ class ReferenceLedger:
         self.allocate_payments()
         return True
 
-    def waive_due(self, due):
+    def waive_due(self, due, payments):
+        if any(payment.due is due and payment.state == "submitted" for payment in payments):
+            return False
         open_amount = self.get_open(due)
         due.waived += open_amount
         self.allocate_payments()

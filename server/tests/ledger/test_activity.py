@@ -1,3 +1,4 @@
+from tests.helpers.events import create_event
 from tests.helpers.ledger import (
     add_savings,
     create_due,
@@ -22,3 +23,15 @@ async def test_resource_filter_narrows_the_log(admin, member):
     await add_savings(admin, member, 100_00)
 
     assert [item["action"] for item in (await admin.read("activity", resource="due"))["items"]] == ["due.created"]
+
+
+async def test_log_names_the_event(admin, member):
+    event = await create_event(member, title="Annual picnic")
+    await create_due(admin, member, id=event["id"])
+
+    items = (await admin.read("activity", limit=2))["items"]
+
+    assert [(item["action"], item["eventTitle"]) for item in items] == [
+        ("due.created", None),
+        ("event.requested", "Annual picnic"),
+    ]

@@ -134,7 +134,8 @@ class LedgerMachine(RuleBasedStateMachine):
     @rule(data=st.data())
     def waive_due(self, data):
         due = data.draw(st.sampled_from(self.model.dues))
-        self.check_outcome(api.post_waiver(self.admin, self.read_dues()[due.sequence]), self.model.waive_due(due))
+        request = api.post_waiver(self.admin, self.read_dues()[due.sequence])
+        self.check_outcome(request, self.model.waive_due(due, self.payment_ids))
 
     @rule(data=st.data(), amount=AMOUNTS)
     def refund_advance(self, data, amount):

@@ -7,6 +7,7 @@ import pytest
 from mandali.core.models import Base
 from tests.helpers.events import create_past_event, post_marks
 from tests.helpers.ledger import create_due, create_verified_payment, submit_payment
+from tests.helpers.live import open_socket, receive_message
 from tests.helpers.members import (
     add_placeholder,
     build_placeholder,
@@ -160,3 +161,21 @@ def test_every_reference_to_a_member_follows_a_link():
     constraints = [item for table in Base.metadata.tables.values() for item in table.foreign_key_constraints]
 
     assert {item.onupdate for item in constraints if item.referred_table.name == "memberships"} == {"CASCADE"}
+
+
+async def receive_resources(socket, message_count):
+    return {(await receive_message(socket))["resource"] for _ in range(message_count)}
+
+
+async def test_link_publishes_the_moved_resources(server_address, admin, member, applicant, placeholder):
+    async with open_socket(server_address, member) as socket:
+        read_body(await post_action(admin, applicant, "approve", linkToUserId=placeholder.user_id))
+
+        assert await receive_resources(socket, 5) == {"membership", "payment", "due", "event"}
+
+
+async def test_unlink_publishes_the_moved_resources(server_address, admin, member, linked_member):
+    async with open_socket(server_address, member) as socket:
+        read_body(await post_action(admin, linked_member, "unlink"))
+
+        assert await receive_resources(socket, 5) == {"membership", "payment", "due", "event"}

@@ -51,6 +51,10 @@ export type ActivityEntry = {
      */
     subjectName: string | null;
     /**
+     * Eventtitle
+     */
+    eventTitle: string | null;
+    /**
      * Amountpaise
      */
     amountPaise: number | null;
@@ -913,6 +917,10 @@ export type DueDetail = {
      */
     openPaise: number;
     /**
+     * Settledat
+     */
+    settledAt: string | null;
+    /**
      * Note
      */
     note: string | null;
@@ -985,6 +993,8 @@ export type DueShare = {
 
 /**
  * DueSummary
+ *
+ * `settledAt` is `paidAt` of the payment that closed the due; it is null if the due is open or a waiver did.
  */
 export type DueSummary = {
     /**
@@ -1024,6 +1034,10 @@ export type DueSummary = {
      * Openpaise
      */
     openPaise: number;
+    /**
+     * Settledat
+     */
+    settledAt: string | null;
     /**
      * Note
      */
@@ -1631,8 +1645,14 @@ export type MonthlyCollection = {
  * OrganizationCreate
  *
  * `parentOrgId` makes it a branch of an organization that the caller administers.
+ *
+ * With `id`, repeating the request returns the stored organization and creates nothing.
  */
 export type OrganizationCreate = {
+    /**
+     * Id
+     */
+    id?: string | null;
     /**
      * Name
      */

@@ -52,6 +52,7 @@ function toListedDue(
     amountPaise,
     settledPaise: 0,
     waivedPaise: 0,
+    settledAt: null,
     openPaise: amountPaise,
     note,
     dueDate,

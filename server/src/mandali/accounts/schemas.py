@@ -23,7 +23,7 @@ def normalize_phone(text: str) -> str:
 Phone = Annotated[str, limit_text(32), AfterValidator(normalize_phone)]
 PasswordAttempt = Annotated[str, Field(max_length=128, pattern=r"^[^\x00]*$")]
 NewPassword = Annotated[PasswordAttempt, Field(min_length=8)]
-Code = Annotated[str, Field(pattern=r"^[0-9]{6}$")]
+Code = Annotated[str, Field(max_length=6, pattern=r"^[0-9]{6}$")]
 # Only the deletion page uses the remaining purpose.
 SignInPurpose = Literal[CodePurpose.LOGIN, CodePurpose.REGISTER, CodePurpose.PASSWORD_RESET]
 

@@ -85,6 +85,8 @@ def plan_allocations(payment: Payment, dues: Iterable[Due]) -> list[tuple[Due, i
 def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due]) -> None:
     for due, share_paise in plan_allocations(payment, dues):
         due.settled_paise += share_paise
+        if due.open_paise == 0:
+            due.settled_at = payment.paid_at
         payment.allocated_paise += share_paise
         session.add(
             Allocation(
@@ -126,4 +128,5 @@ async def release_allocations(session: AsyncSession, payment: Payment) -> None:
     for allocation, due in rows:
         allocation.released_at = get_now()
         due.settled_paise -= allocation.amount_paise
+        due.settled_at = None
         payment.allocated_paise -= allocation.amount_paise

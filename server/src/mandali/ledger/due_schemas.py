@@ -73,6 +73,8 @@ class DueQuery(PageQuery):
 
 
 class DueSummary(ApiModel):
+    """`settledAt` is `paidAt` of the payment that closed the due; it is null if the due is open or a waiver did."""
+
     id: UUID
     debtor_user_id: UUID | None
     creditor_user_id: UUID | None
@@ -83,6 +85,7 @@ class DueSummary(ApiModel):
     settled_paise: int
     waived_paise: int
     open_paise: int
+    settled_at: datetime | None
     note: str | None
     due_date: date | None
     effective_date: date

@@ -6,8 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.dependencies import Session, get_session
 from mandali.core.pagination import Page
-from mandali.ledger import activity, balances, export, transactions
-from mandali.ledger.activity import ActivityEntry, ActivityQuery
+from mandali.ledger import balances, export, transactions
 from mandali.ledger.balance_schemas import Balances, BalancesQuery, CollectionSheet, Debtor, DebtorQuery
 from mandali.ledger.transaction_schemas import Transaction, TransactionFilter, TransactionQuery, TransactionTotals
 from mandali.organizations.dependencies import ActiveMember, Admin
@@ -60,10 +59,3 @@ async def export_transactions(
         export.stream_transactions(stream_session, actor.organization, statement),
         headers={"Content-Disposition": 'attachment; filename="transactions.csv"'},
     )
-
-
-@router.get("/activity")
-async def list_activity(
-    session: Session, actor: Admin, query: Annotated[ActivityQuery, Query()]
-) -> Page[ActivityEntry]:
-    return await activity.list_activity(session, actor, query)

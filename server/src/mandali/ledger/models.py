@@ -210,6 +210,8 @@ class Due(Base):
     amount_paise: Mapped[int]
     settled_paise: Mapped[int] = mapped_column(default=0)
     waived_paise: Mapped[int] = mapped_column(default=0)
+    # `paid_at` of the payment that closed this due.
+    settled_at: Mapped[datetime | None]
     note: Mapped[str | None]
     due_date: Mapped[date | None]
     # `due_date`, or the local date of creation when there is none.

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from mandali.core.pagination import PageQuery
 from mandali.core.schemas import AmountPaise, ApiModel, Instant, Note, Reason, Version, limit_text
@@ -25,7 +25,8 @@ VerificationOutcome = Literal[
     "duplicate_unconfirmed",
     "review_required",
 ]
-SearchText = Annotated[str, limit_text(100)]
+# Python also counts U+001C to U+001F as whitespace, so a search for only those has no reference key.
+SearchText = Annotated[str, limit_text(100), AfterValidator(str.strip)]
 AllocationTargets = Annotated[list[DueCategory], Field(max_length=20)]
 
 

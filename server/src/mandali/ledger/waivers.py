@@ -1,5 +1,6 @@
 from uuid import UUID, uuid4
 
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
@@ -8,7 +9,7 @@ from mandali.ledger.access import needs_other_admin, publish_record, require_dec
 from mandali.ledger.allocation import allocate_advances
 from mandali.ledger.due_queries import load_due, summarize_due
 from mandali.ledger.due_schemas import DueSummary, DueWaiver
-from mandali.ledger.models import Due, DueCategory, Payment, Waiver
+from mandali.ledger.models import IS_SUBMITTED, Due, DueCategory, Payment, Waiver
 from mandali.organizations.access import Actor, lock_organization
 
 
@@ -23,6 +24,8 @@ async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: 
         raise ConflictError("due_closed", f"Due {due_id} has no open amount.")
     if request.open_paise not in (None, waived_paise):
         raise ConflictError("due_changed", f"Due {due_id} has {waived_paise} paise open, not {request.open_paise}.")
+    if await _has_submitted_payout(session, due):
+        raise ConflictError("payout_pending", f"Due {due_id} has a submitted payout; verify or reject that first.")
     add_waiver(session, actor, due, waived_paise, request.reason)
     if due.category is DueCategory.ADVANCE_REFUND:
         await _restore_advance(session, due, waived_paise)
@@ -31,7 +34,7 @@ async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: 
 
 
 async def can_waive(session: AsyncSession, actor: Actor, due: Due) -> bool:
-    if due.open_paise == 0:
+    if due.open_paise == 0 or await _has_submitted_payout(session, due):
         return False
     is_creditor = actor.user_id == due.creditor_user_id
     return is_creditor or (actor.is_admin and not await needs_other_admin(session, actor, due.party_ids))
@@ -52,8 +55,22 @@ def add_waiver(session: AsyncSession, actor: Actor, due: Due, amount_paise: int,
     )
 
 
+async def _has_submitted_payout(session: AsyncSession, due: Due) -> bool:
+    """The money of such a payout has left. After a waiver it could not be verified, so it would be owed again."""
+    if due.debtor_user_id is not None:
+        return False
+    payouts = exists().where(
+        Payment.org_id == due.org_id,
+        Payment.payee_user_id == due.creditor_user_id,
+        Payment.due_id == due.id,
+        IS_SUBMITTED,
+    )
+    return (await session.scalars(select(payouts))).one()
+
+
 async def _restore_advance(session: AsyncSession, refund: Due, amount_paise: int) -> None:
     payment = await session.get_one(Payment, (refund.org_id, refund.source_payment_id))
     if payment.is_counted:
         payment.refunded_paise -= amount_paise
         await allocate_advances(session, payment.org_id, [payment.member_user_id])
+        await publish_record(session, payment)

@@ -13,6 +13,7 @@ from mandali.accounts.models import User
 from mandali.audit.service import record_action
 from mandali.core.errors import ConflictError
 from mandali.core.schemas import hash_request
+from mandali.ledger.access import SELECT_ACTIVE_MEMBERS
 from mandali.members.schemas import MemberCreate
 from mandali.members.service import lock_membership, refuse_deleted_account
 from mandali.organizations.access import Actor, lock_organization
@@ -21,6 +22,7 @@ from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.placeholders import create_placeholder
 from mandali.organizations.roster import protect_last_admin, require_member_capacity
 from mandali.organizations.service import find_membership, publish_member_changes, publish_membership_change
+from mandali.realtime.service import publish_change
 
 
 async def add_member(session: AsyncSession, actor: Actor, request: MemberCreate) -> None:
@@ -80,3 +82,7 @@ async def _report_move(session: AsyncSession, actor: Actor, action: str, old_use
         new_values={"userId": str(new_user_id)},
     )
     await publish_member_changes(session, actor.org_id, [old_user_id, new_user_id], is_in_directory=True)
+    # Any member can have cached a record that names `old_user_id`. These messages carry no record's id.
+    active_ids = list(await session.scalars(SELECT_ACTIVE_MEMBERS, {"org_id": actor.org_id}))
+    for resource in ("payment", "due", "event"):
+        publish_change(session, actor.org_id, resource, new_user_id, active_ids)

@@ -12,8 +12,12 @@ BranchName = Annotated[str, limit_text(80)]
 
 
 class OrganizationCreate(ApiModel):
-    """`parentOrgId` makes it a branch of an organization that the caller administers."""
+    """`parentOrgId` makes it a branch of an organization that the caller administers.
 
+    With `id`, repeating the request returns the stored organization and creates nothing.
+    """
+
+    id: UUID | None = None
     name: Name
     branch: BranchName | None = None
     parent_org_id: UUID | None = None

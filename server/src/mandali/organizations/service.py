@@ -3,10 +3,11 @@
 import secrets
 from collections.abc import Iterable
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from limits import RateLimitItemPerHour, RateLimitItemPerMinute
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
@@ -14,7 +15,8 @@ from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from mandali.core.rate_limits import enforce_rate_limit
 from mandali.core.resources import Resources
-from mandali.organizations.access import Actor, lock_organization
+from mandali.core.schemas import hash_request
+from mandali.organizations.access import Actor, authorize_member, lock_organization
 from mandali.organizations.directory import IS_ACTIVE, JOINED_STATUSES
 from mandali.organizations.models import Membership, MembershipStatus, Organization, Role
 from mandali.organizations.schemas import OrganizationCreate, OrganizationDetail, OwnMembership, OwnMemberships
@@ -34,21 +36,38 @@ def generate_join_code() -> str:
 
 
 async def create_organization(session: AsyncSession, user_id: UUID, request: OrganizationCreate) -> OrganizationDetail:
-    organization = Organization(name=request.name, branch=request.branch or None, join_code=generate_join_code())
+    """Idempotent if `request.id` is set. The creator's membership stores the request hash."""
+    org_id = request.id or uuid4()
+    values = {"id": org_id, "name": request.name, "branch": request.branch or None, "join_code": generate_join_code()}
     if request.parent_org_id:
         parent = await _load_parent(session, user_id, request.parent_org_id)
-        organization.parent_org_id = parent.id
-        organization.currency = parent.currency
-        organization.time_zone = parent.time_zone
-    session.add(organization)
-    await session.flush()
+        values |= {"parent_org_id": parent.id, "currency": parent.currency, "time_zone": parent.time_zone}
+    insertion = insert(Organization).values(values).on_conflict_do_nothing(index_elements=[Organization.id])
+    organization = await session.scalar(insertion.returning(Organization))
+    if organization is None:
+        return await _describe_stored_organization(session, user_id, org_id, hash_request(request))
     session.add(
         Membership(
-            org_id=organization.id, user_id=user_id, role=Role.ADMIN, status=MembershipStatus.ACTIVE, member_number=1
+            org_id=org_id,
+            user_id=user_id,
+            role=Role.ADMIN,
+            status=MembershipStatus.ACTIVE,
+            member_number=1,
+            request_hash=hash_request(request),
         )
     )
-    record_action(session, organization.id, user_id, "organization.created", organization.id)
+    record_action(session, org_id, user_id, "organization.created", org_id)
     return OrganizationDetail.model_validate(organization)
+
+
+async def _describe_stored_organization(
+    session: AsyncSession, user_id: UUID, org_id: UUID, request_hash: bytes
+) -> OrganizationDetail:
+    membership = await find_membership(session, org_id, user_id)
+    if membership is None or membership.request_hash != request_hash:
+        raise ConflictError("id_conflict", f"id {org_id} belongs to a different organization.")
+    # The creator may have been demoted or deactivated since the first request.
+    return describe_organization(await authorize_member(session, org_id, user_id))
 
 
 async def _load_parent(session: AsyncSession, user_id: UUID, parent_org_id: UUID) -> Organization:
