@@ -25,11 +25,13 @@ export function Pill({ label, tone }: PillProps): ReactElement {
 /** Sits on its parent's top right corner. The parent's label must include the count. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   return count > 0 ? (
-    <BadgeBody aria-hidden>
-      <Text variant="pill" color="onAccent" font="bold" maxFontSizeMultiplier={1.2}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
-      </Text>
-    </BadgeBody>
+    <BadgeSlot aria-hidden>
+      <BadgeBody>
+        <Text variant="pill" color="onAccent" font="bold" maxFontSizeMultiplier={1.2}>
+          {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        </Text>
+      </BadgeBody>
+    </BadgeSlot>
   ) : null;
 }
 
@@ -50,11 +52,16 @@ const Dot = styled.View<{ $color: ColorName }>`
   background-color: ${({ theme, $color }) => theme.colors[$color]};
 `;
 
-const BadgeBody = styled.View`
+// Its own width keeps a long count from wrapping to the width of a small parent.
+const BadgeSlot = styled.View`
   position: absolute;
   top: -5px;
-  left: 100%;
-  margin-left: -12px;
+  right: -31px;
+  width: 40px;
+  align-items: flex-start;
+`;
+
+const BadgeBody = styled.View`
   min-width: 20px;
   height: 20px;
   padding: 0px 5px;
