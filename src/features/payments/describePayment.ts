@@ -17,13 +17,13 @@ export function getPaymentPill(t: TFunction, payment: ListedPayment): PillProps 
     : { label: t(`payments.status.${payment.status}`), tone: STATUS_TONES[payment.status] };
 }
 
-/** Names the other party, or for an admin who is no party, whose payment it is. */
-export function getPaymentTitle(t: TFunction, payment: NamedParties, viewerUserId: string | null): string {
+/** Names the other party, or if `ownerUserId` is no party, whose payment it is. Null is the organization. */
+export function getPaymentTitle(t: TFunction, payment: NamedParties, ownerUserId: string | null): string {
   const { payerUserId, payeeUserId, payerDisplayName: payer, payeeDisplayName: payee } = payment;
-  if (payerUserId === viewerUserId) {
+  if (payerUserId === ownerUserId) {
     return payeeUserId ? t('payments.toMember', { name: payee }) : t('payments.toGroup');
   }
-  if (payeeUserId === viewerUserId) {
+  if (payeeUserId === ownerUserId) {
     return payerUserId ? t('payments.fromMember', { name: payer }) : t('payments.fromGroup');
   }
   return payeeUserId ? t('payments.between', { payer: payer ?? t('common.group'), payee }) : (payer ?? '');

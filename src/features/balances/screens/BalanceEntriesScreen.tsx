@@ -78,7 +78,7 @@ function PaymentEntries({ filter, header }: EntriesProps): ReactElement {
       query={query}
       items={payments}
       getKey={payment => payment.id}
-      renderItem={payment => <PaymentRow payment={payment} />}
+      renderItem={payment => <PaymentRow payment={payment} ownerUserId={filter.memberUserId} />}
       header={header}
       empty={{
         icon: 'receipt-text-outline',

@@ -8,23 +8,26 @@ import type { ListedPayment } from '../pendingPayments';
 
 interface PaymentRowProps {
   payment: ListedPayment;
+  /** The member whose payments are listed, and whom the row does not name. Defaults to the user. */
+  ownerUserId?: string;
   /** Replaces the amount while amounts are hidden. */
   amountMask?: string;
 }
 
-export const PaymentRow = memo(function PaymentRowContent({ payment, amountMask }: PaymentRowProps): ReactElement {
+export const PaymentRow = memo(function PaymentRowContent(props: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useActiveMembership();
+  const { payment, ownerUserId = userId, amountMask } = props;
   const { formatDay, formatMoney } = useFormat();
-  const isIncoming = payment.payeeUserId === userId;
+  const isIncoming = payment.payeeUserId === ownerUserId;
   const isCredited = isIncoming && payment.status === 'verified' && !payment.reversedAt;
   const summary = `${formatDay(payment.paidAt)} · ${t(`payments.method.${payment.method}`)}`;
   return (
     <ItemRow
-      title={getPaymentTitle(t, payment, userId)}
+      title={getPaymentTitle(t, payment, ownerUserId)}
       subtitle={payment.status === 'rejected' ? payment.reason : summary}
-      leading={<PaymentIcon payment={payment} viewerUserId={userId} />}
+      leading={<PaymentIcon payment={payment} ownerUserId={ownerUserId} />}
       amount={amountMask ?? `${isCredited ? '+' : ''}${formatMoney(payment.amountPaise)}`}
       amountColor={isCredited ? 'success' : 'text'}
       status={getPaymentPill(t, payment)}
@@ -33,11 +36,11 @@ export const PaymentRow = memo(function PaymentRowContent({ payment, amountMask 
   );
 });
 
-function PaymentIcon({ payment, viewerUserId }: { payment: ListedPayment; viewerUserId: string }): ReactElement {
-  if (payment.payeeUserId === viewerUserId) {
+function PaymentIcon({ payment, ownerUserId }: { payment: ListedPayment; ownerUserId: string }): ReactElement {
+  if (payment.payeeUserId === ownerUserId) {
     return <IconTile name="arrow-bottom-left" tone="success" />;
   }
-  if (payment.payerUserId === viewerUserId) {
+  if (payment.payerUserId === ownerUserId) {
     return <IconTile name={payment.method === 'cash' ? 'cash' : 'arrow-top-right'} />;
   }
   return <Avatar name={payment.payerDisplayName ?? payment.payeeDisplayName ?? ''} />;
