@@ -25,7 +25,8 @@ test('a total split offline among all members creates exact shares once', async 
   await phone.choose('Split this total');
   await expect(phone.getText(/^3 members pay ₹33.33 each, ₹100 in all.*1 of them pays 1 paisa more/)).toBeVisible();
   await phone.tap('Add 3 dues, ₹100 in all');
-  await phone.tap('Add dues');
+  await expect(phone.getHeading('Add dues for 3 members?')).toBeVisible();
+  await phone.tap('Add 3 dues, ₹100 in all');
   await expect(phone.getButton(/3 members.*₹100.*Pending sync/)).toBeVisible();
   await phone.setAirplaneMode(false);
 

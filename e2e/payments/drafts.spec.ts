@@ -88,3 +88,16 @@ test('an image shared while the app is locked shows only after it is unlocked', 
 
   await expect(phone.getButton('Submit ₹1,500')).toBeVisible({ timeout: READ_TIMEOUT_MS });
 });
+
+test('a form that was open when the app was killed in the background is a draft', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(await addMember(group), group.id);
+  await fillCashPayment(phone, '500');
+
+  await phone.setDevice({ isForeground: false });
+  await phone.page.waitForFunction(() => Object.keys(localStorage).some(key => key.includes('paymentDraft')));
+  await phone.restart();
+  await phone.openTab('Payments');
+
+  await expect(phone.getButton(/₹500.*Draft/)).toBeVisible();
+});

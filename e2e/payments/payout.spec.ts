@@ -1,14 +1,19 @@
-import { listPayments } from '../support/api';
+import type { Phone } from '../support/Phone';
+import { callApi, listPayments, submitPayment } from '../support/api';
 import { expect, test } from '../support/test';
 import { createGroupWithPayout } from './steps';
 
-test("an admin's payout is limited to its due", async ({ openPhone }) => {
-  const group = await createGroupWithPayout();
-  const phone = await openPhone(group.admin, group.id);
+async function openPayoutForm(phone: Phone): Promise<void> {
   await phone.openTab('More');
   await phone.tap('Dues');
   await phone.tap(/Sunita Devi.*₹400/);
   await phone.tap('Record payout of ₹400');
+}
+
+test("an admin's payout is limited to its due", async ({ openPhone }) => {
+  const group = await createGroupWithPayout();
+  const phone = await openPhone(group.admin, group.id);
+  await openPayoutForm(phone);
 
   await phone.getField('Amount').fill('401');
   await phone.tap('Submit ₹401');
@@ -19,4 +24,16 @@ test("an admin's payout is limited to its due", async ({ openPhone }) => {
   await expect
     .poll(async () => (await listPayments(group))[0])
     .toMatchObject({ direction: 'from_org', amountPaise: 400_00 });
+});
+
+test('the payout form warns of a payout that is not verified yet', async ({ openPhone }) => {
+  const group = await createGroupWithPayout();
+  const [due] = (await callApi(group.admin, 'GET', `/orgs/${group.id}/dues?state=open`)).items;
+  const payout = { direction: 'from_org', memberUserId: due.creditorUserId, dueId: due.id };
+  await submitPayment(group, group.admin, 400_00, payout);
+  const phone = await openPhone(group.admin, group.id);
+
+  await openPayoutForm(phone);
+
+  await expect(phone.getText(/^A payout of ₹400 to this member is already recorded/)).toBeVisible();
 });

@@ -76,7 +76,7 @@ test("an admin's offline entry is listed under the member, and is stored as thei
   expect(await listPayments(group)).toMatchObject([{ payerUserId: member.id, submittedBy: group.admin.id }]);
 });
 
-test('a refused payment is corrected from the unsynced items, under the same id', async ({ openPhone }) => {
+test('a refused payment is corrected from its detail, under the same id', async ({ openPhone }) => {
   const group = await createGroup();
   const phone = await openPhone(await addMember(group), group.id);
   await fillCashPayment(phone, '500');
@@ -93,8 +93,9 @@ test('a refused payment is corrected from the unsynced items, under the same id'
   });
   await phone.setAirplaneMode(false);
 
-  await phone.tap(/^Sync status/);
-  await phone.tap('Edit');
+  await phone.tap(/To the group.*₹500/);
+  await expect(phone.getText('This payment was not sent')).toBeVisible();
+  await phone.tap('Edit and resubmit');
   await phone.getField('Amount').fill('600');
   await phone.tap('Submit ₹600');
 
@@ -111,4 +112,19 @@ test('a UPI screenshot turns a cash entry into a UPI payment, and keeps the type
 
   await expect(phone.getField('Reference ID')).toHaveValue('618784452726', { timeout: 90_000 });
   await expect(phone.getField('Amount')).toHaveValue('500');
+});
+
+test("an admin's entry for a member opens for verification", async ({ openPhone }) => {
+  const group = await createGroup();
+  await addMember(group);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab('Payments');
+  await fillCashPayment(phone, '300');
+  await phone.tap(/^Whose payment/);
+  await phone.tap(/Sunita Devi/);
+
+  await phone.tap('Submit ₹300');
+  await phone.tap('Verify ₹300');
+
+  await expect(phone.getText('Verified by Asha Jadhav')).toBeVisible();
 });

@@ -1,6 +1,8 @@
 import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
 import { test } from './support';
 
+const MAX_AMOUNT_PAISE = 1_00_00_000_00;
+
 test("a member's balances", async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
   await phone.openTab(t('common.tabs.Balances'));
@@ -40,4 +42,25 @@ test('advances', async ({ openPhone, capture, t }) => {
   await phone.tap(/Sunita Devi.*₹300/);
   await phone.tap(t('balances.refund.open'));
   await capture(phone, 'advance-refund');
+});
+
+test('balances and history with a long name and the largest amount', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, 'Lakshmibai Venkataraman Subramaniam Iyer');
+  await createDue(group, member, MAX_AMOUNT_PAISE);
+  await verifyPayment(group, await submitPayment(group, member, MAX_AMOUNT_PAISE));
+  await createDue(group, member, MAX_AMOUNT_PAISE, { dueDate: '2026-12-15' });
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.Payments'));
+  await capture(phone, 'payments-long');
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Transactions'));
+  await capture(phone, 'transactions-long');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('more.item.AdminBalances'));
+  await capture(phone, 'balances-admin-long');
+  await phone.tap(/^Lakshmibai.*₹/);
+  await capture(phone, 'balances-of-member-long');
+  await phone.tap(/Jyoti.*₹/);
+  await capture(phone, 'balance-entries-long');
 });

@@ -29,6 +29,10 @@ test('shares, warnings and drafts', async ({ openPhone, capture, t }) => {
   await shareReceipt(phone, FAILED_RECEIPT);
   await expect(phone.getHeading(t('payments.share.chooseGroup'))).toBeVisible();
   await capture(phone, 'share-group-choice');
+  await phone.page.mouse.click(10, 10);
+  await expect(phone.getHeading(t('payments.share.discardTitle'))).toBeVisible();
+  await capture(phone, 'share-discard-dialog');
+  await phone.tap(t('payments.share.keep'));
   await phone.tap(/Jyoti Self-Help Group/);
   await expect(phone.getText(t('payments.outcome.failed.title'))).toBeVisible({ timeout: 90_000 });
   await phone.getField(t('common.amount')).fill('10000000');

@@ -46,3 +46,13 @@ test('a payment that was never opened opens offline after a restart', async ({ o
 
   await expect(phone.getText('You paid Jyoti Self-Help Group')).toBeVisible();
 });
+
+test('a due that the payment settled opens from its detail', async ({ openPhone }) => {
+  const { group, member } = await createVerifiedPayment();
+  const phone = await openPhone(member, group.id);
+
+  await phone.tap(/To the group.*₹500/);
+  await phone.tap(/^Savings.*₹500/);
+
+  await expect(phone.getText('₹500 paid with receipt no. 1')).toBeVisible();
+});

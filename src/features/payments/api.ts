@@ -12,6 +12,7 @@ import {
 } from '../../api';
 import type { Navigation } from '../../lib/routes';
 import { cursorPaging, type Operation, type OutboxItem } from '../../sync';
+import { LEDGER_RESOURCES } from '../dues';
 
 export type PaymentFilter = Omit<NonNullable<ListPaymentsData['query']>, 'cursor'>;
 
@@ -20,14 +21,16 @@ export const getPaymentsQuery = (orgId: string, filter: PaymentFilter = {}) =>
     ...cursorPaging,
     queryKey: [orgId, 'payments', filter],
     queryFn: ({ pageParam }) => readData(listPayments({ path: { orgId }, query: { ...filter, cursor: pageParam } })),
-    meta: { resources: ['payment'], isTransient: Boolean(filter.search) },
+    meta: { resources: LEDGER_RESOURCES, isTransient: Boolean(filter.search) },
   });
+
+export const getQueueQuery = (orgId: string) => getPaymentsQuery(orgId, { status: 'submitted', order: 'oldest' });
 
 export const getPaymentQuery = (orgId: string, id: string) =>
   queryOptions({
     queryKey: [orgId, 'payment', id],
     queryFn: () => readData(getPayment({ path: { orgId, id } })),
-    meta: { resources: ['payment', 'due'] },
+    meta: { resources: LEDGER_RESOURCES },
   });
 
 export interface PaymentPayload {

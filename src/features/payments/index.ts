@@ -6,7 +6,13 @@ import { PayNowScreen } from './screens/PayNowScreen';
 import { PaymentsScreen } from './screens/PaymentsScreen';
 import { UploadPaymentScreen } from './screens/UploadPaymentScreen';
 
-export { createPaymentOperation, getPaymentQuery, getPaymentsQuery, updatePaymentOperation } from './api';
+export {
+  createPaymentOperation,
+  getPaymentQuery,
+  getPaymentsQuery,
+  getQueueQuery,
+  updatePaymentOperation,
+} from './api';
 export { PaymentRow } from './components/PaymentRow';
 export { formatReference, getPaymentPill, getPaymentTitle } from './describePayment';
 export { type ListedPayment, useWithPendingPayments } from './pendingPayments';

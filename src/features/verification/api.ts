@@ -11,11 +11,8 @@ import {
 } from '../../api';
 import { useActiveMembership } from '../../session';
 import { useOnlineAction } from '../../sync';
-import { getPaymentsQuery } from '../payments';
 
 const MAX_BATCH_PAYMENT_COUNT = 200;
-
-export const getQueueQuery = (orgId: string) => getPaymentsQuery(orgId, { status: 'submitted', order: 'oldest' });
 
 /** Sends the version that the admin saw, so a payment that changed since is not verified. */
 export function useVerifyPayment() {

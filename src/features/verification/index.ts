@@ -1,5 +1,5 @@
 import type { Feature } from '../../sync';
-import { getQueueQuery } from './api';
+import { getQueueQuery } from '../payments';
 import { ComparePaymentsScreen } from './screens/ComparePaymentsScreen';
 import { PaymentDetailScreen } from './screens/PaymentDetailScreen';
 import { VerifyBatchScreen } from './screens/VerifyBatchScreen';

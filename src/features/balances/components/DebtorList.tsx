@@ -31,6 +31,7 @@ export function DebtorList(): ReactElement {
   const { formatMoney } = useFormat();
   const [sort, setSort] = useState<DebtorSort>('amount');
   const query = useInfiniteQuery(getDebtorsQuery(orgId, sort));
+  const debtors = usePageItems(query.data);
   const totals = useQuery(getDashboardQuery(orgId)).data?.admin;
   const header = (
     <>
@@ -59,18 +60,20 @@ export function DebtorList(): ReactElement {
         isEligible={() => true}
         onChange={userId => navigation.navigate('MemberBalances', { userId })}
       />
-      <ChipGroup
-        label={t('balances.sortLabel')}
-        choices={DEBTOR_SORTS.map(value => ({ value, label: t(`balances.sort.${value}`) }))}
-        value={sort}
-        onChange={setSort}
-      />
+      {(!query.data || debtors.length > 0) && (
+        <ChipGroup
+          label={t('balances.sortLabel')}
+          choices={DEBTOR_SORTS.map(value => ({ value, label: t(`balances.sort.${value}`) }))}
+          value={sort}
+          onChange={setSort}
+        />
+      )}
     </>
   );
   return (
     <PagedList
       query={query}
-      items={usePageItems(query.data)}
+      items={debtors}
       getKey={debtor => debtor.userId}
       renderItem={debtor => <DebtorRow debtor={debtor} />}
       header={header}

@@ -82,18 +82,36 @@ export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): Re
         <DueFields control={control} />
       </ScrollContent>
       {unconfirmedValues && (
-        <Dialog
-          title={t('dues.form.confirmTitle', { memberCount: listDebtorIds(unconfirmedValues, members).length })}
-          message={t('dues.form.confirmMessage')}
-          confirmLabel={t('dues.form.confirm')}
+        <BatchDialog
+          control={control}
           onConfirm={() => void submit(unconfirmedValues)}
           onClose={() => setUnconfirmedValues(null)}
-        >
-          <DuePreview control={control} />
-        </Dialog>
+        />
       )}
       <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
     </Screen>
+  );
+}
+
+interface BatchDialogProps {
+  control: DueFormControl;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+function BatchDialog({ control, ...handlers }: BatchDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { shares } = useDuePreview(control);
+  return (
+    <Dialog
+      {...handlers}
+      title={t('dues.form.confirmTitle', { memberCount: shares.length })}
+      message={t('dues.form.confirmMessage')}
+      confirmLabel={t('dues.form.submit', { count: shares.length, amount: formatMoney(sumShares(shares)) })}
+    >
+      <DuePreview control={control} />
+    </Dialog>
   );
 }
 

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
 import { IconTile, ItemRow, RowGroup, usePageItems } from '../../../ui';
-import { getPaymentsQuery } from '../api';
+import { getQueueQuery } from '../api';
 
 /** Leads an admin to the verify queue while it is not empty. */
 export function VerifyBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { orgId } = useActiveMembership();
-  const { data, hasNextPage } = useInfiniteQuery(getPaymentsQuery(orgId, { status: 'submitted', order: 'oldest' }));
+  const { data, hasNextPage } = useInfiniteQuery(getQueueQuery(orgId));
   const count = usePageItems(data).length;
   return count === 0 ? null : (
     <RowGroup>

@@ -1,8 +1,9 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { Dialog, IconButton, LinkButton, useToast } from '../../../ui';
+import { Button, Dialog, IconButton, useToast } from '../../../ui';
 import type { FormSource } from '../upload/formSource';
 import type { PaymentFormValues } from '../upload/paymentForm';
 import type { Screenshot } from '../upload/useScreenshot';
@@ -10,27 +11,44 @@ import { useDraftStore } from './usePaymentDrafts';
 
 interface SaveDraftGuardProps {
   isDirty: boolean;
+  isSubmitting: boolean;
   source: FormSource;
   screenshot: Screenshot;
   getValues(): PaymentFormValues;
 }
 
-/** Offers to keep a new payment as a draft when its form is left. */
-export function SaveDraftGuard({ isDirty, source, screenshot, getValues }: SaveDraftGuardProps): ReactElement | null {
+/** Offers to keep a new payment as a draft when its form is left, and saves it when the app leaves the foreground. */
+export function SaveDraftGuard(props: SaveDraftGuardProps): ReactElement | null {
+  const { isDirty, isSubmitting, source, screenshot, getValues } = props;
+  const { appLifecycle, crashReporter } = useServices();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId, orgId } = useActiveMembership();
   const draftStore = useDraftStore();
   const toast = useToast();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty, ({ data }) => setLeaveAction(data.action));
+  // A payment that is being submitted can no longer be discarded, and its form closes by itself.
+  usePreventRemove(isDirty, ({ data }) => isSubmitting || setLeaveAction(data.action));
+
+  function saveDraft(): Promise<void> {
+    const { image, receipt, ocrRaw } = screenshot;
+    return draftStore.saveDraft({ id: source.paymentId, userId, orgId, values: getValues(), image, receipt, ocrRaw });
+  }
+
+  // The system may kill the app while the user looks up the reference in a payment app.
+  const saveInBackground = useEffectEvent((isForeground: boolean) => {
+    if (!isForeground && isDirty && !isSubmitting) {
+      saveDraft().catch(crashReporter.reportError);
+    }
+  });
+  useEffect(() => appLifecycle.subscribe(isForeground => saveInBackground(isForeground)), [appLifecycle]);
+
   if (!leaveAction) {
     return null;
   }
 
   const saveAndLeave = async (): Promise<void> => {
-    const { image, receipt, ocrRaw } = screenshot;
-    await draftStore.saveDraft({ id: source.paymentId, userId, orgId, values: getValues(), image, receipt, ocrRaw });
+    await saveDraft();
     toast.showSuccess(t('payments.draft.saved'));
     navigation.dispatch(leaveAction);
   };
@@ -46,8 +64,8 @@ export function SaveDraftGuard({ isDirty, source, screenshot, getValues }: SaveD
       onConfirm={saveAndLeave}
       onClose={() => setLeaveAction(null)}
     >
-      <LinkButton
-        color="danger"
+      <Button
+        variant="danger"
         label={t(source.isDraft ? 'payments.draft.delete' : 'common.discard')}
         onPress={discardAndLeave}
       />

@@ -1,21 +1,17 @@
-import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand';
 import { AppError } from '../../../lib/AppError';
 import { getNow } from '../../../lib/serverClock';
 import type { Services } from '../../../services';
 import type { LocalImage } from '../../../services/checkImage';
+import { type StoredImage, storeImage } from '../../../services/storeImage';
 import type { PaymentFormValues } from '../upload/paymentForm';
 import type { Screenshot } from '../upload/useScreenshot';
 
 const KEY_PREFIX = 'paymentDraft:';
-
-/** A file in the `durable` area. */
-export interface StoredImage {
-  fileName: string;
-  mimeType: string;
-}
+const FORMAT_VERSION = 1;
 
 export interface PaymentDraft extends Pick<Screenshot, 'receipt' | 'ocrRaw'> {
+  formatVersion: typeof FORMAT_VERSION;
   /** The id of the payment that it becomes. */
   id: string;
   /** Null for an image that was shared while no user was signed in. */
@@ -27,7 +23,7 @@ export interface PaymentDraft extends Pick<Screenshot, 'receipt' | 'ocrRaw'> {
   savedAt: string;
 }
 
-export type DraftContent = Omit<PaymentDraft, 'image' | 'savedAt'> & { image: LocalImage | null };
+export type DraftContent = Omit<PaymentDraft, 'formatVersion' | 'image' | 'savedAt'> & { image: LocalImage | null };
 
 /** The unsubmitted payments on this phone, of every user. */
 export class DraftStore {
@@ -43,9 +39,14 @@ export class DraftStore {
   /** Replaces the draft with the same id. The old image is removed only after the new draft is stored. */
   async saveDraft({ image, ...content }: DraftContent): Promise<void> {
     try {
-      const storedImage = image && (await this.copyImage(image));
+      const storedImage = image && (await storeImage(this.services.files, image));
       const replacedDraft = await this.findDraft(content.id);
-      await this.writeDraft({ ...content, image: storedImage, savedAt: getNow().toISOString() });
+      await this.writeDraft({
+        ...content,
+        formatVersion: FORMAT_VERSION,
+        image: storedImage,
+        savedAt: getNow().toISOString(),
+      });
       await this.removeImage(replacedDraft);
     } catch (error) {
       throw new AppError('storage_failed', `Draft ${content.id} was not stored: ${String(error)}`);
@@ -81,12 +82,6 @@ export class DraftStore {
   private async writeDraft(draft: PaymentDraft): Promise<void> {
     await this.services.keyValueStorage.setItem(KEY_PREFIX + draft.id, JSON.stringify(draft));
     this.store.setState(({ drafts }) => ({ drafts: [...drafts.filter(({ id }) => id !== draft.id), draft] }));
-  }
-
-  private async copyImage({ uri, mimeType }: LocalImage): Promise<StoredImage> {
-    const fileName = `draft-${createUuid()}.${mimeType === 'image/png' ? 'png' : 'jpg'}`;
-    await this.services.files.copyFile(uri, 'durable', fileName);
-    return { fileName, mimeType };
   }
 
   private async removeImage(draft: PaymentDraft | undefined): Promise<void> {

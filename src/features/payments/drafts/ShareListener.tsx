@@ -8,9 +8,10 @@ import { create, useStore } from 'zustand';
 import { type Services, useServices } from '../../../services';
 import { checkImage } from '../../../services/checkImage';
 import { ActiveMembershipContext, selectOrganization, useActiveMembership, useSession } from '../../../session';
-import { Avatar, BottomSheet, ItemRow, useToast } from '../../../ui';
+import { useToast } from '../../../ui';
 import { membershipsQuery } from '../../organizations';
 import type { PaymentDraft } from './DraftStore';
+import { ShareGroupSheet } from './ShareGroupSheet';
 import { getDraftStore, useDraftStore } from './usePaymentDrafts';
 
 /** Outlives the listener, which remounts when the user signs in or opens another organization. */
@@ -68,7 +69,6 @@ export function ShareListener(): ReactElement | null {
 
 /** Opens the share in the active organization, after asking if the user has several. */
 function ShareDestination({ share }: { share: PaymentDraft }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
   const draftStore = useDraftStore();
@@ -86,23 +86,13 @@ function ShareDestination({ share }: { share: PaymentDraft }): ReactElement | nu
   }, [isChosen, draftStore, navigation, toast, share, userId, orgId]);
 
   return isChosen ? null : (
-    <BottomSheet
-      isFlush
-      title={t('payments.share.chooseGroup')}
-      onClose={() => draftStore.deleteDraft(share.id).catch(toast.showError)}
-    >
-      {memberships.map(({ orgId: choiceOrgId, organization }) => (
-        <ItemRow
-          key={choiceOrgId}
-          title={organization.name}
-          subtitle={organization.branch}
-          leading={<Avatar name={organization.name} />}
-          onPress={() => {
-            useShareState.setState({ chosenOrgId: choiceOrgId });
-            void selectOrganization(services, choiceOrgId);
-          }}
-        />
-      ))}
-    </BottomSheet>
+    <ShareGroupSheet
+      memberships={memberships}
+      onSelect={chosenOrgId => {
+        useShareState.setState({ chosenOrgId });
+        void selectOrganization(services, chosenOrgId);
+      }}
+      onDiscard={() => draftStore.deleteDraft(share.id)}
+    />
   );
 }

@@ -1,19 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import QRCode from 'react-native-qrcode-svg';
-import styled, { useTheme } from 'styled-components/native';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { getColor, radii, spacing } from '../../../theme';
-import { Button, Card, Detail, Row, Text, toAmountText, useToast } from '../../../ui';
+import { Button, Card, Detail, QrCode, Row, Text, toAmountText, useToast } from '../../../ui';
 import { createUpiUri } from './upi';
-
-const QR_CODE_SIZE = 148;
 
 /** Payment apps commonly refuse links to personal UPI ids, so the member copies the id or scans the code. */
 export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountPaise: number }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { clipboard } = useServices();
   const { organization } = useActiveMembership();
   const toast = useToast();
@@ -50,22 +44,8 @@ export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountP
       </Card>
       <Card $gap="sm" $align="center">
         <Text variant="label">{t('payments.payNow.scan')}</Text>
-        <QuietZone accessible role="img" aria-label={t('payments.payNow.qrCode')}>
-          <QRCode
-            value={createUpiUri(upiId, organization.name, amountPaise)}
-            size={QR_CODE_SIZE}
-            color={colors.viewerBackground}
-            backgroundColor={colors.onBrand}
-          />
-        </QuietZone>
+        <QrCode value={createUpiUri(upiId, organization.name, amountPaise)} label={t('payments.payNow.qrCode')} />
       </Card>
     </>
   );
 }
-
-// Scanners need dark modules on white in both themes.
-const QuietZone = styled.View`
-  padding: ${spacing.lg}px;
-  border-radius: ${radii.field}px;
-  background-color: ${getColor('onBrand')};
-`;

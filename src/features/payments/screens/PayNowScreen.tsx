@@ -1,26 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import {
-  Button,
-  EmptyState,
-  Header,
-  Notice,
-  QueryView,
-  Screen,
-  SummaryCard,
-  useFormat,
-  usePageItems,
-} from '../../../ui';
+import { Button, EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat } from '../../../ui';
 import { getOrganizationQuery } from '../../organizations';
-import { getPaymentsQuery } from '../api';
+import { UnverifiedNotice } from '../components/UnverifiedNotice';
 import { useOpenDues } from '../openDues';
 import { UpiInstructions } from '../payNow/UpiInstructions';
-import { useWithPendingPayments } from '../pendingPayments';
 
 export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +20,6 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
   const query = useQuery({ ...getOrganizationQuery(orgId), refetchOnMount: 'always' });
   const dues = useOpenDues(userId, { payerUserId: userId, payeeUserId: null });
   const amountPaise = params?.amountPaise ?? (dues && sumBy(dues, due => due.openPaise));
-  const unverifiedPaise = useUnverifiedPaise();
   const openUpload = (): void => navigation.dispatch(StackActions.replace('UploadPayment'));
   return (
     <Screen
@@ -48,9 +36,7 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
                 caption={amountPaise === 0 ? t('payments.payNow.nothingOwed') : undefined}
               />
             )}
-            {unverifiedPaise > 0 && (
-              <Notice tone="info" message={t('payments.payNow.unverified', { amount: formatMoney(unverifiedPaise) })} />
-            )}
+            <UnverifiedNotice direction="to_org" memberUserId={userId} />
             {/* The server reports a change for 7 days. */}
             {upiId && upiIdChangedAt ? (
               <Notice
@@ -77,14 +63,5 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-/** The user's recent payments to the organization that no admin has decided yet, which they must not pay again. */
-function useUnverifiedPaise(): number {
-  const { orgId, userId } = useActiveMembership();
-  const payments = useWithPendingPayments(usePageItems(useInfiniteQuery(getPaymentsQuery(orgId)).data));
-  return sumBy(payments, ({ status, payerUserId, payeeUserId, amountPaise }) =>
-    status === 'submitted' && payerUserId === userId && payeeUserId === null ? amountPaise : 0,
   );
 }

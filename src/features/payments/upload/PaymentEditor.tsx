@@ -4,10 +4,11 @@ import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppError } from '../../../lib/AppError';
 import { useActiveMembership } from '../../../session';
+import { getItemError } from '../../../sync';
 import { DiscardGuard, ErrorNotice, Header, Notice, Screen, ScrollContent } from '../../../ui';
 import { getDueQuery } from '../../dues';
+import { UnverifiedNotice } from '../components/UnverifiedNotice';
 import { DeleteDraftButton, SaveDraftGuard } from '../drafts/DraftControls';
 import { useOpenDues } from '../openDues';
 import { getParties } from '../parties';
@@ -63,7 +64,7 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
   const picker = useScreenshot(source.screenshot, fillFields);
   const { screenshot } = picker;
   const isImageOptional = isAdmin || method === 'cash';
-  const { submit, isBusy, isSaved, error } = useSubmitPayment(source, screenshot, isImageOptional);
+  const { submit, isBusy, isSaved, opensDetail, error } = useSubmitPayment(source, screenshot, isImageOptional);
   const [isDeleted, setIsDeleted] = useState(false);
   const isFinished = isSaved || isDeleted;
   const isDirty = form.formState.isDirty || screenshot !== source.screenshot;
@@ -86,6 +87,9 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
       <ScrollContent>
         <CorrectionNotices source={source} />
         {payoutDue && <PayoutCard due={payoutDue} />}
+        {isPayout && (
+          <UnverifiedNotice direction="from_org" memberUserId={memberUserId} excludedPaymentId={paymentId} />
+        )}
         <ScreenshotCard picker={picker} storedImage={source.storedImage ?? null} isOptional={isImageOptional} />
         <ErrorNotice {...picker.notice} />
         <PaymentWarnings control={control} paymentId={paymentId} screenshot={screenshot} />
@@ -95,9 +99,10 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
         {!isPayout && dues && <SettlementNotice control={control} dues={dues} />}
         <OptionalFields control={control} dues={dues ?? []} />
       </ScrollContent>
-      <DiscardGuard isDirty={isDirty && !canSaveDraft} isSaved={isFinished} />
+      <DiscardGuard isDirty={isDirty && !canSaveDraft} isSaved={isFinished && !opensDetail} />
       <SaveDraftGuard
         isDirty={isDirty && canSaveDraft && !isFinished}
+        isSubmitting={isBusy}
         source={source}
         screenshot={screenshot}
         getValues={form.getValues}
@@ -119,10 +124,9 @@ function getTitle(t: TFunction, { values, editBase, failedItem }: FormSource, us
 /** Why the payment needs correcting: the server's refusal, or the admin's reason. */
 function CorrectionNotices({ source: { failedItem, rejectionReason } }: { source: FormSource }): ReactElement {
   const { t } = useTranslation();
-  const lastError = failedItem?.lastError;
   return (
     <>
-      <ErrorNotice error={lastError && new AppError(lastError.code, '', lastError.details)} />
+      <ErrorNotice error={failedItem && getItemError(failedItem)} />
       {rejectionReason ? <Notice tone="warning" title={t('payments.rejectedTitle')} message={rejectionReason} /> : null}
     </>
   );

@@ -1,7 +1,8 @@
 import type { PaymentDetail, PaymentUpdate, SignedImage } from '../../../api';
 import type { Files } from '../../../services';
 import type { LocalImage } from '../../../services/checkImage';
-import type { PaymentDraft, StoredImage } from '../drafts/DraftStore';
+import type { StoredImage } from '../../../services/storeImage';
+import type { PaymentDraft } from '../drafts/DraftStore';
 import type { PaymentItem } from '../pendingPayments';
 import { type PaymentFormValues, toFormValues } from './paymentForm';
 import { NO_SCREENSHOT, type Screenshot } from './useScreenshot';

@@ -1,3 +1,5 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SubmittedPayment } from '../../../api';
 import { AppError } from '../../../lib/AppError';
@@ -12,17 +14,24 @@ import type { FormSource } from './formSource';
 import { toPaymentFields, type ValidPaymentForm } from './paymentForm';
 import { hasImage, type Screenshot } from './useScreenshot';
 
+interface PaymentSubmission extends Submission<ValidPaymentForm> {
+  /** An admin's entry for another member is replaced by its detail, where they verify it, so the form must not close. */
+  opensDetail: boolean;
+}
+
 export function useSubmitPayment(
   { paymentId, editBase, failedItem }: FormSource,
   screenshot: Screenshot,
   isImageOptional: boolean,
-): Submission<ValidPaymentForm> {
+): PaymentSubmission {
   const { t } = useTranslation();
-  const { orgId, organization, isAdmin } = useActiveMembership();
+  const { orgId, userId, organization, isAdmin } = useActiveMembership();
   const { crashReporter } = useServices();
   const draftStore = useDraftStore();
   const outbox = useOutbox();
   const toast = useToast();
+  const navigation = useNavigation();
+  const [opensDetail, setOpensDetail] = useState(false);
 
   function submitWrite(form: ValidPaymentForm): Promise<WriteOutcome<SubmittedPayment>> {
     const fields = { ...toPaymentFields(form, organization.timeZone), ocrRaw: screenshot.ocrRaw };
@@ -49,7 +58,7 @@ export function useSubmitPayment(
     return t(isAdmin ? 'payments.recorded' : 'payments.submitted');
   }
 
-  return useSubmission(async (form: ValidPaymentForm) => {
+  const submission = useSubmission(async (form: ValidPaymentForm) => {
     if (!isImageOptional && !hasImage(screenshot)) {
       throw new AppError('image_required', 'No screenshot was chosen.');
     }
@@ -57,5 +66,15 @@ export function useSubmitPayment(
     // The payment is saved either way, and a draft that remains has its id, so it cannot become a second payment.
     await draftStore.deleteDraft(paymentId).catch(crashReporter.reportError);
     toast.showSuccess(describeOutcome(outcome));
+    setOpensDetail(outcome.isSynced && form.memberUserId !== userId && !editBase && !failedItem);
   });
+
+  // An effect, because the form's guard blocks leaving until it has rendered as saved.
+  useEffect(() => {
+    if (submission.isSaved && opensDetail && navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('PaymentDetail', { paymentId }));
+    }
+  }, [submission.isSaved, opensDetail, navigation, paymentId]);
+
+  return { ...submission, opensDetail };
 }

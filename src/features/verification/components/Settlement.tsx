@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
+import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '../../../api';
@@ -23,7 +24,7 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
           <ItemRow
             key={share.dueId}
             title={getDueTitle(t, share)}
-            subtitle={getDueDateText(t, format, share)}
+            subtitle={upperFirst(getDueDateText(t, format, share))}
             leading={<IconTile name={CATEGORY_ICONS[share.category]} />}
             amount={format.formatMoney(share.amountPaise)}
             trailing={<Icon name="chevron-right" color="secondaryText" />}

@@ -29,8 +29,8 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
   const openEditor = (): void => navigation.navigate('UploadPayment', { paymentId });
 
   function renderHeaderAction(): ReactNode {
-    const isQueued = query.data?.outboxItem !== undefined && !refusedItem;
-    if (isQueued || (detail?.canEdit && detail.status === 'submitted')) {
+    const isEditable = query.data?.outboxItem !== undefined || (detail?.canEdit && detail.status === 'submitted');
+    if (isEditable && !refusedItem) {
       return <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openEditor} />;
     }
     return query.data && hasReceipt(query.data) && <ShareReceiptButton payment={query.data} />;

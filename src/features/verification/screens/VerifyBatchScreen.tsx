@@ -24,7 +24,8 @@ import {
   usePageItems,
   useToast,
 } from '../../../ui';
-import { getQueueQuery, useVerifyPayments } from '../api';
+import { getQueueQuery } from '../../payments';
+import { useVerifyPayments } from '../api';
 import { BatchRow } from '../components/BatchRow';
 import { getMemberName, getQueueEmptyState } from '../describePayment';
 

@@ -19,8 +19,7 @@ import {
   useDebouncedValue,
   usePageItems,
 } from '../../../ui';
-import { getPaymentQuery } from '../../payments';
-import { getQueueQuery } from '../api';
+import { getPaymentQuery, getQueueQuery } from '../../payments';
 import { DecisionButtons } from '../components/DecisionButtons';
 import { ProofCard } from '../components/ProofCard';
 import { ReviewNotices } from '../components/ReviewNotices';
