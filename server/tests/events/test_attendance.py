@@ -115,3 +115,12 @@ async def test_only_an_admin_reads_the_participation_of_another(admin, member, o
 
     assert (await admin.read(path))["markedCount"] == 0
     assert read_error(await other_member.get(path)) == (404, "not_found")
+
+
+async def test_changed_mark_updates_attended_count(admin, member):
+    event = await create_past_event(admin)
+    await post_marks(admin, event, {admin.user_id: True, member.user_id: True})
+
+    detail = read_body(await post_marks(admin, event, {member.user_id: False}))
+
+    assert detail["attendedCount"] == 1

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -18,6 +19,7 @@ IDLE_TIMEOUT = timedelta(days=30)
 LAST_USE_PRECISION = timedelta(hours=1)
 ALGORITHM = "HS256"
 AUDIENCE = "session"
+MAX_CACHED_TOKEN_COUNT = 4096
 
 SELECT_SESSION = select(LoginSession.user_id, LoginSession.last_used_at).where(LoginSession.id == bindparam("id"))
 
@@ -42,12 +44,19 @@ async def start_session(
     return jwt.encode(claims, load_token_key(settings), ALGORITHM)
 
 
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def _decode_session_id(secret_key: str, token: str) -> UUID:
+    """A session token has no expiry claim, so its check never changes. A refusal is not cached."""
+    claims = jwt.decode(token, jwt.Key.load(secret_key, ALGORITHM), [ALGORITHM], audience=AUDIENCE)
+    return UUID(claims["sid"])
+
+
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
     try:
-        claims = jwt.decode(token, load_token_key(settings), [ALGORITHM], audience=AUDIENCE)
+        session_id = _decode_session_id(settings.secret_key.get_secret_value(), token)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("session_expired", "The bearer token is missing or invalid.") from error
-    session_id, now = UUID(claims["sid"]), get_now()
+    now = get_now()
     row = (await session.execute(SELECT_SESSION, {"id": session_id})).first()
     if row is None or now - row.last_used_at > IDLE_TIMEOUT:
         raise UnauthorizedError("session_expired", "The session of the bearer token has ended.")

@@ -6,7 +6,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, Select, tuple_
+from sqlalchemy import ColumnElement, Integer, Label, Result, Select, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import SQLColumnExpression
 
@@ -45,6 +45,17 @@ class SortKey:
             raise InvalidInputError("invalid_input", "cursor is not a nextCursor of this list.") from error
 
 
+def to_constant(row_count: int) -> ColumnElement[int]:
+    """Write a LIMIT into the SQL text. With a parameter, PostgreSQL plans the statement again on every execution."""
+    return literal_column(f"{row_count:d}", Integer)
+
+
+def parse_rows(result: Result[*tuple[Any, ...]], item_type: type[Item]) -> list[Item]:
+    """Validate dictionaries: on a `Row`, the lookup of each camelCase alias raises and catches an exception."""
+    names = list(result.keys())
+    return [item_type.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -61,7 +72,7 @@ async def fetch_page(
         statement = statement.where(key < boundary if is_descending else key > boundary)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_key.columns]
     result = await session.execute(
-        statement.add_columns(*sort_key.labels).order_by(*ordering).limit(query.limit + 1), parameters
+        statement.add_columns(*sort_key.labels).order_by(*ordering).limit(to_constant(query.limit + 1)), parameters
     )
     names, rows = list(result.keys()), result.all()
 

@@ -1,12 +1,14 @@
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.core.pagination import parse_rows, to_constant
 from mandali.dashboard.schemas import AdminDashboard, Dashboard
 from mandali.events.models import Event, EventStatus
 from mandali.events.queries import IS_PUBLIC, list_events
 from mandali.events.schemas import EventQuery
 from mandali.ledger.allocation import SETTLEMENT_ORDER
 from mandali.ledger.due_queries import SELECT_DUE_SUMMARIES
+from mandali.ledger.due_schemas import DueSummary
 from mandali.ledger.models import IS_OPEN, Due
 from mandali.ledger.payment_queries import list_payments
 from mandali.ledger.payment_schemas import PaymentQuery
@@ -21,7 +23,7 @@ TODAY_EVENT_COUNT = 10
 SELECT_NEXT_DUE = (
     SELECT_DUE_SUMMARIES.where(Due.org_id == bindparam("org_id"), Due.debtor_user_id == bindparam("user_id"), IS_OPEN)
     .order_by(*SETTLEMENT_ORDER)
-    .limit(1)
+    .limit(to_constant(1))
 )
 SELECT_ADMIN_COUNTS = select(
     func.count().filter(IS_ACTIVE).label("active_member_count"),
@@ -41,7 +43,7 @@ async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:
     today_events = await list_events(session, actor, EventQuery(view="today", limit=TODAY_EVENT_COUNT))
     return Dashboard(
         **dict(totals),
-        next_due=next_due.first(),
+        next_due=next(iter(parse_rows(next_due, DueSummary)), None),
         recent_payments=recent_payments.items,
         today_events=today_events.items,
         admin=await _get_admin_dashboard(session, actor) if actor.is_admin else None,

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, LargeBinary
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, LargeBinary, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mandali.core.clock import get_now
@@ -53,6 +53,9 @@ class Event(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     # Null until the first edit, which therefore wins even if it was queued before the create reached the server.
     edited_at: Mapped[datetime | None]
+    # Written only by the trigger `count_attendance`, so a loaded instance may hold old values.
+    going_count: Mapped[int] = mapped_column(server_default="0")
+    attended_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class Attendance(Base):
@@ -63,6 +66,7 @@ class Attendance(Base):
         ForeignKeyConstraint(["org_id", "event_id"], ["events.org_id", "events.id"]),
         reference_member("user_id"),
         Index(None, "org_id", "user_id"),
+        Index("ix_attendance_going", "org_id", "event_id", "responded_at", "user_id", postgresql_where=text("joined")),
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), primary_key=True)

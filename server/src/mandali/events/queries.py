@@ -5,11 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, case, false, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from mandali.core.clock import get_day_start, get_now, get_today
 from mandali.core.errors import NotFoundError
-from mandali.core.pagination import Page, SortKey, fetch_page
+from mandali.core.pagination import Page, SortKey, fetch_page, parse_rows, to_constant
 from mandali.events.models import PRIVATE_STATUSES, Attendance, Event, EventStatus
 from mandali.events.schemas import Attendee, EventDetail, EventQuery, EventSummary, EventView
 from mandali.organizations.access import Actor
@@ -20,10 +19,10 @@ GOING_NAME_COUNT = 3
 BY_START_TIME = SortKey(tuple[datetime, UUID], Event.starts_at, Event.id)
 IS_PUBLIC = Event.status.not_in(PRIVATE_STATUSES)
 IS_OF_EVENT = and_(Attendance.org_id == Event.org_id, Attendance.event_id == Event.id)
+IS_OWN = and_(IS_OF_EVENT, Attendance.user_id == bindparam("viewer_id"))
 HAS_COMPLETED = and_(Event.status == EventStatus.SCHEDULED, Event.ends_at <= bindparam("now", callable_=get_now))
 ATTENDEE_NAME = select_member_name(Attendance.org_id, Attendance.user_id).label("name")
 
-OwnAttendance = aliased(Attendance)
 SELECT_EVENT_SUMMARIES = select(
     Event.id,
     Event.title,
@@ -37,27 +36,20 @@ SELECT_EVENT_SUMMARIES = select(
     Event.decided_by,
     Event.reason,
     func.coalesce(Event.edited_at, Event.created_at).label("updated_at"),
-    select(func.count()).where(IS_OF_EVENT, Attendance.joined).correlate(Event).label("going_count"),
-    select(func.count()).where(IS_OF_EVENT, Attendance.attended.is_(True)).correlate(Event).label("attended_count"),
+    Event.going_count,
+    Event.attended_count,
     func.array(
         select(ATTENDEE_NAME)
         .select_from(Attendance)
         .where(IS_OF_EVENT, Attendance.joined)
         .order_by(Attendance.responded_at, Attendance.user_id)
-        .limit(GOING_NAME_COUNT)
+        .limit(to_constant(GOING_NAME_COUNT))
         .correlate(Event)
         .scalar_subquery()
     ).label("going_names"),
-    func.coalesce(OwnAttendance.joined, false()).label("joined"),
-    OwnAttendance.attended,
-).outerjoin_from(
-    Event,
-    OwnAttendance,
-    and_(
-        OwnAttendance.org_id == Event.org_id,
-        OwnAttendance.event_id == Event.id,
-        OwnAttendance.user_id == bindparam("viewer_id"),
-    ),
+    # Subqueries run only for the rows of the page; a join may run for every event before the sort.
+    func.coalesce(select(Attendance.joined).where(IS_OWN).correlate(Event).scalar_subquery(), false()).label("joined"),
+    select(Attendance.attended).where(IS_OWN).correlate(Event).label("attended"),
 )
 
 
@@ -66,11 +58,12 @@ async def list_events(session: AsyncSession, actor: Actor, query: EventQuery) ->
     is_descending = query.view in (None, "history")
     return await fetch_page(
         session,
-        statement.params(viewer_id=actor.user_id),
+        statement,
         EventSummary,
         BY_START_TIME,
         query,
         is_descending=is_descending,
+        parameters={"viewer_id": actor.user_id},
     )
 
 
@@ -85,7 +78,7 @@ async def get_event_detail(session: AsyncSession, actor: Actor, event_id: UUID) 
         .where(or_(Attendance.joined, Attendance.attended.is_not(None)))
         .order_by(ATTENDEE_NAME, Attendance.user_id)
     )
-    return EventDetail(**summary, attendees=[Attendee.model_validate(row) for row in attendees])
+    return EventDetail(**summary, attendees=parse_rows(attendees, Attendee))
 
 
 async def get_readable_event(session: AsyncSession, actor: Actor, event_id: UUID) -> Event:

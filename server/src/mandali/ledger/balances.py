@@ -105,7 +105,7 @@ async def get_balances(session: AsyncSession, actor: Actor, query: BalancesQuery
     return Balances(
         **dict(await get_member_totals(session, actor.org_id, user_id)),
         withdrawable_paise=(await get_savings(session, actor.org_id, user_id)).withdrawable_paise,
-        counterparties=counterparties.all(),
+        counterparties=[row._asdict() for row in counterparties],
     )
 
 

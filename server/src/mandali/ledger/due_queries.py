@@ -45,7 +45,7 @@ async def load_due(session: AsyncSession, actor: Actor, due_id: UUID) -> Due:
 
 async def summarize_due(session: AsyncSession, due: Due) -> DueSummary:
     result = await session.execute(SELECT_DUE_SUMMARY, {"org_id": due.org_id, "record_id": due.id})
-    return DueSummary.model_validate(result.one())
+    return DueSummary.model_validate(result.one()._asdict())
 
 
 async def list_dues(session: AsyncSession, actor: Actor, query: DueQuery) -> Page[DueSummary]:

@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, FromClause, and_, bindparam, case, func, literal_column, or_, select, true
+from sqlalchemy import ColumnElement, FromClause, and_, bindparam, case, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.core.pagination import to_constant
 from mandali.ledger.models import PAYMENTS, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.ledger.payment_schemas import DuplicateReason
@@ -61,7 +62,7 @@ def _list_matches(subject: FromClause) -> list[tuple[DuplicateReason, ColumnElem
 def _has_duplicate(subject: FromClause) -> ColumnElement[bool]:
     # Scalar subqueries, since PostgreSQL may answer a correlated EXISTS by hashing the whole table.
     lookups = (
-        select(true()).select_from(OTHER).where(match).limit(literal_column("1")).correlate(subject).scalar_subquery()
+        select(true()).select_from(OTHER).where(match).limit(to_constant(1)).correlate(subject).scalar_subquery()
         for _, match in _list_matches(subject)
     )
     return func.coalesce(*lookups, False)

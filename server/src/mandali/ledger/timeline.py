@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.models import AuditEntry
+from mandali.core.pagination import parse_rows, to_constant
 from mandali.core.schemas import ApiModel
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.organizations.directory import select_member_name
@@ -21,7 +22,7 @@ SELECT_TIMELINE = (
     # Clients choose ids, so a record of another kind can have the same one.
     .where(bindparam("resource") == AUDITED_RESOURCE)
     .order_by(AuditEntry.created_at.desc(), AuditEntry.id.desc())
-    .limit(MAX_TIMELINE_LENGTH)
+    .limit(to_constant(MAX_TIMELINE_LENGTH))
 )
 
 
@@ -39,4 +40,4 @@ async def list_timeline(
     session: AsyncSession, org_id: UUID, resource: Literal["payment", "due", "due_batch"], record_id: UUID
 ) -> list[TimelineEntry]:
     rows = await session.execute(SELECT_TIMELINE, {"org_id": org_id, "resource": resource, "record_id": record_id})
-    return [TimelineEntry.model_validate(row) for row in rows]
+    return parse_rows(rows, TimelineEntry)

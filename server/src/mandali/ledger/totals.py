@@ -134,7 +134,7 @@ SELECT_COLLECTIONS = select(
 
 async def get_member_totals(session: AsyncSession, org_id: UUID, user_id: UUID) -> MemberTotals:
     result = await session.execute(SELECT_MEMBER_TOTALS, {"org_id": org_id, "user_id": user_id})
-    return MemberTotals.model_validate(result.one())
+    return MemberTotals.model_validate(result.one()._asdict())
 
 
 async def get_group_totals(session: AsyncSession, organization: Organization) -> GroupTotals:

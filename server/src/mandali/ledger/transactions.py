@@ -59,7 +59,7 @@ async def get_transaction_totals(session: AsyncSession, actor: Actor, query: Tra
             func.count().label("transaction_count"),
         ).where(*_list_conditions(actor, viewer_id, query))
     )
-    return TransactionTotals.model_validate(result.one())
+    return TransactionTotals.model_validate(result.one()._asdict())
 
 
 async def _resolve_viewer_id(session: AsyncSession, actor: Actor, query: TransactionFilter) -> UUID | None:

@@ -15,6 +15,12 @@ SELECT_ACCESS = (
     .join(Organization, Organization.id == Membership.org_id)
     .where(Membership.org_id == bindparam("org_id"), Membership.user_id == bindparam("user_id"))
 )
+LOCK_ORGANIZATION = (
+    select(Organization)
+    .where(Organization.id == bindparam("org_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -49,4 +55,4 @@ def require_admin(actor: Actor) -> None:
 
 async def lock_organization(session: AsyncSession, org_id: UUID) -> Organization:
     """Serialize the writes that touch money, a plan limit or the admin count. Call it before reading that state."""
-    return await session.get_one(Organization, org_id, with_for_update={"key_share": True}, populate_existing=True)
+    return (await session.scalars(LOCK_ORGANIZATION, {"org_id": org_id})).one()

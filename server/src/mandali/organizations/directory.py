@@ -10,6 +10,7 @@ from sqlalchemy.sql.expression import SQLColumnExpression
 
 from mandali.accounts.models import User
 from mandali.core.errors import NotFoundError
+from mandali.core.pagination import parse_rows
 from mandali.core.settings import Settings
 from mandali.media.signed_urls import sign_image
 from mandali.organizations.models import Membership, MembershipStatus, Role
@@ -50,7 +51,7 @@ async def get_directory(session: AsyncSession, org_id: UUID) -> Directory:
     rows = await session.execute(
         SELECT_DIRECTORY_ENTRIES.where(Membership.org_id == org_id, HAS_JOINED).order_by(func.lower(MEMBER_NAME))
     )
-    return Directory(items=[DirectoryEntry.model_validate(row) for row in rows])
+    return Directory(items=parse_rows(rows, DirectoryEntry))
 
 
 def sign_photos(settings: Settings, entries: Iterable[DirectoryEntry]) -> None:
