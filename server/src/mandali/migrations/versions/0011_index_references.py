@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0010"
-down_revision = "0009"
+revision = "0011"
+down_revision = "0010"
 
 REQUIRED_REFERENCES = [("payments", "submitted_by"), ("payments", "member_user_id"), ("dues", "created_by")]
 OPTIONAL_REFERENCES = [("payments", "counterparty_user_id"), ("payments", "verified_by"), ("payments", "image_key")]
