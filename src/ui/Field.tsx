@@ -5,6 +5,7 @@ import { getColor, radii, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { Column, Row } from './layout';
 
 const MIN_PAIR_WIDTH = 350;
@@ -17,6 +18,7 @@ export interface FieldProps {
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, error, hint, children }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <Body>
       <Text variant="label">{label}</Text>

@@ -5,6 +5,7 @@ import { LinkButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Column } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 import { useErrorText } from './useErrorText';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -31,6 +32,7 @@ interface NoticeProps {
 
 export function Notice({ tone, message, title, icon = TONE_ICONS[tone], action }: NoticeProps): ReactElement {
   const { foreground, tint } = toneColorNames[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Body $tint={tint} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
       <Icon name={icon} size={20} color={foreground} />

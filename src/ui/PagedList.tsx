@@ -6,6 +6,7 @@ import { getColor, radii, sizes, spacing } from '../theme';
 import { MissingData, type QueryState, StaleDataNotice } from './QueryView';
 import { useBottomInset, useRefreshControl } from './Screen';
 import { Text } from './Text';
+import { Scroller } from './Scroller';
 import { EmptyState, type EmptyStateProps, Skeleton } from './states';
 
 interface ListQuery extends QueryState {
@@ -71,7 +72,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         </Gutter>
       }
       contentContainerStyle={{ paddingBottom }}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={Scroller}
       // By default the list scrolls to keep the old first row in place, which hides a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(query.refetch)}

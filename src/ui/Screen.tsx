@@ -3,14 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useIsConnected } from '../lib/useIsConnected';
 import { getColor, radii, shadows, sizes, spacing } from '../theme';
 import { Button, type ButtonProps, IconButton } from './Button';
+import { FooterHeightContext, Scroller } from './Scroller';
 import { Text } from './Text';
 import { Column, Row } from './layout';
+
+const GROWING_CONTENT = { flexGrow: 1 };
 
 interface ScreenProps {
   header?: ReactNode;
@@ -21,13 +24,23 @@ interface ScreenProps {
 
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Background behavior="padding" keyboardVerticalOffset={footer ? -insets.bottom : 0}>
-      <Column $fill style={{ paddingTop: insets.top }}>
-        {header}
+    <Background style={{ paddingTop: insets.top }}>
+      {header}
+      <FooterHeightContext value={footer ? footerHeight - insets.bottom : 0}>
         <Column $fill>{children}</Column>
-        {footer ? <Footer style={{ paddingBottom: insets.bottom + spacing.md }}>{footer}</Footer> : null}
-      </Column>
+      </FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <Footer
+            style={{ paddingBottom: insets.bottom + spacing.md }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </Footer>
+        </KeyboardStickyView>
+      ) : null}
     </Background>
   );
 }
@@ -102,7 +115,7 @@ interface ScrollContentProps {
 export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactElement {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
-    <Scroller keyboardShouldPersistTaps="handled" refreshControl={useRefreshControl(onRefresh)}>
+    <Scroller contentContainerStyle={GROWING_CONTENT} refreshControl={useRefreshControl(onRefresh)}>
       <Content style={{ paddingBottom }}>{children}</Content>
     </Scroller>
   );
@@ -117,7 +130,7 @@ export function FloatingButton(props: ButtonProps): ReactElement {
   );
 }
 
-const Background = styled(KeyboardAvoidingView)`
+const Background = styled.View`
   flex: 1;
   background-color: ${getColor('background')};
 `;
@@ -137,10 +150,6 @@ const HeaderSide = styled(Row)`
   gap: ${spacing.sm}px;
 `;
 
-const Scroller = styled.ScrollView.attrs({ contentContainerStyle: { flexGrow: 1 } })`
-  flex: 1;
-`;
-
 const Content = styled.View`
   flex-grow: 1;
   padding: ${spacing.xs}px ${spacing.lg}px;
@@ -149,6 +158,7 @@ const Content = styled.View`
 
 const Footer = styled.View`
   padding: ${spacing.md}px ${spacing.lg}px 0px;
+  background-color: ${getColor('background')};
   gap: ${spacing.sm}px;
 `;
 
