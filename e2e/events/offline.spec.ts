@@ -74,7 +74,7 @@ test('an offline edit that loses to an approval is explained', async ({ openPhon
   await expect(phone.getHeading('Picnic')).toBeVisible();
 });
 
-test('an offline mark that loses to a newer one is explained, and the others are saved', async ({ openPhone }) => {
+test('an offline mark that loses to a newer one is explained, also after a restart', async ({ openPhone }) => {
   const group = await createGroup();
   const member = await addMember(group);
   const { id } = await createEvent(group, group.admin, 'Monthly meeting', getEventTimes(-0.5));
@@ -89,7 +89,51 @@ test('an offline mark that loses to a newer one is explained, and the others are
   const body = { updatedAt: new Date().toISOString(), marks: [{ userId: member.id, attended: false }] };
   await callApi(group.admin, 'POST', `/orgs/${group.id}/events/${id}/attendance`, body);
   await phone.setAirplaneMode(false);
+  await phone.waitForCache('supersededMarks');
+  await phone.restart();
+  await openEvent(phone, 'Monthly meeting');
 
   await expect(phone.getText(/^Attendance for Sunita Devi was marked again/)).toBeVisible();
   expect(await listEvents(group)).toMatchObject([{ attendedCount: 1, attended: true }]);
+});
+
+test('the correction of a refused create replaces the edit that is queued behind it', async ({ openPhone }) => {
+  const group = await createGroup();
+  const phone = await openPhone(group.admin, group.id);
+  await goOffline(phone);
+  await phone.openTab('Events');
+  await phone.tap('New event');
+  await phone.getField('Title').fill('Picnic');
+  await phone.tap('Create event');
+  await phone.tap('Edit');
+  await phone.getField('Place (optional)').fill('Riverside');
+  await phone.tap('Save changes');
+  await expect(phone.getText('Riverside')).toBeVisible();
+  // Fills the free plan's month.
+  await Promise.all(Array.from({ length: 10 }, () => createEvent(group, group.admin, 'Meeting')));
+  await phone.setAirplaneMode(false);
+
+  await phone.tap('Review or discard it');
+  await phone.tap('Edit');
+  await phone.pickDate('Start date', '2099-01-14');
+  await phone.tap('Save changes');
+
+  await expect(phone.getHeading('Everything is synced')).toBeVisible();
+  expect((await listEvents(group))[0]).toMatchObject({ place: 'Riverside', startsAt: expect.stringMatching(/^2099/) });
+});
+
+test('a member who joined can leave offline', async ({ openPhone }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  const { id } = await createEvent(group, group.admin, 'Picnic');
+  await callApi(member, 'POST', `/orgs/${group.id}/events/${id}/join`, {});
+  const phone = await openPhone(member, group.id);
+  await goOffline(phone);
+  await openEvent(phone, 'Picnic');
+
+  await phone.tap('Leave Picnic');
+  await expect(phone.getButton('Join Picnic')).toBeVisible();
+  await phone.setAirplaneMode(false);
+
+  await expect.poll(() => listEvents(group)).toMatchObject([{ goingCount: 0 }]);
 });

@@ -52,3 +52,22 @@ test('events of an admin', async ({ openPhone, capture, t }) => {
   await phone.tap(t('events.joinTitled', { title: 'Monthly meeting' }));
   await capture(phone, 'events-offline');
 });
+
+test('a refused event', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  await Promise.all(Array.from({ length: 10 }, () => createEvent(group, group.admin, 'Meeting')));
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.Events'));
+  await phone.tap(t('events.newEvent'));
+  await phone.setAirplaneMode(true);
+  await phone.getField(t('events.form.title')).fill('Picnic');
+  await phone.tap(t('events.form.submit.create'));
+  await phone.getHeading('Picnic').waitFor();
+  await phone.setAirplaneMode(false);
+  await phone.getButton(t('events.conflict.review')).waitFor();
+  await capture(phone, 'event-refused');
+  await phone.tap(t('events.conflict.review'));
+  await capture(phone, 'unsynced-refused');
+  await phone.tap(t('common.discard'));
+  await capture(phone, 'unsynced-discard');
+});

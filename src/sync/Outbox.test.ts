@@ -92,6 +92,18 @@ test('a correction takes the position of the refused item', async () => {
   expect(phone.storedIds).toEqual(['corrected', 'edit']);
 });
 
+test('a correction deletes the items that it makes obsolete', async () => {
+  phone.server.faults = ['refusal'];
+  await phone.enqueue('create', { recordId: 'event' });
+  await settle(phone.enqueue('edit', { recordId: 'event' }));
+  const [replacedItemId, ...obsoleteItemIds] = phone.items.map(item => item.id);
+
+  await settle(phone.enqueue('corrected', { recordId: 'event', replacedItemId, obsoleteItemIds }));
+  await settle(phone.restart());
+
+  expect(phone.storedIds).toEqual(['corrected']);
+});
+
 test('an item that may be on the server cannot be discarded', async () => {
   phone.setOnline(false);
   await phone.enqueue('payment');

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand';
@@ -6,7 +7,7 @@ import { AppError, getErrorCode } from '../lib/AppError';
 import { getNow } from '../lib/serverClock';
 import type { FormFile } from '../services';
 import { getRetryDelay } from './backoff';
-import { type AttachedImage, type Operation, OUTBOX_FORMAT_VERSION, type OutboxItem } from './operations';
+import { type Operation, OUTBOX_FORMAT_VERSION, type OutboxItem, type Write, type WriteOutcome } from './operations';
 import {
   deleteImage,
   deleteItem,
@@ -16,6 +17,7 @@ import {
   saveImage,
   saveItem,
 } from './outboxStorage';
+import { findSendableItem } from './sendOrder';
 
 const FIRST_ATTEMPT_TIMEOUT_MS = 3000;
 
@@ -27,20 +29,9 @@ export interface OutboxOptions {
   canSend(): boolean;
   uploadImage(file: FormFile, orgId: string | null): Promise<string>;
   /** Resolves when the cached queries include the write. */
-  onSynced(item: OutboxItem, operation: Operation): Promise<void>;
+  onSynced(item: OutboxItem, operation: Operation, result: unknown): Promise<void>;
   onError(error: unknown): void;
 }
-
-export interface Write<Payload> {
-  orgId: string | null;
-  recordId: string;
-  payload: Payload;
-  image?: AttachedImage;
-  /** The id of a failed item that this write corrects. */
-  replacedItemId?: string;
-}
-
-export type WriteOutcome<Result> = { isSynced: true; result: Result } | { isSynced: false };
 
 type Attempt = { result: unknown } | { refusal: AppError } | null;
 
@@ -142,12 +133,19 @@ export class Outbox {
         createdAt: getNow().toISOString(),
       });
       if (replacedItem) {
-        await deleteImage(this.options.storage, replacedItem).catch(this.options.onError);
+        await this.cleanUpCorrection(replacedItem, write.obsoleteItemIds ?? []).catch(this.options.onError);
       }
       return item;
     } catch (error) {
       throw new AppError('storage_failed', `Operation ${operation.name} was not stored: ${String(error)}`);
     }
+  }
+
+  private async cleanUpCorrection(replacedItem: OutboxItem, obsoleteItemIds: string[]): Promise<void> {
+    const [obsoleteItems, items] = partition(this.store.getState().items, ({ id }) => obsoleteItemIds.includes(id));
+    this.store.setState({ items });
+    await Promise.all(obsoleteItems.map(item => deleteItem(this.options.storage, item)));
+    await Promise.all([replacedItem, ...obsoleteItems].map(item => deleteImage(this.options.storage, item)));
   }
 
   private waitForAttempt(itemId: string): Promise<Attempt> {
@@ -175,14 +173,10 @@ export class Outbox {
     this.isSending = false;
   }
 
-  /** A failed or waiting item holds back the later items of its own record only. */
   private findNextItem(): OutboxItem | undefined {
-    const blockedRecordIds = new Set<string>();
-    return this.store.getState().items.find(item => {
-      const isReady = !item.isFailed && !this.retryTimers.has(item.id) && !blockedRecordIds.has(item.recordId);
-      blockedRecordIds.add(item.recordId);
-      return isReady && this.canSend();
-    });
+    const isAwaitingRetry = ({ id }: OutboxItem): boolean => this.retryTimers.has(id);
+    const { items } = this.store.getState();
+    return this.canSend() ? findSendableItem(items, this.options.operations, isAwaitingRetry) : undefined;
   }
 
   private async attemptItem(item: OutboxItem): Promise<Attempt> {
@@ -194,7 +188,7 @@ export class Outbox {
       const imageKey = await this.uploadItemImage(item);
       this.checkCanSend();
       const result = await operation.send(item.payload, imageKey);
-      await this.completeItem(item, operation);
+      await this.completeItem(item, operation, result);
       return { result };
     } catch (error) {
       return this.recordFailure(this.findItem(item.id) ?? item, error);
@@ -214,14 +208,14 @@ export class Outbox {
     return uploadedKey;
   }
 
-  private async completeItem(item: OutboxItem, operation: Operation): Promise<void> {
+  private async completeItem(item: OutboxItem, operation: Operation, result: unknown): Promise<void> {
     await deleteItem(this.options.storage, item);
     this.store.setState(({ items, syncedItems }) => ({
       items: items.filter(({ id }) => id !== item.id),
       syncedItems: [...syncedItems, item],
     }));
     this.options
-      .onSynced(item, operation)
+      .onSynced(item, operation, result)
       .then(() => {
         this.store.setState(({ syncedItems }) => ({ syncedItems: syncedItems.filter(({ id }) => id !== item.id) }));
         return deleteImage(this.options.storage, item);

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { AppError } from '../lib/AppError';
 import type { Navigation } from '../lib/routes';
@@ -36,13 +37,30 @@ export interface OutboxItem<Payload = unknown> {
   createdAt: string;
 }
 
+export interface Write<Payload> {
+  orgId: string | null;
+  recordId: string;
+  payload: Payload;
+  image?: AttachedImage;
+  /** The id of a failed item that this write corrects. */
+  replacedItemId?: string;
+  /** Items that the failed item holds back, and that would overwrite this correction. They are deleted with it. */
+  obsoleteItemIds?: string[];
+}
+
+export type WriteOutcome<Result> = { isSynced: true; result: Result } | { isSynced: false };
+
 /** A write that is allowed offline. `name` and the payload's shape are stored on phones, so they must stay readable. */
 export interface Operation<Payload = unknown, Result = unknown> {
   name: string;
   /** The cached queries that the write makes stale. */
   resources: Resource[];
+  /** Which later items of its record a refused item holds back: all, by default, or those of this operation. */
+  refusalScope?: 'record' | 'operation';
   /** Makes exactly one idempotent request. */
   send(payload: Payload, imageKey: string | null): Promise<Result>;
+  /** Caches what only the write's response reports. */
+  cacheResult?(queryClient: QueryClient, payload: Payload, result: Result): void;
   /** Names the write in the user's language, for the list of unsynced items. */
   describe(payload: Payload, t: TFunction): { title: string; amountPaise?: number };
   /** Opens the form in which the user corrects a refused item. */

@@ -30,8 +30,9 @@ export async function startSync(
     storage: services,
     uploadImage,
     canSend: () => onlineManager.isOnline() && useSession.getState().token === token,
-    async onSynced({ orgId }, { resources }) {
-      await Promise.all(resources.map(resource => invalidateChange({ orgId, resource })));
+    async onSynced({ orgId, payload }, operation, result) {
+      operation.cacheResult?.(queryClient, payload, result);
+      await Promise.all(operation.resources.map(resource => invalidateChange({ orgId, resource })));
     },
     onError: reportError,
   });

@@ -13,7 +13,7 @@ export { EventRow } from './components/EventRow';
 export { ParticipationRow } from './components/ParticipationRow';
 export type { ListedEvent } from './mergeWrites';
 export { markAttendanceOperation } from './operations';
-export { useEvent, useTodayEvents } from './useEvents';
+export { useAttendanceMarks, useEvent, useTodayEvents } from './useEvents';
 
 export const eventsFeature: Feature = {
   screens: {

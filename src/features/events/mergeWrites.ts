@@ -11,7 +11,7 @@ const GOING_NAME_COUNT = 3;
 export interface ListedEvent extends EventSummary {
   /** Absent when only the event's row in a list is cached. */
   attendees?: Attendee[];
-  /** The event's oldest write that the cached data lacks. A refused write holds back later ones, so it is the oldest. */
+  /** The event's oldest refused write, or else its oldest write that the cached data lacks. */
   outboxItem?: OutboxItem;
 }
 
@@ -36,7 +36,10 @@ export interface MergeContext {
  */
 export function mergeWrites(events: ListedEvent[], writes: EventWrites, context: MergeContext): ListedEvent[] {
   const { creates, edits, replies, attendanceUpdates } = writes;
-  const allItems = sortBy([...creates, ...edits, ...replies, ...attendanceUpdates], item => item.sequence);
+  const allItems = sortBy(
+    [...creates, ...edits, ...replies, ...attendanceUpdates],
+    [item => !item.isFailed, 'sequence'],
+  );
   const createdEvents = creates.map(item => toCreatedEvent(item, context));
   return uniqBy([...events, ...createdEvents], event => event.id).map(storedEvent => {
     const isApplicable = (item: OutboxItem): boolean => item.recordId === storedEvent.id && !item.isFailed;

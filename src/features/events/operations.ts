@@ -4,6 +4,7 @@ import {
   createEvent,
   editEvent,
   type EventCreate,
+  type EventDetail,
   type EventEdit,
   joinEvent,
   leaveEvent,
@@ -11,6 +12,7 @@ import {
   readData,
 } from '../../api';
 import type { Operation } from '../../sync';
+import { getEventQuery } from './api';
 import { setSupersededMarks } from './supersededMarks';
 
 // Every write's `recordId` is the event's id, so that it is sent after a queued create of that event.
@@ -39,10 +41,13 @@ export interface AttendancePayload extends Pick<ReplyPayload, 'orgId' | 'eventId
   body: AttendanceUpdate;
 }
 
-export const createEventOperation: Operation<CreatePayload> = {
+export const createEventOperation: Operation<CreatePayload, EventDetail> = {
   name: 'event.create',
   resources: ['event'],
   send: ({ orgId, body }) => readData(createEvent({ path: { orgId }, body })),
+  // The open detail screen would otherwise have no event between the queued create and its first fetch.
+  cacheResult: (queryClient, { orgId }, event) =>
+    queryClient.setQueryData(getEventQuery(orgId, event.id).queryKey, event),
   describe: ({ body }, t) => ({ title: t('events.unsynced.create', { title: body.title }) }),
   openEditor: (navigation, item) => navigation.navigate('EventForm', { eventId: item.recordId }),
 };
@@ -50,6 +55,7 @@ export const createEventOperation: Operation<CreatePayload> = {
 export const editEventOperation: Operation<EditPayload> = {
   name: 'event.edit',
   resources: ['event'],
+  refusalScope: 'operation',
   send: ({ orgId, eventId, body }) => readData(editEvent({ path: { orgId, id: eventId }, body })),
   describe: ({ body }, t) => ({ title: t('events.unsynced.edit', { title: body.title }) }),
   openEditor: (navigation, item) => navigation.navigate('EventForm', { eventId: item.recordId }),
@@ -58,6 +64,7 @@ export const editEventOperation: Operation<EditPayload> = {
 export const replyToEventOperation: Operation<ReplyPayload> = {
   name: 'event.reply',
   resources: ['event'],
+  refusalScope: 'operation',
   send: ({ orgId, eventId, joined, updatedAt }) =>
     readData((joined ? joinEvent : leaveEvent)({ path: { orgId, id: eventId }, body: { updatedAt } })),
   describe: ({ title, joined }, t) => ({ title: t(joined ? 'events.joinTitled' : 'events.leaveTitled', { title }) }),
@@ -66,12 +73,12 @@ export const replyToEventOperation: Operation<ReplyPayload> = {
 export const markAttendanceOperation: Operation<AttendancePayload, AttendanceResult> = {
   name: 'event.attendance',
   resources: ['event'],
-  async send({ orgId, eventId, body }) {
-    const result = await readData(markAttendance({ path: { orgId, id: eventId }, body }));
-    if (result.supersededUserIds.length > 0) {
-      setSupersededMarks(eventId, result.supersededUserIds);
+  refusalScope: 'operation',
+  send: ({ orgId, eventId, body }) => readData(markAttendance({ path: { orgId, id: eventId }, body })),
+  cacheResult(queryClient, { orgId, eventId }, { supersededUserIds }) {
+    if (supersededUserIds.length > 0) {
+      setSupersededMarks(queryClient, orgId, eventId, supersededUserIds);
     }
-    return result;
   },
   describe: ({ title }, t) => ({ title: t('events.unsynced.attendance', { title }) }),
 };

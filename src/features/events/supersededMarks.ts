@@ -1,8 +1,12 @@
-import { create } from 'zustand';
+import { type QueryClient, queryOptions, skipToken } from '@tanstack/react-query';
 
-/** By event id, the members whose attendance mark from this phone lost to a newer one. */
-export const useSupersededMarks = create<Record<string, string[] | undefined>>(() => ({}));
+/**
+ * The members whose attendance mark from this phone lost to a newer one. Only the write's response reports them, so
+ * the query is never fetched. In the cache they survive a restart, and are cleared with the user's other data.
+ */
+export const getSupersededMarksQuery = (orgId: string, eventId: string) =>
+  queryOptions<string[]>({ queryKey: [orgId, 'supersededMarks', eventId], queryFn: skipToken });
 
-export function setSupersededMarks(eventId: string, userIds: string[]): void {
-  useSupersededMarks.setState({ [eventId]: userIds });
+export function setSupersededMarks(queryClient: QueryClient, orgId: string, eventId: string, userIds: string[]): void {
+  queryClient.setQueryData(getSupersededMarksQuery(orgId, eventId).queryKey, userIds);
 }

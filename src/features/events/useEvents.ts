@@ -4,7 +4,7 @@ import type { EventSummary } from '../../api';
 import { useActiveMembership } from '../../session';
 import { usePendingWrites, useUnsyncedItems } from '../../sync';
 import { useFormat, usePageItems } from '../../ui';
-import { useDirectory } from '../organizations';
+import { getDirectoryQuery } from '../organizations';
 import { EVENT_VIEWS, type EventView, getEventQuery, getEventsQuery } from './api';
 import { type EventWrites, type ListedEvent, mergeWrites } from './mergeWrites';
 import { createEventOperation, editEventOperation, markAttendanceOperation, replyToEventOperation } from './operations';
@@ -22,10 +22,11 @@ export function useEventWrites(): EventWrites {
 }
 
 function useMergedEvents(storedEvents: ListedEvent[]): { events: ListedEvent[]; now: Date } {
-  const { userId, isAdmin } = useActiveMembership();
-  const directory = useDirectory();
+  const { orgId, userId, isAdmin } = useActiveMembership();
+  // Only queued writes need these names, so the prefetched copy is enough.
+  const directory = useQuery({ ...getDirectoryQuery(orgId), enabled: false }).data;
   const now = useNow();
-  const getMemberName = (memberId: string): string => directory.get(memberId)?.name ?? '';
+  const getMemberName = (memberId: string): string => directory?.find(entry => entry.userId === memberId)?.name ?? '';
   return { events: mergeWrites(storedEvents, useEventWrites(), { userId, isAdmin, now, getMemberName }), now };
 }
 
@@ -37,7 +38,8 @@ function useViewQuery(view: EventView, enabled = true) {
 /** Today's events, also when `serverEvents` were cached on an earlier day, with the writes that are still queued. */
 export function useTodayEvents(serverEvents: EventSummary[]): ListedEvent[] {
   const { timeZone } = useFormat();
-  const { events, now } = useMergedEvents([...serverEvents, ...useViewQuery('upcoming').events]);
+  const cachedUpcomingEvents = useViewQuery('upcoming', false).events;
+  const { events, now } = useMergedEvents([...serverEvents, ...cachedUpcomingEvents]);
   return selectView(events, 'today', now, timeZone);
 }
 
@@ -78,13 +80,13 @@ export function useEventViews(isHistoryShown: boolean) {
 }
 
 /** One event with its queued writes. Until its detail is cached, it is its row in a cached list. */
-export function useEvent(eventId: string) {
+export function useEvent(eventId: string | undefined) {
   const { orgId } = useActiveMembership();
   const queryClient = useQueryClient();
   const isLocalOnly = useUnsyncedItems().some(
     item => item.recordId === eventId && item.op === createEventOperation.name,
   );
-  const query = useQuery({ ...getEventQuery(orgId, eventId), enabled: !isLocalOnly });
+  const query = useQuery({ ...getEventQuery(orgId, eventId ?? ''), enabled: eventId !== undefined && !isLocalOnly });
   const listedCopies = EVENT_VIEWS.flatMap(view => {
     const state = queryClient.getQueryState(getEventsQuery(orgId, view).queryKey);
     const row = state?.data?.pages.flatMap(page => page.items).find(({ id }) => id === eventId);
@@ -106,4 +108,14 @@ export function useEvent(eventId: string) {
       refetch: isLocalOnly ? () => Promise.resolve() : query.refetch,
     },
   };
+}
+
+/** By user id, the event's saved and queued attendance marks. */
+export function useAttendanceMarks(eventId: string | undefined): Map<string, boolean | null> {
+  const attendees = useEvent(eventId).query.data?.attendees;
+  // An event whose attendees are not cached does not include its queued marks.
+  const queuedMarks = useEventWrites()
+    .attendanceUpdates.filter(item => item.recordId === eventId && !item.isFailed)
+    .flatMap(item => item.payload.body.marks);
+  return new Map((attendees ?? queuedMarks).map(mark => [mark.userId, mark.attended]));
 }

@@ -7,14 +7,15 @@ import { useActiveMembership } from '../../session';
 import { useOutbox } from '../../sync';
 import { type Submission, useSubmission, useToast } from '../../ui';
 import type { EventContent } from './eventForm';
+import { getCorrection } from './getCorrection';
 import type { ListedEvent } from './mergeWrites';
 import { createEventOperation, editEventOperation } from './operations';
 import { useEventWrites } from './useEvents';
 
-/** The event's refused create or edit, which its form corrects. */
-export function useRefusedContent(eventId: string | undefined) {
+/** The event's unsynced create and edits, oldest first. Each holds the whole content. */
+export function useContentWrites(eventId: string) {
   const { creates, edits } = useEventWrites();
-  return [...creates, ...edits].find(item => item.recordId === eventId && item.isFailed);
+  return [...creates, ...edits].filter(item => item.recordId === eventId);
 }
 
 /** Edits `event`, or creates a new one without it. */
@@ -26,13 +27,14 @@ export function useSaveEvent(event: ListedEvent | undefined): Submission<EventCo
   // One id for the life of the form, so that no repeat of Save can make a second event.
   const [eventId] = useState(() => event?.id ?? createUuid());
   const [initialEvent] = useState(event);
-  const refusedItem = useRefusedContent(eventId);
+  const contentWrites = useContentWrites(eventId);
+  const isCreateRefused = contentWrites.some(item => item.isFailed && item.op === createEventOperation.name);
 
   const submission: Submission<EventContent> = useSubmission(async (content: EventContent) => {
     // An admin's decision during the edit is a conflict. Once it was shown, the user saves over the latest version.
     const seenEvent = getErrorCode(submission.error) === 'edit_conflict' ? event : initialEvent;
-    const write = { orgId, recordId: eventId, replacedItemId: refusedItem?.id };
-    if (seenEvent && refusedItem?.op !== createEventOperation.name) {
+    const write = { orgId, recordId: eventId, ...getCorrection(contentWrites) };
+    if (seenEvent && !isCreateRefused) {
       const body = { ...content, status: seenEvent.status, updatedAt: getEditTime(seenEvent.updatedAt) };
       const { isSynced } = await outbox.submit(editEventOperation, { ...write, payload: { orgId, eventId, body } });
       toast.showSuccess(t(isSynced ? 'events.form.edited' : 'common.savedOffline'));

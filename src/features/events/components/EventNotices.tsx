@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppError } from '../../../lib/AppError';
 import { useActiveMembership } from '../../../session';
-import type { OutboxItem } from '../../../sync';
+import { getItemError, type OutboxItem } from '../../../sync';
 import { Notice, useErrorText } from '../../../ui';
 import { useDirectory } from '../../organizations';
 import type { ListedEvent } from '../mergeWrites';
 import { editEventOperation } from '../operations';
-import { setSupersededMarks, useSupersededMarks } from '../supersededMarks';
+import { getSupersededMarksQuery, setSupersededMarks } from '../supersededMarks';
 import { useEventWrites } from '../useEvents';
 
 /** Explains an admin's decision, and the viewer's writes that did not apply. */
 export function EventNotices({ event }: { event: ListedEvent }): ReactElement {
   const { t } = useTranslation();
-  const { isAdmin } = useActiveMembership();
+  const { orgId, isAdmin } = useActiveMembership();
+  const queryClient = useQueryClient();
   const directory = useDirectory();
-  const supersededUserIds = useSupersededMarks(state => state[event.id]) ?? [];
+  const supersededUserIds = useQuery(getSupersededMarksQuery(orgId, event.id)).data ?? [];
   const supersededNames = supersededUserIds.map(userId => directory.get(userId)?.name).join(', ');
   const { status, outboxItem } = event;
   return (
@@ -26,7 +27,7 @@ export function EventNotices({ event }: { event: ListedEvent }): ReactElement {
         <Notice
           tone="warning"
           message={t('events.conflict.marks', { names: supersededNames })}
-          action={{ label: t('common.close'), onPress: () => setSupersededMarks(event.id, []) }}
+          action={{ label: t('common.close'), onPress: () => setSupersededMarks(queryClient, orgId, event.id, []) }}
         />
       )}
       {(status === 'rejected' || status === 'cancelled') && (
@@ -46,9 +47,8 @@ function RefusalNotice({ event, item }: { event: ListedEvent; item: OutboxItem }
   const seenStatus = useEventWrites().edits.find(({ id }) => id === item.id)?.payload.body.status;
 
   function explainRefusal(): string {
-    const { code = 'unknown', details = {} } = item.lastError ?? {};
-    if (code !== 'edit_conflict') {
-      return getErrorText(new AppError(code, `Operation ${item.op} was refused.`, details));
+    if (item.lastError?.code !== 'edit_conflict') {
+      return getErrorText(getItemError(item));
     }
     if (item.op !== editEventOperation.name) {
       return t('events.conflict.reply');

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { getNow } from '../../../lib/serverClock';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { useOutbox } from '../../../sync';
+import { useOutbox, usePendingWrites } from '../../../sync';
 import { Button, type ButtonProps, useToast } from '../../../ui';
+import { getCorrection } from '../getCorrection';
 import type { ListedEvent } from '../mergeWrites';
 import { replyToEventOperation } from '../operations';
 
@@ -19,7 +20,8 @@ export function ReplyButton({ event, ...props }: ReplyButtonProps): ReactElement
   const { orgId } = useActiveMembership();
   const outbox = useOutbox();
   const toast = useToast();
-  const { id: eventId, title, outboxItem } = event;
+  const { id: eventId, title } = event;
+  const replies = usePendingWrites(replyToEventOperation, orgId).filter(item => item.recordId === eventId);
 
   function sendReply(): void {
     haptics.trigger('selection');
@@ -28,8 +30,7 @@ export function ReplyButton({ event, ...props }: ReplyButtonProps): ReactElement
         orgId,
         recordId: eventId,
         payload: { orgId, eventId, title, joined: !event.joined, updatedAt: getNow().toISOString() },
-        replacedItemId:
-          outboxItem?.isFailed && outboxItem.op === replyToEventOperation.name ? outboxItem.id : undefined,
+        ...getCorrection(replies),
       })
       .catch(toast.showError);
   }

@@ -22,7 +22,7 @@ import {
 import { useDirectory } from '../../organizations';
 import { AttendanceRow } from '../components/AttendanceRow';
 import { markAttendanceOperation } from '../operations';
-import { useEvent, useEventWrites } from '../useEvents';
+import { useAttendanceMarks, useEvent } from '../useEvents';
 
 export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>): ReactElement {
   const { eventId } = route.params;
@@ -36,11 +36,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
   // Only these are sent, so that two admins can each mark a part of the room.
   const [changedMarks, setChangedMarks] = useState(new Map<string, boolean | null>());
 
-  // An event whose attendees are not cached does not include its queued marks.
-  const queuedMarks = useEventWrites()
-    .attendanceUpdates.filter(item => item.recordId === eventId && !item.isFailed)
-    .flatMap(item => item.payload.body.marks);
-  const savedMarks = new Map((event?.attendees ?? queuedMarks).map(mark => [mark.userId, mark.attended]));
+  const savedMarks = useAttendanceMarks(eventId);
   const marks = new Map([...savedMarks, ...changedMarks]);
   const members = [...directory.values()].filter(({ userId, status }) => status === 'active' || savedMarks.has(userId));
   const listUserIds = (attended: boolean | null): string[] =>

@@ -23,7 +23,7 @@ import { createEventSchema, type EventFormValues, getEmptyValues, getRepeatValue
 import type { ListedEvent } from '../mergeWrites';
 import { canEditEvent } from '../permissions';
 import { useEvent } from '../useEvents';
-import { useRefusedContent, useSaveEvent } from '../useSaveEvent';
+import { useContentWrites, useSaveEvent } from '../useSaveEvent';
 
 export function EventFormScreen({ route: { params } }: ScreenProps<'EventForm'>): ReactElement {
   const { timeZone } = useFormat();
@@ -38,7 +38,8 @@ function PrefilledForm({ eventId, isRepeat }: { eventId: string; isRepeat: boole
   const { t } = useTranslation();
   const { timeZone } = useFormat();
   const { query, now } = useEvent(eventId);
-  const refusedContent = useRefusedContent(eventId)?.payload.body;
+  // `event` lacks a refused edit, which the form must show to correct it.
+  const unsyncedContent = useContentWrites(eventId).at(-1)?.payload.body;
   const event = query.data;
   if (!event) {
     return (
@@ -50,7 +51,7 @@ function PrefilledForm({ eventId, isRepeat }: { eventId: string; isRepeat: boole
   return isRepeat ? (
     <EventForm defaultValues={getRepeatValues(event, now, timeZone)} />
   ) : (
-    <EventForm event={event} defaultValues={toFormValues(refusedContent ?? event, timeZone)} />
+    <EventForm event={event} defaultValues={toFormValues(unsyncedContent ?? event, timeZone)} />
   );
 }
 
