@@ -1,3 +1,4 @@
+import { openEvent } from '../events/support';
 import { callApi, listPayments } from '../support/api';
 import { expect, test } from '../support/test';
 import { createMeeting } from './meeting';
@@ -73,4 +74,21 @@ test('the shared summary names who paid and who was absent', async ({ openPhone 
   await phone.tap('Share');
 
   expect(await phone.getOutputs('share')).toEqual([expect.stringMatching(/Asha Jadhav: ₹200.*Absent: Geeta More/s)]);
+});
+
+test("a latecomer's payment, collected from Event detail, keeps the earlier attendance", async ({ openPhone }) => {
+  const group = await createMeeting(['Geeta More'], 200_00);
+  const body = { updatedAt: new Date(), marks: [{ userId: group.admin.id, attended: true }] };
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/events/${group.eventId}/attendance`, body);
+  const phone = await openPhone(group.admin, group.id);
+  await openEvent(phone, 'Monthly meeting');
+  await expect(phone.getHeading('Present · 1')).toBeVisible();
+
+  await phone.tap('Collect at meeting');
+  await phone.tap(/Paid all: Geeta More/);
+  await phone.tap('Save 1 payment · ₹200');
+  await phone.tap('Save 1 payment · ₹200');
+  await phone.tap('Done');
+
+  await expect(phone.getHeading('Present · 2')).toBeVisible();
 });

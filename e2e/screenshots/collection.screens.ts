@@ -35,3 +35,22 @@ test('collection sheet', async ({ openPhone, capture, t }) => {
   await phone.tap(t('home.action.collect'));
   await capture(phone, 'collection-summary');
 });
+
+test('collection of the largest amount', async ({ openPhone, capture, t }) => {
+  const name = 'Lakshmibai Venkataramanan Subramaniyam R';
+  const amount = '₹1,00,00,000';
+  const group = await createMeeting([name], 1_00_00_000_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap(t('home.action.collect'));
+  await phone.tap(t('collection.paidAllLabel', { name, amount }));
+  await capture(phone, 'collection-sheet-largest');
+  await phone.tap(t('collection.clear'));
+  await capture(phone, 'collection-clear');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('collection.savePayments', { count: 1, amount }));
+  await phone.tap(t('collection.savePayments', { count: 1, amount }));
+  await phone.tap(t('collection.verifyPayments', { count: 1, amount }));
+  await capture(phone, 'collection-summary-largest');
+  await phone.tap(t('common.done'));
+  await capture(phone, 'home-admin-largest');
+});

@@ -8,7 +8,14 @@ import { type Batch, EMPTY_SHEET, type Sheet } from './sheet';
 const FORMAT_VERSION = 1;
 
 /** `queuing` is stored before the first write is queued, so that a restart finishes the same batch. */
-export type Collection = { stage: 'filling'; sheet: Sheet } | { stage: 'queuing' | 'queued'; batch: Batch };
+export interface SavedCollection {
+  stage: 'queuing' | 'queued';
+  batch: Batch;
+  /** How many payments the batch's verification left unverified. Absent until then. */
+  skippedCount?: number;
+}
+
+export type Collection = { stage: 'filling'; sheet: Sheet } | SavedCollection;
 
 export const NEW_COLLECTION: Collection = { stage: 'filling', sheet: EMPTY_SHEET };
 

@@ -2,9 +2,12 @@ import { buildBatch, EMPTY_SHEET, getPayablePaise, getTotals } from './sheet';
 
 const MEMBERS = ['asha', 'geeta'].map(userId => ({ userId, displayName: userId }));
 
-function build(entries) {
+function build(entries, sheetFields = {}) {
   const options = { members: MEMBERS, getName: name => name, hasAttendance: true, now: 'now', createId: () => 'id' };
-  return buildBatch({ ...EMPTY_SHEET, entries }, { ...options, fine: { amountPaise: 5000, note: 'Absent' } });
+  return buildBatch(
+    { ...EMPTY_SHEET, entries, ...sheetFields },
+    { ...options, timeZone: 'Asia/Kolkata', fine: { amountPaise: 5000, note: 'Absent' } },
+  );
 }
 
 test('the total adds typed amounts to the paisa', () => {
@@ -38,4 +41,13 @@ test('nobody is fined when attendance was not taken', () => {
 
 test('a payment that awaits verification is not collected again', () => {
   expect(getPayablePaise({ openPaise: 300_000, submittedPaise: 150_000 })).toBe(150_000);
+});
+
+test.each([
+  ['2027-01-11T23:59:00+05:30', '2027-01-11T23:59:00+05:30'],
+  ['2027-01-12T00:00:00+05:30', '2027-01-11T17:00:00+05:30'],
+])('a sheet started at %s, for a meeting on 11 January, dates its payments %s', (startedAt, expectedTime) => {
+  const meeting = { startsAt: '2027-01-11T17:00:00+05:30', endsAt: '2027-01-11T18:00:00+05:30' };
+
+  expect(build({}, { meeting, startedAt }).collectedAt).toBe(expectedTime);
 });

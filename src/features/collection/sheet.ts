@@ -1,11 +1,13 @@
 import sumBy from 'lodash/sumBy';
 import type { CollectionSheetRow } from '../../api';
+import { toCalendarDate } from '../../lib/dates';
 import { parseAmount } from '../../lib/typedAmount';
 
 export interface Meeting {
   id: string;
   title: string;
   startsAt: string;
+  endsAt: string;
 }
 
 export interface Entry {
@@ -17,7 +19,7 @@ export interface Entry {
 /** What the treasurer has filled in so far. */
 export interface Sheet {
   meeting: Meeting | null;
-  /** The time of the first entry, which dates the payments. Null while the sheet is untouched. */
+  /** The time of the first entry. Null while the sheet is untouched. */
   startedAt: string | null;
   entries: Record<string, Entry>;
 }
@@ -43,6 +45,12 @@ export interface SheetTotals {
   invalidCount: number;
 }
 
+/** A sheet that keeps `presentUserIds` present, so that a later collection at one meeting does not mark them absent. */
+export function createSheet(meeting: Meeting | null, presentUserIds: string[]): Sheet {
+  const entries = Object.fromEntries(presentUserIds.map(userId => [userId, { ...EMPTY_ENTRY, isPresent: true }]));
+  return { ...EMPTY_SHEET, meeting, entries };
+}
+
 /** An empty box and a zero both mean that nothing was paid. Null means that the text is not an amount. */
 export function parseCash(cashText: string | null): number | null {
   const { paise, error } = parseAmount(cashText ?? '');
@@ -64,6 +72,11 @@ export function getPayablePaise(member: CollectionSheetRow): number {
   return Math.max(0, member.openPaise - member.submittedPaise);
 }
 
+/** Whether the sheet is filled in on a later day than its meeting, which then dates the payments. */
+export function isBackdated({ meeting, startedAt }: Omit<Sheet, 'entries'>, now: string, timeZone: string): boolean {
+  return meeting !== null && toCalendarDate(meeting.endsAt, timeZone) < toCalendarDate(startedAt ?? now, timeZone);
+}
+
 interface BatchOptions {
   members: Pick<CollectionSheetRow, 'userId' | 'displayName'>[];
   /** Also names a member who was deactivated after their cash was entered. */
@@ -72,12 +85,13 @@ interface BatchOptions {
   /** For each absent member. An amount of zero fines nobody. */
   fine: { amountPaise: number; note: string };
   now: string;
+  timeZone: string;
   createId(): string;
 }
 
 export function buildBatch(
   sheet: Sheet,
-  { members, getName, hasAttendance, fine, now, createId }: BatchOptions,
+  { members, getName, hasAttendance, fine, now, timeZone, createId }: BatchOptions,
 ): Batch {
   const payments = Object.entries(sheet.entries).flatMap(([userId, { cashText }]) => {
     const amountPaise = parseCash(cashText);
@@ -94,7 +108,7 @@ export function buildBatch(
       : [];
   return {
     meeting: sheet.meeting,
-    collectedAt: sheet.startedAt ?? now,
+    collectedAt: sheet.meeting && isBackdated(sheet, now, timeZone) ? sheet.meeting.startsAt : (sheet.startedAt ?? now),
     savedAt: now,
     payments,
     attendance,

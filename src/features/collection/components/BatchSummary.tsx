@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toCalendarDate } from '../../../lib/dates';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
 import { useOutbox } from '../../../sync';
@@ -21,19 +22,20 @@ import {
   useFormat,
   useToast,
 } from '../../../ui';
-import { type CollectionStore, NEW_COLLECTION } from '../collectionStore';
+import { type CollectionStore, NEW_COLLECTION, type SavedCollection } from '../collectionStore';
 import { queueBatch } from '../queueBatch';
-import type { Batch } from '../sheet';
+import type { Meeting } from '../sheet';
 import { buildSummaryText, getCollectedPaise, listAbsentNames } from '../summaryText';
 import { BatchVerification } from './BatchVerification';
 
 interface BatchSummaryProps {
   store: CollectionStore;
-  batch: Batch;
-  isQueued: boolean;
+  collection: SavedCollection;
+  /** The meetings that the screen was opened for. */
+  meetings: Meeting[];
 }
 
-export function BatchSummary({ store, batch, isQueued }: BatchSummaryProps): ReactElement {
+export function BatchSummary({ store, collection, meetings }: BatchSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sharing } = useServices();
@@ -41,6 +43,8 @@ export function BatchSummary({ store, batch, isQueued }: BatchSummaryProps): Rea
   const format = useFormat();
   const outbox = useOutbox();
   const membership = useActiveMembership();
+  const { batch } = collection;
+  const isQueued = collection.stage === 'queued';
   const { mutate: startQueuing, error } = useMutation({
     async mutationFn() {
       await queueBatch(outbox, membership, batch);
@@ -67,16 +71,25 @@ export function BatchSummary({ store, batch, isQueued }: BatchSummaryProps): Rea
 
   const shareSummary = (): Promise<void> =>
     sharing.shareText(buildSummaryText(t, format, membership.organization.name, batch)).catch(toast.showError);
-  const finish = (): Promise<void> => store.replaceCollection(NEW_COLLECTION).then(navigation.goBack, toast.showError);
+  // A summary that was never closed stands between the treasurer and the next meeting's sheet.
+  const isPrevious =
+    toCalendarDate(batch.savedAt, format.timeZone) !== format.getToday() ||
+    (meetings.length > 0 && !meetings.some(({ id }) => id === batch.meeting?.id));
+  const closeSummary = (): Promise<unknown> =>
+    store.replaceCollection(NEW_COLLECTION).then(() => isPrevious || navigation.goBack(), toast.showError);
   const footer = isQueued ? (
     <>
-      <BatchVerification batch={batch} />
+      <BatchVerification store={store} collection={collection} />
       <Row $gap="md">
         <Column $fill>
           <Button variant="tonal" icon="share-variant-outline" label={t('common.share')} onPress={shareSummary} />
         </Column>
         <Column $fill>
-          <Button variant="tonal" label={t('common.done')} onPress={finish} />
+          <Button
+            variant="tonal"
+            label={t(isPrevious ? 'collection.newSheet' : 'common.done')}
+            onPress={closeSummary}
+          />
         </Column>
       </Row>
     </>
@@ -88,7 +101,10 @@ export function BatchSummary({ store, batch, isQueued }: BatchSummaryProps): Rea
   );
 
   return (
-    <Screen header={<Header title={t('collection.summaryTitle')} />} footer={footer}>
+    <Screen
+      header={<Header title={t(isPrevious ? 'collection.previousSummaryTitle' : 'collection.summaryTitle')} />}
+      footer={footer}
+    >
       <PagedList
         query={toLocalQuery(batch.payments)}
         items={batch.payments}

@@ -1,26 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useUnsyncedItems } from '../../../sync';
 import { Button, ErrorNotice, Notice, useFormat } from '../../../ui';
 import { useVerifyPayments } from '../../verification';
-import type { Batch } from '../sheet';
+import type { CollectionStore, SavedCollection } from '../collectionStore';
 import { getCollectedPaise } from '../summaryText';
 
 // The version of a payment that nobody has changed since this sheet created it.
 const FIRST_VERSION = 1;
 
+interface BatchVerificationProps {
+  store: CollectionStore;
+  collection: SavedCollection;
+}
+
 /** The next step for a saved batch: wait for it to sync, correct what was refused, or verify it. */
-export function BatchVerification({ batch }: { batch: Batch }): ReactElement | null {
+export function BatchVerification({ store, collection }: BatchVerificationProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
   const isOnline = useIsOnline();
-  const verification = useVerifyPayments();
+  const { batch, skippedCount } = collection;
+  const { mutateAsync: verifyPayments } = useVerifyPayments();
+  const verification = useMutation({
+    async mutationFn() {
+      const results = await verifyPayments(batch.payments.map(({ id }) => ({ id, version: FIRST_VERSION })));
+      // The summary may have been closed meanwhile, and a new sheet started.
+      if (store.state.getState() === collection) {
+        const unverifiedResults = results.filter(({ outcome }) => outcome !== 'verified');
+        await store.replaceCollection({ ...collection, skippedCount: unverifiedResults.length });
+      }
+    },
+  });
   const recordIds = new Set([batch.meeting?.id, batch.fine?.id, ...batch.payments.map(({ id }) => id)]);
   const unsentItems = useUnsyncedItems().filter(item => recordIds.has(item.recordId));
   const failedCount = unsentItems.filter(item => item.isFailed).length;
-  const skippedCount = verification.data?.filter(({ outcome }) => outcome !== 'verified').length;
 
   if (unsentItems.length > failedCount) {
     return (
@@ -56,7 +72,7 @@ export function BatchVerification({ batch }: { batch: Batch }): ReactElement | n
             amount: formatMoney(getCollectedPaise(batch)),
           })}
           isBusy={verification.isPending}
-          onPress={() => verification.mutate(batch.payments.map(({ id }) => ({ id, version: FIRST_VERSION })))}
+          onPress={() => verification.mutate()}
         />
       )}
     </>

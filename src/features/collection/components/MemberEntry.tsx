@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -37,6 +37,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
   const { isPresent, cashText } = useStore(store.state, state => selectSheet(state).entries[userId] ?? EMPTY_ENTRY);
   const payablePaise = getPayablePaise(member);
   const amountError = parseCash(cashText) === null ? parseAmount(cashText ?? '').error : undefined;
+  const [wasClosed] = useState(cashText === null);
   const description = describeDebt(t, format, member);
   const identity = (
     <Column $fill>
@@ -78,6 +79,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
           <CashBox>
             <Input
               selectTextOnFocus
+              autoFocus={wasClosed && cashText === ''}
               label={t('collection.cashLabel', { name })}
               value={cashText}
               hasError={amountError !== undefined}

@@ -19,7 +19,7 @@ interface SaveButtonProps {
 /** States the total, and confirms it together with the fine for those who are absent. */
 export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatMoney, timeZone } = useFormat();
   const directory = useDirectory();
   const sheet = useStore(store.state, selectSheet);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -28,6 +28,7 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
   const absentCount =
     hasAttendance && presentCount > 0 ? members.filter(({ userId }) => !sheet.entries[userId]?.isPresent).length : 0;
   const fineError = absentCount > 0 && parseCash(fineText) === null ? parseAmount(fineText).error : undefined;
+  const hasEntries = sheet.startedAt !== null && paymentCount + presentCount > 0;
   const label =
     paymentCount === 0 && presentCount > 0
       ? t('collection.saveAttendance')
@@ -41,6 +42,7 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
       getName: userId =>
         members.find(member => member.userId === userId)?.displayName ?? directory.get(userId)?.name ?? '',
       now: getNow().toISOString(),
+      timeZone,
       createId: () => createUuid(),
     });
     return store.replaceCollection({ stage: 'queuing', batch });
@@ -50,8 +52,8 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
     <>
       {invalidCount > 0 && <Notice tone="danger" message={t('collection.invalidAmounts')} />}
       <Button
-        label={paymentCount + presentCount > 0 ? label : t('common.save')}
-        isDisabled={invalidCount > 0 || paymentCount + presentCount === 0}
+        label={hasEntries ? label : t('common.save')}
+        isDisabled={invalidCount > 0 || !hasEntries}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -1,5 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -18,8 +19,9 @@ import {
   useFormat,
   useToast,
 } from '../../../ui';
+import { useAttendanceMarks } from '../../events';
 import { type CollectionStore, NEW_COLLECTION, selectSheet } from '../collectionStore';
-import { EMPTY_ENTRY, type Entry, getPayablePaise, type Meeting } from '../sheet';
+import { createSheet, EMPTY_ENTRY, type Entry, getPayablePaise, isBackdated, type Meeting } from '../sheet';
 import { useSheetMembers } from '../useSheetMembers';
 import { MemberEntry } from './MemberEntry';
 import { RunningTotal } from './RunningTotal';
@@ -34,7 +36,7 @@ interface SheetFormProps {
 export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const { formatDateTime } = useFormat();
+  const { formatDate, formatDateTime, timeZone } = useFormat();
   const { query, members } = useSheetMembers();
   const startedAt = useStore(store.state, state => selectSheet(state).startedAt);
   const storedMeeting = useStore(store.state, state => selectSheet(state).meeting);
@@ -45,6 +47,17 @@ export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
     ? storedMeeting
     : (meetings.find(({ id }) => id === chosenMeetingId) ?? meetings[0] ?? null);
   const hasAttendance = meeting !== null && new Date(meeting.startsAt) <= getNow();
+  const marks = useAttendanceMarks(meeting?.id);
+
+  // Until the first entry, the sheet follows the chosen meeting and its attendance.
+  useEffect(() => {
+    const presentUserIds = [...marks.keys()].filter(userId => marks.get(userId));
+    const initialSheet = createSheet(meeting, presentUserIds);
+    const sheet = selectSheet(store.state.getState());
+    if (!sheet.startedAt && !isEqual(sheet, initialSheet)) {
+      store.editSheet(() => initialSheet).catch(toast.showError);
+    }
+  }, [store, meeting, marks, toast]);
 
   function editEntry(userId: string, changes: Partial<Entry>): void {
     store
@@ -78,6 +91,9 @@ export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
       )}
       {meeting && !hasAttendance && (
         <Notice tone="info" message={t('collection.notStarted', { time: formatDateTime(meeting.startsAt) })} />
+      )}
+      {meeting && isBackdated({ meeting, startedAt }, getNow().toISOString(), timeZone) && (
+        <Notice tone="info" message={t('collection.backdated', { date: formatDate(meeting.startsAt) })} />
       )}
       <ColumnTitles $justify="space-between">
         <Text variant="label" color="secondaryText">

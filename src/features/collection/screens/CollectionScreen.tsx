@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import pick from 'lodash/pick';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -41,8 +42,8 @@ function TodayCollection({ store }: { store: CollectionStore }): ReactElement {
 function Collection({ store, events }: { store: CollectionStore; events: Meeting[] }): ReactElement {
   const saved = useStore(store.state, collection => (collection.stage === 'filling' ? null : collection));
   return saved ? (
-    <BatchSummary store={store} batch={saved.batch} isQueued={saved.stage === 'queued'} />
+    <BatchSummary store={store} collection={saved} meetings={events} />
   ) : (
-    <SheetForm store={store} meetings={events.map(({ id, title, startsAt }) => ({ id, title, startsAt }))} />
+    <SheetForm store={store} meetings={events.map(event => pick(event, 'id', 'title', 'startsAt', 'endsAt'))} />
   );
 }
