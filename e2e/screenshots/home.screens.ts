@@ -1,4 +1,4 @@
-import { createGroup } from '../support/api';
+import { addMember, createDue, createGroup, submitPayment } from '../support/api';
 import { breakRequests, test } from './support';
 
 test('member home', async ({ openSeededPhone, capture, t }) => {
@@ -31,4 +31,12 @@ test('home while loading and after a failure', async ({ openSeededPhone, capture
   await capture(phone, 'home-loading', { isLoading: true });
   await breakRequests(phone, /dashboard/, 'fail');
   await capture(phone, 'home-error');
+});
+
+test('member home with the largest amount awaiting verification', async ({ openPhone, capture }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  await createDue(group, member, 1_00_00_000_00);
+  await submitPayment(group, member, 1_00_00_000_00);
+  await capture(await openPhone(member, group.id), 'home-member-largest');
 });

@@ -1,20 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminDashboard } from '../../../api';
+import { useActiveMembership } from '../../../session';
 import { IconTile, ItemRow, RowGroup, Section } from '../../../ui';
+import { getOrganizationQuery } from '../../organizations';
 
-/** Guides the admin of a new group, and disappears once every step is done. */
+/** Guides the admin of a new group, and disappears once every required step is done. */
 export function FirstSteps({ group }: { group: AdminDashboard }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const steps = [
+  const { orgId } = useActiveMembership();
+  const organization = useQuery({ ...getOrganizationQuery(orgId), enabled: false }).data;
+  const requiredSteps = [
     { key: 'invite', icon: 'account-plus-outline', route: 'Invite', isDone: group.activeMemberCount > 1 },
     { key: 'dues', icon: 'piggy-bank-outline', route: 'DueForm', isDone: group.hasDues },
     { key: 'event', icon: 'calendar-plus-outline', route: 'EventForm', isDone: group.hasEvents },
   ] as const;
-  const remainingSteps = steps.filter(step => !step.isDone);
-  return remainingSteps.length > 0 ? (
+  // Optional, because a group may take only cash.
+  const upiStep = { key: 'upi', icon: 'qrcode', route: 'GroupSettings', isDone: organization?.upiId !== null } as const;
+  const remainingSteps = [...requiredSteps, upiStep].filter(step => !step.isDone);
+  return requiredSteps.some(step => !step.isDone) ? (
     <Section title={t('home.firstSteps')}>
       <RowGroup>
         {remainingSteps.map(({ key, icon, route }) => (

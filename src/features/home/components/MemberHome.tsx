@@ -14,13 +14,24 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
   const navigation = useNavigation();
   const format = useFormat();
   const formatAmount = useMaskedMoney();
-  const { nextDue, savingsPaise, advancePaise } = dashboard;
+  const { nextDue, savingsPaise, advancePaise, pendingPaymentCount } = dashboard;
+
+  function getCaption(): string {
+    if (!nextDue) {
+      return t('home.nothingDue');
+    }
+    // The amount stays until verification, so a member who has paid could otherwise pay again.
+    return pendingPaymentCount > 0
+      ? t('home.awaitingVerification', { count: pendingPaymentCount })
+      : `${getDueTitle(t, nextDue)} · ${getDueDateText(t, format, nextDue)}`;
+  }
+
   return (
     <>
       <SummaryCard
         label={t('home.youOwe')}
         amount={formatAmount(dashboard.owedByMePaise)}
-        caption={nextDue ? `${getDueTitle(t, nextDue)} · ${getDueDateText(t, format, nextDue)}` : t('home.nothingDue')}
+        caption={getCaption()}
         cornerButton={<PrivacyButton />}
         button={
           nextDue && (
@@ -43,7 +54,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
           {
             icon: 'clock-outline',
             label: t('home.action.pending'),
-            count: dashboard.pendingPaymentCount,
+            count: pendingPaymentCount,
             onPress: () => navigation.navigate('Tabs', { screen: 'Payments', params: { status: 'submitted' } }),
           },
           {
