@@ -1,5 +1,6 @@
 """A model of the ledger's rules that shares no code with it. It stores only facts and derives every amount."""
 
+from copy import deepcopy
 from dataclasses import dataclass, field
 
 GROUP = None
@@ -85,9 +86,14 @@ class ReferenceLedger:
         self.allocate_payments()
         return True
 
-    def waive_due(self, due, payments):
-        if any(payment.due is due and payment.state == "submitted" for payment in payments):
-            return False
+    def apply_unless_payout_pending(self, change, record, payments):
+        """Refuse `change(ledger, record)` if it would waive a due that a submitted one of `payments` pays."""
+        trial, trial_record = deepcopy((self, record))
+        change(trial, trial_record)
+        pending_dues = [payment.due for payment in payments if payment.due and payment.state == "submitted"]
+        return all(trial.dues[due.sequence].waived == due.waived for due in pending_dues) and change(self, record)
+
+    def waive_due(self, due):
         open_amount = self.get_open(due)
         due.waived += open_amount
         self.allocate_payments()

@@ -129,13 +129,15 @@ class LedgerMachine(RuleBasedStateMachine):
     def reverse_payment(self, data):
         payment = self.draw_payment(data, "verified")
         request = api.post_reversal(self.admin, self.read_payment(payment))
-        self.check_outcome(request, self.model.reverse_payment(payment))
+        is_accepted = self.model.apply_unless_payout_pending(ReferenceLedger.reverse_payment, payment, self.payment_ids)
+        self.check_outcome(request, is_accepted)
 
     @rule(data=st.data())
     def waive_due(self, data):
         due = data.draw(st.sampled_from(self.model.dues))
         request = api.post_waiver(self.admin, self.read_dues()[due.sequence])
-        self.check_outcome(request, self.model.waive_due(due, self.payment_ids))
+        is_accepted = self.model.apply_unless_payout_pending(ReferenceLedger.waive_due, due, self.payment_ids)
+        self.check_outcome(request, is_accepted)
 
     @rule(data=st.data(), amount=AMOUNTS)
     def refund_advance(self, data, amount):

@@ -50,7 +50,12 @@ async def get_transaction_totals(
     return await transactions.get_transaction_totals(session, actor, query)
 
 
-@router.get("/transactions.csv", response_class=CsvResponse)
+# With `response_class=CsvResponse`, the OpenAPI document would describe the JSON refusals as CSV too.
+@router.get(
+    "/transactions.csv",
+    response_class=StreamingResponse,
+    responses={200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
+)
 async def export_transactions(
     session: Session, stream_session: StreamSession, actor: Admin, query: Annotated[TransactionFilter, Query()]
 ) -> CsvResponse:

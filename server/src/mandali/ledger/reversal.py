@@ -68,7 +68,7 @@ async def _recover_refunds(
     for refund in await _list_open_payout_dues(session, payment, DueCategory.ADVANCE_REFUND):
         if refund.source_payment_id == payment.id:
             refunded_paise -= refund.open_paise
-            add_waiver(session, actor, refund, refund.open_paise, reason)
+            await add_waiver(session, actor, refund, refund.open_paise, reason)
     await _bill_shortfall(session, actor, payment, DueCategory.OTHER, refunded_paise)
 
 
@@ -79,7 +79,7 @@ async def _recover_withdrawals(session: AsyncSession, actor: Actor, payment: Pay
     for withdrawal in await _list_open_payout_dues(session, payment, DueCategory.SAVINGS_WITHDRAWAL):
         if (cancelled_paise := min(excess_paise, withdrawal.open_paise)) > 0:
             excess_paise -= cancelled_paise
-            add_waiver(session, actor, withdrawal, cancelled_paise, reason)
+            await add_waiver(session, actor, withdrawal, cancelled_paise, reason)
     # A `savings` due, because paying it is what brings the negative savings back to zero.
     shortfall_paise = -savings.savings_paise - savings.open_shortfall_paise
     await _bill_shortfall(session, actor, payment, DueCategory.SAVINGS, min(shortfall_paise, payment.amount_paise))

@@ -24,9 +24,7 @@ async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: 
         raise ConflictError("due_closed", f"Due {due_id} has no open amount.")
     if request.open_paise not in (None, waived_paise):
         raise ConflictError("due_changed", f"Due {due_id} has {waived_paise} paise open, not {request.open_paise}.")
-    if await _has_submitted_payout(session, due):
-        raise ConflictError("payout_pending", f"Due {due_id} has a submitted payout; verify or reject that first.")
-    add_waiver(session, actor, due, waived_paise, request.reason)
+    await add_waiver(session, actor, due, waived_paise, request.reason)
     if due.category is DueCategory.ADVANCE_REFUND:
         await _restore_advance(session, due, waived_paise)
     await publish_record(session, due)
@@ -40,8 +38,10 @@ async def can_waive(session: AsyncSession, actor: Actor, due: Due) -> bool:
     return is_creditor or (actor.is_admin and not await needs_other_admin(session, actor, due.party_ids))
 
 
-def add_waiver(session: AsyncSession, actor: Actor, due: Due, amount_paise: int, reason: str) -> None:
+async def add_waiver(session: AsyncSession, actor: Actor, due: Due, amount_paise: int, reason: str) -> None:
     """Requires the organization lock."""
+    if await _has_submitted_payout(session, due):
+        raise ConflictError("payout_pending", f"Due {due.id} has a submitted payout; verify or reject that first.")
     due.waived_paise += amount_paise
     session.add(Waiver(org_id=due.org_id, id=uuid4(), due_id=due.id, amount_paise=amount_paise))
     record_action(
