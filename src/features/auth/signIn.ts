@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { create } from 'zustand';
 import {
   createOrganization,
@@ -34,6 +35,8 @@ export type Attempt = { phone: string; role: Role } & (
 export interface Grant {
   token: string;
   userId: string;
+  /** The id of the organization that a registration creates, so that a retry cannot create a second one. */
+  newOrgId: string;
 }
 
 interface SignInState {
@@ -134,11 +137,12 @@ async function exchangeCode({ deviceInfo }: Services, attempt: Attempt, code: st
   const account = attempt.purpose === 'register' && { name: attempt.name, password: attempt.password };
   const device = { deviceId: await deviceInfo.getDeviceId(), appVersion: deviceInfo.getAppVersion() };
   const { token, user } = await readData(verifyCode({ body: { phone, purpose, code, ...account, ...device } }));
-  return { token, userId: user.id };
+  return { token, userId: user.id, newOrgId: createUuid() };
 }
 
-async function enterGroup({ token }: Grant, role: Role, { joinCode, groupName, branch }: GroupValues): Promise<string> {
+async function enterGroup({ token, newOrgId }: Grant, role: Role, group: GroupValues): Promise<string> {
+  const { joinCode, groupName, branch } = group;
   return role === 'member'
     ? (await readData(joinOrganization({ auth: token, body: { joinCode } }))).orgId
-    : (await readData(createOrganization({ auth: token, body: { name: groupName, branch } }))).id;
+    : (await readData(createOrganization({ auth: token, body: { id: newOrgId, name: groupName, branch } }))).id;
 }

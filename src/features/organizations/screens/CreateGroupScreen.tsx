@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import * as z from 'zod/mini';
 import { createOrganization, type OrganizationCreate, readData } from '../../../api';
-import { AppError } from '../../../lib/AppError';
 import type { ScreenProps } from '../../../lib/routes';
 import { useServices } from '../../../services';
 import { selectOrganization } from '../../../session';
@@ -23,29 +23,24 @@ import {
 } from '../../../ui';
 import { membershipsQuery } from '../api';
 import { FormIntro } from '../components/FormIntro';
-import { isActiveAdmin } from '../sortMemberships';
 
 /** Creates a group, or with `parentOrgId` a branch, and opens it. */
 export function CreateGroupScreen({ route }: ScreenProps<'CreateGroup'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { data: memberships = [] } = useQuery(membershipsQuery);
-  const ownGroups = memberships.filter(isActiveAdmin).map(({ organization }) => organization);
   const parentOrgId = route.params?.parentOrgId;
-  const parentName = ownGroups.find(({ id }) => id === parentOrgId)?.name ?? '';
+  const parentName = memberships.find(({ orgId }) => orgId === parentOrgId)?.organization.name ?? '';
   const isBranch = parentOrgId !== undefined;
   const textKey = isBranch ? 'organizations.createBranch' : 'organizations.create';
   const form = useForm({
     resolver: zodResolver(z.object(createGroupNameRules(t, isBranch))),
     defaultValues: { name: parentName, branch: '' },
   });
+  const [id] = useState(() => createUuid());
   const create = useOnlineAction(['membership'], (body: OrganizationCreate) => readData(createOrganization({ body })));
   const { submit, isBusy, isSaved, error } = useSubmission(async ({ name, branch }: OrganizationCreate) => {
-    // POST /orgs has no client id, so a retry after a lost response would create a second group.
-    if (ownGroups.some(group => group.name === name && group.branch === branch)) {
-      throw new AppError('group_exists', 'The user already administers an organization with this name and branch.');
-    }
-    const { id } = await create.mutateAsync({ name, branch, parentOrgId });
+    await create.mutateAsync({ id, name, branch, parentOrgId });
     await selectOrganization(services, id);
   });
   return (
