@@ -75,4 +75,4 @@ def wait_for_port(process: Process, port: int) -> None:
             if connection.connect_ex(("127.0.0.1", port)) == 0:
                 return
         time.sleep(0.1)
-    raise SystemExit(f"The API did not start on port {port}.")
+    raise SystemExit(f"The server process did not open port {port}.")

@@ -97,7 +97,7 @@ async def submit_proof(
             request.payer_name, request.payee_name = payer, payee or group.name
             local_time = request.paid_at.astimezone(ZoneInfo(TIME_ZONE))
             image = draw_receipt(amount_paise, payer, request.payee_name, local_time, request.reference_id)
-            request.image_key = await store_image(session, group.resources.settings, actor.user_id, actor.org_id, image)
+            request.image_key = await store_image(group.resources, actor.user_id, actor.org_id, image)
         return await submit_payment(session, actor, request)
 
 

@@ -65,9 +65,9 @@ async def _open_ticket(
 ) -> UUID:
     resources, user_id = group.resources, group.user_ids[member_name]
     request = TicketCreate(id=uuid4(), recipient=recipient, org_id=group.org_id, subject=subject, message=message)
+    if screenshot:
+        request.image_key = await store_image(resources, user_id, None, screenshot)
     async with open_transaction(resources) as session:
-        if screenshot:
-            request.image_key = await store_image(session, resources.settings, user_id, None, screenshot)
         await create_ticket(session, resources, user_id, request)
     return request.id
 

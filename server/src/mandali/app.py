@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from mandali.accounts.router import router as accounts_router
@@ -18,7 +17,6 @@ from mandali.dashboard.router import router as dashboard_router
 from mandali.deletion.router import router as deletion_router
 from mandali.events.router import router as events_router
 from mandali.ledger.router import router as ledger_router
-from mandali.media.images import MAX_IMAGE_BYTES
 from mandali.media.router import router as media_router
 from mandali.members.router import router as members_router
 from mandali.organizations.router import router as organizations_router
@@ -27,7 +25,8 @@ from mandali.realtime.router import router as realtime_router
 from mandali.settings.router import router as settings_router
 from mandali.support.router import router as support_router
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
+# Holds the longest list that a schema accepts. An upload route sets its own `max_body_size`.
+MAX_BODY_BYTES = 512 * 1024
 
 ROUTERS = [
     accounts_router,
@@ -59,11 +58,11 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse, "description": "Refusal"}},
         docs=None,
+        max_body_size=MAX_BODY_BYTES,
     )
     app.state.gateways = gateways
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,4 +1,5 @@
 import asyncio
+import errno
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -10,9 +11,11 @@ from mandali.core.models import Base
 from mandali.media.cleanup import delete_unreferenced_uploads
 from mandali.media.models import Media
 from mandali.media.service import get_own_upload
+from mandali.media.storage import write_image
 from mandali.media.tasks import CLEANUP_TASK
 from mandali.worker import create_worker
-from tests.helpers.images import upload_image
+from tests.helpers.clock import advance_clock
+from tests.helpers.images import create_image, post_image, upload_image
 from tests.helpers.ledger import build_payment, submit_payment
 from tests.helpers.polling import wait_until
 from tests.helpers.responses import read_body, read_error
@@ -37,6 +40,23 @@ async def test_unreferenced_upload_loses_its_row_and_files(resources, member):
 
     assert count_files(resources, key) == 0
     assert read_error(await member.post("payments", build_payment(imageKey=key))) == (422, "image_key_unknown")
+
+
+async def test_files_of_a_failed_upload_are_deleted(monkeypatch, resources, member):
+    keys = []
+
+    def write_image_and_fail(settings, key, image):
+        keys.append(str(key))
+        write_image(settings, key, image)
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr("mandali.media.service.write_image", write_image_and_fail)
+    assert read_error(await post_image(member, create_image())) == (503, "server")
+
+    with advance_clock(days=8):
+        await delete_unreferenced_uploads(resources)
+
+    assert count_files(resources, keys[0]) == 0
 
 
 async def test_upload_within_the_grace_period_is_kept(resources, member):

@@ -1,28 +1,25 @@
 """Runs `mandali serve` and `mandali worker` as an operator does."""
 
 import asyncio
-import subprocess
-import sysconfig
+import json
 import time
 from contextlib import asynccontextmanager, contextmanager
-from pathlib import Path
 
 from httpx2 import AsyncClient
+from redis import Redis
 
 from dev.processes import find_free_port, stop_process, wait_for_port
-from tests.helpers.factory import PASSWORD, UserClient, generate_phone
+from tests.helpers.factory import PASSWORD, generate_phone
 from tests.helpers.images import upload_image
 from tests.helpers.ledger import submit_payment
 from tests.helpers.polling import wait_until
+from tests.helpers.production import EXECUTABLE, register_admin, start_command
 from tests.helpers.responses import read_body, read_error
-
-EXECUTABLE = Path(sysconfig.get_path("scripts")) / "mandali"
 
 
 @contextmanager
 def run_command(environment, log_path, *arguments):
-    options = {"env": environment, "cwd": log_path.parent, "stderr": subprocess.STDOUT}
-    with log_path.open("ab") as log, subprocess.Popen([EXECUTABLE, *arguments], stdout=log, **options) as process:
+    with start_command([EXECUTABLE, *arguments], log_path, env=environment) as process:
         try:
             yield process
         finally:
@@ -41,29 +38,20 @@ async def run_production(environment, log_path):
             yield http
 
 
-async def register_admin(http, sms_server):
-    request = {"phone": generate_phone(), "purpose": "register"}
-    read_body(await http.post("/auth/code", json=request))
-    await wait_until(lambda: sms_server.requests and not sms_server.statuses)
-    fields = {"name": "Asha Jadhav", "password": PASSWORD, "deviceId": "test-device", "appVersion": "1.0.0"}
-    login = read_body(await http.post("/auth/verify", json=request | fields | sms_server.requests[0]["variables"]))
-    user = UserClient(http, login["user"]["id"], request["phone"], login["token"])
-    return user.switch_to(read_body(await user.post("/orgs", {"name": "Jyoti Self-Help Group"}))["id"])
-
-
 async def test_logs_hold_no_secret_after_a_retried_sms_and_an_image_download(environment, sms_server, tmp_path):
     sms_server.statuses += [503, 200]
     async with run_production(environment, tmp_path / "log") as http:
         admin = await register_admin(http, sms_server)
         payment = await submit_payment(admin, imageKey=await upload_image(admin))
         image_url = (await admin.read(f"payments/{payment['id']}"))["image"]["url"]
-        (await http.get(image_url)).raise_for_status()
+        download = (await http.get(image_url)).raise_for_status()
 
     log = (tmp_path / "log").read_text()
-    image_path, image_query = image_url.split("?")
-    code, signature = sms_server.requests[0]["variables"]["code"], image_query.split("signature=")[1]
+    code, signature = sms_server.requests[0]["variables"]["code"], image_url.split("signature=")[1]
     secrets = [code, signature, PASSWORD, admin.token, environment["SECRET_KEY"], environment["SMS_GATEWAY_TOKEN"]]
-    assert image_path in log
+    [entry] = [json.loads(line) for line in log.splitlines() if download.headers["X-Request-ID"] in line]
+    assert (entry["route"], entry["status"]) == ("download_media", 200)
+    assert admin.phone not in log
     assert "status 503" in log
     assert [secret for secret in secrets if secret in log] == []
 
@@ -76,6 +64,19 @@ async def test_fake_receipt_is_refused(environment, sms_server, tmp_path):
 
         assert read_error(response) == (409, "billing_unavailable")
         assert (await admin.read(""))["plan"] == "free"
+
+
+async def test_rate_limit_counts_the_address_that_the_proxy_appended(environment, tmp_path):
+    port = find_free_port()
+    with run_command(environment, tmp_path / "log", "serve", f"--port={port}") as api:
+        await asyncio.to_thread(wait_for_port, api, port)
+        async with AsyncClient(headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"}, timeout=30) as http:
+            body = {"phone": generate_phone(), "purpose": "register"}
+            read_body(await http.post(f"http://127.0.0.1:{port}/auth/code", json=body))
+
+    with Redis.from_url(environment["REDIS_URL"]) as redis:
+        [key] = redis.scan_iter(f"{environment['REDIS_KEY_PREFIX']}limits*192.0.2.*")
+    assert b"192.0.2.2" in key
 
 
 async def test_beat_starts(environment, tmp_path):

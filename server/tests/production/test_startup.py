@@ -44,4 +44,4 @@ def test_unreachable_service_is_named(environment, command, name, scheme):
 
 @pytest.mark.usefixtures("process_environment")
 def test_api_has_no_development_route():
-    assert [path for path in create_production_app().openapi()["paths"] if path.startswith("/dev")] == []
+    assert [path for path in create_production_app().app.openapi()["paths"] if path.startswith("/dev")] == []

@@ -1,19 +1,39 @@
-"""Gives every refusal the body `{code, message, details}`."""
+"""Gives every refusal and failure the body `{code, message, details}`."""
+
+import logging
+from collections.abc import Mapping
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
+from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
 from pydantic import JsonValue
 from starlette.exceptions import HTTPException
 
 from mandali.core.errors import DomainError, InvalidInputError
+from mandali.core.outages import OUTAGE_ERROR_TYPES, is_outage
 from mandali.core.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
     code: str
     message: str
     details: dict[str, JsonValue]
+
+
+def build_error_response(
+    status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse(ErrorResponse(code=code, message=message, details={}).model_dump(), status_code, headers)
+
+
+async def handle_outage(connection: HTTPConnection, error: Exception) -> JSONResponse:
+    if connection.scope["type"] != "http" or not is_outage(error):
+        raise error
+    logger.error("PostgreSQL, Redis or the media directory is unavailable.", exc_info=error)
+    return build_error_response(503, "server", "A service is unavailable. Repeat the request.")
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -32,5 +52,12 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorResponse(code="http_error", message=error.detail, details={})
-        return JSONResponse(body.model_dump(), error.status_code, error.headers)
+        return build_error_response(error.status_code, "http_error", error.detail, error.headers)
+
+    # Starlette raises the exception again after this response, and uvicorn logs it.
+    @app.exception_handler(Exception)
+    async def handle_defect(_request: Request, _error: Exception) -> JSONResponse:
+        return build_error_response(500, "server", "The request raised an unhandled exception.")
+
+    for error_type in OUTAGE_ERROR_TYPES:
+        app.add_exception_handler(error_type, handle_outage)

@@ -6,12 +6,24 @@ from dataclasses import dataclass
 
 from celery import Celery
 from redis.asyncio import BlockingConnectionPool, Redis
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from mandali.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+# When Redis delivers the task of a killed worker again. It must exceed the longest retry delay, 10 minutes.
+TASK_REDELIVERY_SECONDS = 15 * 60
+CONNECTION_SETTINGS = {
+    # Compiling a plan takes longer than any of these queries.
+    "jit": "off",
+    # PostgreSQL releases the locks of a host that has lost power after a minute, not after two hours.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
+}
 
 
 @dataclass(frozen=True)
@@ -23,7 +35,10 @@ class Resources:
 
 
 def to_asyncpg_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+    """SQLAlchemy passes the query as keyword arguments, and asyncpg's name for `sslmode` is `ssl`."""
+    url = make_url(database_url)
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
 
 
 def create_celery(settings: Settings) -> Celery:
@@ -32,12 +47,24 @@ def create_celery(settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
             "socket_connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "socket_timeout": CONNECT_TIMEOUT_SECONDS,
+            "visibility_timeout": TASK_REDELIVERY_SECONDS,
+            # A request does not wait for Redis to return. The worker follows the next setting instead.
+            "max_retries": 0,
         },
+        broker_connection_max_retries=None,
         task_acks_late=True,
         task_ignore_result=True,
         task_publish_retry=False,
+        task_reject_on_worker_lost=True,
     )
     return celery
+
+
+def _discard_closed_connection(_connection: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """asyncpg notices when PostgreSQL closes an idle connection, so this needs no round trip, unlike a pre-ping."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the connection.")
 
 
 @asynccontextmanager
@@ -48,8 +75,9 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
         hide_parameters=True,
         pool_size=10,
         max_overflow=5,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": CONNECTION_SETTINGS},
     )
+    event.listen(engine.sync_engine, "checkout", _discard_closed_connection)
     pool = BlockingConnectionPool.from_url(
         settings.redis_url, socket_connect_timeout=CONNECT_TIMEOUT_SECONDS, socket_timeout=CONNECT_TIMEOUT_SECONDS
     )

@@ -1,26 +1,30 @@
+from contextlib import suppress
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, UploadFile
 from fastapi.responses import FileResponse
 from limits import RateLimitItemPerHour
+from redis import RedisError
 
 from mandali.accounts.dependencies import SignedIn
 from mandali.core.dependencies import AppResources, AppSettings, Session
 from mandali.core.errors import NotFoundError
 from mandali.core.rate_limits import enforce_rate_limit
 from mandali.media import service
+from mandali.media.images import MAX_IMAGE_BYTES
 from mandali.media.schemas import UploadedImage
 from mandali.media.signed_urls import WINDOW_SECONDS, check_signature
 from mandali.media.storage import Variant, get_image_path
 from mandali.organizations.access import authorize_member
 
 UPLOAD_LIMIT = RateLimitItemPerHour(120)
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 router = APIRouter(prefix="/media", tags=["media"])
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, max_body_size=MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES)
 async def upload_media(
     session: Session,
     resources: AppResources,
@@ -32,8 +36,10 @@ async def upload_media(
         await authorize_member(session, org_id, caller.user_id)
     # Returns the connection to the pool: decoding an image can take seconds.
     await session.commit()
-    await enforce_rate_limit(resources, UPLOAD_LIMIT, "upload", str(caller.user_id))
-    key = await service.store_image(session, resources.settings, caller.user_id, org_id, await file.read())
+    # A payment's proof must not depend on Redis. The limits on guessing stay closed without it.
+    with suppress(RedisError):
+        await enforce_rate_limit(resources, UPLOAD_LIMIT, "upload", str(caller.user_id))
+    key = await service.store_image(resources, caller.user_id, org_id, await file.read())
     return UploadedImage(image_key=key)
 
 

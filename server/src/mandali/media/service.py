@@ -4,25 +4,26 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.core.database import enter_organization_scope
+from mandali.core.database import enter_organization_scope, open_transaction
 from mandali.core.errors import InvalidInputError
-from mandali.core.settings import Settings
+from mandali.core.resources import Resources
 from mandali.media.images import process_image
 from mandali.media.models import Media
 from mandali.media.storage import write_image
 
 
-async def store_image(
-    session: AsyncSession, settings: Settings, user_id: UUID, org_id: UUID | None, content: bytes
-) -> UUID:
-    """`session` is not used until the files are written, so it needs no connection during the image work."""
+async def store_image(resources: Resources, user_id: UUID, org_id: UUID | None, content: bytes) -> UUID:
+    """Commit the row before writing the files, so that the cleanup job finds every file, whichever step fails.
+
+    Nobody can attach the row until this returns its key. No connection is held during the image work.
+    """
     key = uuid4()
     image = await asyncio.to_thread(process_image, content)
-    await asyncio.to_thread(write_image, settings, key, image)
-    if org_id:
-        await enter_organization_scope(session, org_id)
-    session.add(Media(key=key, org_id=org_id, uploaded_by=user_id, content_hash=image.content_hash))
-    await session.flush()
+    async with open_transaction(resources) as session:
+        if org_id:
+            await enter_organization_scope(session, org_id)
+        session.add(Media(key=key, org_id=org_id, uploaded_by=user_id, content_hash=image.content_hash))
+    await asyncio.to_thread(write_image, resources.settings, key, image)
     return key
 
 

@@ -1,5 +1,6 @@
 import os
 from pathlib import Path
+from tempfile import TemporaryFile
 from typing import Literal, get_args
 from uuid import UUID
 
@@ -17,11 +18,27 @@ def write_image(settings: Settings, key: UUID, image: ProcessedImage) -> None:
     """Blocks the thread until both files are on disk, so that an acknowledged proof survives a power failure."""
     _write_file(get_image_path(settings, key, "full"), image.full)
     _write_file(get_image_path(settings, key, "thumbnail"), image.thumbnail)
+    _sync_directory(get_image_path(settings, key, "full").parent)
+    _sync_directory(settings.media_directory)
 
 
 def delete_image(settings: Settings, key: UUID) -> None:
     for variant in get_args(Variant):
         get_image_path(settings, key, variant).unlink(missing_ok=True)
+
+
+def check_writable(settings: Settings) -> None:
+    """Raise OSError unless the media directory accepts a file."""
+    with TemporaryFile(dir=settings.media_directory, buffering=0) as file:
+        file.write(b"\0")
+
+
+def _sync_directory(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def _write_file(path: Path, content: bytes) -> None:

@@ -1,19 +1,27 @@
 """The long-running processes. Each checks its settings and services first, and exits with one line if one is wrong."""
 
 import asyncio
+import logging.config
 from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
+from celery.signals import setup_logging
 
 from mandali.core.connectivity import check_database, check_redis, exit_if_unreachable
 from mandali.production.gateways import create_production_gateways
+from mandali.production.logs import LOGGING_CONFIG
 from mandali.production.settings import ProductionSettings
 from mandali.worker import create_worker
 
 # A client sends one message, which holds its token.
 MAX_SOCKET_MESSAGE_BYTES = 4096
+# Longer than a proxy's usual 60 seconds, so that the proxy never reuses a connection that is closing.
+KEEP_ALIVE_SECONDS = 75
+# uvicorn kills a process that does not answer in time, even while it is still importing modules.
+PROCESS_PING_TIMEOUT_SECONDS = 60
+SHUTDOWN_TIMEOUT_SECONDS = 20
 
 commands = typer.Typer()
 
@@ -33,6 +41,11 @@ def serve_api(
         port=port,
         workers=workers,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_worker_healthcheck=PROCESS_PING_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
 
@@ -50,7 +63,8 @@ def run_beat(schedule_file: Path = Path("celerybeat-schedule")) -> None:
 
 def _start_celery(*arguments: str) -> None:
     settings = _load_checked_settings()
-    create_worker(settings, create_production_gateways(settings)).start([*arguments, "--loglevel=INFO"])
+    setup_logging.connect(lambda **_arguments: logging.config.dictConfig(LOGGING_CONFIG), weak=False)
+    create_worker(settings, create_production_gateways(settings)).start(["--quiet", *arguments])
 
 
 def _load_checked_settings() -> ProductionSettings:
