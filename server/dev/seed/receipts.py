@@ -1,6 +1,7 @@
 """Draws the screenshots that the sample payments carry."""
 
 from datetime import datetime
+from functools import cache
 from io import BytesIO
 from pathlib import Path
 
@@ -25,8 +26,12 @@ def draw_receipt(amount_paise: int, payer: str, payee: str, paid_at: datetime, r
         (700, f"From {payer}", "Regular", 26, "#5B6470"),
     ]
     for top, text, weight, size, color in lines:
-        font = ImageFont.truetype(FONT_DIRECTORY / f"Inter-{weight}.ttf", size)
-        canvas.text((WIDTH / 2, top), text, fill=color, font=font, anchor="mm")
+        canvas.text((WIDTH / 2, top), text, fill=color, font=_load_font(weight, size), anchor="mm")
     output = BytesIO()
     image.save(output, "JPEG")
     return output.getvalue()
+
+
+@cache
+def _load_font(weight: str, size: int) -> ImageFont.FreeTypeFont:
+    return ImageFont.truetype(FONT_DIRECTORY / f"Inter-{weight}.ttf", size)
