@@ -22,6 +22,7 @@ test('verify queue', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('admin');
   await phone.tap(new RegExp(`^${t('home.action.verify')}, `));
   await phone.tap(t('verification.skip'));
+  await phone.getText(t('verification.willSettle')).waitFor();
   await capture(phone, 'verify-queue');
   await phone.tap(t('verification.reject'));
   await capture(phone, 'verify-reject');

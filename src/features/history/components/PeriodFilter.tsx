@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { ChipGroup, DateField, Row, useFormat } from '../../../ui';
+import { ChipGroup, DateField, FieldPair, useFormat } from '../../../ui';
 import { type DateRange, getPresetRange, type Preset, PRESETS, setRangeEnd } from '../periods';
 
 export interface Period extends DateRange {
@@ -27,24 +26,19 @@ export function PeriodFilter({ period, onChange }: { period: Period; onChange(pe
         onChange={name => name !== period.name && selectPeriod(name)}
       />
       {period.name === 'custom' && (
-        <Row $wrap $gap="md" $align="flex-start">
+        <FieldPair>
           {(['from', 'to'] as const).map(end => (
-            <DateSlot key={end}>
-              <DateField
+            
+              <DateField key={end}
                 label={t(`history.${end}`)}
                 value={period[end] ?? ''}
                 maximumDate={today}
                 onChange={date => onChange({ name: 'custom', ...setRangeEnd(period, end, date) })}
               />
-            </DateSlot>
+            
           ))}
-        </Row>
+        </FieldPair>
       )}
     </>
   );
 }
-
-const DateSlot = styled.View`
-  flex-grow: 1;
-  flex-basis: 150px;
-`;

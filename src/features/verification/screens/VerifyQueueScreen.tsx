@@ -17,6 +17,7 @@ import {
   Screen,
   Text,
   useDebouncedValue,
+  useFormat,
   usePageItems,
 } from '../../../ui';
 import { getPaymentQuery, getQueueQuery } from '../../payments';
@@ -91,6 +92,7 @@ interface QueuedPaymentProps {
 function QueuedPayment({ row, position, isNewlyShown, onSkip }: QueuedPaymentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatMoney } = useFormat();
   const {
     data: detail,
     error,
@@ -115,7 +117,12 @@ function QueuedPayment({ row, position, isNewlyShown, onSkip }: QueuedPaymentPro
           <Button isCompact variant="text" label={t('verification.skip')} onPress={onSkip} />
         </Row>
       )}
-      {detail?.status === 'submitted' && <DecisionButtons payment={detail} isDisabled={isNewlyShown} />}
+      {detail?.status === 'submitted' ? (
+        <DecisionButtons payment={detail} isDisabled={isNewlyShown} />
+      ) : (
+        // Without it, Skip would be where Verify appears once the detail has loaded.
+        <Button isDisabled label={t('verification.verifyAmount', { amount: formatMoney(row.amountPaise) })} onPress={refetch} />
+      )}
     </>
   );
   return (
