@@ -1,4 +1,5 @@
-import { getDueState } from './describeDue';
+import { i18n } from '../../i18n';
+import { getDueState, getDueTimingText } from './describeDue';
 import { getSettlementAction } from './getSettlementAction';
 import { matchesFilter } from './pendingDues';
 
@@ -24,6 +25,12 @@ test.each([
   [{ openPaise: 0, waivedPaise: 700, debtorUserId: null }, 'cancelled'],
 ])('the state of %j is %s', (fields, expected) => {
   expect(getDueState({ ...DUE, ...fields }, TODAY)).toBe(expected);
+});
+
+test('a paid due shows when it was paid, not when it was due', () => {
+  const due = { ...DUE, openPaise: 0, dueDate: '2026-11-15', settledAt: '2026-11-08T05:00:00Z' };
+
+  expect(getDueTimingText(i18n.t, { formatShortDate: date => date.slice(0, 10) }, due)).toBe('paid 2026-11-08');
 });
 
 test.each([

@@ -81,8 +81,11 @@ export function getDuePill(t: TFunction, due: ListedDue, today: CalendarDate): P
     : { label: t(`dues.state.${state}`), tone: STATE_TONES[state] };
 }
 
-/** "26 days late" for an overdue due, else its date. */
+/** "26 days late" for an overdue due, "paid 8 Nov" for a paid one, else its date. */
 export function getDueTimingText(t: TFunction, format: Format, due: DueSummary): string {
+  if (due.settledAt) {
+    return t('dues.paidOn', { date: format.formatShortDate(due.settledAt) });
+  }
   const count = countOverdueDays(due, format.getToday());
   return count > 0 ? t('dues.daysLate', { count }) : getDueDateText(t, format, due);
 }

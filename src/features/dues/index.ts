@@ -4,21 +4,11 @@ import { DueDetailScreen } from './screens/DueDetailScreen';
 import { DueFormScreen } from './screens/DueFormScreen';
 import { DuesScreen } from './screens/DuesScreen';
 
-export {
-  createDueBatchOperation,
-  createDueOperation,
-  type DueBatchPayload,
-  type DueFilter,
-  type DuePayload,
-  getAdvancesQuery,
-  getDueQuery,
-  getDuesQuery,
-  LEDGER_RESOURCES,
-} from './api';
+export { createDueBatchOperation, getAdvancesQuery, getDueQuery, getDuesQuery, LEDGER_RESOURCES } from './api';
 export { DueRow } from './components/DueRow';
-export { CATEGORY_ICONS, getDueDateText, getDueTitle, type ListedDue, MANUAL_CATEGORIES } from './describeDue';
+export { CATEGORY_ICONS, getDueDateText, getDueTitle, MANUAL_CATEGORIES } from './describeDue';
 export { useDues } from './useDues';
-export { type Reminder, useReminder } from './useReminder';
+export { useReminder } from './useReminder';
 
 export const duesFeature: Feature = {
   screens: { member: { Dues: DuesScreen, DueDetail: DueDetailScreen, DueForm: DueFormScreen } },

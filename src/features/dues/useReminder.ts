@@ -5,7 +5,7 @@ import { useActiveMembership } from '../../session';
 import { useFormat, useToast } from '../../ui';
 import { getOrganizationQuery } from '../organizations';
 
-export interface Reminder {
+interface Reminder {
   name: string;
   /** E.164. */
   phone: string | null | undefined;

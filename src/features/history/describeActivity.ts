@@ -74,6 +74,7 @@ export function describeActivity(t: TFunction, format: Format, entry: ActivityEn
     // A newer server can write an action that this version of the app has no text for.
     sentence: isKnownAction(action) ? t(`history.action.${action}`, values) : t('history.otherAction', values),
     details: [
+      ...(entry.eventTitle ? [entry.eventTitle] : []),
       ...listChanges(t, format, entry),
       ...(reason ? [`${t('common.reason')}: ${reason}`] : []),
       ...(entry.isSelfDecided ? [t('history.selfDecided')] : []),

@@ -28,14 +28,13 @@ export function PeriodFilter({ period, onChange }: { period: Period; onChange(pe
       {period.name === 'custom' && (
         <FieldPair>
           {(['from', 'to'] as const).map(end => (
-            
-              <DateField key={end}
-                label={t(`history.${end}`)}
-                value={period[end] ?? ''}
-                maximumDate={today}
-                onChange={date => onChange({ name: 'custom', ...setRangeEnd(period, end, date) })}
-              />
-            
+            <DateField
+              key={end}
+              label={t(`history.${end}`)}
+              value={period[end] ?? ''}
+              maximumDate={today}
+              onChange={date => onChange({ name: 'custom', ...setRangeEnd(period, end, date) })}
+            />
           ))}
         </FieldPair>
       )}

@@ -121,7 +121,11 @@ function QueuedPayment({ row, position, isNewlyShown, onSkip }: QueuedPaymentPro
         <DecisionButtons payment={detail} isDisabled={isNewlyShown} />
       ) : (
         // Without it, Skip would be where Verify appears once the detail has loaded.
-        <Button isDisabled label={t('verification.verifyAmount', { amount: formatMoney(row.amountPaise) })} onPress={refetch} />
+        <Button
+          isDisabled
+          label={t('verification.verifyAmount', { amount: formatMoney(row.amountPaise) })}
+          onPress={refetch}
+        />
       )}
     </>
   );
