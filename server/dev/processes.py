@@ -12,7 +12,7 @@ from pathlib import Path
 from dev.settings import DevSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-STARTUP_TIMEOUT_SECONDS = 60
+STARTUP_TIMEOUT_SECONDS = 180
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 Process = subprocess.Popen[bytes]
