@@ -19,6 +19,8 @@ TASK_REDELIVERY_SECONDS = 15 * 60
 CONNECTION_SETTINGS = {
     # Compiling a plan takes longer than any of these queries.
     "jit": "off",
+    # The value for an SSD. With the default of 4, each name of a page is looked up by a sequential scan.
+    "random_page_cost": "1.1",
     # PostgreSQL releases the locks of a host that has lost power after a minute, not after two hours.
     "tcp_keepalives_idle": "30",
     "tcp_keepalives_interval": "10",

@@ -9,7 +9,8 @@ from PIL import Image, ImageOps
 from mandali.core.errors import InvalidInputError, TooLargeError
 
 MAX_IMAGE_BYTES = 8 * 1024 * 1024
-MAX_PIXEL_COUNT = 25_000_000
+# Bounds the memory of a decode. The app scales an image down to 1,920 pixels before it uploads it.
+MAX_PIXEL_COUNT = 2400 * 2400
 FULL_SIZE = (2400, 2400)
 THUMBNAIL_SIZE = (360, 360)
 
@@ -38,9 +39,14 @@ def _decode_image(content: bytes) -> Image.Image:
     try:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
+            # Halves the width and the height of a JPEG while it is decoded; does nothing to a PNG.
+            image.draft("RGB", (max(1, image.width // 2), max(1, image.height // 2)))
+        if image.width * image.height > MAX_PIXEL_COUNT:
             raise too_many_pixels
         image.thumbnail(FULL_SIZE)
-        upright = ImageOps.exif_transpose(image).convert("RGBA")
+        ImageOps.exif_transpose(image, in_place=True)
+        upright = image.convert("RGBA")
+        image.close()
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     except (OSError, SyntaxError, ValueError) as error:

@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import suppress
 from typing import Annotated
 from uuid import UUID
@@ -20,6 +21,8 @@ from mandali.organizations.access import authorize_member
 
 UPLOAD_LIMIT = RateLimitItemPerHour(120)
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+# The other uploads wait in their temporary files, not in memory.
+UPLOAD_SEMAPHORE = asyncio.Semaphore(2)
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -39,7 +42,8 @@ async def upload_media(
     # A payment's proof must not depend on Redis. The limits on guessing stay closed without it.
     with suppress(RedisError):
         await enforce_rate_limit(resources, UPLOAD_LIMIT, "upload", str(caller.user_id))
-    key = await service.store_image(resources, caller.user_id, org_id, await file.read())
+    async with UPLOAD_SEMAPHORE:
+        key = await service.store_image(resources, caller.user_id, org_id, await file.read())
     return UploadedImage(image_key=key)
 
 

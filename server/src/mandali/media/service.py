@@ -1,4 +1,5 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -11,6 +12,9 @@ from mandali.media.images import process_image
 from mandali.media.models import Media
 from mandali.media.storage import write_image
 
+# One thread, because a decode takes up to 60 MB, and the allocator keeps freed memory per thread.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
+
 
 async def store_image(resources: Resources, user_id: UUID, org_id: UUID | None, content: bytes) -> UUID:
     """Commit the row before writing the files, so that the cleanup job finds every file, whichever step fails.
@@ -18,7 +22,7 @@ async def store_image(resources: Resources, user_id: UUID, org_id: UUID | None, 
     Nobody can attach the row until this returns its key. No connection is held during the image work.
     """
     key = uuid4()
-    image = await asyncio.to_thread(process_image, content)
+    image = await asyncio.get_running_loop().run_in_executor(IMAGE_EXECUTOR, process_image, content)
     async with open_transaction(resources) as session:
         if org_id:
             await enter_organization_scope(session, org_id)
