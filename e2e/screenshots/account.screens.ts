@@ -37,6 +37,9 @@ test('account deletion', async ({ openPhone, capture, t }) => {
   await phone.tap(t('common.back'));
   await phone.page.getByText(t('account.deletion.scheduledMessage')).first().scrollIntoViewIfNeeded();
   await capture(phone, 'profile-deletion-scheduled');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('auth.logOut'));
+  await capture(phone, 'log-out');
 });
 
 test('own tickets', async ({ openSeededPhone, capture, t }) => {

@@ -18,6 +18,10 @@ test('members and member detail', async ({ openSeededPhone, capture, t }) => {
   await phone.tap(t('members.deactivate.action'));
   await capture(phone, 'member-deactivate');
   await phone.tap(t('common.cancel'));
+  await phone.tap(t('members.moreActions'));
+  await phone.tap(t('members.promote.action'));
+  await capture(phone, 'member-promote');
+  await phone.tap(t('common.cancel'));
   await phone.tap(t('members.edit.action'));
   await capture(phone, 'member-edit');
 });
@@ -25,7 +29,9 @@ test('members and member detail', async ({ openSeededPhone, capture, t }) => {
 test('applicants', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
   const [applicant] = await Promise.all(
-    ['Kamla Jadhav', 'Lata Pawar'].map(async name => applyToGroup(group, await createUser(name))),
+    ['Kamla Jadhav', 'Lakshminarayana Venkatasubramanian Reddy'].map(async name =>
+      applyToGroup(group, await createUser(name)),
+    ),
   );
   await addMemberWithoutLogin(group, 'Kamla Bai', applicant.phone);
   const phone = await openPhone(group.admin, group.id);
@@ -70,4 +76,6 @@ test('a new group, and a deactivated member with a long name on a small phone', 
   await capture(phone, 'members-small');
   await openMember(phone, member.name, t('common.tabs.Members'));
   await capture(phone, 'member-deactivated-small');
+  await phone.tap(t('members.reactivate.action'));
+  await capture(phone, 'member-reactivate');
 });

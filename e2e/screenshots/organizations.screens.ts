@@ -28,7 +28,7 @@ test('no group, join and create', async ({ openPhone, capture, t }) => {
 });
 
 test('membership status', async ({ openPhone, capture, t }) => {
-  const group = await createGroup();
+  const group = await createGroup('Shri Godavari Mahila Cooperative Society');
   const user = await applyToGroup(group, await createUser('Sunita Devi'));
   const memberPath = `/orgs/${group.id}/members/${user.id}`;
   const phone = await openPhone(user, group.id);

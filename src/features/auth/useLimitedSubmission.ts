@@ -3,7 +3,7 @@ import { useCountdown } from '../../lib/useCountdown';
 import { type Submission, useSubmission } from '../../ui';
 import { getRetrySeconds } from './signIn';
 
-export interface LimitedSubmission<Input> extends Submission<Input> {
+interface LimitedSubmission<Input> extends Submission<Input> {
   secondsLeft: number;
   restartCountdown(seconds: number): void;
 }

@@ -9,7 +9,7 @@ import { getPaymentsQuery, PaymentRow, useWithPendingPayments } from '../payment
 
 export type RecordKind = 'dues' | 'payments' | 'attendance';
 
-export interface RecordRow {
+interface RecordRow {
   key: string;
   element: ReactElement;
 }
@@ -41,7 +41,10 @@ export function useMemberRecords(userId: string): Record<RecordKind, RecordList>
     },
     payments: {
       query: paymentsQuery,
-      items: payments.map(payment => ({ key: payment.id, element: <PaymentRow payment={payment} /> })),
+      items: payments.map(payment => ({
+        key: payment.id,
+        element: <PaymentRow payment={payment} ownerUserId={userId} />,
+      })),
       empty: { icon: 'receipt-text-outline', ...getEmptyTexts('payments') },
     },
     attendance: {

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import type { OwnMembership } from '../../api';
 
-export interface MembershipEntry {
+interface MembershipEntry {
   membership: OwnMembership;
   /** Whether it is a branch whose parent is listed above it. */
   isNested: boolean;

@@ -7,7 +7,7 @@ import { type OutboxItem, useOnlineAction, useOutbox, usePendingWrites } from '.
 import { useSubmission } from '../../ui';
 import { redeemReceiptOperation } from './api';
 
-export type PurchaseOutcome = Exclude<PurchaseResult['status'], 'failed'> | 'restored';
+type PurchaseOutcome = Exclude<PurchaseResult['status'], 'failed'> | 'restored';
 
 export interface Purchase {
   buyPlan(planId: string): void;

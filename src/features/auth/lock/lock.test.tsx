@@ -148,23 +148,35 @@ test('the lock turns off when no biometric is left to enrol', async () => {
   expect(isLocked()).toBe(false);
 });
 
-test('while locked, the content is inaccessible, the keyboard closes and Android back leaves the app', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-  const exitApp = jest.spyOn(BackHandler, 'exitApp');
-  renderScreen(
-    <AppLock>
-      <Text>₹1,500</Text>
-    </AppLock>,
-    device,
-  );
+describe('the cover', () => {
+  async function renderAndLock() {
+    renderScreen(
+      <AppLock>
+        <Text>₹1,500</Text>
+      </AppLock>,
+      device,
+    );
+    await act(async () => setForeground(false));
+  }
 
-  await act(async () => setForeground(false));
+  test('keeps the content mounted and inaccessible', async () => {
+    await renderAndLock();
+    expect(screen.queryByText('₹1,500')).toBeNull();
+    expect(screen.getByText('₹1,500', { includeHiddenElements: true })).toBeTruthy();
+  });
 
-  expect(screen.queryByText('₹1,500')).toBeNull();
-  expect(screen.getByText('₹1,500', { includeHiddenElements: true })).toBeTruthy();
-  expect(dismissKeyboard).toHaveBeenCalled();
-  expect(addBackListener.mock.lastCall[1]()).toBe(true);
-  expect(exitApp).toHaveBeenCalled();
+  test('closes the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderAndLock();
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('makes Android back leave the app', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    await renderAndLock();
+    expect(addBackListener.mock.lastCall[1]()).toBe(true);
+    expect(exitApp).toHaveBeenCalled();
+  });
 });

@@ -8,7 +8,7 @@ const SHARE_SHEET_LAUNCH_TIMEOUT_MS = 2000;
 // From a picker or a share sheet, the user can also leave for good without the app being told.
 const MAX_EXEMPT_DURATION_MS = 5 * 60_000;
 
-export interface LockPolicy {
+interface LockPolicy {
   /** The app must use these, so that the policy knows which system UI the app opened. */
   services: Services;
   observeLifecycle(): Unsubscribe;

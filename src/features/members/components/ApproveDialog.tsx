@@ -24,8 +24,9 @@ export function ApproveDialog({ member, linkTarget, onClose }: ApproveDialogProp
   const approval = useApproveMember(userId, link?.userId ?? null);
   const getErrorAction = useUpgradeAction(onClose);
   const suggestions = linkTarget ? [] : (detailQuery.data?.linkSuggestions ?? []);
-  // An approved member cannot be linked later, so the admin must see the suggestions first.
-  const areSuggestionsUnknown = !linkTarget && !detailQuery.data;
+  // An approved member cannot be linked later, so the admin must see current suggestions first.
+  const isLoadingSuggestions = !linkTarget && detailQuery.isFetching && !detailQuery.isFetchedAfterMount;
+  const suggestionError = linkTarget || detailQuery.data ? null : detailQuery.error;
 
   async function approveApplicant(): Promise<void> {
     await approval.mutateAsync();
@@ -42,14 +43,12 @@ export function ApproveDialog({ member, linkTarget, onClose }: ApproveDialogProp
           : t('members.approve.message')
       }
       confirmLabel={link ? t('members.link.confirm') : unlinkedLabel}
-      isConfirmDisabled={areSuggestionsUnknown && (detailQuery.isFetching || detailQuery.isError)}
+      isConfirmDisabled={isLoadingSuggestions || suggestionError !== null}
       getErrorAction={getErrorAction}
       onConfirm={approveApplicant}
       onClose={onClose}
     >
-      {areSuggestionsUnknown && (
-        <ErrorNotice error={detailQuery.error} action={{ label: t('common.retry'), onPress: detailQuery.refetch }} />
-      )}
+      <ErrorNotice error={suggestionError} action={{ label: t('common.retry'), onPress: detailQuery.refetch }} />
       {suggestions.length > 0 && (
         <>
           <Notice tone="info" icon="link-variant" message={t('members.link.suggestion')} />

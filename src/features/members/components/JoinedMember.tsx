@@ -31,6 +31,7 @@ export function JoinedMember({ member, query, onReactivate }: JoinedMemberProps)
           items: [{ key: 'profile', element: <MemberProfile member={member} /> }],
         }
       : records[segment];
+  const isMoneySegment = segment === 'dues' || segment === 'payments';
 
   const header = (
     <>
@@ -55,13 +56,13 @@ export function JoinedMember({ member, query, onReactivate }: JoinedMemberProps)
     <>
       <PagedList
         {...list}
-        hasFloatingButton={segment !== 'profile'}
+        hasFloatingButton={isMoneySegment}
         query={{ ...list.query, refetch: () => Promise.all([list.query.refetch(), query.refetch()]) }}
         getKey={row => row.key}
         renderItem={row => row.element}
         header={header}
       />
-      {segment !== 'profile' && (
+      {isMoneySegment && (
         <FloatingButton
           label={t('members.recordPayment')}
           onPress={() => navigation.navigate('UploadPayment', { memberUserId: member.userId })}

@@ -76,6 +76,8 @@ export function MemberForm({ title, saveLabel, defaultValues, onSave, ...props }
           name="contactPhone"
           label={t('members.form.phone')}
           hint={props.phoneHint}
+          // An example number would look like the member's own.
+          placeholder=""
           autoComplete="off"
           returnKeyType="done"
           onSubmitEditing={() => submitForm()}

@@ -7,7 +7,13 @@ import { formatPhone } from '../../../lib/phone';
 import { ItemRow, type PillProps, useFormat } from '../../../ui';
 import { getMembershipPill, MemberAvatar } from '../../organizations';
 
-export const MemberRow = memo(function MemberRowContent({ member }: { member: MemberSummary }): ReactElement {
+interface MemberRowProps {
+  member: MemberSummary;
+  /** Leaves its space to the name, in a list whose rows all have one status. */
+  isPillHidden: boolean;
+}
+
+export const MemberRow = memo(function MemberRowContent({ member, isPillHidden }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
@@ -17,7 +23,7 @@ export const MemberRow = memo(function MemberRowContent({ member }: { member: Me
       subtitle={describeMember(t, member)}
       leading={<MemberAvatar name={member.name} photo={member.photo} />}
       amount={member.owedPaise > 0 ? formatMoney(member.owedPaise) : undefined}
-      status={getMemberPill(t, member)}
+      status={isPillHidden ? null : getMemberPill(t, member)}
       onPress={() => navigation.navigate('MemberDetail', { userId: member.userId })}
     />
   );

@@ -94,7 +94,7 @@ export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): Re
     }
     return (
       <>
-        <MemberRow key={member.userId} member={member} />
+        <MemberRow key={member.userId} member={member} isPillHidden={status === 'pending'} />
         {status === 'pending' && (
           <ButtonSlot>
             <ApplicantButtons isCompact name={member.name} onDecide={action => setDialog({ action, member })} />

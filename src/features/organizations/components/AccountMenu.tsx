@@ -34,12 +34,12 @@ export function AccountMenu(): ReactElement {
         />
         <ItemRow
           title={t('account.deletion.title')}
-          leading={<IconTile name="account-remove-outline" tone="neutral" />}
+          leading={<IconTile name="account-remove-outline" tone="danger" />}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
         <ItemRow
           title={t('auth.logOut')}
-          leading={<IconTile name="logout" tone="danger" />}
+          leading={<IconTile name="logout" tone="neutral" />}
           trailing={null}
           onPress={() => setIsLoggingOut(true)}
         />
