@@ -22,6 +22,8 @@ import {
 import { type CollectionStore, selectSheet } from '../collectionStore';
 import { EMPTY_ENTRY, type Entry, getPayablePaise, parseCash } from '../sheet';
 
+const MAX_NARROW_TEXT_LENGTH = 6;
+
 interface MemberEntryProps {
   member: CollectionSheetRow;
   store: CollectionStore;
@@ -76,7 +78,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
             onPress={() => onChange(userId, { cashText: toAmountText(payablePaise), isPresent: hasAttendance })}
           />
         ) : (
-          <CashBox>
+          <CashBox $isWide={cashText.length > MAX_NARROW_TEXT_LENGTH}>
             <Input
               selectTextOnFocus
               autoFocus={wasClosed && cashText === ''}
@@ -126,6 +128,6 @@ const PresenceBox = styled(Checkbox)`
   gap: ${spacing.md}px;
 `;
 
-const CashBox = styled.View`
-  width: 108px;
+const CashBox = styled.View<{ $isWide: boolean }>`
+  width: ${({ $isWide }) => ($isWide ? 136 : 108)}px;
 `;

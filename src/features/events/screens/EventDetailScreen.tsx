@@ -44,6 +44,11 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const event = query.data;
 
   function renderFooter(shownEvent: ListedEvent): ReactElement | false {
+    if (isLocalOnly && shownEvent.outboxItem?.isFailed) {
+      return (
+        <Button label={t('events.form.editTitle')} onPress={() => navigation.navigate('EventForm', { eventId })} />
+      );
+    }
     if (shownEvent.status === 'requested') {
       return membership.isAdmin && <RequestDecision event={shownEvent} now={now} />;
     }
