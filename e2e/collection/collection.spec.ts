@@ -1,4 +1,4 @@
-import { openEvent } from '../events/support';
+import { createEvent, getEventTimes, openEvent } from '../events/support';
 import { callApi, listPayments } from '../support/api';
 import { expect, test } from '../support/test';
 import { createMeeting } from './meeting';
@@ -91,4 +91,22 @@ test("a latecomer's payment, collected from Event detail, keeps the earlier atte
   await phone.tap('Done');
 
   await expect(phone.getHeading('Present · 2')).toBeVisible();
+});
+
+test("an unclosed summary leads to the next meeting's sheet", async ({ openPhone }) => {
+  const group = await createMeeting(['Geeta More'], 200_00);
+  await createEvent(group, group.admin, 'Bank visit', getEventTimes(0));
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap('Collect');
+  await phone.tap(/Paid all: Asha Jadhav/);
+  await phone.tap('Save 1 payment · ₹200');
+  await phone.tap('Save 1 payment · ₹200');
+  await expect(phone.getButton('Done')).toBeVisible();
+  await phone.tap('Back');
+  await openEvent(phone, 'Bank visit');
+
+  await phone.tap('Collect at meeting');
+  await phone.tap('New sheet');
+
+  await expect(phone.getButton(/Paid all: Geeta More/)).toBeVisible();
 });
