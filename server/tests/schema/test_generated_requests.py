@@ -1,5 +1,7 @@
 """Schemathesis generates valid and invalid requests, which go to the in-process API."""
 
+import json
+
 import hypothesis
 import requests
 import schemathesis
@@ -18,8 +20,15 @@ from tests.access.samples import FIRST_SAMPLES, parametrize_samples
 SEED = 2027
 EXAMPLE_COUNT = 5
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
+MAX_GENERATED_ITEM_COUNT = 20
 
-SCHEMA = schemathesis.openapi.from_dict(DOCUMENT)
+
+def cap_item_count(schema):
+    """Thousands of generated items take seconds and exceed the body limit. `test_invalid_input` covers `maxItems`."""
+    return schema | {"maxItems": min(schema["maxItems"], MAX_GENERATED_ITEM_COUNT)} if "maxItems" in schema else schema
+
+
+SCHEMA = schemathesis.openapi.from_dict(json.loads(json.dumps(DOCUMENT), object_hook=cap_item_count))
 SCHEMA.config.generation.update(with_security_parameters=False)
 
 
