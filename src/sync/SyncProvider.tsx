@@ -23,7 +23,7 @@ export function SyncProvider({ operations, fallback, children }: SyncProviderPro
   const services = useServices();
   const token = useSession(state => state.token);
   const userId = useSession(state => state.userId);
-  const [signedOutClient] = useState(createQueryClient);
+  const [signedOutClient] = useState(() => createQueryClient());
   const [started, setStarted] = useState<{ token: string; sync: Sync } | null>(null);
 
   useEffect(() => observeDevice(services), [services]);

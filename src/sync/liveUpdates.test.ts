@@ -44,10 +44,10 @@ test('the token is the first message, and not part of the URL', () => {
   expect(sockets[0].send).toHaveBeenCalledWith('{"token":"secret"}');
 });
 
-test('it polls every 30 seconds while the socket is down', () => {
+test('it polls after 2 seconds, and every 30 seconds, while the socket is down', () => {
   jest.advanceTimersByTime(90_000);
 
-  expect(options.onRefreshNeeded).toHaveBeenCalledTimes(3);
+  expect(options.onRefreshNeeded).toHaveBeenCalledTimes(4);
 });
 
 test('it refreshes once on connecting, and does not poll while live', () => {

@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../services';
 import { getRetryDelay } from './backoff';
 import type { Change } from './queries';
 
+const FIRST_POLL_DELAY_MS = 2000;
 const POLL_INTERVAL_MS = 30_000;
 // The server sends a heartbeat every 25 seconds.
 const SILENCE_TIMEOUT_MS = 60_000;
@@ -62,8 +63,11 @@ export function startLiveUpdates(options: LiveUpdateOptions): Unsubscribe {
   }
 
   openSocket();
-  const pollTimer = setInterval(() => isLive || options.onRefreshNeeded(), POLL_INTERVAL_MS);
+  const pollIfDown = () => isLive || options.onRefreshNeeded();
+  const firstPollTimer = setTimeout(pollIfDown, FIRST_POLL_DELAY_MS);
+  const pollTimer = setInterval(pollIfDown, POLL_INTERVAL_MS);
   return () => {
+    clearTimeout(firstPollTimer);
     clearInterval(pollTimer);
     clearTimeout(timer);
     closeSocket();

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
-import { v4 as createUuid } from 'uuid';
 import { AppError } from '../lib/AppError';
 import type { FormFile, Services } from '../services';
+import { storeImage } from '../services/storeImage';
 import type { AttachedImage, OutboxImage, OutboxItem } from './operations';
 
 export type OutboxStorage = Pick<Services, 'files' | 'keyValueStorage'>;
@@ -25,14 +25,8 @@ export function deleteItem({ keyValueStorage }: OutboxStorage, item: OutboxItem)
   return keyValueStorage.removeItem(getKeyPrefix(item.userId) + item.id);
 }
 
-/** The system may delete a picked file at any time, so the Outbox keeps its own copy. */
-export async function saveImage(
-  { files }: OutboxStorage,
-  { uri, mimeType, orgId }: AttachedImage,
-): Promise<OutboxImage> {
-  const fileName = `${createUuid()}.${mimeType === 'image/png' ? 'png' : 'jpg'}`;
-  await files.copyFile(uri, 'durable', fileName);
-  return { fileName, mimeType, orgId, uploadedKey: null };
+export async function saveImage({ files }: OutboxStorage, image: AttachedImage): Promise<OutboxImage> {
+  return { ...(await storeImage(files, image)), orgId: image.orgId, uploadedKey: null };
 }
 
 /** Checks that the file exists, because uploading a missing one looks like a network error. */

@@ -29,11 +29,15 @@ export const cursorPaging = {
   getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
 };
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(shouldRefetchOnMount = () => true): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        refetchOnMount: shouldRefetchOnMount,
+        // Live updates refresh everything on each of these.
+        refetchOnReconnect: false,
+        refetchOnWindowFocus: false,
         // The persisted cache bounds the number of queries.
         gcTime: Infinity,
         retry: (failureCount, error) => error instanceof ApiError && error.isTransient && failureCount < 1,

@@ -21,7 +21,9 @@ export async function startSync(
   operations: Operation[],
   { userId, token }: { userId: string; token: string },
 ): Promise<Sync> {
-  const queryClient = createQueryClient();
+  // Live updates begin with a refresh, so fetching restored data before it would only repeat the requests.
+  let hasRefreshed = false;
+  const queryClient = createQueryClient(() => hasRefreshed);
   const invalidateChange = createInvalidator(queryClient);
   const reportError = (error: unknown): void => services.crashReporter.reportError(error as Error);
   const outbox = new Outbox({
@@ -53,7 +55,10 @@ export async function startSync(
         url: toApiUrl('/live').replace(/^http/, 'ws'),
         token,
         onChange: invalidateChange,
-        onRefreshNeeded: () => refreshQueries(queryClient, () => true),
+        onRefreshNeeded() {
+          hasRefreshed = true;
+          void refreshQueries(queryClient, () => true);
+        },
         onUnauthorized: () => clearSession(services, { hasTimedOut: true }),
       });
     }),

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { type ColorName, type Tone, toneColorNames } from '../theme';
-import { Text } from './Text';
+import { DEVANAGARI_PATTERN, Text } from './Text';
 
 const TONES: Tone[] = ['warning', 'info', 'success', 'primary'];
 const TEXT_VARIANTS = [
@@ -25,7 +25,8 @@ export function Avatar({ name, photoUri, size = 40, isSolid = false }: AvatarPro
   const { foreground, tint } = isSolid ? SOLID_COLORS : toneColorNames[tone];
   const initials = name
     .trim()
-    .split(/\s+/, 2)
+    // Two Devanagari initials read as a word.
+    .split(/\s+/, DEVANAGARI_PATTERN.test(name) ? 1 : 2)
     .map(word => [...word][0])
     .join('');
   return (

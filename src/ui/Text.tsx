@@ -13,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
+export const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
 export function Text({ variant = 'body', color = 'text', font, align, ...props }: TextProps): ReactElement {

@@ -16,8 +16,6 @@ HUGE_INTEGER = 10**30
 EXTREME_INSTANTS = ["9999-12-31T23:59:59-12:00", "0001-01-01T00:00:00+14:00"]
 # A wrong value gets 403 from the signature check, or belongs to the cursor test.
 SEPARATELY_TESTED_LOCATIONS = {("query", "expires"), ("query", "signature"), ("query", "cursor")}
-# Their sort key, `BY_START_TIME`, takes any `datetime` and not only an `Instant`.
-UNBOUNDED_CURSOR_OPERATION_IDS = {"list_events", "get_participation"}
 
 
 def select_samples(location):
@@ -74,7 +72,7 @@ async def test_invalid_cursor_is_refused(group, sample):
     call, caller = await prepare_call(sample, group)
     first_values = [NUL_TEXT, HUGE_INTEGER]
     # Any text is a valid position in a list that is sorted by name.
-    if sample.operation_id not in {"list_members", *UNBOUNDED_CURSOR_OPERATION_IDS}:
+    if sample.operation_id != "list_members":
         first_values += [*EXTREME_INSTANTS, "9999-12-31"]
     cursors = [encode_cursor(value, last_value) for value in first_values for last_value in (str(uuid4()), 1)]
 

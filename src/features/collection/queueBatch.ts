@@ -21,7 +21,7 @@ export async function queueBatch(
     }
   }
 
-  for (const { id, userId, amountPaise } of batch.payments) {
+  for (const { id, userId, name, amountPaise } of batch.payments) {
     await queueWrite(createPaymentOperation, id, {
       orgId,
       body: {
@@ -29,6 +29,7 @@ export async function queueBatch(
         direction: 'to_org',
         method: 'cash',
         memberUserId: userId,
+        payerName: name,
         amountPaise,
         paidAt: collectedAt,
         note: meeting?.title ?? null,

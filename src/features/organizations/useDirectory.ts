@@ -5,7 +5,7 @@ import { useActiveMembership } from '../../session';
 import { getDirectoryQuery } from './api';
 
 /** The active organization's members by user id, in the order of their names. Available offline. */
-export function useDirectory(): Map<string, DirectoryEntry> {
-  const { data } = useQuery(getDirectoryQuery(useActiveMembership().orgId));
+export function useDirectory({ isCacheOnly = false } = {}): Map<string, DirectoryEntry> {
+  const { data } = useQuery({ ...getDirectoryQuery(useActiveMembership().orgId), enabled: !isCacheOnly });
   return useMemo(() => new Map(data?.map(entry => [entry.userId, entry])), [data]);
 }

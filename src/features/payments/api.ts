@@ -53,7 +53,10 @@ export const createPaymentOperation: Operation<PaymentPayload, SubmittedPayment>
   name: 'payment.create',
   resources: ['payment'],
   send: ({ orgId, body }, imageKey) => readData(createPayment({ path: { orgId }, body: { ...body, imageKey } })),
-  describe: ({ body }, t) => ({ title: t('payments.unsyncedPayment'), amountPaise: body.amountPaise }),
+  describe: ({ body }, t) => ({
+    title: body.payerName ? t('payments.unsyncedPaymentOf', { name: body.payerName }) : t('payments.unsyncedPayment'),
+    amountPaise: body.amountPaise,
+  }),
   openEditor,
 };
 

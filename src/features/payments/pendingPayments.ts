@@ -34,7 +34,7 @@ export function useWithPendingPayments(payments: PaymentSummary[]): ListedPaymen
   const { orgId } = useActiveMembership();
   const createItems = usePendingWrites(createPaymentOperation, orgId);
   const editItems = usePendingWrites(updatePaymentOperation, orgId);
-  const directory = useDirectory();
+  const directory = useDirectory({ isCacheOnly: true });
   return useMemo(
     () => mergePendingPayments(payments, createItems, editItems, directory),
     [payments, createItems, editItems, directory],

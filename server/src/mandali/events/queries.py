@@ -1,6 +1,6 @@
 """Reads events as one member may see them."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, case, false, func, or_, select, true
@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.core.clock import get_day_start, get_now, get_today
 from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, SortKey, fetch_page, parse_rows, to_constant
+from mandali.core.schemas import Instant
 from mandali.events.models import PRIVATE_STATUSES, Attendance, Event, EventStatus
 from mandali.events.schemas import Attendee, EventDetail, EventQuery, EventSummary, EventView
 from mandali.organizations.access import Actor
@@ -16,7 +17,7 @@ from mandali.organizations.directory import select_member_name
 
 GOING_NAME_COUNT = 3
 
-BY_START_TIME = SortKey(tuple[datetime, UUID], Event.starts_at, Event.id)
+BY_START_TIME = SortKey(tuple[Instant, UUID], Event.starts_at, Event.id)
 IS_PUBLIC = Event.status.not_in(PRIVATE_STATUSES)
 IS_OF_EVENT = and_(Attendance.org_id == Event.org_id, Attendance.event_id == Event.id)
 IS_OWN = and_(IS_OF_EVENT, Attendance.user_id == bindparam("viewer_id"))
