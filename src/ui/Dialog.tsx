@@ -136,6 +136,7 @@ const Panel = styled.View`
   width: 90%;
   max-width: 440px;
   max-height: 88%;
+  border: 1px solid ${getColor('raised')};
   border-radius: ${radii.sheet}px;
   background-color: ${getColor('surface')};
   overflow: hidden;
