@@ -1,5 +1,5 @@
-import { addMember, createGroup } from '../support/api';
 import type { Phone } from '../support/Phone';
+import { addMember, createGroup } from '../support/api';
 import { breakRequests, test } from './support';
 
 interface ListScreen {

@@ -5,8 +5,8 @@ import { getColor, radii, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
 import { Column, Row } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 const MIN_PAIR_WIDTH = 350;
 

@@ -5,8 +5,8 @@ import styled from 'styled-components/native';
 import { getColor, radii, sizes, spacing } from '../theme';
 import { MissingData, type QueryState, StaleDataNotice } from './QueryView';
 import { useBottomInset, useRefreshControl } from './Screen';
-import { Text } from './Text';
 import { Scroller } from './Scroller';
+import { Text } from './Text';
 import { EmptyState, type EmptyStateProps, Skeleton } from './states';
 
 interface ListQuery extends QueryState {
