@@ -10,7 +10,7 @@ from httpx2 import AsyncClient
 from dev.processes import find_free_port
 from faults.services import Postgres, Service, create_redis, run_command
 from tests.helpers.production import (
-    EXECUTABLE,
+    CLI_COMMAND,
     build_gateway_environment,
     register_admin,
     register_user,
@@ -23,7 +23,7 @@ REQUEST_TIMEOUT_SECONDS = 20
 
 @dataclass(frozen=True)
 class Deployment:
-    executable: Path
+    cli_command: tuple
     environment: dict[str, str]
     media_directory: Path
     postgres: Postgres
@@ -34,7 +34,7 @@ class Deployment:
     http: AsyncClient
 
     def check_ledger(self):
-        return run_command(self.executable, "ledger", "check", env=self.environment, cwd=self.media_directory.parent)
+        return run_command(*self.cli_command, "ledger", "check", env=self.environment, cwd=self.media_directory.parent)
 
     async def create_group(self):
         """Return an admin and an approved member, who both registered by SMS."""
@@ -50,7 +50,7 @@ class Deployment:
 
 
 @asynccontextmanager
-async def run_deployment(postgres, directory, executable=EXECUTABLE):
+async def run_deployment(postgres, directory, cli_command=CLI_COMMAND):
     media_directory, port = directory / "media", find_free_port()
     media_directory.mkdir(parents=True, exist_ok=True)
     with create_redis(directory) as redis, run_sms_server() as sms_server:
@@ -60,12 +60,12 @@ async def run_deployment(postgres, directory, executable=EXECUTABLE):
             "MEDIA_DIRECTORY": str(media_directory),
             "PASSWORD_HASH_ROUNDS": "4",
         }
-        run_command(executable, "migrate", env=environment, cwd=directory)
+        run_command(*cli_command, "migrate", env=environment, cwd=directory)
         with (
-            Service([executable, "worker", "--concurrency=1"], directory / "worker.log", env=environment) as worker,
-            Service([executable, "serve", f"--port={port}"], directory / "api.log", port, env=environment) as api,
+            Service([*cli_command, "worker", "--concurrency=1"], directory / "worker.log", env=environment) as worker,
+            Service([*cli_command, "serve", f"--port={port}"], directory / "api.log", port, env=environment) as api,
         ):
             async with AsyncClient(base_url=f"http://127.0.0.1:{port}", timeout=REQUEST_TIMEOUT_SECONDS) as http:
                 yield Deployment(
-                    executable, environment, media_directory, postgres, redis, api, worker, sms_server, http
+                    cli_command, environment, media_directory, postgres, redis, api, worker, sms_server, http
                 )

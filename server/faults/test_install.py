@@ -28,7 +28,7 @@ async def test_installed_server_migrates_and_verifies_a_payment(tmp_path, build_
     run_command(scripts_directory / "pip", "install", "--no-compile", build_requirement(tmp_path), cwd=tmp_path)
 
     with run_postgres() as postgres:
-        async with run_deployment(postgres, tmp_path, scripts_directory / "mandali") as deployment:
+        async with run_deployment(postgres, tmp_path, (scripts_directory / "mandali",)) as deployment:
             workload = await create_workload(deployment)
             await workload.record_payment()
 

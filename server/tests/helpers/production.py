@@ -2,6 +2,7 @@
 
 import json
 import subprocess
+import sys
 import sysconfig
 import threading
 from contextlib import contextmanager
@@ -14,7 +15,8 @@ from tests.helpers.factory import PASSWORD, UserClient, generate_phone
 from tests.helpers.polling import wait_until
 from tests.helpers.responses import read_body
 
-EXECUTABLE = Path(sysconfig.get_path("scripts")) / "mandali"
+# `poetry -C server install` gives the script a relative shebang, which fails in any other directory.
+CLI_COMMAND = (sys.executable, Path(sysconfig.get_path("scripts")) / "mandali")
 
 
 class SmsHandler(BaseHTTPRequestHandler):

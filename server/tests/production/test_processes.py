@@ -13,13 +13,13 @@ from tests.helpers.factory import PASSWORD, generate_phone
 from tests.helpers.images import upload_image
 from tests.helpers.ledger import submit_payment
 from tests.helpers.polling import wait_until
-from tests.helpers.production import EXECUTABLE, register_admin, start_command
+from tests.helpers.production import CLI_COMMAND, register_admin, start_command
 from tests.helpers.responses import read_body, read_error
 
 
 @contextmanager
 def run_command(environment, log_path, *arguments):
-    with start_command([EXECUTABLE, *arguments], log_path, env=environment) as process:
+    with start_command([*CLI_COMMAND, *arguments], log_path, env=environment) as process:
         try:
             yield process
         finally:
