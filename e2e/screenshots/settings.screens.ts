@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { callApi, createGroup } from '../support/api';
 import { test } from './support';
 
@@ -48,6 +49,7 @@ test('an expired plan with no store', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
   const expiresAt = Math.ceil(Date.now() / 1000) + 3;
   await callApi(group.admin, 'POST', `/orgs/${group.id}/plan`, { receipt: `fake:${group.id}:${expiresAt}` });
+  await setTimeout(expiresAt * 1000 - Date.now());
   const phone = await openPhone(group.admin, group.id);
   await phone.setDevice({ billingOutcome: 'unavailable' });
   await phone.openTab(t('common.tabs.More'));

@@ -23,3 +23,13 @@ test("a refused edit keeps its values and builds on the server's current version
   const source = createSource({ ...FIELDS, ...SEEN, amountPaise: 700_00 }, true, { ...FIELDS, ...CURRENT });
   expect(source).toMatchObject({ values: { amount: '700' }, editBase: CURRENT });
 });
+
+test('the correction of a refused payment starts from its queued edit, and drops that edit', () => {
+  const body = { direction: 'to_org', method: 'cash', amountPaise: 50_000, paidAt: '2027-01-09T06:30:00Z' };
+  const refusedCreate = { id: 'create', userId: 'sunita', isFailed: true, payload: { body } };
+  const queuedEdit = { id: 'edit', userId: 'sunita', payload: { body: { ...body, amountPaise: 70_000 } } };
+
+  const source = createItemSource(refusedCreate, undefined, 'Asia/Kolkata', [queuedEdit]);
+
+  expect(source).toMatchObject({ values: { amount: '700' }, failedItem: refusedCreate, obsoleteItemIds: ['edit'] });
+});

@@ -21,6 +21,8 @@ export interface FormSource {
   rejectionReason?: string | null;
   /** The refused Outbox item that Submit replaces. */
   failedItem?: PaymentItem;
+  /** Edits that are queued behind `failedItem`. The form opens with the last one's values, and Submit drops them. */
+  obsoleteItemIds?: string[];
   isDraft?: boolean;
 }
 
@@ -47,13 +49,20 @@ export function createPaymentSource(payment: PaymentDetail, timeZone: string): F
 }
 
 /** A refused item is replaced. Any other may be on the server already, so an edit is queued after it. */
-export function createItemSource(item: PaymentItem, payment: PaymentDetail | undefined, timeZone: string): FormSource {
+export function createItemSource(
+  item: PaymentItem,
+  payment: PaymentDetail | undefined,
+  timeZone: string,
+  laterItems: PaymentItem[] = [],
+): FormSource {
   const { body } = item.payload;
+  const latestItem = laterItems.at(-1) ?? item;
   const source: FormSource = {
     paymentId: item.recordId,
-    values: toFormValues(body, item.userId, timeZone),
-    screenshot: { ...NO_SCREENSHOT, ocrRaw: body.ocrRaw },
-    imageFile: item.image,
+    values: toFormValues(latestItem.payload.body, item.userId, timeZone),
+    screenshot: { ...NO_SCREENSHOT, ocrRaw: latestItem.payload.body.ocrRaw },
+    imageFile: latestItem.image ?? item.image,
+    obsoleteItemIds: laterItems.map(({ id }) => id),
     failedItem: item.isFailed ? item : undefined,
   };
   if (!('updatedAt' in body)) {

@@ -29,7 +29,7 @@ export function useFormSource(params: Params): LoadedSource {
   const { orgId, userId } = useActiveMembership();
   const { timeZone, getToday } = useFormat();
   const draft = usePaymentDrafts().find(({ id }) => id === params.draftId);
-  const item = useEditedItem(params);
+  const [item, ...laterItems] = useEditedItems(params);
   const paymentId = item?.recordId ?? params.paymentId;
   const isStored = item ? item.op === updatePaymentOperation.name : paymentId !== undefined;
   const paymentQuery = useQuery({ ...getPaymentQuery(orgId, paymentId ?? ''), enabled: isStored });
@@ -44,7 +44,7 @@ export function useFormSource(params: Params): LoadedSource {
       return createDraftSource(draft, createEmptyValues(userId));
     }
     if (item) {
-      return createItemSource(item, paymentQuery.data, timeZone);
+      return createItemSource(item, paymentQuery.data, timeZone, laterItems);
     }
     if (paymentId) {
       return paymentQuery.data && createPaymentSource(paymentQuery.data, timeZone);
@@ -65,13 +65,17 @@ export function useFormSource(params: Params): LoadedSource {
   };
 }
 
-/** A refused item holds back the later items of its payment, so it is corrected first. */
-function useEditedItem({ failedItemId, paymentId }: Params): PaymentItem | undefined {
+/** The payment's refused item followed by those that it holds back, or else its latest item. */
+function useEditedItems({ failedItemId, paymentId }: Params): PaymentItem[] {
   const { orgId } = useActiveMembership();
-  const createItems = usePendingWrites(createPaymentOperation, orgId);
-  const editItems = usePendingWrites(updatePaymentOperation, orgId);
-  const items = [...createItems, ...editItems].filter(item => item.id === failedItemId || item.recordId === paymentId);
-  return items.find(item => item.isFailed) ?? items.at(-1);
+  const allItems = [
+    ...usePendingWrites(createPaymentOperation, orgId),
+    ...usePendingWrites(updatePaymentOperation, orgId),
+  ];
+  const recordId = allItems.find(item => item.id === failedItemId)?.recordId ?? paymentId;
+  const items = allItems.filter(item => item.recordId === recordId);
+  const refusedIndex = items.findIndex(item => item.isFailed);
+  return refusedIndex < 0 ? items.slice(-1) : items.slice(refusedIndex);
 }
 
 function useWithImageFile(source: FormSource | undefined): FormSource | null {

@@ -20,7 +20,7 @@ interface PaymentSubmission extends Submission<ValidPaymentForm> {
 }
 
 export function useSubmitPayment(
-  { paymentId, editBase, failedItem }: FormSource,
+  { paymentId, editBase, failedItem, obsoleteItemIds }: FormSource,
   screenshot: Screenshot,
   isImageOptional: boolean,
 ): PaymentSubmission {
@@ -36,7 +36,7 @@ export function useSubmitPayment(
   function submitWrite(form: ValidPaymentForm): Promise<WriteOutcome<SubmittedPayment>> {
     const fields = { ...toPaymentFields(form, organization.timeZone), ocrRaw: screenshot.ocrRaw };
     const image = screenshot.image ? { ...screenshot.image, orgId } : undefined;
-    const write = { orgId, recordId: paymentId, image, replacedItemId: failedItem?.id };
+    const write = { orgId, recordId: paymentId, image, replacedItemId: failedItem?.id, obsoleteItemIds };
     if (!editBase) {
       return outbox.submit(createPaymentOperation, {
         ...write,
