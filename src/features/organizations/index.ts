@@ -11,6 +11,7 @@ export { GroupSwitcher } from './components/GroupSwitcher';
 export { MemberAvatar } from './components/MemberAvatar';
 export { MemberField } from './components/MemberField';
 export { getMembershipPill } from './components/MembershipRow';
+export { MultiMemberField } from './components/MultiMemberField';
 export { useDirectory } from './useDirectory';
 
 export const organizationsFeature: Feature = {

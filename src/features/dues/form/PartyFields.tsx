@@ -3,8 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
 import { Field, SegmentedControl } from '../../../ui';
-import { MemberField } from '../../organizations';
-import { MembersField } from './MembersField';
+import { MemberField, MultiMemberField } from '../../organizations';
 import { SCOPES } from './dueForm';
 import type { DueFormControl } from './useDuePreview';
 
@@ -34,7 +33,7 @@ export function PartyFields({ control }: { control: DueFormControl }): ReactElem
         </Field>
       )}
       {scope.value === 'selected' && (
-        <MembersField
+        <MultiMemberField
           label={t('dues.form.members')}
           value={selection.field.value}
           error={selectionError}
