@@ -1,3 +1,4 @@
+export { type Correction, getBlockedItems, getCorrection } from './correction';
 export { useIsOnline, useOnlineAction, useOutbox, usePendingWrites, useUnsyncedItems } from './hooks';
 export { useCachedImage, useQueuedImage } from './images';
 export { getItemError, type Operation, type OutboxItem, type Write, type WriteOutcome } from './operations';

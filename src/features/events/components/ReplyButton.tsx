@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getNow } from '../../../lib/serverClock';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { useOutbox, usePendingWrites } from '../../../sync';
+import { getCorrection, useOutbox, usePendingWrites } from '../../../sync';
 import { Button, type ButtonProps, useToast } from '../../../ui';
-import { getCorrection } from '../getCorrection';
 import type { ListedEvent } from '../mergeWrites';
 import { replyToEventOperation } from '../operations';
 

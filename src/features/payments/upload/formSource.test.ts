@@ -31,5 +31,8 @@ test('the correction of a refused payment starts from its queued edit, and drops
 
   const source = createItemSource(refusedCreate, undefined, 'Asia/Kolkata', [queuedEdit]);
 
-  expect(source).toMatchObject({ values: { amount: '700' }, failedItem: refusedCreate, obsoleteItemIds: ['edit'] });
+  expect(source).toMatchObject({
+    values: { amount: '700' },
+    correction: { replacedItemId: 'create', obsoleteItemIds: ['edit'] },
+  });
 });

@@ -2,6 +2,7 @@ import type { PaymentDetail, PaymentUpdate, SignedImage } from '../../../api';
 import type { Files } from '../../../services';
 import type { LocalImage } from '../../../services/checkImage';
 import type { StoredImage } from '../../../services/storeImage';
+import { type Correction, getCorrection } from '../../../sync';
 import type { PaymentDraft } from '../drafts/DraftStore';
 import type { PaymentItem } from '../pendingPayments';
 import { type PaymentFormValues, toFormValues } from './paymentForm';
@@ -21,8 +22,8 @@ export interface FormSource {
   rejectionReason?: string | null;
   /** The refused Outbox item that Submit replaces. */
   failedItem?: PaymentItem;
-  /** Edits that are queued behind `failedItem`. The form opens with the last one's values, and Submit drops them. */
-  obsoleteItemIds?: string[];
+  /** Covers `failedItem` and the edits that are queued behind it. The form opens with the last one's values. */
+  correction?: Correction;
   isDraft?: boolean;
 }
 
@@ -62,7 +63,7 @@ export function createItemSource(
     values: toFormValues(latestItem.payload.body, item.userId, timeZone),
     screenshot: { ...NO_SCREENSHOT, ocrRaw: latestItem.payload.body.ocrRaw },
     imageFile: latestItem.image ?? item.image,
-    obsoleteItemIds: laterItems.map(({ id }) => id),
+    correction: getCorrection([item, ...laterItems]),
     failedItem: item.isFailed ? item : undefined,
   };
   if (!('updatedAt' in body)) {

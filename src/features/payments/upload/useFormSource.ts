@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { DueSummary } from '../../../api';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { usePendingWrites } from '../../../sync';
+import { getBlockedItems, usePendingWrites } from '../../../sync';
 import { type QueryState, toAmountText, useFormat } from '../../../ui';
 import { getDueQuery } from '../../dues';
 import { createPaymentOperation, getPaymentQuery, updatePaymentOperation } from '../api';
@@ -74,8 +74,8 @@ function useEditedItems({ failedItemId, paymentId }: Params): PaymentItem[] {
   ];
   const recordId = allItems.find(item => item.id === failedItemId)?.recordId ?? paymentId;
   const items = allItems.filter(item => item.recordId === recordId);
-  const refusedIndex = items.findIndex(item => item.isFailed);
-  return refusedIndex < 0 ? items.slice(-1) : items.slice(refusedIndex);
+  const blockedItems = getBlockedItems(items);
+  return blockedItems.length > 0 ? blockedItems : items.slice(-1);
 }
 
 function useWithImageFile(source: FormSource | undefined): FormSource | null {

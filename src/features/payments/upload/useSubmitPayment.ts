@@ -20,7 +20,7 @@ interface PaymentSubmission extends Submission<ValidPaymentForm> {
 }
 
 export function useSubmitPayment(
-  { paymentId, editBase, failedItem, obsoleteItemIds }: FormSource,
+  { paymentId, editBase, failedItem, correction }: FormSource,
   screenshot: Screenshot,
   isImageOptional: boolean,
 ): PaymentSubmission {
@@ -36,7 +36,7 @@ export function useSubmitPayment(
   function submitWrite(form: ValidPaymentForm): Promise<WriteOutcome<SubmittedPayment>> {
     const fields = { ...toPaymentFields(form, organization.timeZone), ocrRaw: screenshot.ocrRaw };
     const image = screenshot.image ? { ...screenshot.image, orgId } : undefined;
-    const write = { orgId, recordId: paymentId, image, replacedItemId: failedItem?.id, obsoleteItemIds };
+    const write = { orgId, recordId: paymentId, image, ...correction };
     if (!editBase) {
       return outbox.submit(createPaymentOperation, {
         ...write,
