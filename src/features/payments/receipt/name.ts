@@ -1,6 +1,6 @@
 import { findLineBelow, findLineToLeft, findLineToRight, stripIcons, type Line } from './layout';
 
-const MAX_NAME_LENGTH = 80;
+const MAX_PRINTED_NAME_LENGTH = 80;
 const MIN_WRAPPED_LINE_LENGTH = 10;
 const NAME = /^[a-z\u0900-\u097f][a-z\u0900-\u097f .'’&/-]+$/i;
 // What can follow a name in its line: a bank, a UPI id, a number or the rest of a sentence.
@@ -26,7 +26,8 @@ export function parseName(text: string): string | null {
   const name = stripAvatarInitials((repairedText.split(NAME_END)[0] ?? '').replace(/^\W*?(?=[\w\u0900-\u097f])/, ''))
     .replace(/[ .-]+$/, '')
     .trim();
-  const isName = name.length > 2 && name.length <= MAX_NAME_LENGTH && NAME.test(name) && !INTERFACE_WORD.test(name);
+  const isName =
+    name.length > 2 && name.length <= MAX_PRINTED_NAME_LENGTH && NAME.test(name) && !INTERFACE_WORD.test(name);
   return isName ? name : null;
 }
 

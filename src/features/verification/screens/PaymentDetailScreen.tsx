@@ -53,7 +53,8 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
       header={<Header title={t('verification.detailTitle')} trailing={renderHeaderAction()} />}
       footer={renderFooter()}
     >
-      <QueryView query={query}>
+      {/* A decision shows at the top, so a new key resets the scroll position. */}
+      <QueryView key={`${query.data?.status}:${query.data?.reversedAt}`} query={query}>
         {payment => (
           <>
             <PaymentHeadline payment={payment} />
