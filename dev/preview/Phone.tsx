@@ -7,6 +7,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserImageResizer, chooseFile } from './browserImages';
 import { browserFiles, createBrowserStorage } from './browserStorage';
 import { API_URL, SETTINGS_KEY } from './config';
+import { applyFontScale } from './fontScale';
 import { previewTextRecognition } from './textRecognition';
 
 // BottomSheetTextInput calls `currentlyFocusedInput` on blur; react-native-web has only `currentlyFocusedField`.
@@ -27,6 +28,8 @@ const services: Services = {
   secureStorage: createBrowserStorage('keychain'),
   textRecognition: previewTextRecognition,
 };
+
+applyFontScale();
 
 export function Phone(): ReactElement {
   return (

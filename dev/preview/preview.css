@@ -134,3 +134,8 @@ body > div[style*='safe-area-inset'] {
   font: 12px Inter-SemiBold;
   cursor: pointer;
 }
+
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import type { Route } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import accounts from '../../dev/test-accounts.json';
 import type { Phone } from '../support/Phone';
@@ -7,9 +8,11 @@ import { authenticate, callApi, type User } from '../support/api';
 import { API_URL } from '../support/config';
 import { test as base, expect } from '../support/test';
 import { findAccessibilityViolations } from './accessibility';
+import { findClippedTexts } from './clippedText';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const SETTLE_DELAY_MS = 400;
+const UNAVAILABLE_RESPONSE = { status: 503, headers: { 'Access-Control-Allow-Origin': '*' } };
 
 interface Fixtures {
   /** The app's own texts in the project's language, for finding controls. */
@@ -18,6 +21,11 @@ interface Fixtures {
   openSeededPhone(role: 'member' | 'admin'): Promise<Phone>;
   /** Saves build/screenshots/<project>/<name>.png once nothing is loading, or with `isLoading`, once something is. */
   capture(phone: Phone, name: string, options?: { isLoading?: boolean }): Promise<void>;
+  /**
+   * Restarts the app with an empty cache, calls `open`, and saves states/<name>-{loading,error,offline}.png while the
+   * requests whose path matches `pattern` hang, then fail. Does nothing outside the light project.
+   */
+  captureStates(phone: Phone, name: string, pattern: RegExp, open: () => Promise<unknown>): Promise<void>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -47,6 +55,27 @@ export const test = base.extend<Fixtures>({
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'build/screenshots', project.name, `${name}.png`) });
       expect.soft(await findAccessibilityViolations(page), `Accessibility of ${name}`).toEqual([]);
+      if (project.name === 'large-text') {
+        expect.soft(await findClippedTexts(page), `Clipped text in ${name}`).toEqual([]);
+      }
+    });
+  },
+  captureStates: async ({ capture }, provide, { project }) => {
+    await provide(async (phone, name, pattern, open) => {
+      if (project.name !== 'light') {
+        return;
+      }
+      let failRequests: () => void;
+      const failure = new Promise<void>(resolve => (failRequests = resolve));
+      await interceptRequests(phone, pattern, route => failure.then(() => route.fulfill(UNAVAILABLE_RESPONSE)));
+      await open();
+      await capture(phone, `states/${name}-loading`, { isLoading: true });
+      failRequests();
+      await capture(phone, `states/${name}-error`);
+      await phone.setAirplaneMode(true);
+      await capture(phone, `states/${name}-offline`);
+      await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+      await phone.setAirplaneMode(false);
     });
   },
 });
@@ -63,12 +92,13 @@ export async function logInTestAccount(name: string): Promise<User> {
 }
 
 /** Makes the requests whose path matches `pattern` hang or fail, and empties the cache, to show those states. */
-export async function breakRequests(phone: Phone, pattern: RegExp, mode: 'hang' | 'fail'): Promise<void> {
+export function breakRequests(phone: Phone, pattern: RegExp, mode: 'hang' | 'fail'): Promise<void> {
+  return interceptRequests(phone, pattern, route => mode === 'fail' && route.fulfill(UNAVAILABLE_RESPONSE));
+}
+
+async function interceptRequests(phone: Phone, pattern: RegExp, handleRoute: (route: Route) => unknown): Promise<void> {
   await phone.page.unrouteAll();
-  await phone.page.route(
-    url => url.origin === API_URL && pattern.test(url.pathname),
-    route => mode === 'fail' && route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await phone.page.route(url => url.origin === API_URL && pattern.test(url.pathname), handleRoute);
   await phone.page.addInitScript(() =>
     Object.keys(localStorage).forEach(key => key.includes('cache:') && localStorage.removeItem(key)),
   );
