@@ -8,6 +8,8 @@ export type LockStorage = Pick<Services, 'biometrics' | 'secureStorage'>;
 export interface PasswordHash {
   salt: string;
   digest: string;
+  /** Digests, with the same salt, of new passwords whose change request got no definite response. */
+  unconfirmedDigests?: string[];
 }
 
 /** Kept in the keychain from login until the session ends, so a restart does not reset the counts. */

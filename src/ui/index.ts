@@ -29,6 +29,7 @@ export * from './Screen';
 export * from './Section';
 export * from './Splash';
 export * from './states';
+export * from './SubmitFooter';
 export * from './SummaryCard';
 export * from './SwitchRow';
 export * from './Text';

@@ -13,8 +13,20 @@ export async function hashPassword(password: string): Promise<PasswordHash> {
   return { salt, digest: await computeDigest(password, salt) };
 }
 
-export async function verifyPassword(password: string, { salt, digest }: PasswordHash): Promise<boolean> {
-  return (await computeDigest(password, salt)) === digest;
+export async function verifyPassword(password: string, passwordHash: PasswordHash): Promise<boolean> {
+  const { salt, digest, unconfirmedDigests = [] } = passwordHash;
+  return [digest, ...unconfirmedDigests].includes(await computeDigest(password, salt));
+}
+
+/** Resolves with a hash that accepts `password` as well. */
+export async function addUnconfirmedPassword(password: string, passwordHash: PasswordHash): Promise<PasswordHash> {
+  const { salt, unconfirmedDigests = [] } = passwordHash;
+  const newDigest = await computeDigest(password, salt);
+  return { ...passwordHash, unconfirmedDigests: [...new Set([...unconfirmedDigests, newDigest])] };
+}
+
+export async function isUnconfirmedPassword(password: string, passwordHash: PasswordHash): Promise<boolean> {
+  return passwordHash.unconfirmedDigests?.includes(await computeDigest(password, passwordHash.salt)) ?? false;
 }
 
 /** Salts each block with the previous block's checksum, so the digest depends on the whole password. */

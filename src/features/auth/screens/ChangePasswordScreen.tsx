@@ -5,18 +5,17 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { useServices } from '../../../services';
 import {
-  Button,
   DiscardGuard,
-  ErrorNotice,
   FormTextField,
   Header,
   Notice,
   Screen,
   ScrollContent,
+  SubmitFooter,
   useSubmission,
   useToast,
 } from '../../../ui';
-import { changePassword } from '../api';
+import { changePassword } from '../changePassword';
 import { NewPasswordField, PasswordField } from '../components/passwordFields';
 import { createNewPasswordRule, createPasswordRule } from '../rules';
 
@@ -29,18 +28,13 @@ export function ChangePasswordScreen(): ReactElement {
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { submit, isBusy, isSaved, error } = useSubmission(async (values: z.output<typeof schema>) => {
+  const submission = useSubmission(async (values: z.output<typeof schema>) => {
     await changePassword(services, values);
     toast.showSuccess(t('auth.change.saved'));
   });
-  const submitForm = handleSubmit(submit);
+  const submitForm = handleSubmit(submission.submit);
 
-  const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <Button label={t('auth.savePassword')} isBusy={isBusy} onPress={submitForm} />
-    </>
-  );
+  const footer = <SubmitFooter submission={submission} label={t('auth.savePassword')} onPress={submitForm} />;
   return (
     <Screen header={<Header title={t('auth.change.title')} />} footer={footer}>
       <ScrollContent>
@@ -63,7 +57,7 @@ export function ChangePasswordScreen(): ReactElement {
         />
         <Notice tone="neutral" message={t('auth.change.hint')} />
       </ScrollContent>
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard isDirty={formState.isDirty} isSaved={submission.isSaved} />
     </Screen>
   );
 }
