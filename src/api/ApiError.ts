@@ -19,7 +19,7 @@ export class ApiError extends AppError {
   }
 }
 
-/** A proxy or the body-size limit answers with no `code`. */
+/** A proxy or the body-size limit responds with no `code`. */
 export function toApiError({ response, message }: AxiosError<Partial<ErrorResponse> | null>): ApiError {
   if (!response) {
     return new ApiError(null, 'network', message);

@@ -8,8 +8,8 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 let token;
 let onUnauthorized;
 
-/** Answers at the adapter, below axios' interceptors and serializers. */
-function answerWith({ status = 200, data = {}, headers = {} } = {}) {
+/** Responds at the adapter, below axios' interceptors and serializers. */
+function mockResponse({ status = 200, data = {}, headers = {} } = {}) {
   const adapter = jest.fn(async config => {
     const response = { status, data, headers, config };
     await Promise.resolve();
@@ -29,7 +29,7 @@ beforeEach(() => {
 });
 
 test("an upload sends React Native's file descriptor as a file part", async () => {
-  const adapter = answerWith({ data: { imageKey: 'key' } });
+  const adapter = mockResponse({ data: { imageKey: 'key' } });
   const file = { uri: 'file:///proof.png', name: 'proof.png', type: 'image/png' };
 
   await uploadImage(file, 'jyoti');
@@ -38,27 +38,27 @@ test("an upload sends React Native's file descriptor as a file part", async () =
 });
 
 test("a refusal carries the server's code and details", async () => {
-  answerWith({ status: 423, data: { code: 'code_locked', message: 'Locked.', details: { retryAfterSeconds: 600 } } });
+  mockResponse({ status: 423, data: { code: 'code_locked', message: 'Locked.', details: { retryAfterSeconds: 600 } } });
 
   await expect(getProfile()).rejects.toMatchObject({ code: 'code_locked', details: { retryAfterSeconds: 600 } });
 });
 
 test("a proxy's page with no code is a transient error", async () => {
-  answerWith({ status: 502, data: '<html>Bad Gateway</html>' });
+  mockResponse({ status: 502, data: '<html>Bad Gateway</html>' });
 
   await expect(getProfile()).rejects.toMatchObject({ code: 'server', isTransient: true });
 });
 
 test('a 401 ends the session', async () => {
-  answerWith({ status: 401 });
+  mockResponse({ status: 401 });
 
   await getProfile().catch(() => null);
 
   expect(onUnauthorized).toHaveBeenCalled();
 });
 
-test("a 401 for an earlier session's token ends nothing", async () => {
-  answerWith({ status: 401 });
+test("a 401 for an earlier session's token does not end the session", async () => {
+  mockResponse({ status: 401 });
 
   const request = listPayments({ path: { orgId: 'jyoti' } }).catch(() => null);
   token = 'second';
@@ -69,7 +69,7 @@ test("a 401 for an earlier session's token ends nothing", async () => {
 
 test('a phone clock that is a day fast is corrected by the Date header', async () => {
   const serverTime = Date.now() - DAY_MS;
-  answerWith({ headers: { date: new Date(serverTime).toUTCString() } });
+  mockResponse({ headers: { date: new Date(serverTime).toUTCString() } });
 
   await getProfile();
 

@@ -30,7 +30,7 @@ export function configureApi({ baseUrl, getToken, onUnauthorized }: ApiOptions):
       } else if (!axios.isCancel(error)) {
         useReachability.setState({ isReachable: false });
       }
-      // A late answer to an earlier session's request must not end the current session.
+      // A late response to an earlier session's request must not end the current session.
       if (error.response?.status === 401 && error.config?.headers.Authorization === `Bearer ${getToken()}`) {
         onUnauthorized();
       }

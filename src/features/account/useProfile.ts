@@ -8,7 +8,7 @@ import { type MergedProfile, mergeProfileEdits, type ProfileEditItem } from './m
 interface ProfileState {
   query: QueryState<MergedProfile>;
   photoUri: string | null;
-  /** The oldest edit that the server does not have. If it was refused, it holds back the later ones. */
+  /** The oldest edit that the server does not have. If it was refused, it blocks the later ones. */
   unsentEdit: ProfileEditItem | undefined;
 }
 

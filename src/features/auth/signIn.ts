@@ -31,7 +31,7 @@ export type Attempt = { phone: string; role: Role } & (
   | { purpose: 'password_reset' }
 );
 
-/** What a correct code yields. For a password reset, `token` is a reset token. */
+/** The result of a verified code. For a password reset, `token` is a reset token. */
 export interface Grant {
   token: string;
   userId: string;
@@ -101,7 +101,7 @@ export async function submitCode(
     return null;
   }
   try {
-    const activeOrgId = await enterGroup(grant, attempt.role, attempt.group);
+    const activeOrgId = await joinOrCreateGroup(grant, attempt.role, attempt.group);
     await openSession(services, grant, attempt.password, { activeOrgId });
     return null;
   } catch (groupError) {
@@ -111,9 +111,9 @@ export async function submitCode(
 }
 
 /** Resolves with the organization id. An earlier request may have succeeded although its response was lost. */
-export async function retryGroup(grant: Grant, role: Role, group: GroupValues): Promise<string> {
+export async function retryJoinOrCreateGroup(grant: Grant, role: Role, group: GroupValues): Promise<string> {
   const { items } = await readData(listOwnMemberships({ auth: grant.token }));
-  return items[0]?.orgId ?? enterGroup(grant, role, group);
+  return items[0]?.orgId ?? joinOrCreateGroup(grant, role, group);
 }
 
 export async function openSession(
@@ -140,7 +140,7 @@ async function exchangeCode({ deviceInfo }: Services, attempt: Attempt, code: st
   return { token, userId: user.id, newOrgId: createUuid() };
 }
 
-async function enterGroup({ token, newOrgId }: Grant, role: Role, group: GroupValues): Promise<string> {
+async function joinOrCreateGroup({ token, newOrgId }: Grant, role: Role, group: GroupValues): Promise<string> {
   const { joinCode, groupName, branch } = group;
   return role === 'member'
     ? (await readData(joinOrganization({ auth: token, body: { joinCode } }))).orgId

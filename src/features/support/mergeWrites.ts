@@ -10,7 +10,7 @@ export interface TicketWrites {
 }
 
 export interface ListedTicket extends TicketSummary {
-  /** The ticket's oldest unsent write. If it was refused, it holds back the later ones. */
+  /** The ticket's oldest unsent write. If it was refused, it blocks the later ones. */
   unsentItem?: OutboxItem;
 }
 

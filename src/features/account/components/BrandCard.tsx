@@ -4,17 +4,17 @@ import { getColor, radii, shadows, spacing } from '../../../theme';
 import { BrandBackground, Column, Text } from '../../../ui';
 
 interface BrandCardProps {
-  picture: ReactNode;
+  image: ReactNode;
   title: string;
   subtitle: string | null;
   children?: ReactNode;
 }
 
-export function BrandCard({ picture, title, subtitle, children }: BrandCardProps): ReactElement {
+export function BrandCard({ image, title, subtitle, children }: BrandCardProps): ReactElement {
   return (
     <Body style={shadows.floating}>
       <BrandBackground markSize={180} />
-      {picture}
+      {image}
       <Column $gap="xs">
         <Text variant="heading" color="onBrand" align="center" role="heading">
           {title}

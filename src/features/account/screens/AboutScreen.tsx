@@ -23,7 +23,7 @@ export function AboutScreen(): ReactElement {
     <Screen header={<Header title={t('account.about.title')} />}>
       <ScrollContent>
         <BrandCard
-          picture={<Mark size={64} />}
+          image={<Mark size={64} />}
           title={t('common.appName')}
           subtitle={t('account.about.version', { version: deviceInfo.getAppVersion() })}
         />

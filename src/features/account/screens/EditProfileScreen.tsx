@@ -19,6 +19,7 @@ import {
   Row,
   Screen,
   ScrollContent,
+  SubmitFooter,
   useImageDraft,
   useSubmission,
   useToast,
@@ -62,7 +63,7 @@ function ProfileForm({ profile, photoUri, refusedEdit }: ProfileFormProps): Reac
   const isPhotoChanged = photo.isDirty || photo.image !== null || isRemovalRefused;
   const hasPhoto = Boolean(isPhotoChanged ? photo.image : (profile.photo ?? profile.photoEdit?.image));
 
-  const { submit, isBusy, isSaved, error } = useSubmission(async ({ name }: { name: string }) => {
+  const submission = useSubmission(async ({ name }: { name: string }) => {
     const isRenamed = name !== initialName;
     if (!isRenamed && !isPhotoChanged && !refusedEdit) {
       return;
@@ -76,17 +77,10 @@ function ProfileForm({ profile, photoUri, refusedEdit }: ProfileFormProps): Reac
     });
     toast.showSuccess(t(isSynced ? 'account.profile.saved' : 'common.savedOffline'));
   });
+  const submitForm = handleSubmit(submission.submit);
 
   const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('common.save')}
-        isBusy={isBusy || isSaved}
-        isDisabled={photo.isBusy}
-        onPress={handleSubmit(submit)}
-      />
-    </>
+    <SubmitFooter submission={submission} label={t('common.save')} isDisabled={photo.isBusy} onPress={submitForm} />
   );
   return (
     <Screen header={<Header title={t('account.profile.edit')} />} footer={footer}>
@@ -118,7 +112,7 @@ function ProfileForm({ profile, photoUri, refusedEdit }: ProfileFormProps): Reac
           returnKeyType="done"
         />
       </ScrollContent>
-      <DiscardGuard isDirty={formState.isDirty || photo.isDirty} isSaved={isSaved} />
+      <DiscardGuard isDirty={formState.isDirty || photo.isDirty} isSaved={submission.isSaved} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function ProfileScreen(): ReactElement {
         {profile?.deletionScheduledAt ? <ScheduledDeletion scheduledAt={profile.deletionScheduledAt} /> : null}
         {profile ? (
           <BrandCard
-            picture={<Avatar name={profile.name} photoUri={photoUri} size={84} />}
+            image={<Avatar name={profile.name} photoUri={photoUri} size={84} />}
             title={profile.name}
             subtitle={profile.phone && formatPhone(profile.phone)}
           >
@@ -64,7 +64,7 @@ export function ProfileScreen(): ReactElement {
           <RowGroup>
             {hasBiometrics && <BiometricSwitchRow />}
             <ItemRow
-              title={t('account.profile.changePassword')}
+              title={t('auth.change.title')}
               leading={<IconTile name="lock-outline" />}
               onPress={() => navigation.navigate('ChangePassword')}
             />

@@ -16,7 +16,7 @@ export function UnlockScreen(): ReactElement {
   const isSuspended = useLock(state => state.isSuspended);
   const failureCount = useLock(state => state.record?.biometricFailureCount ?? 0);
   const [lastResult, setLastResult] = useState<BiometricResult | null>(null);
-  const scan = useSubmission(async () => {
+  const scanSubmission = useSubmission(async () => {
     const prompt = { title: t('auth.lock.prompt'), cancelLabel: t('auth.lock.usePassword') };
     const result = await unlockWithBiometrics(services, prompt);
     if (result === 'failed') {
@@ -25,7 +25,7 @@ export function UnlockScreen(): ReactElement {
     setLastResult(result);
   });
 
-  const startScan = useEffectEvent(() => void scan.submit());
+  const startScan = useEffectEvent(() => void scanSubmission.submit());
   useEffect(() => {
     if (!isSuspended) {
       startScan();
@@ -33,7 +33,7 @@ export function UnlockScreen(): ReactElement {
   }, [isSuspended]);
 
   const attemptsLeft = MAX_BIOMETRIC_FAILURE_COUNT - failureCount;
-  const scanAction = { label: t(`auth.lock.unlockWith.${kind}`), onPress: scan.submit };
+  const scanAction = { label: t(`auth.lock.unlockWith.${kind}`), onPress: scanSubmission.submit };
   if (attemptsLeft <= 0) {
     return <PasswordUnlock reason="exhausted" />;
   }
@@ -47,8 +47,8 @@ export function UnlockScreen(): ReactElement {
     <BannerPage title={t('auth.lock.title')} message={t('auth.lock.hint')}>
       <StatusBar barStyle="light-content" />
       {failureCount > 0 && <Notice tone="danger" message={t('auth.lock.notRecognized', { attemptsLeft })} />}
-      <ErrorNotice error={scan.error} />
-      <Button {...scanAction} icon={BIOMETRIC_ICONS[kind]} isBusy={scan.isBusy} />
+      <ErrorNotice error={scanSubmission.error} />
+      <Button {...scanAction} icon={BIOMETRIC_ICONS[kind]} isBusy={scanSubmission.isBusy} />
       <Button variant="tonal" label={t('auth.lock.usePassword')} onPress={() => setLastResult('cancelled')} />
     </BannerPage>
   );

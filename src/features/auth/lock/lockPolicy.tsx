@@ -5,7 +5,7 @@ import { OverlaysHiddenContext } from '../../../ui';
 
 // Android resolves a text share before its share sheet pauses the app.
 const SHARE_SHEET_LAUNCH_TIMEOUT_MS = 2000;
-// From a picker or a share sheet, the user can also leave for good without the app being told.
+// From a picker or a share sheet, the user can also switch to another app, with no lifecycle event.
 const MAX_EXEMPT_DURATION_MS = 5 * 60_000;
 
 interface LockPolicy {
@@ -21,7 +21,7 @@ export function createLockPolicy(services: Services): LockPolicy {
   let launchDeadline = 0;
   let exemptSince: number | null = null;
 
-  function exemptCall<Args extends unknown[], Result>(
+  function wrapExemptCall<Args extends unknown[], Result>(
     openSystemUi: (...args: Args) => Promise<Result>,
     launchTimeoutMs = 0,
   ): (...args: Args) => Promise<Result> {
@@ -63,18 +63,18 @@ export function createLockPolicy(services: Services): LockPolicy {
       appLifecycle.subscribe(isForeground => (isForeground ? handleForeground() : handleBackground())),
     services: {
       ...services,
-      billing: { ...billing, purchase: exemptCall(billing.purchase), restore: exemptCall(billing.restore) },
+      billing: { ...billing, purchase: wrapExemptCall(billing.purchase), restore: wrapExemptCall(billing.restore) },
       biometrics: {
         ...biometrics,
-        enable: exemptCall(biometrics.enable),
-        authenticate: exemptCall(biometrics.authenticate),
+        enable: wrapExemptCall(biometrics.enable),
+        authenticate: wrapExemptCall(biometrics.authenticate),
       },
-      calendar: { ...calendar, saveEntry: exemptCall(calendar.saveEntry) },
+      calendar: { ...calendar, saveEntry: wrapExemptCall(calendar.saveEntry) },
       DatePicker: HideableDatePicker,
-      imagePicker: { ...imagePicker, pickImage: exemptCall(imagePicker.pickImage) },
+      imagePicker: { ...imagePicker, pickImage: wrapExemptCall(imagePicker.pickImage) },
       sharing: {
-        shareText: exemptCall(sharing.shareText, SHARE_SHEET_LAUNCH_TIMEOUT_MS),
-        shareFile: exemptCall(sharing.shareFile),
+        shareText: wrapExemptCall(sharing.shareText, SHARE_SHEET_LAUNCH_TIMEOUT_MS),
+        shareFile: wrapExemptCall(sharing.shareFile),
       },
     },
   };

@@ -22,7 +22,7 @@ function CodeForm({ attempt, resendAfterSeconds }: { attempt: Attempt; resendAft
   const toast = useToast();
   const restartFlow = useRestartFlow();
   const [code, setCode] = useState('');
-  // A lockout revokes the code, so only a resend brings the input back.
+  // A lockout revokes the code, so only a resend shows the input again.
   const [isCodeRevoked, setIsCodeRevoked] = useState(false);
   const { submit, isBusy, error, secondsLeft, restartCountdown } = useLimitedSubmission(
     (sendRequest: () => Promise<void>) => sendRequest(),

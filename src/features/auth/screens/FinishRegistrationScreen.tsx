@@ -10,7 +10,7 @@ import { Button, ErrorNotice, HeaderBar, Screen, ScrollContent, useSubmission, u
 import { GroupFields } from '../components/GroupFields';
 import { StepIntro } from '../components/StepIntro';
 import { createGroupRules } from '../rules';
-import { type Attempt, type Grant, type GroupValues, openSession, retryGroup, useSignIn } from '../signIn';
+import { type Attempt, type Grant, type GroupValues, openSession, retryJoinOrCreateGroup, useSignIn } from '../signIn';
 
 /** Shown when the account was created but its group could not be joined or created. */
 export function FinishRegistrationScreen(): ReactElement | null {
@@ -32,17 +32,17 @@ function GroupForm({ attempt, grant, initialError }: GroupFormProps): ReactEleme
   const toast = useToast();
   const [role, setRole] = useState(attempt.role);
   const form = useForm({ resolver: zodResolver(z.object(createGroupRules(t, role))), defaultValues: attempt.group });
-  const retry = useSubmission(async (group: GroupValues) => {
-    const activeOrgId = await retryGroup(grant, role, group);
+  const retrySubmission = useSubmission(async (group: GroupValues) => {
+    const activeOrgId = await retryJoinOrCreateGroup(grant, role, group);
     await openSession(services, grant, attempt.password, { activeOrgId });
   });
-  const skip = useSubmission(() => openSession(services, grant, attempt.password).catch(toast.showError));
-  const submitForm = form.handleSubmit(retry.submit);
-  const error = retry.isBusy ? null : (retry.error ?? initialError);
+  const skipSubmission = useSubmission(() => openSession(services, grant, attempt.password).catch(toast.showError));
+  const submitForm = form.handleSubmit(retrySubmission.submit);
+  const error = retrySubmission.isBusy ? null : (retrySubmission.error ?? initialError);
   const isJoinCodeUnknown = getErrorCode(error) === 'join_code_unknown';
 
-  // Going back to Welcome would cost the new account another code.
-  usePreventRemove(true, () => skip.submit());
+  // Going back to Welcome would require another code to log in.
+  usePreventRemove(true, () => skipSubmission.submit());
 
   const { setError } = form;
   useEffect(() => {
@@ -56,8 +56,8 @@ function GroupForm({ attempt, grant, initialError }: GroupFormProps): ReactEleme
       <ErrorNotice error={isJoinCodeUnknown ? null : error} />
       <Button
         label={t(`auth.register.submit.${role}`)}
-        isBusy={retry.isBusy}
-        isDisabled={skip.isBusy}
+        isBusy={retrySubmission.isBusy}
+        isDisabled={skipSubmission.isBusy}
         onPress={submitForm}
       />
     </>
@@ -76,9 +76,9 @@ function GroupForm({ attempt, grant, initialError }: GroupFormProps): ReactEleme
         <Button
           variant="text"
           label={t('auth.register.later')}
-          isBusy={skip.isBusy}
-          isDisabled={retry.isBusy}
-          onPress={skip.submit}
+          isBusy={skipSubmission.isBusy}
+          isDisabled={retrySubmission.isBusy}
+          onPress={skipSubmission.submit}
         />
       </ScrollContent>
     </Screen>

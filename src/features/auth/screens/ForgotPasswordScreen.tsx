@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import type { ScreenProps } from '../../../lib/routes';
 import { createPhoneRule, FormTextField, Header, PhoneField, Screen, ScrollContent } from '../../../ui';
-import { SendCodeFooter, useCodeRequest } from '../components/SendCodeFooter';
+import { SendCodeFooter } from '../components/SendCodeFooter';
 import { StepIntro } from '../components/StepIntro';
+import { useCodeRequest } from '../useCodeRequest';
 
 export function ForgotPasswordScreen({ route: { params } }: ScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();

@@ -13,16 +13,19 @@ import {
   FormTextField,
   Header,
   NameField,
-  PhoneField,
   Screen,
   ScrollContent,
   Section,
 } from '../../../ui';
+import { CredentialFields } from '../components/CredentialFields';
 import { GroupFields } from '../components/GroupFields';
-import { SendCodeFooter, useCodeRequest } from '../components/SendCodeFooter';
+import { SendCodeFooter } from '../components/SendCodeFooter';
 import { NewPasswordField } from '../components/passwordFields';
 import { createGroupRules, createNewPasswordRule } from '../rules';
 import type { Role } from '../signIn';
+import { useCodeRequest } from '../useCodeRequest';
+
+const FIELD_ORDER = ['joinCode', 'groupName', 'branch', 'name', 'phone', 'password'] as const;
 
 export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
   const linkedJoinCode = route.params?.joinCode;
@@ -37,12 +40,16 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
   });
   const form = useForm({
     resolver: zodResolver(schema),
+    // The default focus follows mount order, and the group fields mount last after a change of `role`.
+    shouldFocusError: false,
     defaultValues: { joinCode: linkedJoinCode ?? '', groupName: '', branch: '', name: '', phone: '', password: '' },
   });
   const { control, handleSubmit, setFocus, setValue, formState } = form;
   const request = useCodeRequest(useWatch({ control, name: 'phone' }));
-  const submitForm = handleSubmit(({ name, phone, password, ...group }) =>
-    request.submit({ purpose: 'register', role, name, phone, password, group }),
+  const submitForm = handleSubmit(
+    ({ name, phone, password, ...group }) =>
+      request.submit({ purpose: 'register', role, name, phone, password, group }),
+    errors => setFocus(FIELD_ORDER.find(name => errors[name]) ?? 'name'),
   );
 
   // A join link can arrive while the form is open.
@@ -66,36 +73,21 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
             returnKeyType="next"
             onSubmitEditing={() => setFocus('name')}
           />
+          <Section title={t('auth.register.aboutYou')}>
+            <Column $gap="md">
+              <FormTextField
+                component={NameField}
+                control={control}
+                name="name"
+                label={t('auth.register.name')}
+                autoComplete="name"
+                returnKeyType="next"
+                onSubmitEditing={() => setFocus('phone')}
+              />
+              <CredentialFields passwordComponent={NewPasswordField} onSubmit={submitForm} />
+            </Column>
+          </Section>
         </FormProvider>
-        <Section title={t('auth.register.aboutYou')}>
-          <Column $gap="md">
-            <FormTextField
-              component={NameField}
-              control={control}
-              name="name"
-              label={t('auth.register.name')}
-              autoComplete="name"
-              returnKeyType="next"
-              onSubmitEditing={() => setFocus('phone')}
-            />
-            <FormTextField
-              component={PhoneField}
-              control={control}
-              name="phone"
-              label={t('auth.phone')}
-              returnKeyType="next"
-              onSubmitEditing={() => setFocus('password')}
-            />
-            <FormTextField
-              component={NewPasswordField}
-              control={control}
-              name="password"
-              label={t('auth.password')}
-              returnKeyType="send"
-              onSubmitEditing={() => submitForm()}
-            />
-          </Column>
-        </Section>
       </ScrollContent>
       {/* The later steps replace this screen, which discards nothing. */}
       <DiscardGuard isDirty={formState.isDirty && isFocused} isSaved={false} />

@@ -10,14 +10,13 @@ import type { ScreenProps } from '../../../lib/routes';
 import { useSession } from '../../../session';
 import { useOutbox, usePendingWrites, useQueuedImage } from '../../../sync';
 import {
-  Button,
   createRequiredTextRule,
   DiscardGuard,
-  ErrorNotice,
   FormTextField,
   Header,
   Screen,
   ScrollContent,
+  SubmitFooter,
   useImageDraft,
   useSubmission,
   useToast,
@@ -54,9 +53,9 @@ export function NewTicketScreen({ route: { params } }: ScreenProps<'NewTicket'>)
     defaultValues: { subject: refusedBody?.subject ?? params?.subject ?? '', message: refusedBody?.message ?? '' },
   });
 
-  const { submit, isBusy, isSaved, error } = useSubmission(async (texts: Pick<TicketCreate, 'subject' | 'message'>) => {
+  const submission = useSubmission(async (values: Pick<TicketCreate, 'subject' | 'message'>) => {
     const { recipient, membership } = destination;
-    const body = { ...texts, id: ticketId, recipient, orgId: membership?.orgId ?? null };
+    const body = { ...values, id: ticketId, recipient, orgId: membership?.orgId ?? null };
     const { isSynced } = await outbox.submit(createTicketOperation, {
       orgId: null,
       recordId: ticketId,
@@ -66,17 +65,15 @@ export function NewTicketScreen({ route: { params } }: ScreenProps<'NewTicket'>)
     });
     toast.showSuccess(t(isSynced ? 'support.form.sent' : 'common.savedOffline'));
   });
+  const submitForm = handleSubmit(submission.submit);
 
   const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('support.send')}
-        isBusy={isBusy || isSaved}
-        isDisabled={screenshot.isBusy}
-        onPress={handleSubmit(submit)}
-      />
-    </>
+    <SubmitFooter
+      submission={submission}
+      label={t('support.send')}
+      isDisabled={screenshot.isBusy}
+      onPress={submitForm}
+    />
   );
   return (
     <Screen header={<Header title={t('support.newTicket')} />} footer={footer}>
@@ -100,7 +97,7 @@ export function NewTicketScreen({ route: { params } }: ScreenProps<'NewTicket'>)
         />
         <ScreenshotField draft={screenshot} />
       </ScrollContent>
-      <DiscardGuard isDirty={formState.isDirty || screenshot.isDirty} isSaved={isSaved} />
+      <DiscardGuard isDirty={formState.isDirty || screenshot.isDirty} isSaved={submission.isSaved} />
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ import { type InboxId, useCloseTicket } from '../api';
 import { MessageBubble } from '../components/MessageBubble';
 import { ReplyComposer } from '../components/ReplyComposer';
 import { getCounterpartName, getTicketPill } from '../describeTicket';
-import { useConversation } from '../useTickets';
+import { useConversation } from '../useConversation';
 
 export function OwnTicketScreen({ route: { params } }: ScreenProps<'Ticket'>): ReactElement {
   return <Conversation inboxId={null} ticketId={params.ticketId} />;
