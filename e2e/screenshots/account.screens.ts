@@ -1,11 +1,10 @@
 import { RECEIPT_1500 } from '../support/Phone';
 import { addMember, createGroup } from '../support/api';
-import { test } from './support';
+import { LONG_NAME, test } from './support';
 
-const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
-
-test('profile and preferences', async ({ openSeededPhone, capture, t }) => {
-  const phone = await openSeededPhone('admin');
+test('profile and preferences', async ({ openPhone, capture, captureStates, t }) => {
+  const group = await createGroup(undefined, LONG_NAME);
+  const phone = await openPhone(group.admin, group.id);
   await phone.openTab(t('common.tabs.More'));
   for (const route of ['Appearance', 'About']) {
     await phone.tap(t(`more.item.${route}`));
@@ -16,6 +15,19 @@ test('profile and preferences', async ({ openSeededPhone, capture, t }) => {
   await capture(phone, 'profile');
   await phone.tap(t('account.profile.edit'));
   await capture(phone, 'profile-edit');
+  await phone.setAirplaneMode(true);
+  await phone.pickFile(t('account.profile.addPhoto'), RECEIPT_1500);
+  await capture(phone, 'profile-edit-photo');
+  await phone.tap(t('common.save'));
+  await phone.getButton(t('account.profile.edit')).waitFor();
+  await capture(phone, 'profile-unsent');
+  await phone.tap(t('auth.logOut'));
+  await capture(phone, 'log-out-unsent');
+  await phone.setAirplaneMode(false);
+  await captureStates(phone, 'profile', /^\/me$/, async () => {
+    await phone.openTab(t('common.tabs.More'));
+    await phone.tap(new RegExp(t('more.viewProfile')));
+  });
 });
 
 test('account deletion', async ({ openPhone, capture, t }) => {
@@ -34,34 +46,11 @@ test('account deletion', async ({ openPhone, capture, t }) => {
   await capture(phone, 'delete-account-confirm');
   await phone.tap(t('account.deletion.confirm'));
   await phone.getButton(t('account.deletion.cancel')).waitFor();
+  await capture(phone, 'delete-account-scheduled');
   await phone.tap(t('common.back'));
   await phone.page.getByText(t('account.deletion.scheduledMessage')).first().scrollIntoViewIfNeeded();
   await capture(phone, 'profile-deletion-scheduled');
   await phone.tap(t('common.back'));
   await phone.tap(t('auth.logOut'));
   await capture(phone, 'log-out');
-});
-
-test('own tickets', async ({ openSeededPhone, capture, t }) => {
-  const phone = await openSeededPhone('member');
-  await phone.openTab(t('common.tabs.More'));
-  await phone.tap(t('more.item.Support'));
-  await capture(phone, 'support');
-  await phone.tap(/^Can I pay/);
-  await capture(phone, 'ticket-closed');
-  await phone.tap(t('common.back'));
-  await phone.tap(t('support.newTicket'));
-  await phone.pickFile(t('support.form.addScreenshot'), RECEIPT_1500);
-  await capture(phone, 'ticket-new');
-});
-
-test('ticket inbox', async ({ openSeededPhone, capture, t }) => {
-  const phone = await openSeededPhone('admin');
-  await phone.openTab(t('common.tabs.More'));
-  await phone.tap(t('more.item.SupportInbox'));
-  await capture(phone, 'support-inbox');
-  await phone.tap(/^I paid twice/);
-  await capture(phone, 'ticket');
-  await phone.tap(t('support.ticket.close'));
-  await capture(phone, 'ticket-close');
 });

@@ -1,7 +1,7 @@
 import { getWrongCode } from '../auth/support';
 import { createGroup, createUser, generatePhone, PASSWORD, receiveCode } from '../support/api';
 import { API_URL } from '../support/config';
-import { expect, test } from './support';
+import { expect, LONG_NAME, test } from './support';
 
 test('login and lockout', async ({ openPhone, capture, t }) => {
   const user = await createUser('Sunita Devi');
@@ -12,6 +12,10 @@ test('login and lockout', async ({ openPhone, capture, t }) => {
   await capture(phone, 'phone-entry-errors');
   await phone.getField(t('auth.phone')).fill(user.phone);
   await phone.getField(t('auth.password')).fill(PASSWORD);
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('auth.sendCode'));
+  await capture(phone, 'phone-entry-offline');
+  await phone.setAirplaneMode(false);
   const code = await receiveCode(user.phone, () => phone.tap(t('auth.sendCode')));
   await phone.getField(t('auth.code')).fill('0421');
   await capture(phone, 'code-entry');
@@ -31,9 +35,12 @@ test('registration', async ({ openPhone, capture, t }) => {
   await phone.tap(t('auth.register.invitation'));
   await phone.choose(t('auth.register.role.admin'));
   await capture(phone, 'register-admin');
+  await phone.tap(t('auth.sendCode'));
+  await expect(phone.getField(t('organizations.groupName'))).toBeFocused();
+  await capture(phone, 'register-errors');
   await phone.choose(t('auth.register.role.member'));
   await phone.getField(t('organizations.joinCode')).fill('ZZZZZZZZ');
-  await phone.getField(t('auth.register.name')).fill('Meena Pawar');
+  await phone.getField(t('auth.register.name')).fill(LONG_NAME);
   await phone.getField(t('auth.phone')).fill(phoneNumber);
   await phone.getField(t('auth.password')).fill(PASSWORD);
   await capture(phone, 'register-member');
@@ -75,6 +82,8 @@ test('password change and lock', async ({ openPhone, capture, t }) => {
   await phone.getField(t('auth.password')).fill('wrong password');
   await phone.tap(t('auth.lock.unlock'));
   await capture(phone, 'lock-password');
+  await phone.tap(t('auth.lock.forgotPassword'));
+  await capture(phone, 'lock-log-out');
 });
 
 test('recovery', async ({ openPhone, capture, t }) => {

@@ -14,6 +14,9 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const SETTLE_DELAY_MS = 400;
 const UNAVAILABLE_RESPONSE = { status: 503, headers: { 'Access-Control-Allow-Origin': '*' } };
 
+/** 40 characters. */
+export const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
+
 interface Fixtures {
   /** The app's own texts in the project's language, for finding controls. */
   t: TFunction;
