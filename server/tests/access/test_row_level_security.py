@@ -15,8 +15,8 @@ from tests.helpers.responses import read_body
 from tests.helpers.support import build_reply, create_ticket
 
 TABLES = Base.metadata.tables
-ACCOUNT_TABLE_NAMES = ["users", "sessions", "verification_codes"]
-ORGANIZATION_TABLE_NAMES = sorted(set(TABLES) - set(ACCOUNT_TABLE_NAMES))
+PRIVILEGED_TABLE_NAMES = ["users", "sessions", "verification_codes", "pending_mail"]
+ORGANIZATION_TABLE_NAMES = sorted(set(TABLES) - set(PRIVILEGED_TABLE_NAMES))
 
 
 async def fill_tables(group):
@@ -104,8 +104,8 @@ async def test_operator_ticket_is_hidden(resources, other_group, other_org_id):
         assert UUID(ticket["id"]) not in set(await session.scalars(select(TABLES["support_tickets"].c.id)))
 
 
-@pytest.mark.parametrize("table_name", ACCOUNT_TABLE_NAMES)
-async def test_credentials_are_unreadable(resources, org_id, table_name):
+@pytest.mark.parametrize("table_name", PRIVILEGED_TABLE_NAMES)
+async def test_credentials_and_operator_mail_are_unreadable(resources, org_id, table_name):
     table = TABLES[table_name]
 
     with pytest.raises(DBAPIError, match="permission denied"):

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mandali.core.clock import get_now
@@ -67,3 +67,19 @@ class Reply(Base):
     author_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     message: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class PendingMail(Base):
+    """A ticket, or with `reply_id` a reply, that is not yet mailed to the operator. The tenant role has no access."""
+
+    __tablename__ = "pending_mail"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["ticket_id", "reply_id"], ["support_replies.ticket_id", "support_replies.id"], ondelete="CASCADE"
+        ),
+    )
+
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("support_tickets.id", ondelete="CASCADE"))
+    reply_id: Mapped[UUID | None]
+    failure_count: Mapped[int] = mapped_column(server_default="0")

@@ -8,7 +8,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_now
-from mandali.core.database import enqueue_task
 from mandali.core.errors import ConflictError, NotFoundError
 from mandali.core.rate_limits import enforce_rate_limit
 from mandali.core.resources import Resources
@@ -18,7 +17,7 @@ from mandali.media.service import get_own_upload
 from mandali.organizations.directory import list_admin_ids
 from mandali.organizations.service import find_membership
 from mandali.realtime.service import publish_change
-from mandali.support.mail import SEND_MAIL_TASK
+from mandali.support.mail import enqueue_mail
 from mandali.support.models import Reply, Ticket, TicketParty, TicketRecipient, TicketStatus
 from mandali.support.queries import Participant, get_ticket, to_requester
 from mandali.support.schemas import TicketCreate, TicketDetail, TicketReplyCreate
@@ -56,7 +55,7 @@ async def _insert_ticket(session: AsyncSession, resources: Resources, user_id: U
     if ticket is None:
         return
     if ticket.recipient is TicketRecipient.OPERATOR:
-        enqueue_task(session, SEND_MAIL_TASK, ticket_id=str(ticket.id), reply_id=None)
+        await enqueue_mail(session, ticket.id)
     await publish_ticket_change(session, ticket)
 
 
@@ -92,7 +91,7 @@ async def _insert_reply(
     ticket.last_author = participant.party
     ticket.updated_at = get_now()
     if ticket.recipient is TicketRecipient.OPERATOR and participant.party is TicketParty.REQUESTER:
-        enqueue_task(session, SEND_MAIL_TASK, ticket_id=str(ticket.id), reply_id=str(request.id))
+        await enqueue_mail(session, ticket.id, request.id)
     await publish_ticket_change(session, ticket)
 
 
