@@ -10,7 +10,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from mandali.accounts.router import router as accounts_router
 from mandali.core.error_handlers import ErrorResponse, add_error_handlers
 from mandali.core.gateways import Gateways
-from mandali.core.middleware import NoStoreMiddleware
+from mandali.core.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from mandali.core.resources import open_resources
 from mandali.core.settings import Settings
 from mandali.dashboard.router import router as dashboard_router
@@ -27,6 +27,8 @@ from mandali.support.router import router as support_router
 
 # Holds the longest list that a schema accepts. An upload route sets its own `max_body_size`.
 MAX_BODY_BYTES = 512 * 1024
+# Shorter than the app's request timeout of 15 seconds, so that the app gets the 503.
+QUERY_TIMEOUT_SECONDS = 10
 
 ROUTERS = [
     accounts_router,
@@ -46,7 +48,7 @@ ROUTERS = [
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-        async with open_resources(settings) as resources, open_hub(resources) as hub:
+        async with open_resources(settings, QUERY_TIMEOUT_SECONDS) as resources, open_hub(resources) as hub:
             app.state.resources = resources
             app.state.hub = hub
             yield
@@ -58,9 +60,9 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse, "description": "Refusal"}},
         docs=None,
-        max_body_size=MAX_BODY_BYTES,
     )
     app.state.gateways = gateways
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
     add_error_handlers(app)

@@ -1,6 +1,7 @@
 """A signed URL is the only credential of an image, and only the owning record's route gives it out."""
 
 import pytest
+from httpx2 import URL
 
 from tests.access.records import create_records
 from tests.helpers.responses import read_error
@@ -30,7 +31,16 @@ async def test_signature_opens_no_other_image(client, other_group, image):
 
 
 async def test_expiry_cannot_be_extended(client, image):
-    assert read_error(await client.get(image["url"].replace("expires=", "expires=1"))) == REFUSAL
+    url = URL(image["url"])
+
+    response = await client.get(url.copy_set_param("expires", int(url.params["expires"]) + 1))
+
+    assert read_error(response) == REFUSAL
+
+
+@pytest.mark.parametrize("expires", [-1, 2**32, 10**100])
+async def test_expiry_out_of_range_is_invalid(client, image, expires):
+    assert read_error(await client.get(URL(image["url"]).copy_set_param("expires", expires))) == (422, "invalid_input")
 
 
 async def test_admin_token_does_not_replace_the_signature(group, image):

@@ -1,11 +1,14 @@
 from mandali.app import MAX_BODY_BYTES
 from tests.helpers.images import create_image, post_image
+from tests.helpers.responses import read_error
+
+REFUSAL = (413, "body_too_large")
 
 
 async def test_body_over_the_limit_is_refused(client):
     response = await client.post("/auth/code", json={"phone": "9" * MAX_BODY_BYTES})
 
-    assert response.status_code == 413
+    assert read_error(response) == REFUSAL
 
 
 async def test_body_without_a_declared_length_is_refused_at_the_limit(client):
@@ -18,11 +21,11 @@ async def test_body_without_a_declared_length_is_refused_at_the_limit(client):
 
     response = await client.post("/auth/code", content=generate_chunks(), headers={"Content-Type": "application/json"})
 
-    assert (response.status_code, len(chunk_sizes)) == (413, 3)
+    assert (read_error(response), len(chunk_sizes)) == (REFUSAL, 3)
 
 
 async def test_upload_over_its_own_limit_is_refused(member):
-    assert (await post_image(member, bytes(9 * 1024 * 1024))).status_code == 413
+    assert read_error(await post_image(member, bytes(9 * 1024 * 1024))) == REFUSAL
 
 
 async def test_upload_may_exceed_the_general_limit(member):

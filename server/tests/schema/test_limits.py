@@ -3,8 +3,6 @@ from tests.access.document import OPERATIONS, iterate_inputs
 
 # `binary` is an upload, which has the body limit.
 BOUNDED_FORMATS = {"uuid", "date", "date-time", "binary"}
-# It is only compared with the clock, and only if the signature covers it.
-SIGNED_INPUTS = {("download_media", ("query", "expires"))}
 
 
 def has_limit(schema):
@@ -33,7 +31,7 @@ def test_every_input_has_a_stated_limit():
         if not has_limit(schema)
     }
 
-    assert unlimited_inputs <= SIGNED_INPUTS
+    assert unlimited_inputs == set()
 
 
 async def test_every_body_has_a_size_limit(group):

@@ -14,7 +14,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from mandali.core.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
-# When Redis delivers the task of a killed worker again. It must exceed the longest retry delay, 10 minutes.
+# When Redis delivers the task of a killed worker again. It must exceed every retry delay and task duration.
 TASK_REDELIVERY_SECONDS = 15 * 60
 CONNECTION_SETTINGS = {
     # Compiling a plan takes longer than any of these queries.
@@ -70,14 +70,21 @@ def _discard_closed_connection(_connection: object, entry: ConnectionPoolEntry, 
 
 
 @asynccontextmanager
-async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
-    """Connections belong to the running event loop, so a Celery task opens its own."""
+async def open_resources(settings: Settings, query_timeout_seconds: float | None = None) -> AsyncIterator[Resources]:
+    """Connections belong to the running event loop, so a Celery task opens its own.
+
+    `query_timeout_seconds` bounds each statement and each fetch from a cursor, not a transaction.
+    """
     engine = create_async_engine(
         to_asyncpg_url(settings.database_url),
         hide_parameters=True,
         pool_size=10,
         max_overflow=5,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": CONNECTION_SETTINGS},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": query_timeout_seconds,
+            "server_settings": CONNECTION_SETTINGS,
+        },
     )
     event.listen(engine.sync_engine, "checkout", _discard_closed_connection)
     pool = BlockingConnectionPool.from_url(

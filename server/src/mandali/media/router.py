@@ -21,6 +21,7 @@ from mandali.organizations.access import authorize_member
 
 UPLOAD_LIMIT = RateLimitItemPerHour(120)
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+MAX_UNIX_SECONDS = 2**32 - 1
 # The other uploads wait in their temporary files, not in memory.
 UPLOAD_SEMAPHORE = asyncio.Semaphore(2)
 
@@ -49,7 +50,11 @@ async def upload_media(
 
 @router.get("/{key}/{variant}", response_class=FileResponse, responses={200: {"content": {"image/jpeg": {}}}})
 async def download_media(
-    settings: AppSettings, key: UUID, variant: Variant, expires: int, signature: Annotated[str, Query(max_length=64)]
+    settings: AppSettings,
+    key: UUID,
+    variant: Variant,
+    expires: Annotated[int, Query(ge=0, le=MAX_UNIX_SECONDS)],
+    signature: Annotated[str, Query(max_length=64)],
 ) -> FileResponse:
     check_signature(settings, key, expires, signature)
     path = get_image_path(settings, key, variant)
