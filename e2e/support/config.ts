@@ -11,6 +11,29 @@ const API_PORT = PREVIEW_PORT + 1;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's and repeats what applies here.
+const DISABLED_FEATURES = [
+  // Renderer processes that no test uses. They cost about 1 CPU second per browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Playwright's defaults for deterministic navigation, routing and context disposal.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+  // Playwright's defaults that prevent requests to other hosts.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome || true';
   const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
@@ -43,7 +66,10 @@ export function createConfig({ isSeeded }: { isSeeded: boolean }): PlaywrightTes
       reducedMotion: 'reduce',
       actionTimeout: 20_000,
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--disable-background-networking'] },
+      launchOptions: {
+        executablePath: findChromium(),
+        args: ['--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+      },
     },
     webServer: [
       {
