@@ -1,6 +1,9 @@
 import { createEvent, getEventTimes } from '../events/support';
-import { addMember, createGroup } from '../support/api';
+import { addMember, callApi, createGroup } from '../support/api';
 import { test } from './support';
+
+const LONG_NAME = 'Lakshmibai Venkataramanan Subramaniyam R';
+const LONG_TITLE = 'Annual general meeting and bank linkages';
 
 test('events of a member', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
@@ -22,7 +25,7 @@ test('events of a member', async ({ openSeededPhone, capture, t }) => {
 
 test('events of an admin', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
-  const member = await addMember(group, 'Lakshmibai Venkataramanan Subramaniyam R');
+  const member = await addMember(group, LONG_NAME);
   await addMember(group);
   const details = { place: 'Temple courtyard', description: 'Bring your passbook. We will also plan the bank visit.' };
   await createEvent(group, group.admin, 'Monthly meeting', { ...details, ...getEventTimes(-0.1) });
@@ -41,6 +44,9 @@ test('events of an admin', async ({ openPhone, capture, t }) => {
   await phone.tap(t('events.cancel.action'));
   await capture(phone, 'event-cancel');
   await phone.tap(t('events.cancel.keep'));
+  await phone.tap(t('common.edit'));
+  await capture(phone, 'event-edit');
+  await phone.tap(t('common.back'));
   await phone.tap(t('events.attendance.title'));
   await phone.choose(`Sunita Devi: ${t('events.absent')}`);
   await phone.choose(`Asha Jadhav: ${t('events.present')}`);
@@ -51,6 +57,39 @@ test('events of an admin', async ({ openPhone, capture, t }) => {
   await phone.setAirplaneMode(true);
   await phone.tap(t('events.joinTitled', { title: 'Monthly meeting' }));
   await capture(phone, 'events-offline');
+});
+
+test('a request with a long title, before and after its rejection', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, LONG_NAME);
+  const { id } = await createEvent(group, member, LONG_TITLE, { place: 'Gram panchayat office, near the bus stand' });
+  const phone = await openPhone(member, group.id);
+  await phone.openTab(t('common.tabs.Events'));
+  await capture(phone, 'events-own-request');
+  await phone.tap(new RegExp(LONG_TITLE));
+  await capture(phone, 'event-requested');
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/events/${id}/reject`, { reason: 'The hall is not free.' });
+  await phone.getText(t('events.decision.rejected')).waitFor();
+  await capture(phone, 'event-rejected');
+  await phone.tap(t('common.back'));
+  await phone.choose(t('events.view.history'));
+  await phone.tap(new RegExp(`^${t('events.participation.title')}`));
+  await capture(phone, 'events-participation-empty');
+});
+
+test('states of the participation record and of an event', async ({ openSeededPhone, captureStates, t }) => {
+  const phone = await openSeededPhone('member');
+  async function openParticipation() {
+    await phone.openTab(t('common.tabs.Events'));
+    await phone.choose(t('events.view.history'));
+    await phone.tap(new RegExp(`^${t('events.participation.title')}`));
+  }
+  await captureStates(phone, 'participation', /\/participation/, openParticipation);
+  // An event that is opened from a list shows that list's row, so it has no state without data.
+  await captureStates(phone, 'event', /\/events/, async () => {
+    await openParticipation();
+    await phone.tap(new RegExp(`${t('events.present')}$`));
+  });
 });
 
 test('a refused event', async ({ openPhone, capture, t }) => {

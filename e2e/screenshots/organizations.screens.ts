@@ -1,9 +1,10 @@
 import { addMember, applyToGroup, callApi, createGroup, createUser } from '../support/api';
 import { logInTestAccount, test } from './support';
 
-test('group picker', async ({ openPhone, capture }) => {
+test('group picker', async ({ openPhone, capture, captureStates }) => {
   const phone = await openPhone(await logInTestAccount('Asha Jadhav'));
   await capture(phone, 'group-picker');
+  await captureStates(phone, 'group-picker', /^\/me\/memberships/, () => phone.getHeading('Your groups').waitFor());
 });
 
 test('group switcher', async ({ openPhone, capture }) => {

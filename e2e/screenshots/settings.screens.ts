@@ -18,13 +18,19 @@ test('settings and invite', async ({ openSeededPhone, capture, t }) => {
 });
 
 test('editing settings', async ({ openPhone, capture, t }) => {
-  const group = await createGroup();
+  const group = await createGroup('Shri Godavari Mahila Cooperative Society');
   const phone = await openPhone(group.admin, group.id);
   await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Invite'));
+  await capture(phone, 'invite-long-name');
+  await phone.tap(t('common.back'));
   await phone.tap(t('more.item.GroupSettings'));
   await phone.tap(new RegExp(`^${t('settings.currency')}:`));
   await capture(phone, 'settings-currency');
   await phone.tap(/NPR/);
+  await phone.tap(new RegExp(`^${t('settings.timeZone')}:`));
+  await capture(phone, 'settings-time-zone');
+  await phone.tap(t('settings.timeZones.Asia/Kathmandu'));
   await phone.getField(t('settings.upiId')).fill('jyoti@okbank');
   await phone.tap(t('common.save'));
   await capture(phone, 'settings-upi-confirm');

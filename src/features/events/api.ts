@@ -53,7 +53,7 @@ export async function prefetchEvents(queryClient: QueryClient, membership: Activ
 
 export function useApproveEvent(id: string) {
   const { orgId } = useActiveMembership();
-  return useOnlineAction<void, unknown>(['event'], () => readData(approveEvent({ path: { orgId, id } })));
+  return useOnlineAction(['event'], (_input: void) => readData(approveEvent({ path: { orgId, id } })));
 }
 
 export function useRejectEvent(id: string) {

@@ -5,6 +5,7 @@ import type { Tone } from '../../theme';
 import type { Format, PillProps } from '../../ui';
 import { getSyncPill } from '../unsynced';
 import type { ListedEvent } from './mergeWrites';
+import { isApproved } from './schedule';
 
 export const STATUS_TONES: Record<EventStatus, Tone> = {
   requested: 'warning',
@@ -37,11 +38,6 @@ export function getEventPill(t: TFunction, event: ListedEvent): PillProps | null
     return getStatusPill(t, event.status);
   }
   return event.joined ? { label: t('events.going'), tone: 'success' } : null;
-}
-
-/** Whether the event takes place or took place. */
-export function isApproved({ status }: ListedEvent): boolean {
-  return status === 'scheduled' || status === 'completed';
 }
 
 /** "Thu, 5:00 pm" */

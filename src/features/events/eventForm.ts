@@ -82,7 +82,7 @@ export function toFormValues(content: EventContent, timeZone: string): EventForm
   };
 }
 
-/** The same day and time of the next month, or of the first later month in which that is still to come. */
+/** The same day and time of the next month, or of the first later month in which that is after `now`. */
 export function getRepeatValues(content: EventContent, now: Date, timeZone: string): EventFormValues {
   const values = toFormValues(content, timeZone);
   for (let monthCount = 1; ; monthCount++) {
@@ -94,7 +94,7 @@ export function getRepeatValues(content: EventContent, now: Date, timeZone: stri
   }
 }
 
-/** Moves the end with the start, so that the duration stays. An end that was not after the start stays in place. */
+/** Moves the end with the start, so that the duration stays. An end that was not after the start is unchanged. */
 export function moveStart(times: EventTimes, change: Partial<EventTimes>, timeZone: string): EventTimes {
   const durationMs = getEnd(times, timeZone).getTime() - getStart(times, timeZone).getTime();
   const start = getStart({ ...times, ...change }, timeZone);

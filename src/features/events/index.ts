@@ -8,10 +8,9 @@ import { EventRequestsScreen } from './screens/EventRequestsScreen';
 import { EventsScreen } from './screens/EventsScreen';
 import { ParticipationScreen } from './screens/ParticipationScreen';
 
-export { getEventQuery, getEventsQuery, getParticipationQuery } from './api';
+export { getParticipationQuery } from './api';
 export { EventRow } from './components/EventRow';
 export { ParticipationRow } from './components/ParticipationRow';
-export type { ListedEvent } from './mergeWrites';
 export { markAttendanceOperation } from './operations';
 export { useAttendanceMarks, useEvent, useTodayEvents } from './useEvents';
 

@@ -14,7 +14,7 @@ function buildItem(payload, fields = {}) {
   return { recordId: id, sequence: 1, isFailed: false, payload, ...fields };
 }
 
-function mergeOne(events, writes, context = {}) {
+function mergeSingleEvent(events, writes, context = {}) {
   const allWrites = { creates: [], edits: [], replies: [], attendanceUpdates: [], ...writes };
   const mergedEvents = mergeWrites(events, allWrites, { ...CONTEXT, ...context });
   expect(mergedEvents).toHaveLength(1);
@@ -25,16 +25,18 @@ test.each([
   [true, 'scheduled'],
   [false, 'requested'],
 ])('with isAdmin %s, a queued create is %s', (isAdmin, expectedStatus) => {
-  expect(mergeOne([], { creates: [buildItem({ body: CREATE_BODY })] }, { isAdmin }).status).toBe(expectedStatus);
+  expect(mergeSingleEvent([], { creates: [buildItem({ body: CREATE_BODY })] }, { isAdmin }).status).toBe(
+    expectedStatus,
+  );
 });
 
 test('a create that the list already includes is listed once, as the server has it', () => {
-  expect(mergeOne([buildEvent()], { creates: [buildItem({ body: CREATE_BODY })] }).status).toBe('scheduled');
+  expect(mergeSingleEvent([buildEvent()], { creates: [buildItem({ body: CREATE_BODY })] }).status).toBe('scheduled');
 });
 
 test('a queued edit changes the content and keeps the status that an admin set', () => {
   const edits = [buildItem({ body: { title: 'Picnic', status: 'scheduled' } })];
-  expect(mergeOne([buildEvent({ status: 'cancelled' })], { edits })).toMatchObject({
+  expect(mergeSingleEvent([buildEvent({ status: 'cancelled' })], { edits })).toMatchObject({
     title: 'Picnic',
     status: 'cancelled',
   });
@@ -42,20 +44,20 @@ test('a queued edit changes the content and keeps the status that an admin set',
 
 test('a refused edit is reported and not applied', () => {
   const item = buildItem({ body: { title: 'Picnic' } }, { isFailed: true });
-  expect(mergeOne([buildEvent()], { edits: [item] })).toMatchObject({ title, outboxItem: item });
+  expect(mergeSingleEvent([buildEvent()], { edits: [item] })).toMatchObject({ title, outboxItem: item });
 });
 
 test('a join counts once, also when the cached event already includes it', () => {
   const replies = [buildItem({ joined: true })];
-  const joinedEvent = mergeOne([buildEvent({ attendees: [] })], { replies });
+  const joinedEvent = mergeSingleEvent([buildEvent({ attendees: [] })], { replies });
   expect(joinedEvent).toMatchObject({ goingCount: 1, goingNames: ['SUNITA'], attendees: [{ userId: 'sunita' }] });
-  expect(mergeOne([joinedEvent], { replies })).toEqual(joinedEvent);
+  expect(mergeSingleEvent([joinedEvent], { replies })).toEqual(joinedEvent);
 });
 
 test('a leave undoes a queued join', () => {
   const event = buildEvent({ attendees: [] });
   const replies = [buildItem({ joined: true }), buildItem({ joined: false })];
-  expect(mergeOne([event], { replies })).toMatchObject(event);
+  expect(mergeSingleEvent([event], { replies })).toMatchObject(event);
 });
 
 test('queued marks change only the members that they name', () => {
@@ -67,7 +69,9 @@ test('queued marks change only the members that they name', () => {
     { userId: 'lata', attended: null },
     { userId: 'sunita', attended: true },
   ];
-  expect(mergeOne([buildEvent({ attendees })], { attendanceUpdates: [buildItem({ body: { marks } })] })).toMatchObject({
+  expect(
+    mergeSingleEvent([buildEvent({ attendees })], { attendanceUpdates: [buildItem({ body: { marks } })] }),
+  ).toMatchObject({
     attended: true,
     attendedCount: 2,
     attendees: [{ userId: 'asha' }, { userId: 'sunita', attended: true }],

@@ -23,7 +23,7 @@ export interface EventWrites {
   attendanceUpdates: OutboxItem<AttendancePayload>[];
 }
 
-export interface MergeContext {
+interface MergeContext {
   userId: string;
   isAdmin: boolean;
   now: Date;

@@ -4,11 +4,11 @@ import type { EventSummary } from '../../api';
 import { useActiveMembership } from '../../session';
 import { usePendingWrites, useUnsyncedItems } from '../../sync';
 import { useFormat, usePageItems } from '../../ui';
-import { getDirectoryQuery } from '../organizations';
+import { useDirectory } from '../organizations';
 import { EVENT_VIEWS, type EventView, getEventQuery, getEventsQuery } from './api';
 import { type EventWrites, type ListedEvent, mergeWrites } from './mergeWrites';
 import { createEventOperation, editEventOperation, markAttendanceOperation, replyToEventOperation } from './operations';
-import { selectView } from './schedule';
+import { isOpenRequest, selectView } from './schedule';
 import { useNow } from './useNow';
 
 export function useEventWrites(): EventWrites {
@@ -22,11 +22,11 @@ export function useEventWrites(): EventWrites {
 }
 
 function useMergedEvents(storedEvents: ListedEvent[]): { events: ListedEvent[]; now: Date } {
-  const { orgId, userId, isAdmin } = useActiveMembership();
+  const { userId, isAdmin } = useActiveMembership();
   // Only queued writes need these names, so the prefetched copy is enough.
-  const directory = useQuery({ ...getDirectoryQuery(orgId), enabled: false }).data;
+  const directory = useDirectory({ isCacheOnly: true });
   const now = useNow();
-  const getMemberName = (memberId: string): string => directory?.find(entry => entry.userId === memberId)?.name ?? '';
+  const getMemberName = (memberId: string): string => directory.get(memberId)?.name ?? '';
   return { events: mergeWrites(storedEvents, useEventWrites(), { userId, isAdmin, now, getMemberName }), now };
 }
 
@@ -48,10 +48,6 @@ export function useEventRequests() {
   const { query, events: storedEvents } = useViewQuery('requests');
   const { events, now } = useMergedEvents(storedEvents);
   return { query, now, requests: selectView(events, 'requests', now, timeZone).filter(isOpenRequest) };
-}
-
-export function isOpenRequest(event: EventSummary): boolean {
-  return event.status === 'requested';
 }
 
 /** Every view is selected from all the cached lists, because time and queued edits move an event between them. */

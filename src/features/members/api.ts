@@ -72,7 +72,7 @@ export function useUpdateMember(userId: string) {
 
 export function useApproveMember(userId: string, linkToUserId: string | null) {
   const { orgId } = useActiveMembership();
-  return useOnlineAction<void, unknown>(linkToUserId ? IDENTITY_RESOURCES : ['membership'], () =>
+  return useOnlineAction(linkToUserId ? IDENTITY_RESOURCES : ['membership'], (_input: void) =>
     approveMember({ path: { orgId, userId }, body: { linkToUserId } }),
   );
 }

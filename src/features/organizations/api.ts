@@ -1,7 +1,16 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { getDirectory, getOrganization, listOwnMemberships, type OwnMembership, readData } from '../../api';
+import {
+  createOrganization,
+  getDirectory,
+  getOrganization,
+  joinOrganization,
+  listOwnMemberships,
+  type OrganizationCreate,
+  type OwnMembership,
+  readData,
+} from '../../api';
 import { useSession } from '../../session';
-import { MEMBERSHIPS_KEY } from '../../sync';
+import { MEMBERSHIPS_KEY, useOnlineAction } from '../../sync';
 
 export const membershipsQuery = queryOptions({
   queryKey: MEMBERSHIPS_KEY,
@@ -27,4 +36,12 @@ export const getDirectoryQuery = (orgId: string) =>
 export function useSelectedMembership(): OwnMembership | undefined {
   const activeOrgId = useSession(state => state.activeOrgId);
   return useQuery(membershipsQuery).data?.find(({ orgId }) => orgId === activeOrgId);
+}
+
+export function useCreateOrganization() {
+  return useOnlineAction(['membership'], (body: OrganizationCreate) => readData(createOrganization({ body })));
+}
+
+export function useJoinOrganization() {
+  return useOnlineAction(['membership'], (joinCode: string) => readData(joinOrganization({ body: { joinCode } })));
 }

@@ -6,11 +6,11 @@ import { GroupPickerScreen } from './screens/GroupPickerScreen';
 import { JoinGroupScreen } from './screens/JoinGroupScreen';
 import { MembershipStatusScreen } from './screens/MembershipStatusScreen';
 
-export { getDirectoryQuery, getOrganizationQuery, membershipsQuery } from './api';
+export { getOrganizationQuery, membershipsQuery } from './api';
 export { GroupSwitcher } from './components/GroupSwitcher';
 export { MemberAvatar } from './components/MemberAvatar';
 export { MemberField } from './components/MemberField';
-export { getMembershipPill } from './components/MembershipRow';
+export { getMembershipPill } from './describeMembership';
 export { MultiMemberField } from './components/MultiMemberField';
 export { useDirectory } from './useDirectory';
 

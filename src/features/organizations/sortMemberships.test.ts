@@ -1,6 +1,6 @@
 import { sortMemberships } from './sortMemberships';
 
-function createMembership(orgId, { parentOrgId = null, role = 'member', status = 'active' } = {}) {
+function buildMembership(orgId, { parentOrgId = null, role = 'member', status = 'active' } = {}) {
   return { orgId, role, status, organization: { parentOrgId } };
 }
 
@@ -11,19 +11,19 @@ function listRows(memberships, isAdminFirst = false) {
 }
 
 test('a branch follows its parent', () => {
-  const memberships = [createMembership('a', { parentOrgId: 'b' }), createMembership('b'), createMembership('c')];
+  const memberships = [buildMembership('a', { parentOrgId: 'b' }), buildMembership('b'), buildMembership('c')];
   expect(listRows(memberships)).toEqual(['b', '> a', 'c']);
 });
 
-test('a branch whose parent is not listed stands alone', () => {
-  expect(listRows([createMembership('a', { parentOrgId: 'other' })])).toEqual(['a']);
+test('a branch whose parent is not listed is not nested', () => {
+  expect(listRows([buildMembership('a', { parentOrgId: 'other' })])).toEqual(['a']);
 });
 
 test('active admin memberships come first only when isAdminFirst is set', () => {
   const memberships = [
-    createMembership('a'),
-    createMembership('b', { role: 'admin', status: 'deactivated' }),
-    createMembership('c', { role: 'admin' }),
+    buildMembership('a'),
+    buildMembership('b', { role: 'admin', status: 'deactivated' }),
+    buildMembership('c', { role: 'admin' }),
   ];
   expect(listRows(memberships, true)).toEqual(['c', 'a', 'b']);
   expect(listRows(memberships, false)).toEqual(['a', 'b', 'c']);

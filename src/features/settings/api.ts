@@ -1,7 +1,17 @@
 import { queryOptions } from '@tanstack/react-query';
-import { getOrganizationSettings, getPlan, type PlanStatus, readData, redeemPlanReceipt } from '../../api';
+import {
+  getOrganizationSettings,
+  getPlan,
+  type PlanStatus,
+  readData,
+  redeemPlanReceipt,
+  regenerateJoinCode,
+  type SettingsUpdate,
+  updateOrganizationSettings,
+} from '../../api';
 import type { BillingService } from '../../services';
-import { type Operation, USER_SCOPE } from '../../sync';
+import { useActiveMembership } from '../../session';
+import { type Operation, useOnlineAction, USER_SCOPE } from '../../sync';
 
 export const getSettingsQuery = (orgId: string) =>
   queryOptions({
@@ -28,6 +38,18 @@ export const getStoreQuery = (billing: BillingService) =>
     staleTime: 0,
     meta: { resources: ['organization'], isTransient: true },
   });
+
+export function useUpdateSettings() {
+  const { orgId } = useActiveMembership();
+  return useOnlineAction(['organization'], (body: SettingsUpdate) =>
+    readData(updateOrganizationSettings({ path: { orgId }, body })),
+  );
+}
+
+export function useRegenerateJoinCode() {
+  const { orgId } = useActiveMembership();
+  return useOnlineAction(['organization'], (_input: void) => regenerateJoinCode({ path: { orgId } }));
+}
 
 /** Buying needs a connection, but the store has then taken the money, so the receipt goes through the Outbox. */
 export const redeemReceiptOperation: Operation<{ orgId: string; receipt: string }, PlanStatus> = {

@@ -26,7 +26,7 @@ export function usePurchase(): Purchase {
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
   const pendingItems = usePendingWrites(redeemReceiptOperation, orgId);
 
-  const buy = useOnlineAction([], async (planId: string) => {
+  const purchaseMutation = useOnlineAction([], async (planId: string) => {
     const result = await billing.purchase(planId);
     if (result.status === 'failed') {
       throw new AppError('purchase_failed', `The store did not complete the purchase of planId ${planId}.`);
@@ -41,7 +41,7 @@ export function usePurchase(): Purchase {
     return result.status;
   });
 
-  const restore = useOnlineAction(['organization'], async (_input: void) => {
+  const restoreMutation = useOnlineAction(['organization'], async (_input: void) => {
     const entitlement = await billing.restore();
     if (!entitlement) {
       throw new AppError('purchase_not_found', 'The store has no entitlement to restore.');
@@ -56,9 +56,9 @@ export function usePurchase(): Purchase {
   });
 
   return {
-    buyPlan: planId => submit(() => buy.mutateAsync(planId)),
-    restorePlan: () => submit(() => restore.mutateAsync()),
-    runningAction: buy.isPending ? 'buy' : restore.isPending ? 'restore' : null,
+    buyPlan: planId => submit(() => purchaseMutation.mutateAsync(planId)),
+    restorePlan: () => submit(() => restoreMutation.mutateAsync()),
+    runningAction: purchaseMutation.isPending ? 'buy' : restoreMutation.isPending ? 'restore' : null,
     outcome,
     error,
     undeliveredItem: pendingItems.at(-1),

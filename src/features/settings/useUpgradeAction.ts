@@ -7,13 +7,13 @@ import type { Action } from '../../ui';
 
 const PLAN_LIMIT_CODES = ['member_limit_reached', 'event_limit_reached'];
 
-/** Returns the action that goes with a plan limit's message. `onLeave` closes the dialog that shows it. */
-export function useUpgradeAction(onLeave?: () => void): (error: unknown) => Action | undefined {
+/** Returns the action that goes with a plan limit's message. `onNavigate` closes the dialog that shows it. */
+export function useUpgradeAction(onNavigate?: () => void): (error: unknown) => Action | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useContext(ActiveMembershipContext)?.isAdmin;
   function openPlans(): void {
-    onLeave?.();
+    onNavigate?.();
     navigation.navigate('Plans');
   }
   return error =>

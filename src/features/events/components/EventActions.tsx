@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { Dialog, IconTile, ItemRow, type MenuAction, RowGroup, TextField, useToast } from '../../../ui';
-import { useCancelEvent } from '../api';
-import { isApproved } from '../describeEvent';
+import { IconTile, ItemRow, type MenuAction, RowGroup } from '../../../ui';
 import type { ListedEvent } from '../mergeWrites';
-import { hasStarted } from '../schedule';
+import { hasStarted, isApproved } from '../schedule';
 import { useAddToCalendar } from '../useAddToCalendar';
-
-const MAX_REASON_LENGTH = 500;
+import { CancelDialog } from './CancelDialog';
 
 interface EventActionsProps {
   event: ListedEvent;
@@ -59,36 +56,5 @@ export function EventActions({ event, now, isLocalOnly }: EventActionsProps): Re
       )}
       {isCancelling && <CancelDialog event={event} onClose={() => setIsCancelling(false)} />}
     </>
-  );
-}
-
-function CancelDialog({ event, onClose }: { event: ListedEvent; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const { mutateAsync: cancelEvent } = useCancelEvent(event.id);
-  const [reason, setReason] = useState('');
-
-  async function confirmCancellation(): Promise<void> {
-    await cancelEvent(reason.trim() || null);
-    toast.showSuccess(t('events.cancel.done'));
-  }
-
-  return (
-    <Dialog
-      isDestructive
-      title={t('events.cancel.title', { title: event.title })}
-      message={t('events.cancel.message')}
-      confirmLabel={t('events.cancel.action')}
-      cancelLabel={t('events.cancel.keep')}
-      onConfirm={confirmCancellation}
-      onClose={onClose}
-    >
-      <TextField
-        label={t('events.cancel.reason')}
-        value={reason}
-        maxLength={MAX_REASON_LENGTH}
-        onChangeText={setReason}
-      />
-    </Dialog>
   );
 }

@@ -4,12 +4,12 @@ import { Card, Column, Divider, Icon, type IconName, Pill, Row, Text, useFormat 
 import { getSyncPill } from '../../unsynced';
 import { formatTimeRange, getStatusPill, STATUS_TONES } from '../describeEvent';
 import type { ListedEvent } from '../mergeWrites';
+import { isRequest } from '../schedule';
 import { DateTile } from './DateTile';
 
 export function EventOverview({ event }: { event: ListedEvent }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isRequest = event.status === 'requested' || event.status === 'rejected';
   return (
     <Card $gap="md">
       <Row $gap="md" $align="flex-start">
@@ -26,12 +26,12 @@ export function EventOverview({ event }: { event: ListedEvent }): ReactElement {
         </Column>
       </Row>
       <Divider />
-      <Fact icon="calendar-blank-outline" text={format.formatPattern(event.startsAt, 'EEEE, d MMMM yyyy')} />
-      <Fact icon="clock-outline" text={formatTimeRange(format, event)} />
-      {event.place ? <Fact icon="map-marker-outline" text={event.place} /> : null}
-      <Fact
+      <IconLine icon="calendar-blank-outline" text={format.formatPattern(event.startsAt, 'EEEE, d MMMM yyyy')} />
+      <IconLine icon="clock-outline" text={formatTimeRange(format, event)} />
+      {event.place ? <IconLine icon="map-marker-outline" text={event.place} /> : null}
+      <IconLine
         icon="account-outline"
-        text={t(isRequest ? 'events.requestedBy' : 'events.plannedBy', { name: event.createdByName })}
+        text={t(isRequest(event) ? 'events.requestedBy' : 'events.plannedBy', { name: event.createdByName })}
       />
       {event.description ? (
         <>
@@ -43,7 +43,7 @@ export function EventOverview({ event }: { event: ListedEvent }): ReactElement {
   );
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Row $gap="md" $align="flex-start">
       <Icon name={icon} size={20} color="primary" />

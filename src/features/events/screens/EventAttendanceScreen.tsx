@@ -20,6 +20,7 @@ import {
   useToast,
 } from '../../../ui';
 import { useDirectory } from '../../organizations';
+import { listChangedMarks } from '../attendanceMarks';
 import { AttendanceRow } from '../components/AttendanceRow';
 import { markAttendanceOperation } from '../operations';
 import { useAttendanceMarks, useEvent } from '../useEvents';
@@ -33,24 +34,24 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
   const directory = useDirectory();
   const { query } = useEvent(eventId);
   const event = query.data;
-  // Only these are sent, so that two admins can each mark a part of the room.
-  const [changedMarks, setChangedMarks] = useState(new Map<string, boolean | null>());
+  const [enteredMarks, setEnteredMarks] = useState(new Map<string, boolean | null>());
 
   const savedMarks = useAttendanceMarks(eventId);
-  const marks = new Map([...savedMarks, ...changedMarks]);
+  const marks = new Map([...savedMarks, ...enteredMarks]);
+  const changedMarks = listChangedMarks(enteredMarks, savedMarks);
   const members = [...directory.values()].filter(({ userId, status }) => status === 'active' || savedMarks.has(userId));
   const listUserIds = (attended: boolean | null): string[] =>
     members.map(({ userId }) => userId).filter(userId => (marks.get(userId) ?? null) === attended);
   const unmarkedIds = listUserIds(null);
 
   function setMarks(userIds: string[], attended: boolean | null): void {
-    setChangedMarks(previous => new Map([...previous, ...userIds.map(userId => [userId, attended] as const)]));
+    setEnteredMarks(previous => new Map([...previous, ...userIds.map(userId => [userId, attended] as const)]));
   }
 
   const { submit, isBusy, isSaved, error } = useSubmission(async (title: string) => {
     const body = {
       updatedAt: getNow().toISOString(),
-      marks: [...changedMarks].map(([userId, attended]) => ({ userId, attended })),
+      marks: changedMarks,
     };
     const payload = { orgId, eventId, title, body };
     const { isSynced } = await outbox.submit(markAttendanceOperation, { orgId, recordId: eventId, payload });
@@ -90,7 +91,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
       <Button
         label={t('events.attendance.save')}
         isBusy={isBusy || isSaved}
-        isDisabled={changedMarks.size === 0}
+        isDisabled={changedMarks.length === 0}
         onPress={() => submit(event.title)}
       />
     </>
@@ -115,7 +116,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
           message: t('common.notCached'),
         }}
       />
-      <DiscardGuard isDirty={changedMarks.size > 0} isSaved={isSaved} />
+      <DiscardGuard isDirty={changedMarks.length > 0} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -21,7 +21,8 @@ import { EventCard } from '../components/EventCard';
 import { EventRow } from '../components/EventRow';
 import { ParticipationSummary } from '../components/ParticipationSummary';
 import type { ListedEvent } from '../mergeWrites';
-import { isOpenRequest, useEventViews } from '../useEvents';
+import { isOpenRequest } from '../schedule';
+import { useEventViews } from '../useEvents';
 
 const TAB_VIEWS = ['today', 'upcoming', 'history'] as const;
 
@@ -37,9 +38,9 @@ export function EventsScreen(): ReactElement {
   const navigation = useNavigation();
   const { userId, isAdmin } = useActiveMembership();
   const { formatMonth, formatPattern, timeZone } = useFormat();
-  const [chosenView, setChosenView] = useState<TabView | null>(null);
-  const { now, getQuery, selectEvents, refetchViews } = useEventViews(chosenView === 'history');
-  const view = chosenView ?? (selectEvents('today').length > 0 ? 'today' : 'upcoming');
+  const [selectedView, setSelectedView] = useState<TabView | null>(null);
+  const { now, getQuery, selectEvents, refetchViews } = useEventViews(selectedView === 'history');
+  const view = selectedView ?? (selectEvents('today').length > 0 ? 'today' : 'upcoming');
   const requests = selectEvents('requests');
   const openRequestCount = requests.filter(isOpenRequest).length;
 
@@ -72,7 +73,7 @@ export function EventsScreen(): ReactElement {
         label={t('events.viewLabel')}
         choices={TAB_VIEWS.map(value => ({ value, label: t(`events.view.${value}`) }))}
         value={view}
-        onChange={setChosenView}
+        onChange={setSelectedView}
       />
       {view === 'history' && <ParticipationSummary />}
       {view !== 'history' && isAdmin && openRequestCount > 0 && (
@@ -105,7 +106,9 @@ export function EventsScreen(): ReactElement {
           title: t(`events.empty.${view}.title`),
           message: t(`events.empty.${view}.${isAdmin ? 'adminMessage' : 'message'}`),
           action:
-            view === 'today' ? { label: t('events.seeUpcoming'), onPress: () => setChosenView('upcoming') } : undefined,
+            view === 'today'
+              ? { label: t('events.seeUpcoming'), onPress: () => setSelectedView('upcoming') }
+              : undefined,
         }}
       />
       <FloatingButton

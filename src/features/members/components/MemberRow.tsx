@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberSummary } from '../../../api';
-import { formatPhone } from '../../../lib/phone';
-import { ItemRow, type PillProps, useFormat } from '../../../ui';
-import { getMembershipPill, MemberAvatar } from '../../organizations';
+import { ItemRow, useFormat } from '../../../ui';
+import { MemberAvatar } from '../../organizations';
+import { describeMember, getMemberPill } from '../describeMember';
 
 interface MemberRowProps {
   member: MemberSummary;
@@ -28,22 +27,3 @@ export const MemberRow = memo(function MemberRowContent({ member, isPillHidden }
     />
   );
 });
-
-export function describeMember(t: TFunction, { memberNumber, role, hasLogin, phone }: MemberSummary): string {
-  const facts = [
-    memberNumber === null ? phone && formatPhone(phone) : t('members.number', { number: memberNumber }),
-    role === 'admin' && t('common.role.admin'),
-    !hasLogin && t('members.noLogin'),
-  ];
-  return facts.filter(Boolean).join(' · ');
-}
-
-function getMemberPill(t: TFunction, { status, owedPaise, overduePaise }: MemberSummary): PillProps | null {
-  if (status !== 'active') {
-    return getMembershipPill(t, status);
-  }
-  if (overduePaise > 0) {
-    return { label: t(overduePaise < owedPaise ? 'members.partlyOverdue' : 'members.overdue'), tone: 'danger' };
-  }
-  return owedPaise > 0 ? { label: t('members.owes'), tone: 'warning' } : null;
-}

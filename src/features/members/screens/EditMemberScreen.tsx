@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../lib/phone';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Header, MissingData, Notice, Screen, ScrollContent, useToast } from '../../../ui';
+import { Header, Notice, QueryView, Screen, useToast } from '../../../ui';
 import { getMemberQuery, useUpdateMember } from '../api';
 import { MemberForm, type MemberFormValues } from '../components/MemberForm';
 
@@ -25,9 +25,7 @@ export function EditMemberScreen({ route }: ScreenProps<'EditMember'>): ReactEle
   if (!member) {
     return (
       <Screen header={<Header title={t('members.edit.action')} />}>
-        <ScrollContent>
-          <MissingData query={query} />
-        </ScrollContent>
+        <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );
   }

@@ -28,7 +28,8 @@ import { ApplicantButtons } from '../components/ApplicantButtons';
 import { BulkApproveDialog } from '../components/BulkApproveDialog';
 import { CheckRow } from '../components/CheckRow';
 import { MemberDialog, type MemberDialogState } from '../components/MemberDialog';
-import { describeMember, MemberRow } from '../components/MemberRow';
+import { MemberRow } from '../components/MemberRow';
+import { describeMember } from '../describeMember';
 import { useMembers } from '../useMembers';
 
 const STATUSES: MembershipStatus[] = ['pending', 'active', 'deactivated', 'rejected'];

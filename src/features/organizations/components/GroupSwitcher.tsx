@@ -7,9 +7,10 @@ import { useSession } from '../../../session';
 import { sizes, spacing } from '../../../theme';
 import { Avatar, BottomSheet, Column, Divider, Icon, Row, Text, Touchable } from '../../../ui';
 import { membershipsQuery, useSelectedMembership } from '../api';
+import { describeMembership } from '../describeMembership';
 import { sortMemberships } from '../sortMemberships';
 import { AddGroupButtons } from './AddGroupButtons';
-import { describeMembership, MembershipRow } from './MembershipRow';
+import { MembershipRow } from './MembershipRow';
 
 /** Shows the selected group, and opens the sheet that switches it. */
 export function GroupSwitcher(): ReactElement | null {

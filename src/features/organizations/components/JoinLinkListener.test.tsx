@@ -56,7 +56,7 @@ test('signed in, the link waits for the memberships and then opens JoinGroup', a
   await waitFor(() => expect(navigate.mock.calls).toEqual([['JoinGroup', { joinCode: 'ACDE3467' }]]));
 });
 
-test('the link is spent once the user has registered with it', async () => {
+test('the link does not open JoinGroup after the user has registered with it', async () => {
   const { navigate, queryClient, mountListener } = launchWithLink('mandali://join/ACDE3467', null);
   (await mountListener()).unmount();
 

@@ -5,11 +5,10 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import * as z from 'zod/mini';
-import { createOrganization, type OrganizationCreate, readData } from '../../../api';
+import type { OrganizationCreate } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
 import { useServices } from '../../../services';
 import { selectOrganization } from '../../../session';
-import { useOnlineAction } from '../../../sync';
 import {
   Button,
   createGroupNameRules,
@@ -21,7 +20,7 @@ import {
   ScrollContent,
   useSubmission,
 } from '../../../ui';
-import { membershipsQuery } from '../api';
+import { membershipsQuery, useCreateOrganization } from '../api';
 import { FormIntro } from '../components/FormIntro';
 
 /** Creates a group, or with `parentOrgId` a branch, and opens it. */
@@ -38,9 +37,9 @@ export function CreateGroupScreen({ route }: ScreenProps<'CreateGroup'>): ReactE
     defaultValues: { name: parentName, branch: '' },
   });
   const [id] = useState(() => createUuid());
-  const create = useOnlineAction(['membership'], (body: OrganizationCreate) => readData(createOrganization({ body })));
+  const { mutateAsync: createOrganization } = useCreateOrganization();
   const { submit, isBusy, isSaved, error } = useSubmission(async ({ name, branch }: OrganizationCreate) => {
-    await create.mutateAsync({ id, name, branch, parentOrgId });
+    await createOrganization({ id, name, branch, parentOrgId });
     await selectOrganization(services, id);
   });
   return (

@@ -4,12 +4,10 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { joinOrganization, readData } from '../../../api';
 import { AppError } from '../../../lib/AppError';
 import type { ScreenProps } from '../../../lib/routes';
 import { useServices } from '../../../services';
 import { selectOrganization } from '../../../session';
-import { useOnlineAction } from '../../../sync';
 import {
   Button,
   createJoinCodeRule,
@@ -22,6 +20,7 @@ import {
   ScrollContent,
   useSubmission,
 } from '../../../ui';
+import { useJoinOrganization } from '../api';
 import { FormIntro } from '../components/FormIntro';
 
 export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactElement {
@@ -32,11 +31,9 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactEleme
     resolver: zodResolver(z.object({ joinCode: createJoinCodeRule(t) })),
     defaultValues: { joinCode: '' },
   });
-  const join = useOnlineAction(['membership'], (joinCode: string) =>
-    readData(joinOrganization({ body: { joinCode } })),
-  );
+  const { mutateAsync: joinOrganization } = useJoinOrganization();
   const { submit, isBusy, isSaved, error } = useSubmission(async ({ joinCode }: { joinCode: string }) => {
-    const { orgId } = await join.mutateAsync(joinCode);
+    const { orgId } = await joinOrganization(joinCode);
     await selectOrganization(services, orgId);
   });
 

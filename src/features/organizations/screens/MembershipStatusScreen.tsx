@@ -22,7 +22,7 @@ import {
 import { membershipsQuery, useSelectedMembership } from '../api';
 import { AccountMenu } from '../components/AccountMenu';
 import { GroupSwitcher } from '../components/GroupSwitcher';
-import { getMembershipPill } from '../components/MembershipRow';
+import { getMembershipPill } from '../describeMembership';
 
 const STATUS_ICONS = {
   pending: 'account-clock-outline',

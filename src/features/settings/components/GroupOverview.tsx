@@ -7,7 +7,7 @@ import { Button, IconTile, ItemRow, RowGroup, useFormat } from '../../../ui';
 import { getPlanQuery } from '../api';
 import { describePlan } from '../describePlan';
 
-/** The join code and the plan, each with the way to its own screen. */
+/** The join code and the plan, each of which opens its own screen. */
 export function GroupOverview({ settings }: { settings: OrganizationSettings }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -4,9 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { readData, type SettingsUpdate, updateOrganizationSettings } from '../../../api';
+import type { SettingsUpdate } from '../../../api';
 import { useActiveMembership } from '../../../session';
-import { useOnlineAction } from '../../../sync';
 import {
   Button,
   Dialog,
@@ -22,7 +21,7 @@ import {
   useSubmission,
   useToast,
 } from '../../../ui';
-import { getSettingsQuery } from '../api';
+import { getSettingsQuery, useUpdateSettings } from '../api';
 import { GroupOverview } from '../components/GroupOverview';
 import { SettingsFields } from '../components/SettingsFields';
 import { createSettingsSchema, pickEditedValues, type SettingsValues, toFormValues } from '../settingsForm';
@@ -42,11 +41,9 @@ export function GroupSettingsScreen(): ReactElement {
   });
   const { dirtyFields } = form.formState;
   const isDirty = Object.values(dirtyFields).some(Boolean);
-  const update = useOnlineAction(['organization'], (body: SettingsUpdate) =>
-    readData(updateOrganizationSettings({ path: { orgId }, body })),
-  );
+  const { mutateAsync: updateSettings } = useUpdateSettings();
   const { submit, isBusy, isSaved, error } = useSubmission(async (changes: SettingsUpdate) => {
-    await update.mutateAsync(changes);
+    await updateSettings(changes);
     showSuccess(t('settings.saved'));
   });
 

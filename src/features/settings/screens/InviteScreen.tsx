@@ -1,31 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { readData, regenerateJoinCode } from '../../../api';
 import { createJoinLink } from '../../../lib/joinCode';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { useOnlineAction } from '../../../sync';
-import { getColor, radii, shadows, spacing } from '../../../theme';
 import {
-  AmountText,
-  BrandBackground,
   Button,
-  Column,
   Dialog,
   FieldPair,
   Header,
   IconTile,
   ItemRow,
-  QrCode,
   QueryView,
   RowGroup,
   Screen,
-  Text,
   useToast,
 } from '../../../ui';
-import { getSettingsQuery } from '../api';
+import { getSettingsQuery, useRegenerateJoinCode } from '../api';
+import { JoinCodeCard } from '../components/JoinCodeCard';
 
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,9 +26,7 @@ export function InviteScreen(): ReactElement {
   const { orgId, organization } = useActiveMembership();
   const query = useQuery(getSettingsQuery(orgId));
   const [isRegenerating, setIsRegenerating] = useState(false);
-  const regenerate = useOnlineAction(['organization'], (_input: void) =>
-    readData(regenerateJoinCode({ path: { orgId } })),
-  );
+  const { mutateAsync: regenerateJoinCode } = useRegenerateJoinCode();
   const joinCode = query.data?.joinCode ?? '';
   const link = createJoinLink(joinCode);
 
@@ -93,45 +83,10 @@ export function InviteScreen(): ReactElement {
           title={t('settings.invite.regenerateTitle')}
           message={t('settings.invite.regenerateMessage', { joinCode })}
           confirmLabel={t('settings.invite.regenerate')}
-          onConfirm={() => regenerate.mutateAsync().then(() => showSuccess(t('settings.invite.regenerated')))}
+          onConfirm={() => regenerateJoinCode().then(() => showSuccess(t('settings.invite.regenerated')))}
           onClose={() => setIsRegenerating(false)}
         />
       )}
     </Screen>
   );
 }
-
-function JoinCodeCard({ groupName, joinCode }: { groupName: string; joinCode: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <CardBody $align="center" $gap="lg" style={shadows.floating}>
-      <BrandBackground markSize={180} />
-      <Text variant="section" color="onBrand" align="center">
-        {groupName}
-      </Text>
-      <QrCode value={createJoinLink(joinCode)} label={t('settings.invite.qrLabel')} />
-      <Column $align="center">
-        <Text variant="secondary" color="brandLabel">
-          {t('organizations.joinCode')}
-        </Text>
-        <CodeText variant="headline" color="onBrand" aria-label={[...joinCode].join(' ')}>
-          {joinCode}
-        </CodeText>
-      </Column>
-      <Text variant="secondary" color="brandLabel" align="center">
-        {t('settings.invite.instructions')}
-      </Text>
-    </CardBody>
-  );
-}
-
-const CardBody = styled(Column)`
-  padding: ${spacing.xl}px ${spacing.lg}px;
-  border-radius: ${radii.summary}px;
-  background-color: ${getColor('brandStart')};
-  overflow: hidden;
-`;
-
-const CodeText = styled(AmountText)`
-  letter-spacing: 2px;
-`;
