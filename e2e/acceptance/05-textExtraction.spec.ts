@@ -7,7 +7,7 @@ test('a screenshot prefills the amount and reference, and is saved as Submitted'
   const phone = await openPhone(await addMember(group), group.id);
 
   await readReceipt(phone);
-  await expect(phone.getField('Amount')).toHaveValue('1500');
+  await expect(phone.getField('Amount')).toHaveValue('1,500');
   await expect(phone.getField('Reference ID')).toHaveValue('618784452726');
   await phone.tap('Submit ₹1,500');
 

@@ -4,10 +4,15 @@ export function getCurrencySymbol(currency: string): string {
   return CURRENCY_SYMBOLS[currency] ?? `${currency} `;
 }
 
-/** Lakh grouping, with paise only when there are some. Hermes' own number formatting differs between phones. */
+/** Lakh grouping. Hermes' own number formatting differs between phones. */
+export function groupDigits(digits: string): string {
+  return digits.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+}
+
+/** Grouped rupees, with paise only when there are some. */
 export function formatFigure(paise: number): string {
   const digits = String(Math.abs(paise)).padStart(3, '0');
-  const rupees = digits.slice(0, -2).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+  const rupees = groupDigits(digits.slice(0, -2));
   const decimals = digits.slice(-2);
   return decimals === '00' ? rupees : `${rupees}.${decimals}`;
 }

@@ -7,6 +7,7 @@ export function parsePhone(text: string): string | null {
   return number?.isValid() ? number.number : null;
 }
 
+/** Separates the digit groups with no-break spaces, so that a line never wraps inside the number. */
 export function formatPhone(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  return parsePhoneNumberFromString(phone)?.formatInternational().replace(/ /g, '\u00A0') ?? phone;
 }

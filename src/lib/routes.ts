@@ -22,7 +22,7 @@ export interface ScreenProps<Name extends keyof Routes> {
   route: { params: Routes[Name] };
 }
 
-export type ScreenMap = { [Name in keyof ReactNavigation.RootParamList]?: ComponentType<ScreenProps<Name>> };
+type ScreenMap = { [Name in keyof ReactNavigation.RootParamList]?: ComponentType<ScreenProps<Name>> };
 
 /** A feature's screens, by who can open them. */
 export interface FeatureScreens {

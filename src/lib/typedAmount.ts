@@ -1,6 +1,6 @@
 export const MAX_AMOUNT_PAISE = 10_000_000 * 100;
 
-export type AmountError = 'empty' | 'malformed' | 'too_many_decimals' | 'zero' | 'too_large';
+type AmountError = 'empty' | 'malformed' | 'too_many_decimals' | 'zero' | 'too_large';
 export type ParsedAmount = { paise: number; error?: undefined } | { paise?: undefined; error: AmountError };
 
 const DEVANAGARI_ZERO = 0x0966;

@@ -9,7 +9,7 @@ import styled from 'styled-components/native';
 import { getDashboardQuery } from '../features/home';
 import { useServices } from '../services';
 import { useActiveMembership } from '../session';
-import { getColor, MOTION_DURATION_MS, radii, shadows, sizes, spacing } from '../theme';
+import { getColor, MAX_BAR_FONT_SCALE, MOTION_DURATION_MS, radii, shadows, sizes, spacing } from '../theme';
 import { CountBadge, Icon, type IconName, Text, Touchable } from '../ui';
 
 export type TabName = keyof ReactNavigation.TabParamList;
@@ -106,7 +106,7 @@ function Tab({ name, count, isSelected, onPress }: TabProps): ReactElement {
         font={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </Text>
@@ -156,6 +156,7 @@ const HighlightShape = styled.View`
 
 const TabBody = styled(Touchable)`
   flex: 1;
+  padding: 0px 2px;
   min-height: ${sizes.tabBar - 2 * (BAR_PADDING + 1)}px;
   align-items: center;
   justify-content: center;

@@ -6,7 +6,7 @@ export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'info' | 'neut
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { field: 14, card: 18, summary: 22, sheet: 26, pill: 999 } as const;
-export const sizes = { touchTarget: 48, control: 52, row: 64, tabBar: 64 } as const;
+export const sizes = { touchTarget: 48, control: 52, row: 64, header: 60, tabBar: 64 } as const;
 export const MOTION_DURATION_MS = 200;
 
 export const fonts = {
@@ -28,6 +28,17 @@ export const typography = {
   pill: { size: 12, lineHeight: 16, font: 'semibold' },
   caption: { size: 12, lineHeight: 16, font: 'regular' },
 } as const;
+
+/** Large styles scale less than body text, as they do in both systems' own type scales. Others have no limit. */
+export const maxFontScales: Partial<Record<keyof typeof typography, number>> = {
+  headline: 1.3,
+  title: 1.4,
+  heading: 1.7,
+  section: 1.8,
+};
+
+/** For the text of headers and the tab bar, which do not scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const shadows = {
   card: { boxShadow: '0 2px 8px rgba(16, 32, 31, 0.04)' },

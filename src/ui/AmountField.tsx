@@ -2,17 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCurrency as toEnglishWords } from 'to-words/en-IN';
 import { toCurrency as toHindiWords } from 'to-words/hi-IN';
+import { removeGrouping } from '../lib/amountGrouping';
 import { formatFigure, getCurrencySymbol } from '../lib/money';
 import { parseAmount } from '../lib/typedAmount';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
+import { useAmountGrouping } from './useAmountGrouping';
 import { useFormat } from './useFormat';
 
-/** Says the amount in words, which catches a missing or extra zero. */
+/** Groups the digits and spells the amount in words, which catches a missing or extra zero. */
 export function AmountField(props: TextFieldProps): ReactElement {
   const { i18n } = useTranslation();
   const { currency } = useFormat();
   const { paise } = parseAmount(props.value ?? '');
+  const groupingProps = useAmountGrouping(props);
   return (
     <TextField
       isLarge
@@ -21,13 +24,14 @@ export function AmountField(props: TextFieldProps): ReactElement {
       leading={<Text variant="title">{getCurrencySymbol(currency)}</Text>}
       hint={paise && currency === 'INR' ? spellAmount(paise, i18n.language) : undefined}
       {...props}
+      {...groupingProps}
     />
   );
 }
 
-/** The text with which a form prefills an amount. It has no grouping, so deleting a digit keeps it valid. */
+/** Rupees with no grouping, as a form value or a UPI link holds them. */
 export function toAmountText(paise: number | null | undefined): string {
-  return paise ? formatFigure(paise).replace(/,/g, '') : '';
+  return paise ? removeGrouping(formatFigure(paise)) : '';
 }
 
 function spellAmount(paise: number, language: string): string {

@@ -86,9 +86,10 @@ export function IconButton({ icon, label, onPress, color, isPlain = false }: Ico
 }
 
 const ButtonBody = styled(Touchable)<{ $background: ColorName | null; $isCompact: boolean }>`
+  max-width: 100%;
   min-height: ${({ $isCompact }) => ($isCompact ? COMPACT_HEIGHT : sizes.control)}px;
   padding: ${spacing.xs}px ${({ $isCompact }) => ($isCompact ? spacing.lg : 20)}px;
-  border-radius: ${radii.pill}px;
+  border-radius: ${sizes.control / 2}px;
   background-color: ${({ theme, $background }) => ($background ? theme.colors[$background] : 'transparent')};
   flex-direction: row;
   align-items: center;

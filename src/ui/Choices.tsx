@@ -6,6 +6,7 @@ import { getColor, radii, shadows, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { Row } from './layout';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface Choice<Value> {
   value: Value;
@@ -22,8 +23,9 @@ export interface ChoicesProps<Value> {
 
 export function SegmentedControl<Value>({ label, choices, value, onChange }: ChoicesProps<Value>): ReactElement {
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   return (
-    <Track role="radiogroup" aria-label={label}>
+    <Track role="radiogroup" aria-label={label} $wrap={isLargeText}>
       {choices.map(choice => {
         const isSelected = choice.value === value;
         return (
@@ -91,8 +93,9 @@ export function ChipGroup<Value>({ label, choices, value, onChange }: ChoicesPro
   );
 }
 
-const Track = styled.View`
+const Track = styled.View<{ $wrap: boolean }>`
   flex-direction: row;
+  flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};
   padding: ${spacing.xs}px;
   border-radius: ${radii.field}px;
   background-color: ${getColor('inset')};
@@ -119,6 +122,7 @@ const ChipRow = styled(Row)`
 `;
 
 const ChipBody = styled(Touchable)<{ $isSelected: boolean }>`
+  max-width: 100%;
   min-height: 36px;
   padding: 2px ${spacing.lg}px;
   border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};

@@ -23,13 +23,15 @@ interface DialogProps {
   /** The dialog closes when this resolves. It stays open when this rejects, and shows the error, or returns false. */
   onConfirm(): unknown;
   onClose(): void;
+  /** A second choice, between the confirm and cancel buttons. It does not close the dialog. */
+  secondaryAction?: Action & { isDestructive?: boolean };
   /** An action to offer with an error, such as an upgrade for a plan limit. */
   getErrorAction?(error: unknown): Action | undefined;
   children?: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function Dialog({ title, message, onConfirm, onClose, ...props }: DialogProps): ReactElement {
+export function Dialog({ title, message, secondaryAction, onConfirm, onClose, ...props }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [isBusy, setIsBusy] = useState(false);
@@ -63,7 +65,7 @@ export function Dialog({ title, message, onConfirm, onClose, ...props }: DialogP
               </Column>
               {props.children}
               <ErrorNotice error={error} action={props.getErrorAction?.(error)} />
-              <Column $gap="xs">
+              <Column $gap="sm">
                 <Button
                   variant={props.isDestructive ? 'danger' : 'primary'}
                   label={props.confirmLabel}
@@ -71,6 +73,14 @@ export function Dialog({ title, message, onConfirm, onClose, ...props }: DialogP
                   isDisabled={props.isConfirmDisabled}
                   onPress={handleConfirm}
                 />
+                {secondaryAction && (
+                  <Button
+                    variant={secondaryAction.isDestructive ? 'danger' : 'tonal'}
+                    label={secondaryAction.label}
+                    isDisabled={isBusy}
+                    onPress={secondaryAction.onPress}
+                  />
+                )}
                 <Button
                   variant="text"
                   label={props.cancelLabel ?? t('common.cancel')}

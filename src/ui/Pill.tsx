@@ -8,14 +8,15 @@ const MAX_SHOWN_COUNT = 99;
 export interface PillProps {
   label: string;
   tone: Tone;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Pill({ label, tone }: PillProps): ReactElement {
+export function Pill({ label, tone, maxFontSizeMultiplier }: PillProps): ReactElement {
   const { foreground, tint } = toneColorNames[tone];
   return (
     <PillBody $tint={tint}>
       <Dot $color={foreground} />
-      <Text variant="pill" color={foreground} numberOfLines={1}>
+      <Text variant="pill" color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
     </PillBody>
@@ -36,9 +37,10 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 }
 
 const PillBody = styled.View<{ $tint: ColorName }>`
+  max-width: 100%;
   min-height: 22px;
   padding: 2px ${spacing.sm}px;
-  border-radius: ${radii.pill}px;
+  border-radius: ${radii.card}px;
   background-color: ${({ theme, $tint }) => theme.colors[$tint]};
   flex-direction: row;
   align-items: center;

@@ -7,7 +7,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useIsConnected } from '../lib/useIsConnected';
-import { getColor, radii, shadows, sizes, spacing } from '../theme';
+import { getColor, MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '../theme';
 import { Button, type ButtonProps, IconButton } from './Button';
 import { FooterHeightContext, Scroller } from './Scroller';
 import { Text } from './Text';
@@ -57,7 +57,14 @@ export function Header({ title, trailing }: { title?: string; trailing?: ReactNo
         )}
       </HeaderSide>
       {title ? (
-        <Text variant="section" font="semibold" role="heading" align="center" numberOfLines={2}>
+        <Text
+          variant="section"
+          font="semibold"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
       ) : null}
@@ -71,7 +78,7 @@ export function TabHeader({ title, trailing }: { title: string; trailing?: React
   return (
     <HeaderBar>
       <Column $fill>
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text adjustsFontSizeToFit variant="title" role="heading" numberOfLines={1}>
           {title}
         </Text>
       </Column>
@@ -136,7 +143,7 @@ const Background = styled.View`
 `;
 
 export const HeaderBar = styled.View`
-  min-height: 60px;
+  min-height: ${sizes.header}px;
   padding: ${spacing.xs}px ${spacing.lg}px;
   flex-direction: row;
   align-items: center;
@@ -165,5 +172,6 @@ const Footer = styled.View`
 const FloatingSlot = styled.View`
   position: absolute;
   right: ${spacing.lg}px;
+  max-width: 90%;
   border-radius: ${radii.pill}px;
 `;

@@ -4,7 +4,7 @@ import { type ColorName, spacing } from '../theme';
 import { LinkButton } from './Button';
 import type { Action } from './Notice';
 import { AmountText, Text } from './Text';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 
 interface SectionProps {
   title: string;
@@ -15,7 +15,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <SectionBody>
-      <TitleRow $justify="space-between" $gap="md">
+      <TitleRow $wrap $justify="space-between">
         <Text variant="section" role="heading">
           {title}
         </Text>
@@ -36,12 +36,12 @@ interface DetailProps {
 export function Detail({ label, value, trailing }: DetailProps): ReactElement | null {
   return value ? (
     <Row $gap="xs">
-      <DetailText>
+      <Shrinkable>
         <Text variant="caption" color="secondaryText">
           {label}
         </Text>
         <Text variant="strong">{value}</Text>
-      </DetailText>
+      </Shrinkable>
       {trailing}
     </Row>
   ) : null;
@@ -58,14 +58,14 @@ export function FigureRow({ figures, isOnBrand = false }: { figures: Figure[]; i
   return (
     <Row $wrap $justify="space-between" $align="flex-start" $gap="md">
       {figures.map(({ label, value, color }) => (
-        <Column key={label} accessible role="group" aria-label={`${label} ${value}`}>
+        <Shrinkable key={label} accessible role="group" aria-label={`${label} ${value}`}>
           <Text variant="caption" color={isOnBrand ? 'brandLabel' : 'secondaryText'}>
             {label}
           </Text>
           <AmountText variant="section" color={color ?? (isOnBrand ? 'onBrand' : 'text')}>
             {value}
           </AmountText>
-        </Column>
+        </Shrinkable>
       ))}
     </Row>
   );
@@ -78,8 +78,9 @@ const SectionBody = styled.View`
 
 const TitleRow = styled(Row)`
   padding: 0px 2px;
+  column-gap: ${spacing.md}px;
 `;
 
-const DetailText = styled.View`
+const Shrinkable = styled.View`
   flex-shrink: 1;
 `;

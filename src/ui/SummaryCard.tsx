@@ -25,9 +25,9 @@ export function SummaryCard({ label, amount, caption, figures, ...props }: Summa
   return (
     <Body style={shadows.floating}>
       <BrandBackground markSize={180} />
-      <Text variant="secondary" color="brandLabel">
+      <Label variant="secondary" color="brandLabel">
         {label}
-      </Text>
+      </Label>
       <Row $wrap $justify="space-between" $gap="sm">
         <AmountText
           role="heading"
@@ -70,6 +70,11 @@ const Body = styled.View`
   background-color: ${getColor('brandStart')};
   gap: 6px;
   overflow: hidden;
+`;
+
+// Leaves room for the corner button.
+const Label = styled(Text)`
+  margin-right: ${spacing.xxl}px;
 `;
 
 const Corner = styled.View`

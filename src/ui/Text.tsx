@@ -1,9 +1,9 @@
 import { Children, type ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import styled from 'styled-components/native';
-import { type ColorName, fonts, typography } from '../theme';
+import { type ColorName, fonts, maxFontScales, typography } from '../theme';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 type FontName = keyof typeof fonts;
 
 export interface TextProps extends NativeTextProps {
@@ -25,6 +25,7 @@ export function Text({ variant = 'body', color = 'text', font, align, ...props }
   const { family, weight } = fonts[font ?? variantFont];
   return (
     <StyledText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       $color={color}
       $size={size}

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { fonts, getColor, sizes, spacing, typography } from '../theme';
+import { fonts, getColor, maxFontScales, sizes, spacing, typography } from '../theme';
 import { IconButton } from './Button';
 import { Field, FieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -35,6 +35,7 @@ export function Input({ label, hasError, isLarge = false, leading, trailing, ...
         selectionColor={colors.chartBar}
         cursorColor={colors.primary}
         textAlignVertical={props.multiline ? 'top' : 'center'}
+        maxFontSizeMultiplier={isLarge ? maxFontScales.title : undefined}
         {...props}
         $isLarge={isLarge}
         onFocus={event => {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { create } from 'zustand';
 import { useServices } from '../services';
-import { getColor, MOTION_DURATION_MS, radii, shadows, spacing } from '../theme';
+import { getColor, MOTION_DURATION_MS, radii, shadows, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useErrorText } from './useErrorText';
@@ -40,7 +40,7 @@ export function useToast(): Toasts {
   }, [haptics, getErrorText]);
 }
 
-/** Shows the latest message. Mounted once, above the navigator. */
+/** Shows the latest message under the header, where no keyboard or primary button is. Mounted once, above the navigator. */
 export function Toast(): ReactElement | null {
   const message = useToastStore(state => state.message);
   const { top } = useSafeAreaInsets();
@@ -54,7 +54,7 @@ export function Toast(): ReactElement | null {
 
   return (
     message && (
-      <Slot style={{ top: top + spacing.sm }}>
+      <Slot style={{ top: top + sizes.header }}>
         <Animated.View key={message.text} entering={FadeInUp.duration(MOTION_DURATION_MS)}>
           <Bubble role="status" style={shadows.floating}>
             <Icon name={message.kind === 'error' ? 'alert-circle' : 'check-circle'} size={20} color="background" />

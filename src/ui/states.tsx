@@ -9,6 +9,7 @@ import { RowGroup } from './ItemRow';
 import type { Action } from './Notice';
 import { Text } from './Text';
 import { Card, Column, Row } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 const PULSE_DURATION_MS = 800;
 
@@ -21,11 +22,13 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? `${title}. ${message}` : undefined);
   return (
     <Card>
       <EmptyBody $align="center" $gap="md">
         <IconTile name={icon} tone={tone} size={56} />
-        <Column $gap="xs">
+        <Column $gap="xs" aria-live={isError ? 'polite' : undefined}>
           <Text variant="section" align="center" role="heading">
             {title}
           </Text>
