@@ -11,6 +11,8 @@ const TEXT_VARIANTS = [
   { minSize: 36, variant: 'label' },
 ] as const;
 const SOLID_COLORS = { foreground: 'onPrimary', tint: 'primary' } as const;
+// Consonants joined by a virama, then one letter with its vowel signs.
+const SYLLABLE_PATTERN = /^(?:.\u093C?\u094D)*.[\u0900-\u0903\u093A-\u094C]*/u;
 
 export interface AvatarProps {
   name: string;
@@ -23,12 +25,6 @@ export interface AvatarProps {
 export function Avatar({ name, photoUri, size = 40, isSolid = false }: AvatarProps): ReactElement {
   const tone = TONES[sumBy([...name], character => character.charCodeAt(0)) % TONES.length] ?? 'primary';
   const { foreground, tint } = isSolid ? SOLID_COLORS : toneColorNames[tone];
-  const initials = name
-    .trim()
-    // Two Devanagari initials read as a word.
-    .split(/\s+/, DEVANAGARI_PATTERN.test(name) ? 1 : 2)
-    .map(word => [...word][0])
-    .join('');
   return (
     <Circle aria-hidden $size={size} $tint={tint}>
       {photoUri ? (
@@ -39,11 +35,21 @@ export function Avatar({ name, photoUri, size = 40, isSolid = false }: AvatarPro
           color={foreground}
           allowFontScaling={false}
         >
-          {initials.toUpperCase()}
+          {getInitials(name)}
         </Text>
       )}
     </Circle>
   );
+}
+
+/** A Devanagari name gets its first syllable, because two initials would read as a word. */
+function getInitials(name: string): string {
+  return name
+    .trim()
+    .split(/\s+/, DEVANAGARI_PATTERN.test(name) ? 1 : 2)
+    .map(word => SYLLABLE_PATTERN.exec(word)?.[0])
+    .join('')
+    .toUpperCase();
 }
 
 const Circle = styled.View<{ $size: number; $tint: ColorName }>`

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { getColor, radii, sizes, spacing } from '../theme';
 import { MissingData, type QueryState, StaleDataNotice } from './QueryView';
@@ -62,6 +63,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         <Gutter>
           <StaleDataNotice query={query} />
           {props.header}
+          {/* Adds the gap below the header only when the header has content. */}
+          <View />
         </Gutter>
       }
       ListFooterComponent={
@@ -71,7 +74,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
           {query.isFetchingNextPage && <Skeleton rowCount={2} />}
         </Gutter>
       }
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom }}
       renderScrollComponent={Scroller}
       // By default the list scrolls to keep the old first row in place, which hides a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -108,7 +111,7 @@ function toCells<Item>({
 }
 
 const Gutter = styled.View`
-  padding: ${spacing.xs}px ${spacing.lg}px ${spacing.sm}px;
+  padding: 0px ${spacing.lg}px;
   gap: ${spacing.md}px;
 `;
 

@@ -10,13 +10,5 @@ export function NameField(props: TextFieldProps): ReactElement {
 }
 
 export function PhoneField(props: TextFieldProps): ReactElement {
-  return (
-    <TextField
-      placeholder="98765 43210"
-      keyboardType="phone-pad"
-      autoComplete="tel"
-      maxLength={MAX_PHONE_LENGTH}
-      {...props}
-    />
-  );
+  return <TextField keyboardType="phone-pad" autoComplete="tel" maxLength={MAX_PHONE_LENGTH} {...props} />;
 }

@@ -38,6 +38,7 @@ export * from './Timeline';
 export * from './Toast';
 export * from './Touchable';
 export * from './useAmountGrouping';
+export * from './useCopyText';
 export * from './useDebouncedValue';
 export * from './useErrorText';
 export * from './useFormat';

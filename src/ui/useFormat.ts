@@ -62,7 +62,10 @@ function createFormat(region: Region, language: string, t: TFunction): Format {
 
   function formatDay(value: DateInput): string {
     const dayOffset = differenceInCalendarDays(toWallTime(value, timeZone), toWallTime(getNow(), timeZone));
-    return [t('common.yesterday'), t('common.today'), t('common.tomorrow')][dayOffset + 1] ?? formatShortDate(value);
+    const dayName = [t('common.yesterday'), t('common.today'), t('common.tomorrow')][dayOffset + 1];
+    // Hindi has one word for yesterday and tomorrow.
+    const isAmbiguous = isHindi && dayOffset !== 0;
+    return dayName && !isAmbiguous ? dayName : formatShortDate(value);
   }
 
   const formatTime = (value: DateInput): string => formatPattern(value, isHindi ? 'B h:mm' : 'h:mm aaa');

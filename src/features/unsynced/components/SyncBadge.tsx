@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useUnsyncedItems } from '../../../sync';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { Pill, type PillProps, Touchable } from '../../../ui';
 
 export function SyncBadge(): ReactElement {
@@ -22,7 +23,7 @@ export function SyncBadge(): ReactElement {
       hitSlop={13}
       onPress={() => navigation.navigate('UnsyncedItems')}
     >
-      <Pill {...pill} />
+      <Pill {...pill} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
     </Touchable>
   );
 }
