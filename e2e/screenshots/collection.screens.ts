@@ -36,6 +36,17 @@ test('collection sheet', async ({ openPhone, capture, t }) => {
   await capture(phone, 'collection-summary');
 });
 
+test('collection of attendance only', async ({ openPhone, capture, t }) => {
+  const group = await createMeeting(NAMES, 1500_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap(t('home.action.collect'));
+  await phone.page.getByRole('checkbox').first().click();
+  await phone.tap(t('collection.saveAttendance'));
+  await phone.tap(t('collection.saveAttendance'));
+  await phone.getButton(t('common.done')).waitFor();
+  await capture(phone, 'collection-summary-attendance');
+});
+
 test('collection of the largest amount', async ({ openPhone, capture, t }) => {
   const name = 'Lakshmibai Venkataramanan Subramaniyam R';
   const amount = '₹1,00,00,000';
@@ -43,6 +54,10 @@ test('collection of the largest amount', async ({ openPhone, capture, t }) => {
   const phone = await openPhone(group.admin, group.id);
   await phone.tap(t('home.action.collect'));
   await phone.tap(t('collection.paidAllLabel', { name, amount }));
+  const cashField = phone.getField(t('collection.cashLabel', { name }));
+  await cashField.fill('15,38');
+  await capture(phone, 'collection-sheet-invalid');
+  await cashField.fill('10000000');
   await capture(phone, 'collection-sheet-largest');
   await phone.tap(t('collection.clear'));
   await capture(phone, 'collection-clear');

@@ -40,6 +40,10 @@ test("the group's dues and the form", async ({ openSeededPhone, capture, t }) =>
   await phone.tap(new RegExp(`^${t('dues.form.members')}:`));
   await phone.page.getByRole('checkbox').nth(1).click();
   await capture(phone, 'due-form-members');
+  await phone.tap(t('common.done'));
+  await phone.choose(t('dues.form.scope.between'));
+  await phone.tap(t('dues.addDue'));
+  await capture(phone, 'due-form-between-errors');
 });
 
 test('an overdue due with a long name and the largest amount', async ({ openPhone, capture, t }) => {
@@ -55,4 +59,24 @@ test('an overdue due with a long name and the largest amount', async ({ openPhon
   await capture(phone, 'due-overdue');
   await phone.tap(t('dues.waiver.open'));
   await capture(phone, 'due-waive');
+  await phone.tap(t('dues.reason.agreed'));
+  await phone.tap(t('dues.waiver.confirm', { amount: '₹75,00,000' }));
+  await phone.getText(t('dues.step.waived', { name: group.admin.name })).evaluate(element => element.scrollIntoView());
+  await capture(phone, 'due-waived');
+});
+
+test('a batch of the largest amount in the Outbox', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  await addMember(group, LONG_NAME);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Dues'));
+  await phone.tap(t('dues.addDue'));
+  await phone.getField(t('common.amount')).fill('10000000');
+  await capture(phone, 'due-form-largest');
+  await phone.setAirplaneMode(true);
+  await phone.tap(/₹2,00,00,000/);
+  await phone.tap(/₹2,00,00,000/);
+  await phone.getHeading(t('dues.title')).waitFor();
+  await capture(phone, 'dues-pending-batch');
 });

@@ -7,6 +7,9 @@ test('admin history', async ({ openSeededPhone, capture, t }) => {
   await capture(phone, 'transactions-admin');
   await phone.choose(t('history.period.custom'));
   await capture(phone, 'transactions-dates');
+  await phone.getField(t('history.search')).fill('Zubeida');
+  await phone.getHeading(t('history.noMatchTitle')).scrollIntoViewIfNeeded();
+  await capture(phone, 'transactions-no-match');
   await phone.tap(t('common.back'));
   await phone.tap(t('more.item.Activity'));
   await capture(phone, 'activity');

@@ -1,6 +1,6 @@
 declare namespace ReactNavigation {
   interface RootParamList {
-    AdminBalances: undefined;
+    AdminBalances: { view: 'own' } | undefined;
     /** Admins only: one member's balances, savings and advances. */
     MemberBalances: { userId: string };
     /** The dues and payments between a member and a counterparty, which is null for the organization. */

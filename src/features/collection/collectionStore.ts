@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { AppError } from '../../lib/AppError';
 import { type KeyValueStorage, useServices } from '../../services';
 import { useActiveMembership } from '../../session';
-import { type Batch, EMPTY_SHEET, type Sheet } from './sheet';
+import type { Batch } from './batch';
+import { EMPTY_SHEET, type Sheet } from './sheet';
 
 const FORMAT_VERSION = 1;
 
@@ -39,8 +40,8 @@ export function useCollectionStore(): CollectionStore | null {
 }
 
 async function openCollectionStore(storage: KeyValueStorage, key: string): Promise<CollectionStore> {
-  const stored = await storage.getItem(key);
-  const state = createStore(() => (stored ? (JSON.parse(stored) as Collection) : NEW_COLLECTION));
+  const storedJson = await storage.getItem(key);
+  const state = createStore(() => (storedJson ? (JSON.parse(storedJson) as Collection) : NEW_COLLECTION));
 
   function storeCollection(collection: Collection): Promise<void> {
     return storage.setItem(key, JSON.stringify({ ...collection, formatVersion: FORMAT_VERSION })).catch(error => {

@@ -5,9 +5,9 @@ import type { Operation, Outbox } from '../../sync';
 import { createDueBatchOperation } from '../dues';
 import { markAttendanceOperation } from '../events';
 import { createPaymentOperation } from '../payments';
-import type { Batch } from './sheet';
+import { type Batch, listAbsentees } from './batch';
 
-/** Safe to repeat: a write that is queued is skipped, and the server ignores one that it already has. */
+/** Idempotent: a write that is queued is skipped, and the server ignores one that it already has. */
 export async function queueBatch(
   outbox: Outbox,
   { orgId, organization }: ActiveMembership,
@@ -47,7 +47,7 @@ export async function queueBatch(
       body: {
         ...fine,
         category: 'fine',
-        debtorUserIds: attendance.filter(mark => !mark.isPresent).map(mark => mark.userId),
+        debtorUserIds: listAbsentees(attendance).map(mark => mark.userId),
         dueDate: toCalendarDate(collectedAt, organization.timeZone),
       },
     });

@@ -12,7 +12,7 @@ export interface Meeting {
 
 export interface Entry {
   isPresent: boolean;
-  /** As typed. Null until the member's amount box is opened. */
+  /** As typed. Null until the member's amount field is shown. */
   cashText: string | null;
 }
 
@@ -27,17 +27,6 @@ export interface Sheet {
 export const EMPTY_ENTRY: Entry = { isPresent: false, cashText: null };
 export const EMPTY_SHEET: Sheet = { meeting: null, startedAt: null, entries: {} };
 
-/** Every write of a finished sheet, with its id. Queuing it again after an interruption creates nothing twice. */
-export interface Batch {
-  meeting: Meeting | null;
-  collectedAt: string;
-  savedAt: string;
-  payments: { id: string; userId: string; name: string; amountPaise: number }[];
-  /** Empty when no attendance was taken. */
-  attendance: { userId: string; name: string; isPresent: boolean }[];
-  fine: { id: string; amountPaise: number; note: string } | null;
-}
-
 export interface SheetTotals {
   cashPaise: number;
   paymentCount: number;
@@ -51,19 +40,19 @@ export function createSheet(meeting: Meeting | null, presentUserIds: string[]): 
   return { ...EMPTY_SHEET, meeting, entries };
 }
 
-/** An empty box and a zero both mean that nothing was paid. Null means that the text is not an amount. */
-export function parseCash(cashText: string | null): number | null {
-  const { paise, error } = parseAmount(cashText ?? '');
-  return paise ?? (error === 'empty' || error === 'zero' ? 0 : null);
+/** Like `parseAmount`, except that empty text and zero are valid: both mean that nothing was paid. */
+export function parseCash(cashText: string | null): ReturnType<typeof parseAmount> {
+  const result = parseAmount(cashText ?? '');
+  return result.error === 'empty' || result.error === 'zero' ? { paise: 0 } : result;
 }
 
 export function getTotals({ entries }: Pick<Sheet, 'entries'>): SheetTotals {
   const amounts = Object.values(entries).map(entry => parseCash(entry.cashText));
   return {
-    cashPaise: sumBy(amounts, paise => paise ?? 0),
-    paymentCount: amounts.filter(Boolean).length,
+    cashPaise: sumBy(amounts, ({ paise }) => paise ?? 0),
+    paymentCount: amounts.filter(({ paise }) => paise).length,
     presentCount: Object.values(entries).filter(entry => entry.isPresent).length,
-    invalidCount: amounts.filter(paise => paise === null).length,
+    invalidCount: amounts.filter(({ error }) => error).length,
   };
 }
 
@@ -75,43 +64,4 @@ export function getPayablePaise(member: CollectionSheetRow): number {
 /** Whether the sheet is filled in on a later day than its meeting, which then dates the payments. */
 export function isBackdated({ meeting, startedAt }: Omit<Sheet, 'entries'>, now: string, timeZone: string): boolean {
   return meeting !== null && toCalendarDate(meeting.endsAt, timeZone) < toCalendarDate(startedAt ?? now, timeZone);
-}
-
-interface BatchOptions {
-  members: Pick<CollectionSheetRow, 'userId' | 'displayName'>[];
-  /** Also names a member who was deactivated after their cash was entered. */
-  getName(userId: string): string;
-  hasAttendance: boolean;
-  /** For each absent member. An amount of zero fines nobody. */
-  fine: { amountPaise: number; note: string };
-  now: string;
-  timeZone: string;
-  createId(): string;
-}
-
-export function buildBatch(
-  sheet: Sheet,
-  { members, getName, hasAttendance, fine, now, timeZone, createId }: BatchOptions,
-): Batch {
-  const payments = Object.entries(sheet.entries).flatMap(([userId, { cashText }]) => {
-    const amountPaise = parseCash(cashText);
-    return amountPaise ? [{ id: createId(), userId, name: getName(userId), amountPaise }] : [];
-  });
-  // With nobody marked, attendance was not taken; that does not make everyone absent.
-  const attendance =
-    hasAttendance && getTotals(sheet).presentCount > 0
-      ? members.map(({ userId, displayName }) => ({
-          userId,
-          name: displayName,
-          isPresent: sheet.entries[userId]?.isPresent ?? false,
-        }))
-      : [];
-  return {
-    meeting: sheet.meeting,
-    collectedAt: sheet.meeting && isBackdated(sheet, now, timeZone) ? sheet.meeting.startsAt : (sheet.startedAt ?? now),
-    savedAt: now,
-    payments,
-    attendance,
-    fine: fine.amountPaise > 0 && attendance.some(mark => !mark.isPresent) ? { id: createId(), ...fine } : null,
-  };
 }

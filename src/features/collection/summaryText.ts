@@ -1,19 +1,10 @@
 import type { TFunction } from 'i18next';
-import sumBy from 'lodash/sumBy';
 import type { Format } from '../../ui';
-import type { Batch } from './sheet';
-
-export function getCollectedPaise(batch: Batch): number {
-  return sumBy(batch.payments, payment => payment.amountPaise);
-}
-
-export function listAbsentNames(batch: Batch): string[] {
-  return batch.attendance.filter(mark => !mark.isPresent).map(mark => mark.name);
-}
+import { type Batch, getCollectedPaise, listAbsentees } from './batch';
 
 /** The message that the treasurer shares with the group. */
 export function buildSummaryText(t: TFunction, format: Format, groupName: string, batch: Batch): string {
-  const absentNames = listAbsentNames(batch);
+  const absentNames = listAbsentees(batch.attendance).map(mark => mark.name);
   const memberCount = batch.attendance.length;
   const paragraphs = [
     [groupName, [batch.meeting?.title, format.formatDate(batch.collectedAt)].filter(Boolean).join(', ')],

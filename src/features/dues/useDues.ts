@@ -3,7 +3,8 @@ import { useActiveMembership } from '../../session';
 import { type PagedListProps, useFormat, usePageItems } from '../../ui';
 import { type DueFilter, getDuesQuery } from './api';
 import type { ListedDue } from './describeDue';
-import { matchesFilter, useWithPendingDues } from './pendingDues';
+import { matchesFilter } from './matchesFilter';
+import { useWithPendingDues } from './useWithPendingDues';
 
 /**
  * The dues that match `filter`, with those in the Outbox, as props for `PagedList`. Until its own first page has

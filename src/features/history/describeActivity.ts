@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ActivityEntry } from '../../api';
-import type { Navigation } from '../../lib/routes';
 import type { Tone } from '../../theme';
 import type { Format, IconName } from '../../ui';
 
@@ -53,14 +52,14 @@ const COMPARED_FIELDS = ['amountPaise', 'referenceId', 'name', 'branch', 'upiId'
 
 export interface ActivityDescription {
   sentence: string;
-  /** The changed values, the reason and the like, one a line. */
+  /** One line each for the event title, the changed values, the reason and the warnings. */
   details: string[];
   icon: IconName;
   tone: Tone;
 }
 
 const isKnownAction = (action: string): action is keyof typeof ACTION_TONES => action in ACTION_TONES;
-const getResource = ({ action }: ActivityEntry): string => action.slice(0, action.indexOf('.'));
+export const getResource = ({ action }: ActivityEntry): string => action.slice(0, action.indexOf('.'));
 
 export function describeActivity(t: TFunction, format: Format, entry: ActivityEntry): ActivityDescription {
   const { action, reason } = entry;
@@ -95,19 +94,4 @@ function listChanges(t: TFunction, format: Format, { oldValues, newValues }: Act
     );
     return `${t(`history.field.${field}`)}: ${before} → ${after}`;
   });
-}
-
-/** Returns undefined when the entry's record has no screen. */
-export function getRecordOpener(navigation: Navigation, entry: ActivityEntry): (() => void) | undefined {
-  const { recordId } = entry;
-  const openers: Record<string, (() => void) | undefined> = {
-    payment: () => navigation.navigate('PaymentDetail', { paymentId: recordId }),
-    due: () => navigation.navigate('DueDetail', { dueId: recordId }),
-    due_batch: () => navigation.navigate('Dues'),
-    event: () => navigation.navigate('EventDetail', { eventId: recordId }),
-    // Linking changes a member's user id, so older entries refer to no membership.
-    membership: entry.subjectName ? () => navigation.navigate('MemberDetail', { userId: recordId }) : undefined,
-    organization: () => navigation.navigate(entry.action === 'organization.plan_changed' ? 'Plans' : 'GroupSettings'),
-  };
-  return openers[getResource(entry)];
 }

@@ -1,4 +1,4 @@
-import { getPresetRange, setRangeEnd } from './periods';
+import { getPresetRange, setRangeBound } from './periods';
 
 test.each([
   ['thisYear', '2027-03-31', '2026-04-01', '2027-03-31'],
@@ -11,8 +11,8 @@ test.each([
   expect(getPresetRange(preset, today)).toEqual({ from, to });
 });
 
-test('a start after the end moves the end', () => {
-  const range = setRangeEnd({ from: '2027-01-01', to: '2027-01-05' }, 'from', '2027-01-08');
+test('setting from after to also sets to', () => {
+  const range = setRangeBound({ from: '2027-01-01', to: '2027-01-05' }, 'from', '2027-01-08');
 
   expect(range).toEqual({ from: '2027-01-08', to: '2027-01-08' });
 });

@@ -34,9 +34,9 @@ export function getPresetRange(preset: Preset, today: CalendarDate): DateRange {
   return toRange(start, subDays(addYears(start, 1), 1));
 }
 
-/** Sets one end of `range`, and moves the other end if it would be on the wrong side. */
-export function setRangeEnd(range: DateRange, end: keyof DateRange, date: CalendarDate): DateRange {
-  const changedRange: DateRange = { ...range, [end]: date };
+/** Sets one bound of `range` to `date`, and the other too if `from` would be after `to`. */
+export function setRangeBound(range: DateRange, bound: keyof DateRange, date: CalendarDate): DateRange {
+  const changedRange: DateRange = { ...range, [bound]: date };
   const { from = date, to = date } = changedRange;
   return from > to ? { from: date, to: date } : { from, to };
 }

@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 import { getDashboard, readData } from '../../api';
+import { LEDGER_RESOURCES } from '../dues';
 
 export const getDashboardQuery = (orgId: string) =>
   queryOptions({
     queryKey: [orgId, 'dashboard'],
     queryFn: () => readData(getDashboard({ path: { orgId } })),
-    meta: { resources: ['payment', 'due', 'membership', 'event'] },
+    meta: { resources: [...LEDGER_RESOURCES, 'event'] },
   });

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import { Header, Screen, SegmentedControl } from '../../../ui';
@@ -10,10 +11,10 @@ import { DebtorList } from '../components/DebtorList';
 
 const VIEWS = ['debtors', 'advances', 'own'] as const;
 
-export function AdminBalancesScreen(): ReactElement {
+export function AdminBalancesScreen({ route }: ScreenProps<'AdminBalances'>): ReactElement {
   const { t } = useTranslation();
   const { userId } = useActiveMembership();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('debtors');
+  const [view, setView] = useState<(typeof VIEWS)[number]>(route.params?.view ?? 'debtors');
   return (
     <Screen header={<Header title={t('common.tabs.Balances')} />}>
       <ViewSelector>

@@ -22,10 +22,11 @@ import {
   useFormat,
   useToast,
 } from '../../../ui';
+import { getCollectedPaise, listAbsentees } from '../batch';
 import { type CollectionStore, NEW_COLLECTION, type SavedCollection } from '../collectionStore';
 import { queueBatch } from '../queueBatch';
 import type { Meeting } from '../sheet';
-import { buildSummaryText, getCollectedPaise, listAbsentNames } from '../summaryText';
+import { buildSummaryText } from '../summaryText';
 import { BatchVerification } from './BatchVerification';
 
 interface BatchSummaryProps {
@@ -57,7 +58,7 @@ export function BatchSummary({ store, collection, meetings }: BatchSummaryProps)
     }
   }, [isQueued, startQueuing]);
 
-  const absentCount = listAbsentNames(batch).length;
+  const absentCount = listAbsentees(batch.attendance).length;
   const figures: Figure[] = [{ label: t('common.tabs.Payments'), value: String(batch.payments.length) }];
   if (batch.attendance.length > 0) {
     figures.push(
@@ -71,7 +72,7 @@ export function BatchSummary({ store, collection, meetings }: BatchSummaryProps)
 
   const shareSummary = (): Promise<void> =>
     sharing.shareText(buildSummaryText(t, format, membership.organization.name, batch)).catch(toast.showError);
-  // A summary that was never closed stands between the treasurer and the next meeting's sheet.
+  // An unclosed summary of an earlier day or another meeting is shown first; closing it opens a new sheet.
   const isPrevious =
     toCalendarDate(batch.savedAt, format.timeZone) !== format.getToday() ||
     (meetings.length > 0 && !meetings.some(({ id }) => id === batch.meeting?.id));

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline, useUnsyncedItems } from '../../../sync';
 import { Button, ErrorNotice, Notice, useFormat } from '../../../ui';
 import { useVerifyPayments } from '../../verification';
+import { getCollectedPaise } from '../batch';
 import type { CollectionStore, SavedCollection } from '../collectionStore';
-import { getCollectedPaise } from '../summaryText';
 
 // The version of a payment that nobody has changed since this sheet created it.
 const FIRST_VERSION = 1;

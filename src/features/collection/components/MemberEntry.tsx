@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import type { CollectionSheetRow } from '../../../api';
 import { getCurrencySymbol } from '../../../lib/money';
-import { parseAmount } from '../../../lib/typedAmount';
 import { sizes, spacing } from '../../../theme';
 import {
   Button,
@@ -23,6 +23,10 @@ import { type CollectionStore, selectSheet } from '../collectionStore';
 import { EMPTY_ENTRY, type Entry, getPayablePaise, parseCash } from '../sheet';
 
 const MAX_NARROW_TEXT_LENGTH = 6;
+// In dp at a font scale of 1. The cash control wraps below the name when both do not fit.
+const MIN_IDENTITY_WIDTH = 140;
+const NARROW_FIELD_WIDTH = 108;
+const WIDE_FIELD_WIDTH = 168;
 
 interface MemberEntryProps {
   member: CollectionSheetRow;
@@ -35,11 +39,12 @@ interface MemberEntryProps {
 export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEntryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { userId, displayName: name } = member;
   const { isPresent, cashText } = useStore(store.state, state => selectSheet(state).entries[userId] ?? EMPTY_ENTRY);
   const payablePaise = getPayablePaise(member);
-  const amountError = parseCash(cashText) === null ? parseAmount(cashText ?? '').error : undefined;
-  const [wasClosed] = useState(cashText === null);
+  const amountError = parseCash(cashText).error;
+  const [wasFieldHidden] = useState(cashText === null);
   const description = describeDebt(t, format, member);
   const identity = (
     <Column $fill>
@@ -53,19 +58,22 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
   );
   return (
     <Body>
-      <Row $gap="sm">
-        {hasAttendance ? (
-          <PresenceBox
-            label={t('collection.presentLabel', { name, description })}
-            isChecked={isPresent}
-            onChange={isChecked => onChange(userId, { isPresent: isChecked })}
-          >
-            <CheckMark isChecked={isPresent} />
-            {identity}
-          </PresenceBox>
-        ) : (
-          identity
-        )}
+      <Row $wrap $gap="sm" $justify="flex-end">
+        <IdentityCell $minWidth={MIN_IDENTITY_WIDTH * fontScale}>
+          {' '}
+          {hasAttendance ? (
+            <PresenceCheckbox
+              label={t('collection.presentLabel', { name, description })}
+              isChecked={isPresent}
+              onChange={isChecked => onChange(userId, { isPresent: isChecked })}
+            >
+              <CheckMark isChecked={isPresent} />
+              {identity}
+            </PresenceCheckbox>
+          ) : (
+            identity
+          )}
+        </IdentityCell>{' '}
         {cashText === null ? (
           <Button
             isCompact
@@ -78,10 +86,12 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
             onPress={() => onChange(userId, { cashText: toAmountText(payablePaise), isPresent: hasAttendance })}
           />
         ) : (
-          <CashBox $isWide={cashText.length > MAX_NARROW_TEXT_LENGTH}>
+          <CashField
+            $width={(cashText.length > MAX_NARROW_TEXT_LENGTH ? WIDE_FIELD_WIDTH : NARROW_FIELD_WIDTH) * fontScale}
+          >
             <Input
               selectTextOnFocus
-              autoFocus={wasClosed && cashText === ''}
+              autoFocus={wasFieldHidden && cashText === ''}
               label={t('collection.cashLabel', { name })}
               value={cashText}
               hasError={amountError !== undefined}
@@ -90,7 +100,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
               leading={<Text variant="strong">{getCurrencySymbol(format.currency)}</Text>}
               onChangeText={text => onChange(userId, { cashText: text })}
             />
-          </CashBox>
+          </CashField>
         )}
       </Row>
       {amountError && (
@@ -104,10 +114,10 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
 
 function describeDebt(t: TFunction, { formatMoney }: Format, member: CollectionSheetRow): string {
   const payablePaise = getPayablePaise(member);
-  const latePaise = Math.min(payablePaise, member.overduePaise - member.submittedPaise);
+  const overduePaise = Math.min(payablePaise, member.overduePaise - member.submittedPaise);
   return [
     payablePaise > 0 ? t('collection.owes', { amount: formatMoney(payablePaise) }) : t('collection.nothingDue'),
-    latePaise > 0 && t('collection.late', { amount: formatMoney(latePaise) }),
+    overduePaise > 0 && t('collection.late', { amount: formatMoney(overduePaise) }),
     member.submittedPaise > 0 && t('collection.awaiting', { amount: formatMoney(member.submittedPaise) }),
   ]
     .filter(Boolean)
@@ -120,7 +130,11 @@ const Body = styled.View`
   justify-content: center;
 `;
 
-const PresenceBox = styled(Checkbox)`
+const IdentityCell = styled(Row)<{ $minWidth: number }>`
+  flex: 1 1 ${({ $minWidth }) => $minWidth}px;
+`;
+
+const PresenceCheckbox = styled(Checkbox)`
   flex: 1;
   min-height: ${sizes.control}px;
   flex-direction: row;
@@ -128,6 +142,7 @@ const PresenceBox = styled(Checkbox)`
   gap: ${spacing.md}px;
 `;
 
-const CashBox = styled.View<{ $isWide: boolean }>`
-  width: ${({ $isWide }) => ($isWide ? 136 : 108)}px;
+const CashField = styled.View<{ $width: number }>`
+  width: ${({ $width }) => $width}px;
+  max-width: 100%;
 `;

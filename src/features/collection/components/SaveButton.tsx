@@ -4,11 +4,11 @@ import { v4 as createUuid } from 'uuid';
 import { useStore } from 'zustand';
 import type { CollectionSheetRow } from '../../../api';
 import { getNow } from '../../../lib/serverClock';
-import { parseAmount } from '../../../lib/typedAmount';
 import { AmountField, Button, Dialog, Notice, useFormat } from '../../../ui';
 import { useDirectory } from '../../organizations';
+import { buildBatch, listAbsentees, listAttendance } from '../batch';
 import { type CollectionStore, selectSheet } from '../collectionStore';
-import { buildBatch, getTotals, parseCash } from '../sheet';
+import { getTotals, parseCash } from '../sheet';
 
 interface SaveButtonProps {
   store: CollectionStore;
@@ -25,9 +25,8 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
   const [isConfirming, setIsConfirming] = useState(false);
   const [fineText, setFineText] = useState('');
   const { cashPaise, paymentCount, presentCount, invalidCount } = getTotals(sheet);
-  const absentCount =
-    hasAttendance && presentCount > 0 ? members.filter(({ userId }) => !sheet.entries[userId]?.isPresent).length : 0;
-  const fineError = absentCount > 0 && parseCash(fineText) === null ? parseAmount(fineText).error : undefined;
+  const absentCount = hasAttendance ? listAbsentees(listAttendance(sheet, members)).length : 0;
+  const { paise: finePaise = 0, error: fineError } = parseCash(absentCount > 0 ? fineText : null);
   const hasEntries = sheet.startedAt !== null && paymentCount + presentCount > 0;
   const label =
     paymentCount === 0 && presentCount > 0
@@ -38,7 +37,7 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
     const batch = buildBatch(sheet, {
       members,
       hasAttendance,
-      fine: { amountPaise: parseCash(fineText) ?? 0, note: t('collection.fineNote') },
+      fine: { amountPaise: finePaise, note: t('collection.fineNote') },
       getName: userId =>
         members.find(member => member.userId === userId)?.displayName ?? directory.get(userId)?.name ?? '',
       now: getNow().toISOString(),

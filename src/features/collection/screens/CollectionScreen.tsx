@@ -25,24 +25,24 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
 
 function EventCollection({ store, eventId }: { store: CollectionStore; eventId: string }): ReactElement {
   const event = useEvent(eventId).query.data;
-  return <Collection store={store} events={event ? [event] : []} />;
+  return <SheetOrSummary store={store} events={event ? [event] : []} />;
 }
 
 function TodayCollection({ store }: { store: CollectionStore }): ReactElement {
   const dashboard = useQuery(getDashboardQuery(useActiveMembership().orgId)).data;
   const events = useTodayEvents(dashboard?.todayEvents ?? []);
   return (
-    <Collection
+    <SheetOrSummary
       store={store}
       events={events.filter(({ status }) => status === 'scheduled' || status === 'completed')}
     />
   );
 }
 
-function Collection({ store, events }: { store: CollectionStore; events: Meeting[] }): ReactElement {
-  const saved = useStore(store.state, collection => (collection.stage === 'filling' ? null : collection));
-  return saved ? (
-    <BatchSummary store={store} collection={saved} meetings={events} />
+function SheetOrSummary({ store, events }: { store: CollectionStore; events: Meeting[] }): ReactElement {
+  const savedCollection = useStore(store.state, collection => (collection.stage === 'filling' ? null : collection));
+  return savedCollection ? (
+    <BatchSummary store={store} collection={savedCollection} meetings={events} />
   ) : (
     <SheetForm store={store} meetings={events.map(event => pick(event, 'id', 'title', 'startsAt', 'endsAt'))} />
   );

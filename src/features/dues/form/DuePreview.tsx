@@ -6,7 +6,7 @@ import { useDirectory } from '../../organizations';
 import { type Share, sumShares } from './shares';
 import { type DueFormControl, useDuePreview } from './useDuePreview';
 
-/** Says what each member will owe, and what their advances will settle. */
+/** Shows each debtor's share, and the amount that advances will settle. */
 export function DuePreview({ control }: { control: DueFormControl }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

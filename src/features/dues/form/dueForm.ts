@@ -59,7 +59,7 @@ export function createDueSchema(t: TFunction, members: DirectoryEntry[]) {
   );
 }
 
-/** In the order of member numbers, in which the server gives out the odd paise of a split. */
+/** In the order of member numbers, in which the server distributes the remainder of a split. */
 export function listDebtorIds({ scope, selectedUserIds, debtorUserId }: Parties, members: DirectoryEntry[]): string[] {
   if (scope === 'between') {
     return debtorUserId ? [debtorUserId] : [];
@@ -71,7 +71,7 @@ export function listDebtorIds({ scope, selectedUserIds, debtorUserId }: Parties,
     .map(member => member.userId);
 }
 
-/** Even for `all` it names the debtors, so that a request sent days later creates the dues that the admin confirmed. */
+/** Lists the debtors even for scope `all`, so that a request sent days later creates the dues that the admin confirmed. */
 export function toDueBody(id: string, form: ValidDueForm, members: DirectoryEntry[]): DueCreate | DueBatchCreate {
   const { category, split, debtorUserId, creditorUserId } = form;
   const fields = { id, amountPaise: form.amount, dueDate: form.dueDate, note: form.note };

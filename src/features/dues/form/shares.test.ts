@@ -7,7 +7,7 @@ const createAdvance = (memberUserId, advancePaise, allocationTargets = []) => ({
   allocationTargets,
 });
 
-test('₹100 split among three gives the odd paisa to the first debtor', () => {
+test('₹100 split among three gives the remainder to the first debtor', () => {
   expect(listAmounts(computeShares(['a', 'b', 'c'], 10_000, 'total'))).toEqual([3334, 3333, 3333]);
 });
 
@@ -29,7 +29,7 @@ test("a settlement is the sum of the debtor's advances, capped at the share", ()
 });
 
 test('an advance with targets settles only those categories', () => {
-  const settle = category =>
+  const computeSettlements = category =>
     computeAdvanceSettlements([{ userId: 'a', amountPaise: 50 }], category, [createAdvance('a', 300, ['savings'])]);
-  expect([settle('fine'), settle('savings')]).toEqual([[], [{ userId: 'a', amountPaise: 50 }]]);
+  expect([computeSettlements('fine'), computeSettlements('savings')]).toEqual([[], [{ userId: 'a', amountPaise: 50 }]]);
 });

@@ -5,7 +5,8 @@ import styled from 'styled-components/native';
 import type { ActivityEntry } from '../../../api';
 import { sizes, spacing } from '../../../theme';
 import { Column, Icon, IconTile, Text, Touchable, useFormat } from '../../../ui';
-import { describeActivity, getRecordOpener } from '../describeActivity';
+import { describeActivity } from '../describeActivity';
+import { getRecordOpener } from '../getRecordOpener';
 
 /** Unlike an `ItemRow`, it never truncates its sentence. */
 export function ActivityRow({ entry }: { entry: ActivityEntry }): ReactElement {

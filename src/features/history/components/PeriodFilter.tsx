@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, DateField, FieldPair, useFormat } from '../../../ui';
-import { type DateRange, getPresetRange, type Preset, PRESETS, setRangeEnd } from '../periods';
+import { type DateRange, getPresetRange, type Preset, PRESETS, setRangeBound } from '../periods';
 
 export interface Period extends DateRange {
   name: Preset | 'custom';
@@ -27,13 +27,13 @@ export function PeriodFilter({ period, onChange }: { period: Period; onChange(pe
       />
       {period.name === 'custom' && (
         <FieldPair>
-          {(['from', 'to'] as const).map(end => (
+          {(['from', 'to'] as const).map(bound => (
             <DateField
-              key={end}
-              label={t(`history.${end}`)}
-              value={period[end] ?? ''}
+              key={bound}
+              label={t(`history.${bound}`)}
+              value={period[bound] ?? ''}
               maximumDate={today}
-              onChange={date => onChange({ name: 'custom', ...setRangeEnd(period, end, date) })}
+              onChange={date => onChange({ name: 'custom', ...setRangeBound(period, bound, date) })}
             />
           ))}
         </FieldPair>

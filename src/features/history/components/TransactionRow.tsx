@@ -19,14 +19,14 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
   const { formatDay, formatMoney } = useFormat();
   const { paymentId, isReversal, reversedAt, occurredAt, type } = transaction;
   const { icon, tone, sign, reversalSign } = TYPE_STYLES[type];
-  const facts = isReversal
+  const details = isReversal
     ? [transaction.reason]
     : [t(`payments.method.${transaction.method}`), t('history.receiptNumber', { number: transaction.receiptNumber })];
   const reversalLabel = t(isReversal ? 'history.reversal' : 'payments.status.reversed');
   return (
     <ItemRow
       title={getPaymentTitle(t, transaction, isAdmin ? null : userId)}
-      subtitle={[formatDay(occurredAt), ...facts].join(' · ')}
+      subtitle={[formatDay(occurredAt), ...details].join(' · ')}
       leading={<IconTile name={isReversal ? 'undo-variant' : icon} tone={reversedAt ? 'neutral' : tone} />}
       amount={`${isReversal ? reversalSign : sign}${formatMoney(transaction.amountPaise)}`}
       amountColor={type === 'received' && !reversedAt ? 'success' : 'text'}

@@ -20,7 +20,7 @@ export function AdminHome({ dashboard, group }: { dashboard: Dashboard; group: A
           label: t('home.pendingCount', { count: dashboard.pendingPaymentCount }),
           onPress: () => navigation.navigate('Tabs', { screen: 'Payments', params: { status: 'submitted' } }),
         }
-      : { label: t('common.tabs.Balances'), onPress: () => navigation.navigate('AdminBalances') };
+      : { label: t('common.tabs.Balances'), onPress: () => navigation.navigate('AdminBalances', { view: 'own' }) };
   return (
     <>
       <GroupSummary group={group} />

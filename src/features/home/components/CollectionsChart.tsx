@@ -1,19 +1,30 @@
+import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { MonthlyCollection } from '../../../api';
 import { spacing } from '../../../theme';
-import { Card, Column, Row, Text, useFormat } from '../../../ui';
+import { Card, Column, FigureRow, Row, Text, useFormat } from '../../../ui';
 import { useMaskedMoney } from './amountPrivacy';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 4;
 
 export function CollectionsChart({ collections }: { collections: MonthlyCollection[] }): ReactElement {
+  const { t } = useTranslation();
   const { formatMonth, formatPattern } = useFormat();
   const formatAmount = useMaskedMoney();
   const maxPaise = Math.max(1, ...collections.map(({ amountPaise }) => amountPaise));
+  const figures = [
+    {
+      label: t('home.monthsTotal', { monthCount: collections.length }),
+      value: formatAmount(sumBy(collections, 'amountPaise')),
+    },
+    { label: t('history.period.thisMonth'), value: formatAmount(collections.at(-1)?.amountPaise ?? 0) },
+  ];
   return (
-    <Card>
+    <Card $gap="md">
+      <FigureRow figures={figures} />
       <Row $align="flex-end" $gap="md">
         {collections.map(({ month, amountPaise }, index) => {
           const isCurrent = index === collections.length - 1;

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '../../../api';
-import { Button, IconTile, ItemRow, RowGroup, SummaryCard, useFormat } from '../../../ui';
+import { useActiveMembership } from '../../../session';
+import { Button, IconTile, ItemRow, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
 import { getDueDateText, getDueTitle } from '../../dues';
 import { ActionTiles } from './ActionTiles';
 import { RecentPayments } from './RecentPayments';
@@ -12,6 +13,7 @@ import { PrivacyButton, useMaskedMoney } from './amountPrivacy';
 export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { userId } = useActiveMembership();
   const format = useFormat();
   const formatAmount = useMaskedMoney();
   const { nextDue, savingsPaise, advancePaise, pendingPaymentCount } = dashboard;
@@ -68,22 +70,26 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
       <TodaySection serverEvents={dashboard.todayEvents} />
       <RecentPayments payments={dashboard.recentPayments} />
       {(savingsPaise > 0 || advancePaise > 0) && (
-        <RowGroup>
-          {savingsPaise > 0 && (
-            <ItemRow
-              title={t('home.savings')}
-              leading={<IconTile name="piggy-bank-outline" />}
-              amount={formatAmount(savingsPaise)}
-            />
-          )}
-          {advancePaise > 0 && (
-            <ItemRow
-              title={t('home.advance')}
-              leading={<IconTile name="wallet-plus-outline" tone="info" />}
-              amount={formatAmount(advancePaise)}
-            />
-          )}
-        </RowGroup>
+        <Section title={t('balances.heldByGroup')}>
+          <RowGroup>
+            {savingsPaise > 0 && (
+              <ItemRow
+                title={t('home.savings')}
+                leading={<IconTile name="piggy-bank-outline" tone="success" />}
+                amount={formatAmount(savingsPaise)}
+                onPress={() => navigation.navigate('Dues', { category: 'savings' })}
+              />
+            )}
+            {advancePaise > 0 && (
+              <ItemRow
+                title={t('home.advance')}
+                leading={<IconTile name="wallet-plus-outline" />}
+                amount={formatAmount(advancePaise)}
+                onPress={() => navigation.navigate('Advances', { userId })}
+              />
+            )}
+          </RowGroup>
+        </Section>
       )}
     </>
   );

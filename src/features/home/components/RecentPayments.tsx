@@ -6,13 +6,13 @@ import { IconTile, ItemRow, RowGroup, Section } from '../../../ui';
 import { PaymentRow, useWithPendingPayments } from '../../payments';
 import { useAmountMask } from './amountPrivacy';
 
-const SHOWN_COUNT = 3;
+const MAX_ROW_COUNT = 3;
 
 export function RecentPayments({ payments }: { payments: PaymentSummary[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const amountMask = useAmountMask();
-  const shownPayments = useWithPendingPayments(payments).slice(0, SHOWN_COUNT);
+  const recentPayments = useWithPendingPayments(payments).slice(0, MAX_ROW_COUNT);
   return (
     <Section
       title={t('home.recentPayments')}
@@ -22,10 +22,10 @@ export function RecentPayments({ payments }: { payments: PaymentSummary[] }): Re
       }}
     >
       <RowGroup>
-        {shownPayments.map(payment => (
+        {recentPayments.map(payment => (
           <PaymentRow key={payment.id} payment={payment} amountMask={amountMask} />
         ))}
-        {shownPayments.length === 0 && (
+        {recentPayments.length === 0 && (
           <ItemRow
             title={t('home.noPayments')}
             subtitle={t('home.noPaymentsHint')}

@@ -1,0 +1,20 @@
+import { getRecordOpener } from './getRecordOpener';
+
+test.each([
+  [{ action: 'due.waived' }, ['DueDetail', { dueId: 'record' }]],
+  [{ action: 'due_batch.created' }, ['Dues']],
+  [{ action: 'event.approved' }, ['EventDetail', { eventId: 'record' }]],
+  [{ action: 'membership.approved' }, ['MemberDetail', { userId: 'record' }]],
+  [{ action: 'organization.edited' }, ['GroupSettings']],
+  [{ action: 'organization.plan_changed' }, ['Plans']],
+])('%j opens %j', (fields, expected) => {
+  const navigate = jest.fn();
+
+  getRecordOpener({ navigate }, { subjectName: 'Sunita', recordId: 'record', ...fields })();
+
+  expect(navigate).toHaveBeenCalledWith(...expected);
+});
+
+test('a membership entry without a subjectName has no opener', () => {
+  expect(getRecordOpener({}, { action: 'membership.added', subjectName: null })).toBeUndefined();
+});

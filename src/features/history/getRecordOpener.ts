@@ -1,0 +1,18 @@
+import type { ActivityEntry } from '../../api';
+import type { Navigation } from '../../lib/routes';
+import { getResource } from './describeActivity';
+
+/** Returns undefined when the entry's record has no screen. */
+export function getRecordOpener(navigation: Navigation, entry: ActivityEntry): (() => void) | undefined {
+  const { recordId } = entry;
+  const openers: Record<string, (() => void) | undefined> = {
+    payment: () => navigation.navigate('PaymentDetail', { paymentId: recordId }),
+    due: () => navigation.navigate('DueDetail', { dueId: recordId }),
+    due_batch: () => navigation.navigate('Dues'),
+    event: () => navigation.navigate('EventDetail', { eventId: recordId }),
+    // Linking changes a member's user id, so older entries refer to no membership.
+    membership: entry.subjectName ? () => navigation.navigate('MemberDetail', { userId: recordId }) : undefined,
+    organization: () => navigation.navigate(entry.action === 'organization.plan_changed' ? 'Plans' : 'GroupSettings'),
+  };
+  return openers[getResource(entry)];
+}
