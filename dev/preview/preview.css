@@ -70,7 +70,7 @@ body > div[style*='safe-area-inset'] {
   grid-column: span 2;
 }
 
-.desk {
+.desktop {
   height: 100%;
   display: flex;
   justify-content: center;

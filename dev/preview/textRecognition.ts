@@ -1,9 +1,10 @@
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import type { TextRecognition } from '../../src/services';
+import { readBlob } from './browserStorage';
 
 async function decodeImage(uri: string): Promise<ImageData> {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const bitmap = await createImageBitmap(await readBlob(uri));
   const { width, height } = bitmap;
   const context = new OffscreenCanvas(width, height).getContext('2d')!;
   context.fillStyle = 'white';

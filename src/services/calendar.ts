@@ -6,7 +6,7 @@ export interface CalendarEntry {
   description: string | null;
 }
 
-export type CalendarResult = { status: 'saved'; entryId: string } | { status: 'denied' } | { status: 'no_calendar' };
+type CalendarResult = { status: 'saved'; entryId: string } | { status: 'denied' } | { status: 'no_calendar' };
 
 export interface Calendar {
   /** Asks for permission, then updates the entry `existingEntryId` if it still exists, and otherwise adds one. */

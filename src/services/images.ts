@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './system';
 
-export type ImagePickResult = { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
+type ImagePickResult = { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface ImagePicker {
   pickImage(): Promise<ImagePickResult>;

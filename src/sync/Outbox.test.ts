@@ -10,7 +10,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-async function settle(promise) {
+async function runUntilSettled(promise) {
   const [outcome] = await Promise.allSettled([promise, jest.runAllTimersAsync()]);
   return outcome;
 }
@@ -20,7 +20,7 @@ test.each(['dropRequest', 'dropResponse', 'serverError', 'rateLimit', 'unauthori
   async fault => {
     phone.server.faults = [undefined, fault];
 
-    await settle(phone.enqueue('payment', { hasImage: true }));
+    await runUntilSettled(phone.enqueue('payment', { hasImage: true }));
 
     expect(phone.storedIds).toEqual(['payment']);
     expect(phone.items).toEqual([]);
@@ -33,7 +33,7 @@ test('queued writes survive a restart', async () => {
   await phone.enqueue('second');
 
   await phone.restart();
-  await settle(phone.setOnline(true));
+  await runUntilSettled(phone.setOnline(true));
 
   expect(phone.storedIds).toEqual(['first', 'second']);
 });
@@ -49,13 +49,13 @@ test('a queued image outlives the picked file', async () => {
   await phone.enqueue('payment', { hasImage: true });
   phone.fileContents.delete(IMAGE_URI);
 
-  await settle(phone.setOnline(true));
+  await runUntilSettled(phone.setOnline(true));
 
   expect(phone.server.records.get('payment').imageKey).toBe('image-1');
 });
 
 test('the copy of an image is deleted after its write', async () => {
-  await settle(phone.enqueue('payment', { hasImage: true }));
+  await runUntilSettled(phone.enqueue('payment', { hasImage: true }));
 
   expect([...phone.fileContents.keys()]).toEqual([IMAGE_URI]);
 });
@@ -76,7 +76,7 @@ test('a refusal holds back its own record and no other', async () => {
   await phone.enqueue('create', { recordId: 'event' });
   await phone.enqueue('edit', { recordId: 'event' });
 
-  await settle(phone.enqueue('payment'));
+  await runUntilSettled(phone.enqueue('payment'));
 
   expect(phone.storedIds).toEqual(['payment']);
   expect(phone.items.map(item => item.isFailed)).toEqual([true, false]);
@@ -85,9 +85,9 @@ test('a refusal holds back its own record and no other', async () => {
 test('a correction takes the position of the refused item', async () => {
   phone.server.faults = ['refusal'];
   await phone.enqueue('create', { recordId: 'event' });
-  await settle(phone.enqueue('edit', { recordId: 'event' }));
+  await runUntilSettled(phone.enqueue('edit', { recordId: 'event' }));
 
-  await settle(phone.enqueue('corrected', { recordId: 'event', replacedItemId: phone.items[0].id }));
+  await runUntilSettled(phone.enqueue('corrected', { recordId: 'event', replacedItemId: phone.items[0].id }));
 
   expect(phone.storedIds).toEqual(['corrected', 'edit']);
 });
@@ -95,11 +95,11 @@ test('a correction takes the position of the refused item', async () => {
 test('a correction deletes the items that it makes obsolete', async () => {
   phone.server.faults = ['refusal'];
   await phone.enqueue('create', { recordId: 'event' });
-  await settle(phone.enqueue('edit', { recordId: 'event' }));
+  await runUntilSettled(phone.enqueue('edit', { recordId: 'event' }));
   const [replacedItemId, ...obsoleteItemIds] = phone.items.map(item => item.id);
 
-  await settle(phone.enqueue('corrected', { recordId: 'event', replacedItemId, obsoleteItemIds }));
-  await settle(phone.restart());
+  await runUntilSettled(phone.enqueue('corrected', { recordId: 'event', replacedItemId, obsoleteItemIds }));
+  await runUntilSettled(phone.restart());
 
   expect(phone.storedIds).toEqual(['corrected']);
 });
@@ -116,13 +116,13 @@ test('an item that may be on the server cannot be discarded', async () => {
 test('a form gets the refusal of its first attempt, and no item remains', async () => {
   phone.server.faults = ['refusal'];
 
-  const outcome = await settle(phone.submit('payment'));
+  const outcome = await runUntilSettled(phone.submit('payment'));
 
   expect(outcome.reason).toMatchObject({ code: 'refusal' });
   expect(phone.items).toEqual([]);
 });
 
-test('a form stops waiting for a silent server after three seconds', async () => {
+test('a form stops waiting for an unresponsive server after three seconds', async () => {
   phone.operation.send = () => new Promise(() => {});
   const submission = phone.submit('payment');
 
@@ -136,7 +136,7 @@ test("another user neither sees nor sends a user's items", async () => {
   await phone.enqueue('payment');
 
   await phone.signIn('rekha');
-  await settle(phone.setOnline(true));
+  await runUntilSettled(phone.setOnline(true));
 
   expect(phone.items).toEqual([]);
   expect(phone.server.requestCount).toBe(0);

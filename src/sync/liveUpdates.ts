@@ -5,7 +5,7 @@ import type { Change } from './queries';
 const FIRST_POLL_DELAY_MS = 2000;
 const POLL_INTERVAL_MS = 30_000;
 // The server sends a heartbeat every 25 seconds.
-const SILENCE_TIMEOUT_MS = 60_000;
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 const CLOSE_UNAUTHORIZED = 4401;
 
 type Message = { type: 'ready' | 'heartbeat' } | ({ type: 'change' } & Change);
@@ -36,11 +36,11 @@ export function startLiveUpdates(options: LiveUpdateOptions): Unsubscribe {
     socket.onopen = () => socket.send(JSON.stringify({ token: options.token }));
     socket.onmessage = event => handleMessage(JSON.parse(event.data) as Message);
     socket.onclose = event => (event.code === CLOSE_UNAUTHORIZED ? options.onUnauthorized() : reconnectLater());
-    setTimer(reconnectLater, SILENCE_TIMEOUT_MS);
+    setTimer(reconnectLater, HEARTBEAT_TIMEOUT_MS);
   }
 
   function handleMessage(message: Message): void {
-    setTimer(reconnectLater, SILENCE_TIMEOUT_MS);
+    setTimer(reconnectLater, HEARTBEAT_TIMEOUT_MS);
     if (message.type === 'change') {
       options.onChange(message);
     } else if (message.type === 'ready') {

@@ -3,16 +3,14 @@ import type { TFunction } from 'i18next';
 import { AppError } from '../lib/AppError';
 import type { Navigation } from '../lib/routes';
 import type { LocalImage } from '../services/checkImage';
+import type { StoredImage } from '../services/storeImage';
 import type { Resource } from './queries';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 
 export type AttachedImage = LocalImage & Pick<OutboxImage, 'orgId'>;
 
-export interface OutboxImage {
-  /** The name of its copy in the `durable` file area. */
-  fileName: string;
-  mimeType: string;
+export interface OutboxImage extends StoredImage {
   /** The organization that it is uploaded for, or null for a profile photo or a support screenshot. */
   orgId: string | null;
   /** Stored before the write is sent, so that every attempt sends the same body. */

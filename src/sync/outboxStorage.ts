@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { AppError } from '../lib/AppError';
 import type { FormFile, Services } from '../services';
+import { loadRecords } from '../services/loadRecords';
 import { storeImage } from '../services/storeImage';
 import type { AttachedImage, OutboxImage, OutboxItem } from './operations';
 
@@ -11,10 +12,7 @@ function getKeyPrefix(userId: string): string {
 }
 
 export async function loadItems({ keyValueStorage }: OutboxStorage, userId: string): Promise<OutboxItem[]> {
-  const keys = (await keyValueStorage.getAllKeys()).filter(key => key.startsWith(getKeyPrefix(userId)));
-  const values = Object.values(await keyValueStorage.getMany(keys));
-  const items = values.flatMap(value => (value ? [JSON.parse(value) as OutboxItem] : []));
-  return sortBy(items, item => item.sequence);
+  return sortBy(await loadRecords<OutboxItem>(keyValueStorage, getKeyPrefix(userId)), item => item.sequence);
 }
 
 export function saveItem({ keyValueStorage }: OutboxStorage, item: OutboxItem): Promise<void> {

@@ -11,10 +11,10 @@ let queryClient;
 beforeEach(() => {
   storage = createMemoryStorage();
   queryClient = createQueryClient();
-  persistCache(queryClient, storage, 'sunita', fail);
+  persistCache(queryClient, storage, 'sunita', throwError);
 });
 
-function fail(error) {
+function throwError(error) {
   throw error;
 }
 

@@ -12,7 +12,7 @@ function observePayments() {
   return { queryFn, invalidateChange: createInvalidator(queryClient) };
 }
 
-test('a burst of 200 changes in two seconds causes a handful of requests', async () => {
+test('a burst of 200 changes in two seconds causes 2 to 5 requests', async () => {
   const { queryFn, invalidateChange } = observePayments();
 
   for (let index = 0; index < 200; index++) {
@@ -38,8 +38,8 @@ test.each([
 
 test('a change during the first load of a query fetches it again', async () => {
   const queryClient = createQueryClient();
-  const answers = ['before', 'after'];
-  const queryFn = () => new Promise(resolve => setTimeout(resolve, 100, answers.shift()));
+  const responses = ['before', 'after'];
+  const queryFn = () => new Promise(resolve => setTimeout(resolve, 100, responses.shift()));
   const observer = new QueryObserver(queryClient, { queryKey: ['jyoti'], queryFn, meta: { resources: ['payment'] } });
   observer.subscribe(() => {});
 

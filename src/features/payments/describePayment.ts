@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { PaymentStatus } from '../../api';
+import type { PaymentMethod, PaymentStatus } from '../../api';
 import type { Tone } from '../../theme';
 import type { PillProps } from '../../ui';
 import { getSyncPill } from '../unsynced';
@@ -27,6 +27,15 @@ export function getPaymentTitle(t: TFunction, payment: NamedParties, ownerUserId
     return payerUserId ? t('payments.fromMember', { name: payer }) : t('payments.fromGroup');
   }
   return payeeUserId ? t('payments.between', { payer: payer ?? t('common.group'), payee }) : (payer ?? '');
+}
+
+/** Whether the payment is part of the totals. */
+export function isCounted({ status, reversedAt }: ListedPayment): boolean {
+  return status === 'verified' && !reversedAt;
+}
+
+export function getReferenceLabel(t: TFunction, method: PaymentMethod): string {
+  return t(method === 'cheque' ? 'payments.chequeNumber' : 'payments.referenceId');
 }
 
 /** Groups a 12-digit reference in fours, for reading against a bank statement. */

@@ -14,7 +14,7 @@ export {
   updatePaymentOperation,
 } from './api';
 export { PaymentRow } from './components/PaymentRow';
-export { formatReference, getPaymentPill, getPaymentTitle } from './describePayment';
+export { formatReference, getPaymentPill, getPaymentTitle, getReferenceLabel, isCounted } from './describePayment';
 export { type ListedPayment, useWithPendingPayments } from './pendingPayments';
 
 export const paymentsFeature: Feature = {

@@ -8,7 +8,7 @@ const NEVER = new Promise(() => {});
 const STATUS_BY_FAULT = { dropRequest: null, serverError: 503, rateLimit: 429, unauthorized: 401, refusal: 422 };
 
 /** Stores writes by the API's rule: a repeat of the same request is a no-op, and another body for the id is a 409. */
-export class SimulatedServer {
+class SimulatedServer {
   /** Consumed one per request. */
   faults = [];
   records = new Map();

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
 import { Avatar, IconTile, ItemRow, useFormat } from '../../../ui';
-import { getPaymentPill, getPaymentTitle } from '../describePayment';
+import { getPaymentPill, getPaymentTitle, isCounted } from '../describePayment';
 import type { ListedPayment } from '../pendingPayments';
 
 interface PaymentRowProps {
@@ -21,7 +21,7 @@ export const PaymentRow = memo(function PaymentRowContent(props: PaymentRowProps
   const { payment, ownerUserId = userId, amountMask } = props;
   const { formatDay, formatMoney } = useFormat();
   const isIncoming = payment.payeeUserId === ownerUserId;
-  const isCredited = isIncoming && payment.status === 'verified' && !payment.reversedAt;
+  const isCredited = isIncoming && isCounted(payment);
   const summary = `${formatDay(payment.paidAt)} · ${t(`payments.method.${payment.method}`)}`;
   return (
     <ItemRow

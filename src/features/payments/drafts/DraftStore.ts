@@ -3,6 +3,7 @@ import { AppError } from '../../../lib/AppError';
 import { getNow } from '../../../lib/serverClock';
 import type { Services } from '../../../services';
 import type { LocalImage } from '../../../services/checkImage';
+import { loadRecords } from '../../../services/loadRecords';
 import { type StoredImage, storeImage } from '../../../services/storeImage';
 import type { PaymentFormValues } from '../upload/paymentForm';
 import type { Screenshot } from '../upload/useScreenshot';
@@ -68,10 +69,7 @@ export class DraftStore {
   }
 
   private async loadDrafts(): Promise<void> {
-    const { keyValueStorage } = this.services;
-    const keys = (await keyValueStorage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
-    const values = Object.values(await keyValueStorage.getMany(keys));
-    this.store.setState({ drafts: values.flatMap(value => (value ? [JSON.parse(value) as PaymentDraft] : [])) });
+    this.store.setState({ drafts: await loadRecords<PaymentDraft>(this.services.keyValueStorage, KEY_PREFIX) });
   }
 
   private async findDraft(id: string): Promise<PaymentDraft | undefined> {

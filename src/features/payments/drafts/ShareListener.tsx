@@ -1,39 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import memoize from 'lodash/memoize';
 import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
-import { create, useStore } from 'zustand';
-import { type Services, useServices } from '../../../services';
-import { checkImage } from '../../../services/checkImage';
+import { useStore } from 'zustand';
+import { useServices } from '../../../services';
 import { ActiveMembershipContext, selectOrganization, useActiveMembership, useSession } from '../../../session';
 import { useToast } from '../../../ui';
 import { membershipsQuery } from '../../organizations';
 import type { PaymentDraft } from './DraftStore';
 import { ShareGroupSheet } from './ShareGroupSheet';
-import { getDraftStore, useDraftStore } from './usePaymentDrafts';
-
-/** Outlives the listener, which remounts when the user signs in or opens another organization. */
-const useShareState = create(() => ({ chosenOrgId: null as string | null, error: null as unknown }));
-
-/** Stores each shared image at once, as a draft with no organization. It subscribes once and never unsubscribes. */
-const startReceivingShares = memoize((services: Services): void => {
-  async function receiveImage(uri: string): Promise<void> {
-    const image = await checkImage(services.files, uri);
-    const { userId } = useSession.getState();
-    useShareState.setState({ chosenOrgId: null });
-    const content = { id: createUuid(), userId, orgId: null, values: {}, image, receipt: null, ocrRaw: null };
-    await getDraftStore(services).saveDraft(content);
-  }
-  services.sharedImages.subscribe(uri => receiveImage(uri).catch(error => useShareState.setState({ error })));
-  // Opening an organization after the share, as from the picker that follows login, is the user's choice for it.
-  useSession.subscribe((session, previous) => {
-    if (session.userId === previous.userId && session.activeOrgId !== previous.activeOrgId) {
-      useShareState.setState({ chosenOrgId: session.activeOrgId });
-    }
-  });
-});
+import { startReceivingShares, useShareState } from './shareReceiver';
+import { useDraftStore } from './usePaymentDrafts';
 
 export function ShareListener(): ReactElement | null {
   const { t } = useTranslation();

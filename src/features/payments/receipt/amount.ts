@@ -8,7 +8,7 @@ export interface Amount {
 }
 
 const MAX_CANDIDATE_COUNT = 4;
-const RIVAL_PROMINENCE_RATIO = 0.85;
+const ALTERNATIVE_PROMINENCE_RATIO = 0.85;
 
 function areCopies(first: Candidate, second: Candidate): boolean {
   return first.readingsPaise.some(paise => second.readingsPaise.includes(paise));
@@ -28,11 +28,11 @@ function hasCopy(candidate: Candidate, candidates: Candidate[]): boolean {
 }
 
 /** A different amount competes with `best` if it is about as large, or is signed and comes first or is repeated. */
-function isRival(best: Candidate, other: Candidate, others: Candidate[]): boolean {
+function isAlternative(best: Candidate, other: Candidate, others: Candidate[]): boolean {
   const isSupported = other.line.top < best.line.top || (hasCopy(other, others) && !hasCopy(best, others));
   return (
     !areCopies(best, other) &&
-    (other.prominence >= best.prominence * RIVAL_PROMINENCE_RATIO ||
+    (other.prominence >= best.prominence * ALTERNATIVE_PROMINENCE_RATIO ||
       (isSupported && other.hasCurrencySign && best.prominence < LABELLED_PROMINENCE))
   );
 }
@@ -68,11 +68,11 @@ function findPossibleAmounts(lines: Line[]): number[] {
     return [];
   }
   const copies = candidates.filter(candidate => areCopies(best, candidate));
-  const rivals = others.filter(other => isRival(best, other, others));
+  const alternatives = others.filter(other => isAlternative(best, other, others));
   return [
     ...resolveReadings(lines, best, copies),
     ...(wordsPaise === null ? [] : [wordsPaise]),
-    ...rivals.flatMap(rival => rival.likelyPaise),
+    ...alternatives.flatMap(alternative => alternative.likelyPaise),
   ];
 }
 

@@ -10,7 +10,7 @@ export interface TimeMatch {
   remainder: string;
 }
 
-export function padTwoDigits(value: number): string {
+function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { PaymentStatus } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
-import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import {
@@ -19,15 +17,12 @@ import {
   TabHeader,
   useDebouncedValue,
   useFormat,
-  usePageItems,
 } from '../../../ui';
 import { SyncBadge } from '../../unsynced';
-import { getPaymentsQuery } from '../api';
 import { PaymentRow } from '../components/PaymentRow';
 import { VerifyBanner } from '../components/VerifyBanner';
 import { DraftRow } from '../drafts/DraftRow';
-import { useUnsubmittedDrafts } from '../drafts/usePaymentDrafts';
-import { useWithPendingPayments } from '../pendingPayments';
+import { usePaymentList } from '../usePaymentList';
 
 const STATUSES: PaymentStatus[] = ['submitted', 'verified', 'rejected'];
 
@@ -104,23 +99,6 @@ export function PaymentsScreen({ route: { params } }: ScreenProps<'Payments'>): 
       )}
     </Screen>
   );
-}
-
-/** Drafts, then pending payments, then the server's. A search covers only the server's. */
-function usePaymentList(status: PaymentStatus | undefined, search: string | undefined) {
-  const { orgId } = useActiveMembership();
-  const queryClient = useQueryClient();
-  // Offline, a status that was never loaded is taken from the cached list of all payments.
-  const usesFullList = !useIsConnected() && !queryClient.getQueryData(getPaymentsQuery(orgId, { status }).queryKey);
-  const query = useInfiniteQuery(getPaymentsQuery(orgId, { status: usesFullList ? undefined : status, search }));
-  const storedPayments = usePageItems(query.data);
-  const payments = useWithPendingPayments(storedPayments);
-  const drafts = useUnsubmittedDrafts(payments);
-  const matches = payments.filter(
-    payment =>
-      (!status || payment.status === status) && (!search || storedPayments.some(({ id }) => id === payment.id)),
-  );
-  return { query, items: status || search ? matches : [...drafts, ...matches] };
 }
 
 const SearchBar = styled.View`

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '../../../api';
-import { ChipGroup, FieldPair, useFormat } from '../../../ui';
+import { ChipGroup, useFormat } from '../../../ui';
+import { getReferenceLabel } from '../describePayment';
 import type { Receipt } from '../receipt/parseReceipt';
 import { PaidOnField, RecognizedTextField } from './RecognizedFields';
 import { METHODS, type PaymentFormValues, type ValidPaymentForm } from './paymentForm';
@@ -12,7 +13,7 @@ interface TransferFieldsProps {
   receipt: Receipt | null;
 }
 
-/** How and when the money moved. Cash has only a date. */
+/** How and when the money moved. Cash has only a date. Half a row would clip a reference or a name. */
 export function TransferFields({ form, receipt }: TransferFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { getToday } = useFormat();
@@ -39,35 +40,32 @@ export function TransferFields({ form, receipt }: TransferFieldsProps): ReactEle
         <PaidOnField {...binding} />
       ) : (
         <>
-          <FieldPair>
-            <RecognizedTextField
-              {...binding}
-              name="referenceId"
-              label={t(method.value === 'cheque' ? 'payments.chequeNumber' : 'payments.referenceId')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              maxLength={64}
-            />
-            <PaidOnField {...binding} />
-          </FieldPair>
-          <FieldPair>
-            <RecognizedTextField
-              {...binding}
-              name="payerName"
-              label={t('payments.paidBy')}
-              autoCapitalize="words"
-              maxLength={120}
-              returnKeyType="next"
-              onSubmitEditing={() => setFocus('payeeName')}
-            />
-            <RecognizedTextField
-              {...binding}
-              name="payeeName"
-              label={t('payments.paidTo')}
-              autoCapitalize="words"
-              maxLength={120}
-            />
-          </FieldPair>
+          <RecognizedTextField
+            {...binding}
+            name="referenceId"
+            label={getReferenceLabel(t, method.value)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={64}
+          />
+          <PaidOnField {...binding} />
+
+          <RecognizedTextField
+            {...binding}
+            name="payerName"
+            label={t('payments.paidBy')}
+            autoCapitalize="words"
+            maxLength={120}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('payeeName')}
+          />
+          <RecognizedTextField
+            {...binding}
+            name="payeeName"
+            label={t('payments.paidTo')}
+            autoCapitalize="words"
+            maxLength={120}
+          />
         </>
       )}
     </>

@@ -6,7 +6,7 @@ import type { PaymentListItem } from '../../../api';
 import { spacing } from '../../../theme';
 import { AmountText, Card, Column, Detail, Divider, ImagePreview, ItemRow, Row, Text, useFormat } from '../../../ui';
 import { MemberAvatar, useDirectory } from '../../organizations';
-import { formatReference, getPaymentTitle } from '../../payments';
+import { formatReference, getPaymentTitle, getReferenceLabel } from '../../payments';
 import { getMemberName } from '../describePayment';
 import { useProofImage } from '../useProofImage';
 
@@ -40,7 +40,7 @@ export function ProofCard({ payment }: { payment: PaymentListItem }): ReactEleme
         </Text>
         <AmountText variant="title">{amount}</AmountText>
       </Column>
-      <Detail label={t('payments.referenceId')} value={formatReference(payment.referenceId)} />
+      <Detail label={getReferenceLabel(t, payment.method)} value={formatReference(payment.referenceId)} />
     </>
   );
   const otherFields = (

@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
-import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
 import { useIsOnline, useOutbox } from '../../../sync';
-import { Button, Header, IconButton, QueryView, Screen, Skeleton, useFormat, useToast } from '../../../ui';
+import { Button, Header, IconButton, QueryView, Screen, Skeleton } from '../../../ui';
+import { isCounted } from '../../payments';
 import { DecisionButtons } from '../components/DecisionButtons';
-import { PaymentFacts, PaymentHeadline } from '../components/PaymentOverview';
+import { PaymentFacts } from '../components/PaymentFacts';
+import { PaymentHeadline } from '../components/PaymentHeadline';
 import { PaymentTimeline } from '../components/PaymentTimeline';
+import { RefusalNotice } from '../components/RefusalNotice';
 import { ReverseButton } from '../components/ReverseButton';
 import { ReviewNotices } from '../components/ReviewNotices';
 import { Settlement } from '../components/Settlement';
-import { RefusalNotice, StatusNotice } from '../components/StatusNotice';
-import { formatReceiptText, hasReceipt } from '../describePayment';
-import type { PartialPayment } from '../findCachedPayment';
+import { ShareReceiptButton } from '../components/ShareReceiptButton';
+import { StatusNotice } from '../components/StatusNotice';
 import { usePayment, useRefusedItem } from '../usePayment';
 
 export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): ReactElement {
@@ -33,7 +34,7 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
     if (isEditable && !refusedItem) {
       return <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openEditor} />;
     }
-    return query.data && hasReceipt(query.data) && <ShareReceiptButton payment={query.data} />;
+    return query.data && isCounted(query.data) && <ShareReceiptButton payment={query.data} />;
   }
 
   function renderFooter(): ReactNode {
@@ -64,26 +65,11 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
             <PaymentFacts payment={payment} />
             {detail && <Settlement payment={detail} />}
             {detail && <PaymentTimeline entries={detail.timeline} />}
-            {detail && isAdmin && hasReceipt(detail) && <ReverseButton payment={detail} />}
+            {detail && isAdmin && isCounted(detail) && <ReverseButton payment={detail} />}
             {!detail && !payment.outboxItem && isOnline && !query.error && <Skeleton rowCount={2} />}
           </>
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function ShareReceiptButton({ payment }: { payment: PartialPayment }): ReactElement {
-  const { t } = useTranslation();
-  const { sharing } = useServices();
-  const toast = useToast();
-  const format = useFormat();
-  const { organization } = useActiveMembership();
-  return (
-    <IconButton
-      icon="share-variant-outline"
-      label={t('verification.shareReceipt')}
-      onPress={() => sharing.shareText(formatReceiptText(t, format, organization.name, payment)).catch(toast.showError)}
-    />
   );
 }

@@ -3,28 +3,11 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentListItem } from '../../../api';
-import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
 import { useCachedImage } from '../../../sync';
-import {
-  Button,
-  EmptyState,
-  ErrorNotice,
-  Header,
-  Notice,
-  QueryView,
-  Row,
-  Screen,
-  Text,
-  useDebouncedValue,
-  useFormat,
-  usePageItems,
-} from '../../../ui';
+import { EmptyState, Header, QueryView, Screen, useDebouncedValue, usePageItems } from '../../../ui';
 import { getPaymentQuery, getQueueQuery } from '../../payments';
-import { DecisionButtons } from '../components/DecisionButtons';
-import { ProofCard } from '../components/ProofCard';
-import { ReviewNotices } from '../components/ReviewNotices';
-import { Settlement } from '../components/Settlement';
+import { PaymentReview } from '../components/PaymentReview';
 import { getQueueEmptyState } from '../describePayment';
 
 export function VerifyQueueScreen(): ReactElement {
@@ -61,7 +44,7 @@ export function VerifyQueueScreen(): ReactElement {
   const nextPayment = payments.length > 1 ? payments[(index + 1) % payments.length] : undefined;
   return (
     <>
-      <QueuedPayment
+      <PaymentReview
         key={payment.id}
         row={payment}
         position={t('verification.position', {
@@ -80,75 +63,4 @@ function ProofPreloader({ payment }: { payment: PaymentListItem }): null {
   useQuery(getPaymentQuery(useActiveMembership().orgId, payment.id));
   useCachedImage(payment.image, 'full');
   return null;
-}
-
-interface QueuedPaymentProps {
-  row: PaymentListItem;
-  position: string;
-  isNewlyShown: boolean;
-  onSkip: (() => void) | undefined;
-}
-
-function QueuedPayment({ row, position, isNewlyShown, onSkip }: QueuedPaymentProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatMoney } = useFormat();
-  const {
-    data: detail,
-    error,
-    dataUpdatedAt,
-    refetch,
-  } = useQuery(getPaymentQuery(useActiveMembership().orgId, row.id));
-  const positionText = (
-    <Text variant="secondary" color="secondaryText">
-      {position}
-    </Text>
-  );
-  const footer = (
-    <>
-      {onSkip && (
-        <Row $wrap $justify="space-between">
-          <Button
-            isCompact
-            variant="text"
-            label={t('verification.batch.title')}
-            onPress={() => navigation.navigate('VerifyBatch')}
-          />
-          <Button isCompact variant="text" label={t('verification.skip')} onPress={onSkip} />
-        </Row>
-      )}
-      {detail?.status === 'submitted' ? (
-        <DecisionButtons payment={detail} isDisabled={isNewlyShown} />
-      ) : (
-        // Without it, Skip would be where Verify appears once the detail has loaded.
-        <Button
-          isDisabled
-          label={t('verification.verifyAmount', { amount: formatMoney(row.amountPaise) })}
-          onPress={refetch}
-        />
-      )}
-    </>
-  );
-  return (
-    <Screen header={<Header title={t('verification.queueTitle')} trailing={positionText} />} footer={footer}>
-      <QueryView query={{ data: detail ?? row, error, dataUpdatedAt, refetch }}>
-        {payment => (
-          <>
-            {detail ? <ReviewNotices payment={detail} /> : <MissingDetailNotice error={error} onRetry={refetch} />}
-            <ProofCard payment={payment} />
-            {detail && <Settlement payment={detail} />}
-          </>
-        )}
-      </QueryView>
-    </Screen>
-  );
-}
-
-function MissingDetailNotice({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
-  const { t } = useTranslation();
-  return useIsConnected() ? (
-    <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: onRetry }} />
-  ) : (
-    <Notice tone="info" icon="cloud-off-outline" message={t('verification.offlineQueue')} />
-  );
 }

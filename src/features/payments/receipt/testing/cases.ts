@@ -30,7 +30,7 @@ export interface Mismatch {
 }
 
 export const CASES_DIRECTORY = path.resolve('cases/receipts');
-export const FIELD_NAMES = Object.keys(FIELDS) as Field[];
+const FIELD_NAMES = Object.keys(FIELDS) as Field[];
 
 export function loadCases(fileName: string): ReceiptCase[] {
   const rows = fs.readFileSync(path.resolve(CASES_DIRECTORY, fileName), 'utf8').trim().split('\n');

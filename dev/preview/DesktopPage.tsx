@@ -4,7 +4,7 @@ import { DeviceControls, DeviceOutputs } from './DevicePanels';
 import { AccountList, SmsInbox } from './LoginPanels';
 
 /** The phone frame and the control panel. The app runs in an iframe, which gives it a phone-sized window. */
-export function Desk(): ReactElement {
+export function DesktopPage(): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   const [device, setDevice] = useState<FakeDevice>();
   useEffect(() => {
@@ -13,7 +13,7 @@ export function Desk(): ReactElement {
     return () => window.removeEventListener('deviceready', readDevice);
   }, []);
   return (
-    <main className="desk">
+    <main className="desktop">
       <iframe ref={frame} className="phone" title="Phone" src="/" />
       <aside className="panel">
         <h1>Mandali preview</h1>

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { Button, Dialog, IconButton, useToast } from '../../../ui';
+import { Button, Dialog, useToast } from '../../../ui';
 import type { FormSource } from '../upload/formSource';
 import type { PaymentFormValues } from '../upload/paymentForm';
 import type { Screenshot } from '../upload/useScreenshot';
@@ -70,26 +70,5 @@ export function SaveDraftGuard(props: SaveDraftGuardProps): ReactElement | null 
         onPress={discardAndLeave}
       />
     </Dialog>
-  );
-}
-
-export function DeleteDraftButton({ draftId, onDeleted }: { draftId: string; onDeleted(): void }): ReactElement {
-  const { t } = useTranslation();
-  const draftStore = useDraftStore();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <IconButton icon="trash-can-outline" label={t('payments.draft.delete')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <Dialog
-          isDestructive
-          title={t('payments.draft.deleteTitle')}
-          message={t('payments.draft.deleteMessage')}
-          confirmLabel={t('payments.draft.delete')}
-          onConfirm={() => draftStore.deleteDraft(draftId).then(onDeleted)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }
