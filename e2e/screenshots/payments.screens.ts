@@ -1,9 +1,12 @@
 import path from 'node:path';
 import { createGroupWithPayout, rejectLatestPayment, setUpiId, shareReceipt } from '../payments/steps';
 import { RECEIPT_1500 } from '../support/Phone';
-import { addMember, createDue, createGroup, submitPayment } from '../support/api';
+import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
 import { expect, test } from './support';
 
+const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
+const LONG_GROUP_NAME = 'Savitribai Phule Mahila Bachat Gat Nasik';
+const MAX_AMOUNT_PAISE = 1_00_00_000_00;
 const FAILED_RECEIPT = path.join(path.dirname(RECEIPT_1500), 'cred-dark-failed.jpg');
 
 test('payments and upload', async ({ openSeededPhone, capture, t }) => {
@@ -15,6 +18,8 @@ test('payments and upload', async ({ openSeededPhone, capture, t }) => {
   await phone.pickFile(t('payments.chooseScreenshot'), RECEIPT_1500);
   await expect(phone.getText(t('payments.recognition.read.title'))).toBeVisible({ timeout: 90_000 });
   await capture(phone, 'upload-read');
+  await phone.getButton(t('payments.addPurpose')).scrollIntoViewIfNeeded();
+  await capture(phone, 'upload-read-end');
   await phone.setAirplaneMode(true);
   await phone.tap(t('payments.submitAmount', { amount: '₹1,500' }));
   await capture(phone, 'payments-offline');
@@ -22,7 +27,7 @@ test('payments and upload', async ({ openSeededPhone, capture, t }) => {
 
 test('shares, warnings and drafts', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
-  const member = await addMember(await createGroup('Sakhi Bachat Gat'), await addMember(group));
+  const member = await addMember(await createGroup(LONG_GROUP_NAME), await addMember(group));
   await createDue(group, member, 1500_00, { note: 'Monthly savings, January' });
   const phone = await openPhone(member, group.id);
   await phone.openTab(t('common.tabs.Payments'));
@@ -49,27 +54,67 @@ test('shares, warnings and drafts', async ({ openPhone, capture, t }) => {
   await capture(phone, 'draft-delete-dialog');
 });
 
-test('pay now', async ({ openPhone, capture, t }) => {
+test('a payment between members', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  await addMember(group, LONG_NAME);
+  const phone = await openPhone(await addMember(group), group.id);
+  await phone.openTab(t('common.tabs.Payments'));
+  await phone.tap(t('payments.upload'));
+  await phone.choose(t('payments.direction.to_member'));
+  await phone.tap(t('payments.submit'));
+  await capture(phone, 'upload-errors');
+  await phone.tap(new RegExp(`^${t('payments.counterparty.own.to_member')}`));
+  await capture(phone, 'upload-member-picker');
+  await phone.tap(new RegExp(LONG_NAME));
+  await capture(phone, 'upload-to-member');
+});
+
+test('an edit of a payment that was verified meanwhile', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  await createDue(group, member, 1500_00);
+  const payment = await submitPayment(group, member, 500_00);
+  const phone = await openPhone(member, group.id);
+  await phone.openTab(t('common.tabs.Payments'));
+  await phone.tap(/₹500/);
+  await phone.tap(t('common.edit'));
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('payments.submitAmount', { amount: '₹500' }));
+  await verifyPayment(group, payment);
+  await phone.setAirplaneMode(false);
+  await phone.tap(t('verification.retryOrDiscard'));
+  await phone.tap(t('common.edit'));
+  await expect(phone.getText(t('payments.unavailable.locked.title'))).toBeVisible();
+  await capture(phone, 'upload-locked');
+});
+
+test('pay now', async ({ openPhone, capture, captureStates, t }) => {
+  const group = await createGroup(LONG_GROUP_NAME);
+  const member = await addMember(group);
+  await createDue(group, member, MAX_AMOUNT_PAISE);
   const phone = await openPhone(member, group.id);
   await phone.tap(t('home.payNow'));
   await capture(phone, 'pay-now-no-upi');
   await setUpiId(group, 'jyotishg@okaxis');
   await expect(phone.getButton(t('payments.payNow.copyUpiId'))).toBeVisible();
   await capture(phone, 'pay-now');
+  await phone.getText(t('payments.payNow.scan')).evaluate(element => element.scrollIntoView());
+  await capture(phone, 'pay-now-qr');
+  await captureStates(phone, 'pay-now', /^\/orgs\/[^/]+(\/settings)?$/, () => phone.tap(t('home.payNow')));
 });
 
 test("an admin's list, search and entry", async ({ openPhone, capture, t }) => {
   const group = await createGroup();
   await submitPayment(group, await addMember(group), 500_00);
+  await submitPayment(group, await addMember(group, LONG_NAME), MAX_AMOUNT_PAISE);
   const phone = await openPhone(group.admin, group.id);
   await phone.openTab(t('common.tabs.Payments'));
   await capture(phone, 'payments-admin');
   await phone.tap(t('payments.search'));
   await phone.getField(t('payments.searchHint')).fill('Sunita');
   await capture(phone, 'payments-search');
+  await phone.getField(t('payments.searchHint')).fill('Meena');
+  await expect(phone.getText(t('payments.emptyFilterTitle'))).toBeVisible();
+  await capture(phone, 'payments-search-empty');
   await phone.tap(t('payments.closeSearch'));
   await phone.tap(t('payments.upload'));
   await phone.tap(new RegExp(`^${t('payments.member')}`));

@@ -1,5 +1,5 @@
 import { addMember, callApi, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
-import { test } from './support';
+import { expect, test } from './support';
 
 const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
 
@@ -9,6 +9,8 @@ test('payment detail', async ({ openSeededPhone, capture, t }) => {
   const row = phone.getButton(new RegExp(`${t('payments.toGroup')}.*UPI.*${t('payments.status.verified')}`)).first();
   await row.click();
   await capture(phone, 'payment-detail');
+  await phone.getText(t('verification.timeline')).evaluate(element => element.scrollIntoView());
+  await capture(phone, 'payment-detail-timeline');
   await phone.setAirplaneMode(true);
   await phone.restart();
   await phone.openTab(t('common.tabs.Payments'));
@@ -56,7 +58,7 @@ test('warnings and reversal', async ({ openPhone, capture, t }) => {
   await phone.tap(t('verification.reverseReason.bounced'));
   await capture(phone, 'payment-reverse');
   await phone.tap(t('verification.reverseConfirm', { amount: '₹800' }));
-  await phone.getText(t('verification.reversedTitle')).scrollIntoViewIfNeeded();
+  await expect(phone.getText(t('verification.reversedTitle'))).toBeInViewport();
   await capture(phone, 'payment-detail-reversed');
 });
 
@@ -80,4 +82,46 @@ test('rejected, queued and refused payment', async ({ openPhone, capture, t }) =
   await phone.setAirplaneMode(false);
   await phone.getText(t('verification.refusedEditTitle')).waitFor();
   await capture(phone, 'payment-detail-refused');
+});
+
+test('duplicates of the largest amount', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, LONG_NAME);
+  const first = await submitPayment(group, member, 1_00_00_000_00);
+  await submitPayment(group, member, 1_00_00_000_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap(new RegExp(`^${t('home.action.verify')}, `));
+  await phone.tap(t('verification.skip'));
+  await phone.tap(t('verification.verifyAmount', { amount: '₹1,00,00,000' }));
+  await capture(phone, 'verify-duplicate-confirm');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('verification.compare'));
+  await capture(phone, 'verify-compare-long');
+  const rejection = { version: first.version, reason: 'Entered twice' };
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/payments/${first.id}/reject`, rejection);
+  await phone.getText(t('verification.compareEmptyTitle')).waitFor();
+  await capture(phone, 'verify-compare-empty');
+});
+
+test('a batch that empties the queue', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  await submitPayment(group, await addMember(group, LONG_NAME), 1_00_00_000_00);
+  await submitPayment(group, await addMember(group), 500_00);
+  const phone = await openPhone(group.admin, group.id);
+  await phone.tap(new RegExp(`^${t('home.action.verify')}, `));
+  await phone.tap(t('verification.batch.title'));
+  await phone.tap(t('verification.batch.selectAll'));
+  await capture(phone, 'verify-batch-long');
+  await phone.tap(/ · ₹[\d,]+$/);
+  await phone.tap(t('verification.verifyAmount', { amount: '₹1,00,00,500' }));
+  await phone.getText(t('verification.queueEmptyTitle')).waitFor();
+  await capture(phone, 'verify-batch-empty');
+});
+
+test('states of a detail', async ({ openPhone, captureStates, t }) => {
+  const group = await createGroup();
+  const { id } = await submitPayment(group, await addMember(group), 500_00);
+  const phone = await openPhone(group.admin, group.id);
+  const detailPath = new RegExp(`/payments/${id}$`);
+  await captureStates(phone, 'payment-detail', detailPath, () => phone.tap(/Sunita Devi.*₹500/));
 });
