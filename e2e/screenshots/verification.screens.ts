@@ -118,7 +118,7 @@ test('a batch that empties the queue', async ({ openPhone, capture, t }) => {
   await capture(phone, 'verify-batch-empty');
 });
 
-test('states of a detail', async ({ openPhone, captureStates, t }) => {
+test('states of a detail', async ({ openPhone, captureStates }) => {
   const group = await createGroup();
   const { id } = await submitPayment(group, await addMember(group), 500_00);
   const phone = await openPhone(group.admin, group.id);

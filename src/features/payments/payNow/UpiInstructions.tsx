@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { Button, Card, Detail, QrCode, Row, Text, toAmountText, useToast } from '../../../ui';
+import { Button, Card, Column, Detail, QrCode, Text, toAmountText, useToast } from '../../../ui';
 import { createUpiUri } from './upi';
 
 /** Payment apps commonly refuse links to personal UPI ids, so the member copies the id or scans the code. */
@@ -21,7 +21,7 @@ export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountP
     <>
       <Card $gap="md">
         <Detail label={t('payments.payNow.upiId')} value={upiId} />
-        <Row $wrap $gap="sm">
+        <Column $gap="sm">
           <Button
             isCompact
             variant="tonal"
@@ -33,11 +33,12 @@ export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountP
             <Button
               isCompact
               variant="tonal"
+              icon="content-copy"
               label={t('payments.payNow.copyAmount')}
               onPress={() => copyText(toAmountText(amountPaise))}
             />
           )}
-        </Row>
+        </Column>
         <Text variant="secondary" color="secondaryText">
           {t('payments.payNow.steps')}
         </Text>

@@ -16,7 +16,6 @@ import {
   SearchField,
   TabHeader,
   useDebouncedValue,
-  useFormat,
 } from '../../../ui';
 import { SyncBadge } from '../../unsynced';
 import { PaymentRow } from '../components/PaymentRow';
@@ -30,14 +29,13 @@ export function PaymentsScreen({ route: { params } }: ScreenProps<'Payments'>): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useActiveMembership();
-  const { formatMonth } = useFormat();
   const [status, setStatus] = useState<PaymentStatus | undefined>(params?.status);
   useEffect(() => setStatus(params?.status), [params]);
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
   const search = useDebouncedValue(searchText?.trim() || undefined);
-  const { query, items } = usePaymentList(status, search);
+  const { query, items, getSectionTitle } = usePaymentList(status, search);
 
   function clearFilters(): void {
     setStatus(undefined);
@@ -76,7 +74,7 @@ export function PaymentsScreen({ route: { params } }: ScreenProps<'Payments'>): 
         query={query}
         items={items}
         getKey={item => item.id}
-        getSectionTitle={item => ('savedAt' in item ? t('payments.draft.section') : formatMonth(item.paidAt))}
+        getSectionTitle={getSectionTitle}
         renderItem={item => ('savedAt' in item ? <DraftRow draft={item} /> : <PaymentRow payment={item} />)}
         header={
           <>

@@ -35,14 +35,13 @@ export function PaymentFacts({ payment }: { payment: PartialPayment }): ReactEle
           />
         }
       />
+      <Detail label={t('payments.paidOn')} value={`${formatDate(payment.paidAt)}, ${formatTime(payment.paidAt)}`} />
       <Row $align="flex-start" $gap="md">
         <Column $fill $gap="sm">
-          <Detail label={t('payments.paidOn')} value={`${formatDate(payment.paidAt)}, ${formatTime(payment.paidAt)}`} />
           <Detail label={t('verification.method')} value={t(`payments.method.${payment.method}`)} />
           <Detail label={t('verification.receiptNumber')} value={payment.receiptNumber?.toString()} />
           <Detail label={t('verification.payerOnReceipt')} value={payment.payerName} />
           <Detail label={t('verification.payeeOnReceipt')} value={payment.payeeName} />
-          <Detail label={t('payments.note')} value={payment.note} />
         </Column>
         {(payment.image ?? payment.outboxItem?.image) && (
           <ImagePreview
@@ -52,6 +51,7 @@ export function PaymentFacts({ payment }: { payment: PartialPayment }): ReactEle
           />
         )}
       </Row>
+      <Detail label={t('payments.note')} value={payment.note} />
     </Card>
   );
 }
