@@ -60,7 +60,6 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
     <Body>
       <Row $wrap $gap="sm" $justify="flex-end">
         <IdentityCell $minWidth={MIN_IDENTITY_WIDTH * fontScale}>
-          {' '}
           {hasAttendance ? (
             <PresenceCheckbox
               label={t('collection.presentLabel', { name, description })}
@@ -73,7 +72,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
           ) : (
             identity
           )}
-        </IdentityCell>{' '}
+        </IdentityCell>
         {cashText === null ? (
           <Button
             isCompact
