@@ -55,18 +55,21 @@ export function Button(props: ButtonProps): ReactElement {
 }
 
 /** A text link that lines up with the text around it. */
-export function LinkButton({ label, onPress, color = 'primary' }: LinkButtonProps): ReactElement {
+export function LinkButton({ label, onPress, color = 'primary', hasChevron = false }: LinkButtonProps): ReactElement {
   return (
     <LinkBody hitSlop={spacing.md} onPress={() => onPress()}>
       <Text variant="strong" color={color}>
         {label}
       </Text>
+      {hasChevron && <Icon name="chevron-right" size={20} color={color} />}
     </LinkBody>
   );
 }
 
 interface LinkButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
   color?: ColorName;
+  /** Marks a link that has the colour of the text around it. */
+  hasChevron?: boolean;
 }
 
 interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
@@ -99,7 +102,9 @@ const ButtonBody = styled(Touchable)<{ $background: ColorName | null; $isCompact
 
 const LinkBody = styled(Touchable)`
   min-height: ${spacing.xl}px;
-  justify-content: center;
+  max-width: 100%;
+  flex-direction: row;
+  align-items: center;
   flex-shrink: 1;
 `;
 

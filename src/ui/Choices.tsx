@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../services';
 import { getColor, radii, shadows, spacing } from '../theme';
@@ -51,20 +51,21 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
   );
 }
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   isSelected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   onPress(): void;
 }
 
-export function Chip({ label, isSelected = false, role = 'button', onPress }: ChipProps): ReactElement {
+export function Chip({ label, isSelected = false, role = 'button', onLayout, onPress }: ChipProps): ReactElement {
   return (
     <ChipBody
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={{ top: 6, bottom: 6 }}
       $isSelected={isSelected}
+      onLayout={onLayout}
       onPress={() => onPress()}
     >
       <Text variant="label" font="medium" color={isSelected ? 'onPrimary' : 'text'}>
@@ -74,14 +75,24 @@ export function Chip({ label, isSelected = false, role = 'button', onPress }: Ch
   );
 }
 
-/** One line of chips that scrolls to the screen's edges. */
+/** One line of chips that scrolls to the screen's edges, and keeps the selected chip in view. */
 export function ChipGroup<Value>({ label, choices, value, onChange }: ChoicesProps<Value>): ReactElement {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { width } = useWindowDimensions();
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[choices.find(choice => choice.value === value)?.label ?? ''] ?? 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated: false });
+  }, [selectedCenter, width]);
   return (
-    <ChipScroller horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ChipScroller ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
       <ChipRow role="radiogroup" aria-label={label} $gap="sm">
         {choices.map(choice => (
           <Chip
             key={choice.label}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipCenters(centers => ({ ...centers, [choice.label]: layout.x + layout.width / 2 }))
+            }
             role="radio"
             label={choice.label}
             isSelected={choice.value === value}

@@ -11,8 +11,8 @@ import { useIsLargeText } from './useIsLargeText';
 
 // The screen's gutters, the row's padding and gaps, and a leading tile.
 const CHROME_WIDTH = 128;
-// Fits a word of about 11 letters.
-const MIN_TITLE_WIDTH = 96;
+// Fits a word of about 13 letters.
+const MIN_TITLE_WIDTH = 112;
 const AMOUNT_CHARACTER_WIDTH = 9.5;
 const PILL_CHARACTER_WIDTH = 6;
 const PILL_PADDING_WIDTH = 27;

@@ -45,7 +45,7 @@ export function Notice({ tone, message, title, icon = TONE_ICONS[tone], action }
         <Text variant="secondary" color={foreground}>
           {message}
         </Text>
-        {action && <LinkButton {...action} color={foreground} />}
+        {action && <LinkButton hasChevron {...action} color={foreground} />}
       </Column>
     </Body>
   );

@@ -30,7 +30,13 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 }
 
 /** What to show for a query that has no data. */
-export function MissingData({ query }: { query: QueryState }): ReactElement {
+export function MissingData({
+  query,
+  skeletonRowCount,
+}: {
+  query: QueryState;
+  skeletonRowCount?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   if (!useIsConnected()) {
@@ -54,7 +60,7 @@ export function MissingData({ query }: { query: QueryState }): ReactElement {
       />
     );
   }
-  return <Skeleton />;
+  return <Skeleton rowCount={skeletonRowCount} />;
 }
 
 /** Gives the age of cached data that could not be refreshed. */
