@@ -34,6 +34,8 @@ class Sample:
     body: dict | None = None
     path: dict = field(default_factory=dict)
     query: dict = field(default_factory=dict)
+    # The name and content of a multipart request's `file`. Without it, that is an image.
+    file: tuple | None = None
 
     def build_template(self):
         org_path = {"orgId": Ref("org")} if "{orgId}" in OPERATIONS[self.operation_id].path else {}
@@ -49,6 +51,7 @@ class Call:
 
     operation_id: str
     inputs: dict
+    file: tuple | None = None
 
     def replace_input(self, location, value):
         inputs = container = deepcopy(self.inputs)
@@ -57,7 +60,7 @@ class Call:
                 container[key] = [None] if location[location.index(key) + 1] == 0 else {}
             container = container[key]
         container[location[-1]] = value
-        return Call(self.operation_id, inputs)
+        return Call(self.operation_id, inputs, self.file)
 
     async def send(self, user):
         operation = OPERATIONS[self.operation_id]
@@ -65,7 +68,7 @@ class Call:
         headers = {"Authorization": f"Bearer {user.token}"} if user.token else {}
         options = {}
         if "multipart/form-data" in operation.definition.get("requestBody", {}).get("content", {}):
-            options["files"] = {"file": ("proof.png", create_image(), "image/png")}
+            options["files"] = {"file": self.file or ("proof.png", create_image(), "image/png")}
         elif self.inputs["body"] is not None:
             # The ASCII output of `json.dumps` can carry a lone surrogate.
             options["content"] = json.dumps(self.inputs["body"])
@@ -74,7 +77,7 @@ class Call:
 
 
 async def build_call(sample, records):
-    call = Call(sample.operation_id, sample.build_template())
+    call = Call(sample.operation_id, sample.build_template(), sample.file)
     for location, ref in sample.find_refs().items():
         call = call.replace_input(location, await records.get_value(ref.kind))
     return call

@@ -3,6 +3,7 @@
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
+import tests.access.samples  # noqa: F401  Registers the record factories.
 from tests.access.records import create_group
 from tests.helpers.factory import Factory
 

@@ -8,7 +8,8 @@ import pytest
 
 from tests.access.calls import Access, prepare_call
 from tests.access.document import iterate_inputs
-from tests.access.samples import FIRST_SAMPLES, PAST, parametrize_samples
+from tests.access.samples import FIRST_SAMPLES, parametrize_samples
+from tests.access.samples.values import PAST
 from tests.helpers.responses import read_error
 
 NUL_TEXT = "a\0b"
