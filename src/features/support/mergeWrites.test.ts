@@ -13,10 +13,15 @@ function createReplyItem(id: string, recordId: string): OutboxItem<ReplyPayload>
   return { id: `item-${id}`, recordId, payload: { body: { id, message: id } } } as OutboxItem<ReplyPayload>;
 }
 
-test('queued tickets come first, newest first, and a stored ticket is listed once', () => {
-  const creates = ['stored', 'older', 'newer'].map(createTicketItem);
+test('queued tickets come first, newest first', () => {
+  const creates = ['older', 'newer'].map(createTicketItem);
   const tickets = mergeTickets([ticket], { creates, replies: [], unsentIds: new Set() });
   expect(tickets.map(({ id }) => id)).toEqual(['newer', 'older', 'stored']);
+});
+
+test('a stored ticket whose create is still queued is listed once', () => {
+  const writes = { creates: [createTicketItem('stored')], replies: [], unsentIds: new Set<string>() };
+  expect(mergeTickets([ticket], writes)).toHaveLength(1);
 });
 
 test('a ticket is marked with its unsent reply, not with a sent one', () => {

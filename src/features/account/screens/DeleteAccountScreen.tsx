@@ -31,9 +31,8 @@ export function DeleteAccountScreen(): ReactElement {
         {blockingOrganizations.map(organization => (
           <LastAdminNotice key={organization.id} organization={organization} />
         ))}
-        {scheduledAt ? (
-          <ScheduledDeletion scheduledAt={scheduledAt} />
-        ) : (
+        {scheduledAt ? <ScheduledDeletion scheduledAt={scheduledAt} /> : null}
+        {!scheduledAt && !isBlocked && (
           <Notice
             tone="info"
             icon="calendar-clock-outline"

@@ -3,24 +3,34 @@ import { Text } from 'react-native';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ErrorBoundary } from './ErrorBoundary';
 
-test('a rendering error is reported, and Try again renders the app anew', () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  const error = new Error('Rendering failed.');
-  const onError = jest.fn();
-  let shouldThrow = true;
-  function Content() {
-    if (shouldThrow) {
-      throw error;
-    }
-    return <Text>Home</Text>;
+const RENDER_ERROR = new Error('Rendering failed.');
+
+let onError;
+let shouldThrow;
+
+function Content() {
+  if (shouldThrow) {
+    throw RENDER_ERROR;
   }
+  return <Text>Home</Text>;
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  onError = jest.fn();
+  shouldThrow = true;
   renderScreen(
     <ErrorBoundary onError={onError}>
       <Content />
     </ErrorBoundary>,
   );
-  expect(onError.mock.calls).toEqual([[error]]);
+});
 
+test('a rendering error is reported once', () => {
+  expect(onError.mock.calls).toEqual([[RENDER_ERROR]]);
+});
+
+test('Try again renders the children again', () => {
   shouldThrow = false;
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
