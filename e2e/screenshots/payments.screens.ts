@@ -2,9 +2,8 @@ import path from 'node:path';
 import { createGroupWithPayout, rejectLatestPayment, setUpiId, shareReceipt } from '../payments/steps';
 import { RECEIPT_1500 } from '../support/Phone';
 import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
-import { expect, test } from './support';
+import { expect, LONG_NAME, test } from './support';
 
-const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
 const LONG_GROUP_NAME = 'Savitribai Phule Mahila Bachat Gat Nasik';
 const MAX_AMOUNT_PAISE = 1_00_00_000_00;
 const FAILED_RECEIPT = path.join(path.dirname(RECEIPT_1500), 'cred-dark-failed.jpg');

@@ -1,7 +1,5 @@
 import { addMember, callApi, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
-import { expect, test } from './support';
-
-const LONG_NAME = 'Lakshminarayana Venkatasubramanian Reddy';
+import { expect, LONG_NAME, test } from './support';
 
 test('payment detail', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
@@ -55,7 +53,7 @@ test('warnings and reversal', async ({ openPhone, capture, t }) => {
   await phone.restart();
   await phone.tap(new RegExp(`${LONG_NAME}.*₹800`));
   await phone.tap(t('verification.reverse'));
-  await phone.tap(t('verification.reverseReason.bounced'));
+  await phone.tap(t('verification.reverseReason.amount'));
   await capture(phone, 'payment-reverse');
   await phone.tap(t('verification.reverseConfirm', { amount: '₹800' }));
   await expect(phone.getText(t('verification.reversedTitle'))).toBeInViewport();

@@ -15,10 +15,10 @@ test('a reversal is recorded in the timeline with its reason', async ({ openPhon
 
   await phone.tap(/Sunita Devi.*₹500/);
   await phone.tap('Reverse payment');
-  await phone.tap('Cheque bounced');
+  await phone.tap('Wrong amount');
   await phone.tap('Reverse ₹500');
 
-  await expect(phone.getText('Reversed by Asha Jadhav: Cheque bounced')).toBeVisible();
+  await expect(phone.getText('Reversed by Asha Jadhav: Wrong amount')).toBeVisible();
 });
 
 test('a shared receipt has its number and what the payment settled', async ({ openPhone }) => {

@@ -52,8 +52,8 @@ test('a comparison marks the fields that two payments share', async ({ openPhone
   await phone.tap('Verify, 1');
   await phone.tap('Compare');
 
-  await expect(phone.getText('Reference ID · same')).toBeVisible();
-  await expect(phone.getText('Amount · same')).toBeHidden();
+  await expect(phone.getText('Reference ID · same in both')).toBeVisible();
+  await expect(phone.getText('Amount · same in both')).toBeHidden();
 });
 
 function editAmount(group: Group, member: User, { id, paidAt }, amountPaise: number) {

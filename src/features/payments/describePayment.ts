@@ -18,7 +18,7 @@ export function getPaymentPill(t: TFunction, payment: ListedPayment): PillProps 
 }
 
 /** Names the other party, or if `ownerUserId` is no party, whose payment it is. Null is the organization. */
-export function getPaymentTitle(t: TFunction, payment: NamedParties, ownerUserId: string | null): string {
+export function getPaymentTitle(t: TFunction, payment: NamedParties, ownerUserId?: string | null): string {
   const { payerUserId, payeeUserId, payerDisplayName: payer, payeeDisplayName: payee } = payment;
   if (payerUserId === ownerUserId) {
     return payeeUserId ? t('payments.toMember', { name: payee }) : t('payments.toGroup');

@@ -10,6 +10,8 @@ declare namespace ReactNavigation {
           direction?: 'to_org' | 'to_member' | 'from_member';
           method?: 'upi' | 'bank_transfer' | 'cheque' | 'cash';
           amountPaise?: number;
+          /** A picked screenshot, which the form reads when it opens. */
+          image?: { uri: string; mimeType: string };
           /** Admins only: the due, owed by the group, to pay out. The member and the amount come from the due. */
           payoutDueId?: string;
           /** A submitted or rejected payment to edit and resubmit. */

@@ -8,7 +8,7 @@ import type { ListedPayment } from '../pendingPayments';
 
 interface PaymentRowProps {
   payment: ListedPayment;
-  /** The member whose payments are listed, and whom the row does not name. Defaults to the user. */
+  /** The member whose payments are listed, and whom the row does not name. Defaults to the user, unless an admin. */
   ownerUserId?: string;
   /** Replaces the amount while amounts are hidden. */
   amountMask?: string;
@@ -17,8 +17,8 @@ interface PaymentRowProps {
 export const PaymentRow = memo(function PaymentRowContent(props: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId } = useActiveMembership();
-  const { payment, ownerUserId = userId, amountMask } = props;
+  const { userId, isAdmin } = useActiveMembership();
+  const { payment, ownerUserId = isAdmin ? undefined : userId, amountMask } = props;
   const { formatDay, formatMoney } = useFormat();
   const isIncoming = payment.payeeUserId === ownerUserId;
   const isCredited = isIncoming && isCounted(payment);
@@ -36,7 +36,7 @@ export const PaymentRow = memo(function PaymentRowContent(props: PaymentRowProps
   );
 });
 
-function PaymentIcon({ payment, ownerUserId }: { payment: ListedPayment; ownerUserId: string }): ReactElement {
+function PaymentIcon({ payment, ownerUserId }: PaymentRowProps): ReactElement {
   if (payment.payeeUserId === ownerUserId) {
     return <IconTile name="arrow-bottom-left" tone="success" />;
   }

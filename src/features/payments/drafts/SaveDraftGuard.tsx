@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { Button, Dialog, useToast } from '../../../ui';
+import { Dialog, useToast } from '../../../ui';
 import type { FormSource } from '../upload/formSource';
 import type { PaymentFormValues } from '../upload/paymentForm';
 import type { Screenshot } from '../upload/useScreenshot';
@@ -63,12 +63,11 @@ export function SaveDraftGuard(props: SaveDraftGuardProps): ReactElement | null 
       cancelLabel={t('common.keepEditing')}
       onConfirm={saveAndLeave}
       onClose={() => setLeaveAction(null)}
-    >
-      <Button
-        variant="danger"
-        label={t(source.isDraft ? 'payments.draft.delete' : 'common.discard')}
-        onPress={discardAndLeave}
-      />
-    </Dialog>
+      secondaryAction={{
+        isDestructive: true,
+        label: t(source.isDraft ? 'payments.draft.delete' : 'common.discard'),
+        onPress: discardAndLeave,
+      }}
+    />
   );
 }

@@ -1,22 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../services';
 import { useActiveMembership } from '../../../session';
-import { Button, Card, Column, Detail, QrCode, Text, toAmountText, useToast } from '../../../ui';
+import { Button, Card, Column, Detail, QrCode, Text, toAmountText, useCopyText } from '../../../ui';
 import { createUpiUri } from './upi';
 
 /** Payment apps commonly refuse links to personal UPI ids, so the member copies the id or scans the code. */
 export function UpiInstructions({ upiId, amountPaise }: { upiId: string; amountPaise: number }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const { organization } = useActiveMembership();
-  const toast = useToast();
-
-  function copyText(text: string): void {
-    clipboard.copyText(text);
-    toast.showSuccess(t('common.copied'));
-  }
-
   return (
     <>
       <Card $gap="md">

@@ -1,15 +1,16 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Button, EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat } from '../../../ui';
+import { EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat } from '../../../ui';
 import { getOrganizationQuery } from '../../organizations';
 import { UnverifiedNotice } from '../components/UnverifiedNotice';
 import { useOpenDues } from '../openDues';
 import { UpiInstructions } from '../payNow/UpiInstructions';
+import { UploadButton } from '../payNow/UploadButton';
 
 export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): ReactElement {
   const { t } = useTranslation();
@@ -20,11 +21,10 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
   const query = useQuery({ ...getOrganizationQuery(orgId), refetchOnMount: 'always' });
   const dues = useOpenDues(userId, { payerUserId: userId, payeeUserId: null });
   const amountPaise = params?.amountPaise ?? (dues && sumBy(dues, due => due.openPaise));
-  const openUpload = (): void => navigation.dispatch(StackActions.replace('UploadPayment'));
   return (
     <Screen
       header={<Header title={t('payments.payNow.title')} />}
-      footer={<Button icon="image-plus-outline" label={t('payments.payNow.upload')} onPress={openUpload} />}
+      footer={query.data && <UploadButton hasUpiId={Boolean(query.data.upiId)} />}
     >
       <QueryView query={query}>
         {({ name, upiId, upiIdChangedAt }) => (

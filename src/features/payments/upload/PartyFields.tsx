@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { SegmentedControl } from '../../../ui';
+import { Field, SegmentedControl } from '../../../ui';
 import { MemberField } from '../../organizations';
 import { type PaymentControl, SELECTABLE_DIRECTIONS } from './paymentForm';
 
@@ -24,17 +24,19 @@ export function PartyFields({ control }: { control: PaymentControl }): ReactElem
           onChange={member.onChange}
         />
       )}
-      <SegmentedControl
-        label={t('payments.directionLabel')}
-        choices={SELECTABLE_DIRECTIONS.map(value => ({
-          value,
-          label: t(
-            value === 'from_member' && owner === 'other' ? 'payments.fromAMember' : `payments.direction.${value}`,
-          ),
-        }))}
-        value={direction.value}
-        onChange={direction.onChange}
-      />
+      <Field label={t('payments.directionLabel')}>
+        <SegmentedControl
+          label={t('payments.directionLabel')}
+          choices={SELECTABLE_DIRECTIONS.map(value => ({
+            value,
+            label: t(
+              value === 'from_member' && owner === 'other' ? 'payments.fromAMember' : `payments.direction.${value}`,
+            ),
+          }))}
+          value={direction.value}
+          onChange={direction.onChange}
+        />
+      </Field>
       {(direction.value === 'to_member' || direction.value === 'from_member') && (
         <MemberField
           label={t(`payments.counterparty.${owner}.${direction.value}`)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '../../../api';
-import { ChipGroup, useFormat } from '../../../ui';
+import { ChipGroup, Field, useFormat } from '../../../ui';
 import { getReferenceLabel } from '../describePayment';
 import type { Receipt } from '../receipt/parseReceipt';
 import { PaidOnField, RecognizedTextField } from './RecognizedFields';
@@ -30,12 +30,14 @@ export function TransferFields({ form, receipt }: TransferFieldsProps): ReactEle
 
   return (
     <>
-      <ChipGroup
-        label={t('payments.methodLabel')}
-        choices={METHODS.map(value => ({ value, label: t(`payments.method.${value}`) }))}
-        value={method.value}
-        onChange={changeMethod}
-      />
+      <Field label={t('payments.methodLabel')}>
+        <ChipGroup
+          label={t('payments.methodLabel')}
+          choices={METHODS.map(value => ({ value, label: t(`payments.method.${value}`) }))}
+          value={method.value}
+          onChange={changeMethod}
+        />
+      </Field>
       {method.value === 'cash' ? (
         <PaidOnField {...binding} />
       ) : (

@@ -40,3 +40,8 @@ test('a payout cannot exceed the open amount of its due', () => {
   const { error } = parseForm({ direction: 'from_org', dueId: 'due', amount: '500.01' }, 500_00);
   expect(error.issues).toMatchObject([{ path: ['amount'], message: 'payments.payoutTooLarge' }]);
 });
+
+test('a missing counterparty is reported together with a missing amount', () => {
+  const { error } = parseForm({ direction: 'to_member', amount: '' });
+  expect(error.issues).toMatchObject([{ path: ['amount'] }, { path: ['counterpartyUserId'] }]);
+});

@@ -35,7 +35,8 @@ export const createPaymentSchema = (t: TFunction, maxAmountPaise = Infinity) =>
       z.refine(
         ({ direction, memberUserId, counterpartyUserId }) =>
           !hasCounterparty(direction) || !['', memberUserId].includes(counterpartyUserId),
-        { path: ['counterpartyUserId'], message: t('payments.counterpartyRequired') },
+        // `when` reports it together with the errors of other fields.
+        { path: ['counterpartyUserId'], message: t('payments.counterpartyRequired'), when: () => true },
       ),
     );
 

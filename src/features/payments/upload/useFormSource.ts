@@ -50,7 +50,7 @@ export function useFormSource(params: Params): LoadedSource {
       return paymentQuery.data && createPaymentSource(paymentQuery.data, timeZone);
     }
     const values = createNewValues(params, dueQuery.data, userId, getToday());
-    return { paymentId: createUuid(), values, screenshot: NO_SCREENSHOT };
+    return { paymentId: createUuid(), values, screenshot: { ...NO_SCREENSHOT, image: params.image ?? null } };
   }
 
   const [source, setSource] = useState(resolveSource);

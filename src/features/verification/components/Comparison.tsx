@@ -12,7 +12,7 @@ interface ComparisonProps {
   duplicate: DuplicatePayment;
 }
 
-/** Two payments side by side, with the fields that they share marked. */
+/** Two payments side by side, with the fields that they share marked and shown once. */
 export function Comparison({ payment, duplicate }: ComparisonProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
@@ -45,7 +45,7 @@ export function Comparison({ payment, duplicate }: ComparisonProps): ReactElemen
                   {isSame ? t('verification.sameField', { label }) : label}
                 </Text>
                 <Row $align="flex-start" $gap="md">
-                  {values.map((value, index) => (
+                  {(isSame ? values.slice(0, 1) : values).map((value, index) => (
                     <Column key={index} $fill>
                       <Text variant="strong" color={isSame ? 'warning' : 'text'}>
                         {value ?? '–'}

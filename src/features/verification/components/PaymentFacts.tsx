@@ -1,24 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../services';
 import { useQueuedImage } from '../../../sync';
-import { Card, Column, Detail, IconButton, ImagePreview, Row, useFormat, useToast } from '../../../ui';
+import { Card, Column, Detail, IconButton, ImagePreview, Row, useCopyText, useFormat } from '../../../ui';
 import { formatReference, getReferenceLabel } from '../../payments';
 import type { PartialPayment } from '../findCachedPayment';
 import { useProofImage } from '../useProofImage';
 
 export function PaymentFacts({ payment }: { payment: PartialPayment }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const toast = useToast();
+  const copyText = useCopyText();
   const { formatDate, formatTime } = useFormat();
   const cachedImage = useProofImage(payment.image);
   const queuedImage = useQueuedImage(payment.outboxItem);
-
-  function copyReference(): void {
-    clipboard.copyText(payment.referenceId ?? '');
-    toast.showSuccess(t('common.copied'));
-  }
 
   return (
     <Card $gap="sm">
@@ -31,7 +24,7 @@ export function PaymentFacts({ payment }: { payment: PartialPayment }): ReactEle
             icon="content-copy"
             color="primary"
             label={t('verification.copyReference')}
-            onPress={copyReference}
+            onPress={() => copyText(payment.referenceId ?? '')}
           />
         }
       />

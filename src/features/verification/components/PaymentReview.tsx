@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentListItem } from '../../../api';
 import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { Button, ErrorNotice, Header, Notice, QueryView, Row, Screen, Text, useFormat } from '../../../ui';
 import { getPaymentQuery } from '../../payments';
 import { DecisionButtons } from './DecisionButtons';
@@ -30,7 +31,7 @@ export function PaymentReview({ row, position, isNewlyShown, onSkip }: PaymentRe
     refetch,
   } = useQuery(getPaymentQuery(useActiveMembership().orgId, row.id));
   const positionText = (
-    <Text variant="secondary" color="secondaryText">
+    <Text variant="secondary" color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {position}
     </Text>
   );

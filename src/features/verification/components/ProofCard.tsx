@@ -17,7 +17,7 @@ const MAX_SIDE_BY_SIDE_AMOUNT_LENGTH = 8;
 export function ProofCard({ payment }: { payment: PaymentListItem }): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { formatMoney, formatDateTime } = useFormat();
+  const { formatMoney, formatDate, formatDateTime, formatTime } = useFormat();
   const imageSource = useProofImage(payment.image);
   const member = useDirectory().get(payment.memberUserId);
   const name = getMemberName(payment);
@@ -45,7 +45,10 @@ export function ProofCard({ payment }: { payment: PaymentListItem }): ReactEleme
   );
   const otherFields = (
     <>
-      <Detail label={t('payments.paidOn')} value={formatDateTime(payment.paidAt)} />
+      <Detail
+        label={t('payments.paidOn')}
+        value={[formatDate(payment.paidAt), formatTime(payment.paidAt)].join(isStacked ? ', ' : '\n')}
+      />
       <Detail label={t('verification.method')} value={t(`payments.method.${payment.method}`)} />
       <Detail label={t('payments.paidBy')} value={payment.payerName} />
       <Detail label={t('payments.paidTo')} value={payment.payeeName} />

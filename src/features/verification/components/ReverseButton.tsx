@@ -5,7 +5,8 @@ import { Button, Notice, ReasonDialog, useFormat, useToast } from '../../../ui';
 import { useReversePayment } from '../api';
 import { getPaymentSubject } from '../describePayment';
 
-const REVERSE_REASONS = ['mistake', 'twice', 'bounced'] as const;
+const REVERSE_REASONS = ['amount', 'mistake', 'twice'] as const;
+const CHEQUE_REVERSE_REASONS = ['bounced', ...REVERSE_REASONS] as const;
 
 export function ReverseButton({ payment }: { payment: PaymentDetail }): ReactElement {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function ReverseButton({ payment }: { payment: PaymentDetail }): ReactEle
   const reversal = useReversePayment(payment);
   const [isOpen, setIsOpen] = useState(false);
   const subject = getPaymentSubject(t, useFormat(), payment);
+  const reasons = payment.method === 'cheque' ? CHEQUE_REVERSE_REASONS : REVERSE_REASONS;
 
   async function reverse(reason: string): Promise<void> {
     await reversal.mutateAsync(reason);
@@ -31,7 +33,7 @@ export function ReverseButton({ payment }: { payment: PaymentDetail }): ReactEle
           message={t('verification.reverseMessage')}
           confirmLabel={t('verification.reverseConfirm', subject)}
           cancelLabel={t('verification.keepPayment')}
-          suggestions={REVERSE_REASONS.map(key => t(`verification.reverseReason.${key}`))}
+          suggestions={reasons.map(key => t(`verification.reverseReason.${key}`))}
           onConfirm={reverse}
           onClose={() => setIsOpen(false)}
         />

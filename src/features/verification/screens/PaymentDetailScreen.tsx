@@ -46,6 +46,18 @@ export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): Re
     if (detail?.status === 'rejected' && detail.canEdit) {
       return <Button label={label} onPress={openEditor} />;
     }
+    // A payout is recorded again from its due, which the reversal reopened.
+    if (isAdmin && detail?.reversedAt && detail.direction !== 'from_org') {
+      const { direction, memberUserId, counterpartyUserId, method } = detail;
+      const params = { direction, memberUserId, counterpartyUserId: counterpartyUserId ?? undefined, method };
+      return (
+        <Button
+          variant="tonal"
+          label={t('verification.recordCorrect')}
+          onPress={() => navigation.navigate('UploadPayment', params)}
+        />
+      );
+    }
     return isAdmin && detail?.status === 'submitted' && <DecisionButtons payment={detail} />;
   }
 

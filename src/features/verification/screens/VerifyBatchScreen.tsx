@@ -124,9 +124,11 @@ export function VerifyBatchScreen(): ReactElement {
           onConfirm={() => verifyBatch(batch)}
           onClose={() => setBatch(null)}
         >
-          <Text variant="secondary" numberOfLines={6}>
-            {[...new Set(batch.map(getMemberName))].join(', ')}
-          </Text>
+          <Notice
+            tone="primary"
+            icon="account-multiple-outline"
+            message={[...new Set(batch.map(getMemberName))].join(', ')}
+          />
         </Dialog>
       )}
     </Screen>

@@ -1,0 +1,30 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice, useImagePicker } from '../../../ui';
+
+/** Opens the payment form with a picked screenshot, or empty if there is no UPI id, since the member may pay cash. */
+export function UploadButton({ hasUpiId }: { hasUpiId: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { pickImage, notice } = useImagePicker();
+
+  async function pickScreenshot(): Promise<void> {
+    const image = await pickImage();
+    if (image) {
+      navigation.dispatch(StackActions.replace('UploadPayment', { image }));
+    }
+  }
+
+  return hasUpiId ? (
+    <>
+      <ErrorNotice {...notice} />
+      <Button icon="image-plus-outline" label={t('payments.payNow.upload')} onPress={pickScreenshot} />
+    </>
+  ) : (
+    <Button
+      label={t('payments.payNow.paid')}
+      onPress={() => navigation.dispatch(StackActions.replace('UploadPayment'))}
+    />
+  );
+}
