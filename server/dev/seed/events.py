@@ -4,8 +4,8 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 from uuid import uuid4
 
+from dev.seed.clock import MONTH_COUNT, TIME_ZONE, travel_to
 from dev.seed.groups import SampleGroup
-from dev.seed.ledger import MONTH_COUNT, TIME_ZONE, travel_to
 from mandali.core.clock import get_day_start, get_month_start, get_now, get_today
 from mandali.events.attendance import mark_attendance, set_joined
 from mandali.events.decisions import approve_event, cancel_event, reject_event

@@ -13,8 +13,9 @@ from mandali.core.database import open_transaction
 from mandali.core.resources import Resources
 from mandali.members.service import approve_member
 from mandali.organizations.access import Actor, authorize_member
+from mandali.organizations.joining import join_organization
 from mandali.organizations.schemas import OrganizationCreate
-from mandali.organizations.service import create_organization, join_organization
+from mandali.organizations.service import create_organization
 
 # The first name of a group is its admin.
 JYOTI_NAMES = [

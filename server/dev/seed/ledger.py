@@ -1,37 +1,21 @@
 """Six months of dues and payments, made through the services with the clock set back."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import date, datetime, timedelta
-from itertools import count
-from uuid import uuid4
-from zoneinfo import ZoneInfo
+from datetime import timedelta
 
-import time_machine
-
+from dev.seed.clock import MONTH_COUNT, TIME_ZONE, travel_to
 from dev.seed.groups import SampleGroup
-from dev.seed.receipts import draw_receipt
+from dev.seed.payments import add_due, reject_proof, submit_proof, verify_proof
 from mandali.core.clock import get_day_start, get_month_start, get_now, get_today
-from mandali.ledger.due_schemas import DueCreate, DueSummary, DueWaiver
-from mandali.ledger.dues import create_due
+from mandali.ledger.due_schemas import DueWaiver
 from mandali.ledger.editing import update_payment
-from mandali.ledger.models import Direction, DueCategory, PaymentMethod
+from mandali.ledger.models import DueCategory
 from mandali.ledger.payment_schemas import (
-    PaymentCreate,
-    PaymentRejection,
     PaymentReversal,
-    PaymentSummary,
     PaymentUpdate,
-    PaymentVerification,
 )
 from mandali.ledger.reversal import reverse_payment
-from mandali.ledger.submission import submit_payment
-from mandali.ledger.verification import reject_payment, verify_payment
 from mandali.ledger.waivers import waive_due
-from mandali.media.service import store_image
 
-TIME_ZONE = "Asia/Kolkata"
-MONTH_COUNT = 6
 JYOTI_SAVINGS_PAISE = 1500_00
 # For how many months, the current one included, each of these members has not had her savings verified.
 JYOTI_UNPAID_MONTH_COUNTS = {
@@ -42,76 +26,6 @@ JYOTI_UNPAID_MONTH_COUNTS = {
     "Nanda Gaikwad": 1,
     "Pooja Wagh": 2,
 }
-
-_reference_numbers = count(634_711_209_984, 7_919_013)
-
-
-@contextmanager
-def travel_to(instant: datetime) -> Iterator[None]:
-    with time_machine.travel(instant.timestamp()):
-        yield
-
-
-async def add_due(
-    group: SampleGroup,
-    debtor: str,
-    amount_paise: int,
-    category: DueCategory,
-    due_date: date | None = None,
-    note: str | None = None,
-    creditor: str | None = None,
-) -> DueSummary:
-    request = DueCreate(
-        id=uuid4(),
-        debtor_user_id=group.user_ids[debtor],
-        creditor_user_id=group.user_ids[creditor] if creditor else None,
-        amount_paise=amount_paise,
-        category=category,
-        due_date=due_date,
-        note=note,
-    )
-    async with group.act_as(group.admin_name) as (session, admin):
-        return await create_due(session, admin, request)
-
-
-async def submit_proof(
-    group: SampleGroup,
-    payer: str,
-    amount_paise: int,
-    *,
-    payee: str | None = None,
-    is_cash: bool = False,
-    reference_id: str | None = None,
-) -> PaymentSummary:
-    request = PaymentCreate(
-        id=uuid4(),
-        direction=Direction.TO_MEMBER if payee else Direction.TO_ORG,
-        counterparty_user_id=group.user_ids[payee] if payee else None,
-        amount_paise=amount_paise,
-        method=PaymentMethod.CASH if is_cash else PaymentMethod.UPI,
-        paid_at=get_now() - timedelta(minutes=2),
-    )
-    async with group.act_as(payer) as (session, actor):
-        if not is_cash:
-            request.reference_id = reference_id or str(next(_reference_numbers))
-            request.payer_name, request.payee_name = payer, payee or group.name
-            local_time = request.paid_at.astimezone(ZoneInfo(TIME_ZONE))
-            image = draw_receipt(amount_paise, payer, request.payee_name, local_time, request.reference_id)
-            request.image_key = await store_image(group.resources, actor.user_id, actor.org_id, image)
-        return await submit_payment(session, actor, request)
-
-
-async def verify_proof(group: SampleGroup, payment: PaymentSummary) -> PaymentSummary:
-    with travel_to(get_now() + timedelta(minutes=20)):
-        async with group.act_as(group.admin_name) as (session, admin):
-            return await verify_payment(session, admin, payment.id, PaymentVerification(version=payment.version))
-
-
-async def reject_proof(group: SampleGroup, payment: PaymentSummary) -> PaymentSummary:
-    with travel_to(get_now() + timedelta(hours=3)):
-        async with group.act_as(group.admin_name) as (session, admin):
-            rejection = PaymentRejection(version=payment.version, reason="Screenshot is cut off")
-            return await reject_payment(session, admin, payment.id, rejection)
 
 
 async def seed_monthly_savings(group: SampleGroup, amount_paise: int, unpaid_month_counts: dict[str, int]) -> None:

@@ -2,9 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import exists, select
 
+from dev.seed.clock import travel_to
 from dev.seed.events import seed_jyoti_events, seed_sahyadri_events
 from dev.seed.groups import APPLICANT_NAMES, JYOTI_NAMES, SAHYADRI_NAMES, apply_to_group, create_group, create_users
-from dev.seed.ledger import seed_jyoti_ledger, seed_monthly_savings, travel_to
+from dev.seed.ledger import seed_jyoti_ledger, seed_monthly_savings
 from dev.seed.members import seed_members
 from dev.seed.support import seed_support
 from mandali.accounts.models import User

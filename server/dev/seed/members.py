@@ -3,8 +3,8 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from dev.seed.clock import travel_to
 from dev.seed.groups import SampleGroup, apply_to_group
-from dev.seed.ledger import travel_to
 from mandali.core.clock import get_now
 from mandali.members.linking import add_member
 from mandali.members.schemas import MemberCreate

@@ -3,8 +3,8 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+from dev.seed.clock import travel_to
 from dev.seed.groups import SampleGroup
-from dev.seed.ledger import travel_to
 from dev.seed.receipts import draw_receipt
 from mandali.core.clock import get_now
 from mandali.core.database import open_transaction

@@ -18,7 +18,7 @@ NOT_ADMIN = (403, "admin_required")
 
 
 @pytest.fixture(scope="module")
-async def strangers(group, other_group):
+async def other_users(group, other_group):
     """The inactive callers have the admin role, so only their status stops them."""
     logged_out_admin = await group.create_member(role="admin")
     await logged_out_admin.post("/auth/logout")
@@ -42,9 +42,9 @@ def get_expected_refusals(sample):
 
 
 @parametrize_samples(Access.USER, Access.MEMBER, Access.ADMIN)
-async def test_only_a_caller_with_access_succeeds(group, strangers, sample):
+async def test_only_a_caller_with_access_succeeds(group, other_users, sample):
     call, rightful_caller = await prepare_call(sample, group)
-    callers, expected_refusals = strangers | {"member": group.member}, get_expected_refusals(sample)
+    callers, expected_refusals = other_users | {"member": group.member}, get_expected_refusals(sample)
     if sample.operation_id == "update_payment" and sample.access is Access.ADMIN:
         expected_refusals["member"] = (403, "payment_not_editable")
 

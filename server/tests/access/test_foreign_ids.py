@@ -100,7 +100,7 @@ async def test_lists_hide_the_records_of_another_member(group, other_member_reco
     assert await find_exposed_kinds(other_member_records, text) == set()
 
 
-async def test_lists_of_an_admin_of_two_organizations_do_not_mix(group, other_group, other_organization_records):
+async def test_lists_of_an_admin_of_two_organizations_are_separate(group, other_group, other_organization_records):
     admin = await group.create_member(role="admin")
     await group.factory.add_membership(other_group.admin, admin, role="admin")
 

@@ -24,7 +24,7 @@ async def test_signed_url_needs_no_token(client, image, name):
     assert (await client.get(image[name])).headers["Content-Type"] == "image/jpeg"
 
 
-async def test_signature_opens_no_other_image(client, other_group, image):
+async def test_signature_is_invalid_for_another_image(client, other_group, image):
     other_key = await (await create_records(other_group, [])).get_value("proof")
 
     assert read_error(await client.get(image["url"].replace(image["key"], other_key))) == REFUSAL

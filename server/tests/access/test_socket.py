@@ -36,20 +36,20 @@ async def test_anonymous_socket_is_closed(server_address, group):
             pass
 
 
-async def test_admin_is_told_of_every_record(server_address, group):
+async def test_admin_is_notified_of_every_record(server_address, group):
     assert await find_announced_kinds(server_address, group, group.admin) == {*PRIVATE_KINDS, "event"}
 
 
-async def test_member_is_told_of_no_record_of_another_member(server_address, group):
+async def test_member_is_notified_of_no_record_of_another_member(server_address, group):
     assert await find_announced_kinds(server_address, group, group.member) == {"event"}
 
 
-async def test_admin_of_another_organization_is_told_nothing(server_address, group, other_group):
+async def test_admin_of_another_organization_is_not_notified(server_address, group, other_group):
     assert await find_announced_kinds(server_address, group, other_group.admin) == set()
 
 
 @pytest.mark.parametrize("status", INACTIVE_STATUSES)
-async def test_inactive_admin_is_told_nothing(server_address, group, status):
+async def test_inactive_admin_is_not_notified(server_address, group, status):
     listener = await group.create_member(role="admin", status=status)
 
     assert await find_announced_kinds(server_address, group, listener) == set()

@@ -20,7 +20,7 @@ async def send_four_codes(login, phone):
     return code
 
 
-async def guess_wrong_code(login, phone, guess_count):
+async def post_wrong_code(login, phone, guess_count):
     wrong_code = get_wrong_code(await login.receive_code(phone))
     return [await login.post_code(phone, wrong_code) for _ in range(guess_count)][-1]
 
@@ -51,16 +51,16 @@ async def test_correct_code_clears_the_resend_count(login, user):
 
 
 async def test_resend_keeps_the_failure_count(login, user):
-    await guess_wrong_code(login, user.phone, 3)
+    await post_wrong_code(login, user.phone, 3)
 
     with advance_clock(minutes=2):
-        response = await guess_wrong_code(login, user.phone, 1)
+        response = await post_wrong_code(login, user.phone, 1)
 
     assert response.json()["details"] == {"attemptsLeft": 1}
 
 
 async def test_lockout_counts_down(login, user):
-    fifth_guess = await guess_wrong_code(login, user.phone, 5)
+    fifth_guess = await post_wrong_code(login, user.phone, 5)
 
     with advance_clock(minutes=4):
         response = await login.post_code_request(user.phone)
@@ -71,7 +71,7 @@ async def test_lockout_counts_down(login, user):
 
 
 async def test_lockout_ends_after_ten_minutes(login, user):
-    await guess_wrong_code(login, user.phone, 5)
+    await post_wrong_code(login, user.phone, 5)
 
     with advance_clock(minutes=10, seconds=1):
         assert (await login.authenticate(user.phone)).user_id == user.user_id
@@ -98,7 +98,7 @@ async def test_fifty_members_on_one_address_register_together(login):
     assert len({member.user_id for member in members}) == 50
 
 
-async def test_password_guesses_across_phones_are_limited_per_address(login, user):
+async def test_password_attempts_across_phones_are_limited_per_address(login, user):
     guesses = await asyncio.gather(*(login.post_code_request(generate_phone()) for _ in range(200)))
 
     assert {read_error(response) for response in guesses} == {(422, "credentials_wrong")}

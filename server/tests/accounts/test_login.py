@@ -29,7 +29,7 @@ async def test_long_hindi_password_is_compared_in_full(login, factory):
     assert read_error(response) == (422, "credentials_wrong")
 
 
-async def test_eleventh_password_guess_is_rate_limited(login, user):
+async def test_eleventh_password_attempt_is_rate_limited(login, user):
     for _ in range(10):
         await login.post_code_request(user.phone, password="wrong password")
 
@@ -56,7 +56,7 @@ async def test_registration_code_does_not_log_in(login, user):
     assert read_error(await login.post_code(user.phone, code, "login")) == (422, "code_wrong")
 
 
-async def test_concurrent_guesses_lock_the_phone_at_the_fifth(login, user):
+async def test_concurrent_attempts_lock_the_phone_at_the_fifth(login, user):
     wrong_code = get_wrong_code(await login.receive_code(user.phone))
 
     responses = await asyncio.gather(*(login.post_code(user.phone, wrong_code) for _ in range(10)))

@@ -33,7 +33,7 @@ async def test_reset_ends_every_session(user, reset_client):
     assert read_error(await user.get("/me")) == (401, "session_expired")
 
 
-async def test_reset_lifts_the_guess_limit(login, user, reset_client):
+async def test_reset_clears_the_attempt_limit(login, user, reset_client):
     for _ in range(11):
         await login.post_code_request(user.phone, password="wrong password")
 
@@ -107,7 +107,7 @@ async def test_change_needs_the_current_password(user):
     assert read_error(await post_password(user, currentPassword="wrong password")) == (422, "password_wrong")
 
 
-async def test_eleventh_guess_of_the_current_password_is_rate_limited(user):
+async def test_eleventh_attempt_of_the_current_password_is_rate_limited(user):
     for _ in range(10):
         await post_password(user, currentPassword="wrong password")
 

@@ -60,7 +60,7 @@ async def test_edit_from_a_fast_clock_does_not_block_later_edits(user):
     assert read_body(await patch_profile(user, name="Second Name"))["name"] == "Second Name"
 
 
-async def test_admin_is_told_of_a_new_name(server_address, admin, member):
+async def test_admin_is_notified_of_a_new_name(server_address, admin, member):
     async with open_socket(server_address, admin) as socket:
         await patch_profile(member, name="Sunita Kale")
 

@@ -34,7 +34,7 @@ async def test_blocked_write_gets_503_and_its_retry_is_stored_once(resources, me
     assert await list_ids(member, "payments") == [payment["id"]]
 
 
-async def test_export_to_a_slow_client_outlasts_the_timeout(monkeypatch, admin, member, short_timeout):
+async def test_export_to_a_slow_client_may_exceed_the_timeout(monkeypatch, admin, member, short_timeout):
     monkeypatch.setattr("mandali.ledger.export.CHUNK_ROW_COUNT", 1)
     for _ in range(3):
         await create_verified_payment(admin, member)

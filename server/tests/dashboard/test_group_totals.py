@@ -5,7 +5,7 @@ from tests.helpers.ledger import create_due, create_verified_payment
 NOW = "2026-04-20T12:00:00+05:30"
 
 
-async def test_member_gets_no_admin_figures(member):
+async def test_member_gets_no_admin_totals(member):
     assert (await member.read("dashboard"))["admin"] is None
 
 

@@ -45,7 +45,7 @@ async def list_tables_containing(resources, text):
         ]
 
 
-async def test_account_survives_the_grace_period(resources, member):
+async def test_account_is_kept_during_the_grace_period(resources, member):
     await member.post("/me/deletion")
 
     await run_job_after(resources, days=13)
@@ -53,7 +53,7 @@ async def test_account_survives_the_grace_period(resources, member):
     assert (await member.read("/me"))["name"] == "Sunita Devi"
 
 
-async def test_cancelled_request_is_not_carried_out(resources, member):
+async def test_cancelled_request_is_not_executed(resources, member):
     await member.post("/me/deletion")
     await member.request("DELETE", "/me/deletion")
 
@@ -160,7 +160,7 @@ async def test_application_is_removed(resources, factory, admin):
     assert read_error(await admin.post(f"members/{applicant.user_id}/approve")) == (404, "not_found")
 
 
-async def test_deletion_of_a_new_last_admin_waits_for_a_successor(resources, factory, admin):
+async def test_deletion_of_a_new_last_admin_waits_for_another_admin(resources, factory, admin):
     await admin.post("/me/deletion")
     await factory.create_member(admin)
 

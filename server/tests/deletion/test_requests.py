@@ -32,7 +32,7 @@ async def test_cancellation_clears_the_date(member):
 
 
 @pytest.mark.usefixtures("member")
-async def test_last_admin_is_refused_and_told_the_organization(admin):
+async def test_last_admin_is_refused_with_the_organization_name(admin):
     response = await admin.post("/me/deletion")
 
     assert read_error(response) == (409, "deletion_last_admin")

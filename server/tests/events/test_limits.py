@@ -62,7 +62,7 @@ async def test_cancelled_event_does_not_count(admin, month_events):
 
 
 @pytest.mark.parametrize(("remaining_days", "expected_status"), [(1, 201), (-1, 409)], ids=["current", "expired"])
-async def test_pro_plan_lifts_the_limit_until_it_expires(
+async def test_pro_plan_removes_the_limit_until_it_expires(
     resources, admin, month_events, remaining_days, expected_status
 ):
     values = {"plan": "pro", "plan_expires_at": get_now() + timedelta(days=remaining_days)}

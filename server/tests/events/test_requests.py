@@ -17,7 +17,7 @@ from tests.helpers.events import (
 from tests.helpers.responses import read_body, read_error
 
 
-async def test_request_waits_in_the_list_of_the_admin(admin, member):
+async def test_request_is_listed_for_the_admin(admin, member):
     event = await create_event(member)
 
     [row] = (await admin.read("events", view="requests"))["items"]

@@ -19,7 +19,7 @@ async def test_log_names_the_actor_the_member_and_the_amount(admin, member):
     ]
 
 
-async def test_resource_filter_narrows_the_log(admin, member):
+async def test_log_is_filtered_by_resource(admin, member):
     await add_savings(admin, member, 100_00)
 
     assert [item["action"] for item in (await admin.read("activity", resource="due"))["items"]] == ["due.created"]

@@ -19,7 +19,7 @@ async def test_fine_is_settled_before_savings_of_the_same_date(admin, member):
     assert await get_open_amounts(member, fine, savings) == [0, 1000_00]
 
 
-async def test_targets_narrow_the_dues(admin, member):
+async def test_targets_filter_the_dues(admin, member):
     fine = await create_due(admin, member, 50_00, category="fine")
     savings = await create_due(admin, member, 1000_00)
 

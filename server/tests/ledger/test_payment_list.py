@@ -16,6 +16,15 @@ async def test_search_matches_name_note_reference_and_amount(admin, member, othe
     assert await list_ids(admin, "payments", search=search) == [expected["id"]]
 
 
+@pytest.mark.parametrize("field", ["note", "referenceId"])
+@pytest.mark.parametrize("search", ["%", "_", "\\"])
+async def test_search_treats_a_like_metacharacter_as_text(admin, member, field, search):
+    await submit_payment(member, **{field: "AB"})
+    expected = await submit_payment(member, **{field: f"A{search}B"})
+
+    assert await list_ids(admin, "payments", search=search) == [expected["id"]]
+
+
 async def test_member_filter_matches_either_side(admin, member, other_member):
     await submit_payment(member)
     expected = await submit_payment(member, direction="to_member", counterpartyUserId=other_member.user_id)
@@ -38,7 +47,7 @@ async def test_row_has_a_thumbnail_that_loads(client, member):
     assert (await client.get(item["image"]["thumbnailUrl"])).status_code == 200
 
 
-async def test_admin_rows_carry_review_flags(admin, member):
+async def test_admin_rows_have_review_flags(admin, member):
     await create_verified_payment(admin, member, referenceId="700918245531")
     await submit_payment(member, 500_00, referenceId="700918245531", ocrRaw={"amountPaise": 50_00, "outcome": "failed"})
 

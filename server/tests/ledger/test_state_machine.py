@@ -176,7 +176,7 @@ class LedgerMachine(RuleBasedStateMachine):
         assert self.run(api.find_violations(self.factory.resources, self.admin.org_id)) == []
 
 
-async def test_ledger_agrees_with_the_reference(factory):
+async def test_ledger_matches_the_reference(factory):
     loop = asyncio.get_running_loop()
 
     await asyncio.to_thread(run_state_machine_as_test, seed(5)(lambda: LedgerMachine(factory, loop)), settings=SETTINGS)

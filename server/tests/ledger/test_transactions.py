@@ -22,7 +22,7 @@ async def read_csv(admin, **params):
     return list(csv.DictReader(response.content.decode("utf-8-sig").splitlines(keepends=True)))
 
 
-async def test_history_is_told_from_the_side_of_the_viewer(admin, member, other_member):
+async def test_transaction_type_is_relative_to_the_viewer(admin, member, other_member):
     await create_verified_payment(admin, member, 100_00)
     await create_verified_payment(admin, member, 200_00, direction="to_member", counterpartyUserId=other_member.user_id)
     await submit_payment(member, 300_00)
@@ -32,7 +32,7 @@ async def test_history_is_told_from_the_side_of_the_viewer(admin, member, other_
     assert await list_amounts(admin) == [("between_members", 200_00, False), ("received", 100_00, False)]
 
 
-async def test_type_and_search_narrow_the_history(admin, member, other_member):
+async def test_type_and_search_filter_the_history(admin, member, other_member):
     await create_verified_payment(admin, member, 100_00)
     await create_verified_payment(admin, member, 200_00, direction="to_member", counterpartyUserId=other_member.user_id)
 

@@ -33,7 +33,7 @@ def count_files(resources, key):
     return len(list(resources.settings.media_directory.glob(f"*/{UUID(key).hex}-*")))
 
 
-async def test_unreferenced_upload_loses_its_row_and_files(resources, member):
+async def test_unreferenced_upload_is_deleted_with_its_files(resources, member):
     key = await create_upload(resources, member)
 
     await delete_unreferenced_uploads(resources)

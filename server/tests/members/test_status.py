@@ -49,7 +49,7 @@ async def test_deactivation_ends_access_at_once(admin, member):
     assert read_error(await member.get("dashboard")) == (403, "membership_inactive")
 
 
-async def test_deactivated_member_is_told_live(server_address, admin, member):
+async def test_deactivated_member_is_notified(server_address, admin, member):
     async with open_socket(server_address, member) as socket:
         await post_action(admin, member, "deactivate")
 
@@ -58,7 +58,7 @@ async def test_deactivated_member_is_told_live(server_address, admin, member):
     assert (message["resource"], message["id"]) == ("membership", member.user_id)
 
 
-async def test_member_is_not_told_of_a_rejection(server_address, admin, applicant, member):
+async def test_member_is_not_notified_of_a_rejection(server_address, admin, applicant, member):
     async with open_socket(server_address, member) as socket:
         await post_action(admin, applicant, "reject", reason="Unknown to us")
         placeholder = await add_placeholder(admin)

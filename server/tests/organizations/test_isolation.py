@@ -17,7 +17,7 @@ async def other_admin(factory):
     return await factory.create_admin("Vikram Deshmukh")
 
 
-async def test_outsider_is_refused(admin, other_admin):
+async def test_non_member_is_refused(admin, other_admin):
     assert read_error(await other_admin.switch_to(admin.org_id).get("payments")) == (403, "membership_inactive")
 
 

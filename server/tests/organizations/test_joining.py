@@ -49,7 +49,7 @@ async def test_existing_member_cannot_apply(factory, admin, join_code, status, c
     assert read_error(await post_code(member, join_code)) == (409, code)
 
 
-async def test_eleventh_guess_is_refused_even_when_correct(factory, join_code):
+async def test_eleventh_attempt_is_refused_even_when_correct(factory, join_code):
     user = await factory.create_user()
     for _ in range(10):
         assert read_error(await post_code(user, "00000000")) == (422, "join_code_unknown")

@@ -7,7 +7,7 @@ from tests.helpers.ledger import submit_payment
 from tests.helpers.live import open_socket, receive_message
 
 
-async def test_admin_is_told_of_a_payment_submitted_to_another_instance(server_address, admin, member):
+async def test_admin_is_notified_of_a_payment_submitted_to_another_instance(server_address, admin, member):
     async with open_socket(server_address, admin) as socket:
         payment = await submit_payment(member)
 
@@ -16,7 +16,7 @@ async def test_admin_is_told_of_a_payment_submitted_to_another_instance(server_a
     assert message == {"type": "change", "orgId": admin.org_id, "resource": "payment", "id": payment["id"]}
 
 
-async def test_member_is_not_told_of_the_payment_of_another(server_address, member, other_member):
+async def test_member_is_not_notified_of_the_payment_of_another(server_address, member, other_member):
     async with open_socket(server_address, member) as socket:
         await submit_payment(other_member)
         own_payment = await submit_payment(member)

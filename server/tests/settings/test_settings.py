@@ -87,7 +87,7 @@ async def test_regenerated_join_code_replaces_the_old_one(factory, admin):
     assert (await user.post("/memberships", {"joinCode": new_code})).status_code == 201
 
 
-async def test_member_is_told_of_a_change_live(server_address, admin, member):
+async def test_member_is_notified_of_a_change(server_address, admin, member):
     async with open_socket(server_address, member) as socket:
         await admin.patch("settings", {"name": "Jyoti"})
 

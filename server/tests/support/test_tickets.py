@@ -40,7 +40,7 @@ async def test_ticket_for_admins_needs_an_organization(member):
     assert read_error(await member.post("/me/tickets", build_ticket(member, orgId=None))) == (422, "invalid_input")
 
 
-async def test_outsider_cannot_write_to_an_organization(factory, admin):
+async def test_non_member_cannot_write_to_an_organization(factory, admin):
     outsider = await factory.create_user()
 
     assert read_error(await outsider.post("/me/tickets", build_ticket(admin))) == (404, "not_found")
@@ -165,7 +165,7 @@ async def test_row_level_security_hides_operator_tickets_and_their_replies(resou
         assert [await session.scalar(select(model.id)) for model in (Ticket, Reply)] == [None, None]
 
 
-async def test_admin_is_told_only_of_tickets_for_admins(server_address, admin, member):
+async def test_admin_is_notified_only_of_tickets_for_admins(server_address, admin, member):
     async with open_socket(server_address, admin) as socket:
         await create_ticket(member, "operator")
         ticket = await create_ticket(member)
@@ -175,7 +175,7 @@ async def test_admin_is_told_only_of_tickets_for_admins(server_address, admin, m
     assert message == {"type": "change", "orgId": admin.org_id, "resource": "ticket", "id": ticket["id"]}
 
 
-async def test_pending_requester_is_told_of_a_reply(server_address, factory, admin):
+async def test_pending_requester_is_notified_of_a_reply(server_address, factory, admin):
     applicant = await factory.create_member(admin, status="pending")
     ticket = await create_ticket(applicant)
 

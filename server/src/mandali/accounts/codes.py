@@ -59,7 +59,7 @@ async def issue_code(session: AsyncSession, settings: Settings, phone: str, purp
 
 
 async def consume_code(session: AsyncSession, settings: Settings, phone: str, purpose: CodePurpose, code: str) -> None:
-    """The row lock serializes concurrent guesses, so none escapes the count."""
+    """The row lock serializes concurrent attempts, so each increments `failure_count`."""
     state = await session.get(VerificationCode, phone, with_for_update=True)
     if state:
         _check_not_locked(state)

@@ -22,9 +22,9 @@ from mandali.core.resources import Resources
 from mandali.core.settings import Settings
 from mandali.core.signing import sign_values
 
-ACCOUNT_GUESS_LIMIT = RateLimitItemPerMinute(10, 15)
+ACCOUNT_ATTEMPT_LIMIT = RateLimitItemPerMinute(10, 15)
 # Four attempts each for 50 members on one Wi-Fi.
-ADDRESS_GUESS_LIMIT = RateLimitItemPerMinute(200, 15)
+ADDRESS_ATTEMPT_LIMIT = RateLimitItemPerMinute(200, 15)
 RESET_TOKEN_LIFETIME = timedelta(minutes=15)
 RESET_AUDIENCE = "password_reset"
 
@@ -32,7 +32,7 @@ RESET_AUDIENCE = "password_reset"
 async def check_login_password(resources: Resources, phone: str, password: str, client_address: str) -> None:
     async with open_transaction(resources) as session:
         password_hash = await session.scalar(select(User.password_hash).where(User.phone == phone))
-    if not await _verify_guess(resources, phone, password, password_hash, client_address):
+    if not await _verify_attempt(resources, phone, password, password_hash, client_address):
         raise InvalidInputError("credentials_wrong", "phone and password do not match an account.")
 
 
@@ -66,7 +66,7 @@ async def _reset_password(resources: Resources, token: str, new_password: str) -
     if claims["fingerprint"] != _sign_password_hash(settings, user):
         raise refusal
     await _replace_password(resources, user, new_password, refusal)
-    await clear_rate_limit(resources, ACCOUNT_GUESS_LIMIT, "password", str(user.phone))
+    await clear_rate_limit(resources, ACCOUNT_ATTEMPT_LIMIT, "password", str(user.phone))
 
 
 async def _change_password(
@@ -76,7 +76,7 @@ async def _change_password(
         caller = await authenticate_token(session, resources.settings, token)
         user = await session.get_one(User, caller.user_id)
     refusal = InvalidInputError("password_wrong", "currentPassword does not match.")
-    if not await _verify_guess(resources, str(user.phone), current_password, user.password_hash, client_address):
+    if not await _verify_attempt(resources, str(user.phone), current_password, user.password_hash, client_address):
         raise refusal
     await _replace_password(resources, user, new_password, refusal, caller.session_id)
 
@@ -94,14 +94,14 @@ async def _replace_password(
         await end_user_sessions(session, user.id, kept_session_id)
 
 
-async def _verify_guess(
+async def _verify_attempt(
     resources: Resources, phone: str, password: str, password_hash: str | None, client_address: str
 ) -> bool:
-    await enforce_rate_limit(resources, ADDRESS_GUESS_LIMIT, "password-address", client_address)
-    await enforce_rate_limit(resources, ACCOUNT_GUESS_LIMIT, "password", phone)
+    await enforce_rate_limit(resources, ADDRESS_ATTEMPT_LIMIT, "password-address", client_address)
+    await enforce_rate_limit(resources, ACCOUNT_ATTEMPT_LIMIT, "password", phone)
     is_correct = await verify_password(resources.settings, password, password_hash)
     if is_correct:
-        await clear_rate_limit(resources, ACCOUNT_GUESS_LIMIT, "password", phone)
+        await clear_rate_limit(resources, ACCOUNT_ATTEMPT_LIMIT, "password", phone)
     return is_correct
 
 

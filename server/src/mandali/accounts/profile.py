@@ -41,5 +41,5 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
 
 def to_profile(settings: Settings, user: User) -> Profile:
     profile = Profile.model_validate(user)
-    profile.photo = sign_image(settings, user.photo_key) if user.photo_key else None
+    profile.photo = sign_image(settings, user.photo_key)
     return profile

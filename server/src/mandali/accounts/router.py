@@ -13,8 +13,8 @@ from mandali.accounts.schemas import (
     SignedInUser,
 )
 from mandali.core.dependencies import AppResources, AppSettings, ClientAddress, Session
+from mandali.organizations.changes import publish_membership_change
 from mandali.organizations.models import Membership
-from mandali.organizations.service import publish_membership_change
 
 router = APIRouter(tags=["accounts"])
 

@@ -2,18 +2,17 @@
 
 import base64
 from collections.abc import Mapping
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Any, Generic
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Integer, Label, Result, Select, literal_column, tuple_
+from sqlalchemy import Label, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import SQLColumnExpression
 
 from mandali.core.errors import InvalidInputError
+from mandali.core.queries import Item, to_constant
 from mandali.core.schemas import ApiModel
-
-Item = TypeVar("Item", bound=ApiModel)
 
 # Cursor values that PostgreSQL accepts.
 BigInt = Annotated[int, Field(ge=-(2**63), lt=2**63)]
@@ -43,17 +42,6 @@ class SortKey:
             return self.adapter.validate_json(base64.urlsafe_b64decode(cursor))
         except ValueError as error:
             raise InvalidInputError("invalid_input", "cursor is not a nextCursor of this list.") from error
-
-
-def to_constant(row_count: int) -> ColumnElement[int]:
-    """Write a LIMIT into the SQL text. With a parameter, PostgreSQL plans the statement again on every execution."""
-    return literal_column(f"{row_count:d}", Integer)
-
-
-def parse_rows(result: Result[*tuple[Any, ...]], item_type: type[Item]) -> list[Item]:
-    """Validate dictionaries: on a `Row`, the lookup of each camelCase alias raises and catches an exception."""
-    names = list(result.keys())
-    return [item_type.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 async def fetch_page(

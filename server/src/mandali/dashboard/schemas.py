@@ -1,7 +1,8 @@
 from mandali.events.schemas import EventSummary
 from mandali.ledger.due_schemas import DueSummary
+from mandali.ledger.group_totals import GroupTotals
+from mandali.ledger.member_totals import MemberTotals
 from mandali.ledger.payment_schemas import PaymentSummary
-from mandali.ledger.totals import GroupTotals, MemberTotals
 
 
 class AdminDashboard(GroupTotals):

@@ -1,7 +1,7 @@
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.core.pagination import parse_rows, to_constant
+from mandali.core.queries import parse_rows, to_constant
 from mandali.dashboard.schemas import AdminDashboard, Dashboard
 from mandali.events.models import Event, EventStatus
 from mandali.events.queries import IS_PUBLIC, list_events
@@ -9,10 +9,12 @@ from mandali.events.schemas import EventQuery
 from mandali.ledger.allocation import SETTLEMENT_ORDER
 from mandali.ledger.due_queries import SELECT_DUE_SUMMARIES
 from mandali.ledger.due_schemas import DueSummary
+from mandali.ledger.group_totals import get_group_totals
+from mandali.ledger.member_totals import get_member_totals
 from mandali.ledger.models import IS_OPEN, Due
+from mandali.ledger.parameters import ORG_ID, USER_ID
 from mandali.ledger.payment_queries import list_payments
 from mandali.ledger.payment_schemas import PaymentQuery
-from mandali.ledger.totals import get_group_totals, get_member_totals
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import IS_ACTIVE
 from mandali.organizations.models import Membership, MembershipStatus
@@ -21,7 +23,7 @@ RECENT_PAYMENT_COUNT = 3
 TODAY_EVENT_COUNT = 10
 
 SELECT_NEXT_DUE = (
-    SELECT_DUE_SUMMARIES.where(Due.org_id == bindparam("org_id"), Due.debtor_user_id == bindparam("user_id"), IS_OPEN)
+    SELECT_DUE_SUMMARIES.where(Due.org_id == ORG_ID, Due.debtor_user_id == USER_ID, IS_OPEN)
     .order_by(*SETTLEMENT_ORDER)
     .limit(to_constant(1))
 )
@@ -29,11 +31,11 @@ SELECT_ADMIN_COUNTS = select(
     func.count().filter(IS_ACTIVE).label("active_member_count"),
     func.count().filter(Membership.status == MembershipStatus.PENDING).label("pending_registration_count"),
     select(func.count())
-    .where(Event.org_id == bindparam("org_id"), Event.status == EventStatus.REQUESTED)
+    .where(Event.org_id == ORG_ID, Event.status == EventStatus.REQUESTED)
     .label("event_request_count"),
-    exists().where(Due.org_id == bindparam("org_id")).label("has_dues"),
-    exists().where(Event.org_id == bindparam("org_id"), IS_PUBLIC).label("has_events"),
-).where(Membership.org_id == bindparam("org_id"))
+    exists().where(Due.org_id == ORG_ID).label("has_dues"),
+    exists().where(Event.org_id == ORG_ID, IS_PUBLIC).label("has_events"),
+).where(Membership.org_id == ORG_ID)
 
 
 async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:

@@ -17,8 +17,8 @@ from mandali.deletion.service import is_deletion_due, list_blocking_organization
 from mandali.ledger.models import Payment, PaymentStatus
 from mandali.ledger.payment_queries import is_party
 from mandali.media.models import Media
+from mandali.organizations.changes import publish_membership_change
 from mandali.organizations.models import Membership, MembershipStatus, Role
-from mandali.organizations.service import publish_membership_change
 from mandali.support.models import Reply, Ticket
 from mandali.support.service import publish_ticket_change
 

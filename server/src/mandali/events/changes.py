@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.errors import ConflictError
@@ -10,8 +9,7 @@ from mandali.core.schemas import ApiModel, hash_request
 from mandali.events.models import PRIVATE_STATUSES, Event, EventStatus
 from mandali.events.queries import get_event_detail, get_readable_event
 from mandali.organizations.access import Actor, lock_organization
-from mandali.organizations.directory import IS_ACTIVE, list_reader_ids
-from mandali.organizations.models import Membership
+from mandali.organizations.directory import list_active_ids, list_reader_ids
 from mandali.realtime.service import publish_change
 
 MAX_APPLIED_HASH_COUNT = 50
@@ -46,7 +44,5 @@ async def publish_event_change(session: AsyncSession, event: Event) -> None:
     if event.status in PRIVATE_STATUSES:
         user_ids = await list_reader_ids(session, event.org_id, [event.created_by])
     else:
-        user_ids = list(
-            await session.scalars(select(Membership.user_id).where(Membership.org_id == event.org_id, IS_ACTIVE))
-        )
+        user_ids = await list_active_ids(session, event.org_id)
     publish_change(session, event.org_id, "event", event.id, user_ids)

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_day_start, get_now, get_today
 from mandali.core.errors import NotFoundError
-from mandali.core.pagination import Page, SortKey, fetch_page, parse_rows, to_constant
+from mandali.core.pagination import Page, SortKey, fetch_page
+from mandali.core.queries import parse_rows, to_constant
 from mandali.core.schemas import Instant
 from mandali.events.models import PRIVATE_STATUSES, Attendance, Event, EventStatus
 from mandali.events.schemas import Attendee, EventDetail, EventQuery, EventSummary, EventView

@@ -16,14 +16,14 @@ from mandali.organizations.models import Membership, Role
 from mandali.realtime.service import publish_change
 
 SELECT_ACTIVE_MEMBERS = select(Membership.user_id, Membership.role).where(Membership.org_id == ORG_ID, IS_ACTIVE)
-SELECT_AUDIENCE = union_all(
+SELECT_RECIPIENTS = union_all(
     SELECT_ACTIVE_MEMBERS.where(Membership.role == Role.ADMIN),
     SELECT_ACTIVE_MEMBERS.where(Membership.user_id == any_(IDS)),
 )
 
 
 @dataclass(frozen=True)
-class Audience:
+class Recipients:
     """The active admins, and the active parties of some records."""
 
     admin_ids: set[UUID]
@@ -57,17 +57,17 @@ async def needs_other_admin(session: AsyncSession, actor: Actor, party_ids: Coll
     return actor.user_id in party_ids and has_impartial_admin(await list_admin_ids(session, actor.org_id), party_ids)
 
 
-async def require_decider(session: AsyncSession, actor: Actor, record: Payment | Due) -> None:
+async def authorize_decision(session: AsyncSession, actor: Actor, record: Payment | Due) -> None:
     require_admin(actor)
     if await needs_other_admin(session, actor, record.party_ids):
         raise ForbiddenError("other_admin_required", f"The caller is a party to record {record.id}.")
 
 
-async def load_audience(session: AsyncSession, org_id: UUID, records: Iterable[Payment | Due]) -> Audience:
+async def load_recipients(session: AsyncSession, org_id: UUID, records: Iterable[Payment | Due]) -> Recipients:
     party_ids = [user_id for record in records for user_id in record.party_ids if user_id]
-    rows = (await session.execute(SELECT_AUDIENCE, {"org_id": org_id, "ids": party_ids})).all()
-    return Audience({row.user_id for row in rows if row.role is Role.ADMIN}, {row.user_id for row in rows})
+    rows = (await session.execute(SELECT_RECIPIENTS, {"org_id": org_id, "ids": party_ids})).all()
+    return Recipients({row.user_id for row in rows if row.role is Role.ADMIN}, {row.user_id for row in rows})
 
 
 async def publish_record(session: AsyncSession, record: Payment | Due) -> None:
-    (await load_audience(session, record.org_id, [record])).publish_record(session, record)
+    (await load_recipients(session, record.org_id, [record])).publish_record(session, record)

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.models import AuditEntry
 from mandali.core.pagination import BigInt, Page, PageQuery, SortKey, fetch_page
+from mandali.core.queries import list_field_columns
 from mandali.core.schemas import ApiModel, Instant, limit_text
 from mandali.ledger.models import Due, Payment
 from mandali.ledger.timeline import ACTOR_NAME, AUDITED_RESOURCE, IS_SELF_DECIDED
@@ -61,7 +62,7 @@ SUBJECT_NAME = case(
     value=AUDITED_RESOURCE,
 )
 SELECT_ACTIVITY = select(
-    *(column for column in AuditEntry.__table__.columns if column.name in ActivityEntry.model_fields),
+    *list_field_columns(AuditEntry.__table__, ActivityEntry),
     ACTOR_NAME,
     IS_SELF_DECIDED,
     SUBJECT_NAME.label("subject_name"),

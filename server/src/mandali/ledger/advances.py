@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.errors import ConflictError
 from mandali.core.pagination import Page, fetch_page
+from mandali.core.queries import list_field_columns
 from mandali.core.schemas import hash_request
 from mandali.ledger.access import publish_record
 from mandali.ledger.advance_schemas import Advance, AdvanceQuery, AdvanceRefund, AdvanceTargetsUpdate
@@ -21,7 +22,7 @@ from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.directory import select_member_name
 
 SELECT_ADVANCES = select(
-    *(column for column in Payment.__table__.columns if column.name in Advance.model_fields),
+    *list_field_columns(Payment.__table__, Advance),
     REMAINING_PAISE.label("advance_paise"),
     select_member_name(Payment.org_id, Payment.payer_user_id).label("member_display_name"),
 )

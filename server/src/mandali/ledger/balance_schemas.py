@@ -4,7 +4,7 @@ from uuid import UUID
 
 from mandali.core.pagination import PageQuery
 from mandali.core.schemas import ApiModel
-from mandali.ledger.totals import MemberTotals
+from mandali.ledger.member_totals import MemberTotals
 from mandali.organizations.models import MembershipStatus
 
 

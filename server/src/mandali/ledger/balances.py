@@ -7,26 +7,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.accounts.models import User
 from mandali.core.clock import get_today
-from mandali.core.pagination import BigInt, CursorText, Page, SortKey, fetch_page
+from mandali.core.pagination import BigInt, Page, SortKey, fetch_page
 from mandali.ledger.access import resolve_member_id
-from mandali.ledger.balance_schemas import Balances, BalancesQuery, CollectionSheet, Debtor, DebtorQuery
-from mandali.ledger.models import HAS_ADVANCE, IS_OPEN, IS_SUBMITTED, OPEN_PAISE, REMAINING_PAISE, Due, Payment
-from mandali.ledger.parameters import ORG_ID, TODAY
-from mandali.ledger.savings import get_savings
-from mandali.ledger.totals import (
+from mandali.ledger.aggregates import (
     IS_CREDITOR,
     IS_DEBTOR,
     IS_OWED_TO_ORGANIZATION,
+    IS_PAST_DUE,
     IS_TO_ORGANIZATION,
-    get_member_totals,
     sum_paise,
 )
+from mandali.ledger.balance_schemas import Balances, BalancesQuery, CollectionSheet, Debtor, DebtorQuery
+from mandali.ledger.member_totals import get_member_totals
+from mandali.ledger.models import HAS_ADVANCE, IS_OPEN, IS_SUBMITTED, OPEN_PAISE, REMAINING_PAISE, Due, Payment
+from mandali.ledger.parameters import ORG_ID
+from mandali.ledger.savings import get_savings
 from mandali.organizations.access import Actor
-from mandali.organizations.directory import IS_ACTIVE, MEMBER_NAME, select_member_name
+from mandali.organizations.directory import BY_MEMBER_NAME, IS_ACTIVE, MEMBER_NAME, MEMBER_PHONE, select_member_name
 from mandali.organizations.models import Membership
-
-MEMBER_PHONE = func.coalesce(Membership.contact_phone, User.phone)
-IS_PAST_DUE = Due.due_date < TODAY
 
 COUNTERPARTIES = (
     select(
@@ -82,7 +80,7 @@ SELECT_DEBTORS = SELECT_MEMBERS.add_columns(
 DEBTOR_SORT_KEYS = {
     "amount": SortKey(tuple[BigInt, UUID], DEBTS.c.open_paise, Membership.user_id),
     "overdue": SortKey(tuple[BigInt, BigInt, UUID], DEBTS.c.overdue_paise, DEBTS.c.open_paise, Membership.user_id),
-    "name": SortKey(tuple[CursorText, UUID], func.lower(MEMBER_NAME), Membership.user_id),
+    "name": BY_MEMBER_NAME,
 }
 SELECT_COLLECTION_SHEET = (
     SELECT_MEMBERS.add_columns(

@@ -5,7 +5,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.accounts.models import User
 from mandali.core.clock import get_today
-from mandali.ledger.balances import MEMBER_PHONE
 from mandali.ledger.due_queries import load_due, summarize_due
 from mandali.ledger.due_schemas import DueAllocation, DueDetail
 from mandali.ledger.models import Allocation, Payment
@@ -13,6 +12,7 @@ from mandali.ledger.parameters import ORG_ID, RECORD_ID, USER_ID
 from mandali.ledger.timeline import list_timeline
 from mandali.ledger.waivers import can_waive
 from mandali.organizations.access import Actor
+from mandali.organizations.directory import MEMBER_PHONE
 from mandali.organizations.models import Membership
 
 SELECT_ALLOCATIONS = (

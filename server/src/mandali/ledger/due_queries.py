@@ -2,22 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_today
 from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, SortKey, fetch_page
+from mandali.core.queries import list_field_columns
 from mandali.core.schemas import CalendarDate
 from mandali.ledger.access import can_read
 from mandali.ledger.due_schemas import Counterparty, DueQuery, DueSummary
 from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due
-from mandali.ledger.names import select_party_name
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
+from mandali.ledger.parties import matches_party, select_party_name
 from mandali.organizations.access import Actor
 
 SELECT_DUE_SUMMARIES = select(
-    *(column for column in Due.__table__.columns if column.name in DueSummary.model_fields),
+    *list_field_columns(Due.__table__, DueSummary),
     OPEN_PAISE.label("open_paise"),
     select_party_name(Due.org_id, Due.debtor_user_id).label("debtor_display_name"),
     select_party_name(Due.org_id, Due.creditor_user_id).label("creditor_display_name"),
@@ -27,8 +28,7 @@ BY_DATE = SortKey(tuple[CalendarDate, UUID], Due.effective_date, Due.id)
 
 
 def is_due_party(party: Counterparty) -> ColumnElement[bool]:
-    user_id = None if party == "organization" else party
-    return or_(Due.debtor_user_id == user_id, Due.creditor_user_id == user_id)
+    return matches_party(party, Due.debtor_user_id, Due.creditor_user_id)
 
 
 def is_due_visible_to(actor: Actor) -> ColumnElement[bool]:

@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, FromClause, and_, bindparam, case, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.core.pagination import to_constant
+from mandali.core.queries import to_constant
 from mandali.ledger.models import PAYMENTS, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.ledger.payment_schemas import DuplicateReason
@@ -13,7 +13,7 @@ from mandali.organizations.models import Organization
 
 MAX_LISTED_DUPLICATES = 5
 # Longer than any local day, so that an index narrows the rows whose local dates are compared.
-DAY_BOUND = timedelta(hours=26)
+MAX_DAY_DURATION = timedelta(hours=26)
 MATCHED_COLUMN_NAMES = (
     *("org_id", "id", "payer_user_id", "payee_user_id"),
     *("amount_paise", "paid_at", "reference_key", "image_hash"),
@@ -42,7 +42,7 @@ def _list_matches(subject: FromClause) -> list[tuple[DuplicateReason, ColumnElem
     has_same_details = and_(
         this.reference_key.is_(None),
         other.amount_paise == this.amount_paise,
-        other.paid_at.between(this.paid_at - DAY_BOUND, this.paid_at + DAY_BOUND),
+        other.paid_at.between(this.paid_at - MAX_DAY_DURATION, this.paid_at + MAX_DAY_DURATION),
         func.date(func.timezone(time_zone, other.paid_at)) == func.date(func.timezone(time_zone, this.paid_at)),
     )
     has_same_payer = and_(

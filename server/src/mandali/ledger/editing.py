@@ -7,7 +7,6 @@ from pydantic import JsonValue
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
-from mandali.core.clock import get_now
 from mandali.core.conflicts import resolve_edit_time
 from mandali.core.errors import ConflictError, ForbiddenError
 from mandali.core.schemas import hash_request
@@ -19,7 +18,7 @@ from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.directory import list_reader_ids
 from mandali.realtime.service import publish_change
 
-MAX_REMEMBERED_EDIT_COUNT = 20
+MAX_EDIT_HASH_COUNT = 20
 
 
 def can_edit(actor: Actor, payment: Payment) -> bool:
@@ -37,32 +36,28 @@ async def update_payment(
     if not can_edit(actor, payment):
         raise ForbiddenError("payment_not_editable", f"The caller did not submit payment {payment_id}.")
     if hash_request(request) in payment.edit_hashes:
-        return record.summarize()
+        return record.to_summary()
     edit_time = _resolve_conflict(payment, request)
     if edit_time is None:
         raise ConflictError(
             "edit_conflict",
             f"Payment {payment_id} has a newer edit or an admin's decision; it is {payment.status}.",
-            {"current": record.summarize().model_dump(mode="json")},
+            {"current": record.to_summary().model_dump(mode="json")},
         )
     await _apply_edit(session, actor, payment, request, edit_time)
-    return (await load_record(session, actor, payment_id)).summarize()
+    return (await load_record(session, actor, payment_id)).to_summary()
 
 
 def _resolve_conflict(payment: Payment, request: PaymentUpdate) -> datetime | None:
     """Return the time of the edit, or None if it loses."""
-    has_seen_rejection = request.status is PaymentStatus.REJECTED and request.version in (
-        None,
-        payment.version,
-    )
+    has_seen_rejection = request.status is PaymentStatus.REJECTED and request.version in (None, payment.version)
     if payment.status is PaymentStatus.VERIFIED or (
         payment.status is PaymentStatus.REJECTED and not has_seen_rejection
     ):
         return None
     # Edits compete only with edits. A queued create arrives after the edit that follows it was made.
-    if payment.edited_at is None or payment.status is PaymentStatus.REJECTED:
-        return min(request.updated_at, get_now())
-    return resolve_edit_time(request.updated_at, payment.edited_at)
+    last_edit_time = None if payment.status is PaymentStatus.REJECTED else payment.edited_at
+    return resolve_edit_time(request.updated_at, last_edit_time)
 
 
 async def _apply_edit(
@@ -75,7 +70,7 @@ async def _apply_edit(
     payment.status = PaymentStatus.SUBMITTED
     payment.reason = None
     payment.edited_at = edit_time
-    payment.edit_hashes = [*payment.edit_hashes, hash_request(request)][-MAX_REMEMBERED_EDIT_COUNT:]
+    payment.edit_hashes = [*payment.edit_hashes, hash_request(request)][-MAX_EDIT_HASH_COUNT:]
     payment.increment_version()
     new_values = _get_audited_values(payment)
     record_action(

@@ -16,7 +16,6 @@ from mandali.ledger.payment_queries import load_record, load_records
 from mandali.ledger.payment_schemas import DuplicatePayment, PaymentDetail
 from mandali.ledger.review import list_review_flags
 from mandali.ledger.timeline import list_timeline
-from mandali.media.schemas import SignedImage
 from mandali.media.signed_urls import sign_image
 from mandali.organizations.access import Actor
 
@@ -39,8 +38,8 @@ async def get_payment_detail(
     shares = await (_preview_shares if is_submitted else _list_shares)(session, payment)
     can_decide = actor.is_admin and not await needs_other_admin(session, actor, payment.party_ids)
     return PaymentDetail(
-        **dict(record._replace(has_duplicate=has_duplicate).summarize()),
-        image=_sign_proof(settings, payment),
+        **dict(record._replace(has_duplicate=has_duplicate).to_summary()),
+        image=sign_image(settings, payment.image_key),
         ocr_raw=payment.ocr_raw,
         allocation_targets=payment.allocation_targets,
         allocations=[_to_due_share(due, share_paise) for due, share_paise in shares],
@@ -57,17 +56,15 @@ async def get_payment_detail(
     )
 
 
-def _sign_proof(settings: Settings, payment: Payment) -> SignedImage | None:
-    return sign_image(settings, payment.image_key) if payment.image_key else None
-
-
 async def _list_duplicates(session: AsyncSession, settings: Settings, payment: Payment) -> list[DuplicatePayment]:
     """For admins only: the result shows other members' payments."""
     rows = (await session.execute(SELECT_DUPLICATES, {"org_id": payment.org_id, "record_id": payment.id})).all()
     records = await load_records(session, payment.org_id, [other_id for other_id, _ in rows])
     return [
         DuplicatePayment(
-            reason=reason, payment=records[other_id].summarize(), image=_sign_proof(settings, records[other_id].payment)
+            reason=reason,
+            payment=records[other_id].to_summary(),
+            image=sign_image(settings, records[other_id].payment.image_key),
         )
         for other_id, reason in rows
     ]

@@ -10,14 +10,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.accounts.models import User
 from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, SortKey, fetch_page
+from mandali.core.queries import list_field_columns, to_substring_pattern
 from mandali.core.schemas import Instant
 from mandali.core.settings import Settings
 from mandali.ledger.access import can_read
 from mandali.ledger.due_schemas import Counterparty
 from mandali.ledger.duplicates import HAS_DUPLICATE, to_reference_key
 from mandali.ledger.models import PAYMENTS, Payment, PaymentStatus
-from mandali.ledger.names import select_party_name
 from mandali.ledger.parameters import IDS, ORG_ID
+from mandali.ledger.parties import matches_party, select_party_name
 from mandali.ledger.payment_schemas import PaymentListItem, PaymentQuery, PaymentSummary, SubmittedPayment
 from mandali.ledger.review import load_review_flags
 from mandali.media.signed_urls import sign_image
@@ -28,7 +29,7 @@ from mandali.organizations.models import Membership
 PaymentColumns = ColumnCollection[str, Any]
 MAX_SEARCHED_DIGIT_COUNT = 9
 
-SUMMARY_COLUMNS = [column for column in PAYMENTS.columns if column.name in PaymentSummary.model_fields]
+SUMMARY_COLUMNS = list_field_columns(PAYMENTS, PaymentSummary)
 DISPLAY_NAMES = (
     select_party_name(Payment.org_id, Payment.payer_user_id).label("payer_display_name"),
     select_party_name(Payment.org_id, Payment.payee_user_id).label("payee_display_name"),
@@ -46,7 +47,7 @@ class PaymentRecord(NamedTuple):
     payee_display_name: str | None
     has_duplicate: bool
 
-    def summarize(self) -> SubmittedPayment:
+    def to_summary(self) -> SubmittedPayment:
         return SubmittedPayment(
             **{column.name: getattr(self.payment, column.name) for column in SUMMARY_COLUMNS},
             payer_display_name=self.payer_display_name,
@@ -56,8 +57,7 @@ class PaymentRecord(NamedTuple):
 
 
 def is_party(party: Counterparty, columns: PaymentColumns = PAYMENTS.c) -> ColumnElement[bool]:
-    user_id = None if party == "organization" else party
-    return or_(columns.payer_user_id == user_id, columns.payee_user_id == user_id)
+    return matches_party(party, columns.payer_user_id, columns.payee_user_id)
 
 
 def is_visible_to(actor: Actor) -> ColumnElement[bool]:
@@ -67,16 +67,17 @@ def is_visible_to(actor: Actor) -> ColumnElement[bool]:
 
 def matches_search(org_id: UUID, search: str, columns: PaymentColumns = PAYMENTS.c) -> ColumnElement[bool]:
     """Match part of a party's name, the note or the reference, or a whole receipt number or rupee amount."""
+    pattern = to_substring_pattern(search)
     member_ids = (
         select(Membership.user_id)
         .join(User, User.id == Membership.user_id)
-        .where(Membership.org_id == org_id, MEMBER_NAME.icontains(search, autoescape=True))
+        .where(Membership.org_id == org_id, MEMBER_NAME.ilike(pattern))
     )
     matches = [
         columns.payer_user_id.in_(member_ids),
         columns.payee_user_id.in_(member_ids),
-        columns.note.icontains(search, autoescape=True),
-        columns.reference_key.contains(to_reference_key(search), autoescape=True),
+        columns.note.ilike(pattern),
+        columns.reference_key.like(to_substring_pattern(to_reference_key(search) or search)),
     ]
     digits = search.replace(",", "")
     if digits.isdecimal() and len(digits) <= MAX_SEARCHED_DIGIT_COUNT:
@@ -115,8 +116,7 @@ async def list_payment_items(
     review_ids = [item.id for item in page.items if actor.is_admin and item.status is PaymentStatus.SUBMITTED]
     flags_by_id = await load_review_flags(session, actor.org_id, review_ids)
     for item in page.items:
-        if item.image_key:
-            item.image = sign_image(settings, item.image_key)
+        item.image = sign_image(settings, item.image_key)
         if flags := flags_by_id.get(item.id):
             item.review_flags = flags
     return page

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now
-from mandali.ledger.access import publish_record, require_decider
+from mandali.ledger.access import authorize_decision, publish_record
 from mandali.ledger.allocation import allocate_advances, allocate_between_members, release_allocations
 from mandali.ledger.dues import insert_due
 from mandali.ledger.models import IS_OPEN, Due, DueCategory, Payment, PaymentStatus
@@ -27,9 +27,9 @@ async def reverse_payment(
     record = await load_record(session, actor, payment_id)
     payment = record.payment
     if payment.reversed_at and payment.version == request.version + 1:
-        return record.summarize()
+        return record.to_summary()
     check_unchanged(payment, PaymentStatus.VERIFIED, request.version)
-    await require_decider(session, actor, payment)
+    await authorize_decision(session, actor, payment)
 
     refunded_paise = payment.refunded_paise
     await _mark_reversed(session, actor, payment, request.reason)
@@ -40,7 +40,7 @@ async def reverse_payment(
     elif payment.payer_user_id:
         await allocate_between_members(session, actor.org_id, payment.payer_user_id, payment.payee_user_id)
     await publish_record(session, payment)
-    return record.summarize()
+    return record.to_summary()
 
 
 async def _mark_reversed(session: AsyncSession, actor: Actor, payment: Payment, reason: str) -> None:

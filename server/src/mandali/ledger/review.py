@@ -21,7 +21,7 @@ SELECT_REVIEWED_VALUES = select(Payment.id, Payment.amount_paise, Payment.ocr_ra
 def list_review_flags(
     amount_paise: int, ocr_raw: Mapping[str, JsonValue] | None, has_duplicate: bool
 ) -> list[ReviewFlag]:
-    """Recognized text comes from the submitter's phone, so it can raise a flag but never vouch for a payment."""
+    """Recognized text comes from the submitter's phone, so it can add a flag but is never evidence of a payment."""
     recognized = ocr_raw or {}
     flags: list[ReviewFlag] = ["duplicate"] if has_duplicate else []
     if recognized.get("amount_paise") not in (None, amount_paise):

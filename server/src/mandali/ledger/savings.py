@@ -7,12 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.errors import ConflictError
 from mandali.core.schemas import ApiModel, hash_request
+from mandali.ledger.aggregates import IS_CREDITOR, IS_DEBTOR, IS_SAVINGS, IS_WITHDRAWAL, SAVINGS_PAISE, sum_paise
 from mandali.ledger.due_queries import summarize_due
 from mandali.ledger.due_schemas import DueSummary, WithdrawalCreate
 from mandali.ledger.dues import find_repeated_due, insert_due
 from mandali.ledger.models import OPEN_PAISE, Due, DueCategory
 from mandali.ledger.parameters import ORG_ID
-from mandali.ledger.totals import IS_CREDITOR, IS_DEBTOR, IS_SAVINGS, IS_WITHDRAWAL, SAVINGS_PAISE, sum_paise
 from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.directory import require_members
 

@@ -20,7 +20,7 @@ async def submit_payment(session: AsyncSession, actor: Actor, request: PaymentCr
         await _create_payment(session, actor, request)
     elif payment.submitted_by != actor.user_id or payment.request_hash != hash_request(request):
         raise ConflictError("id_conflict", f"id {request.id} belongs to a different payment.")
-    return (await load_record(session, actor, request.id)).summarize()
+    return (await load_record(session, actor, request.id)).to_summary()
 
 
 async def check_duplicate(session: AsyncSession, actor: Actor, request: DuplicateCheck) -> DuplicateCheckResult:

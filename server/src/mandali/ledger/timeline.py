@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.models import AuditEntry
-from mandali.core.pagination import parse_rows, to_constant
+from mandali.core.queries import parse_rows, to_constant
 from mandali.core.schemas import ApiModel
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.organizations.directory import select_member_name

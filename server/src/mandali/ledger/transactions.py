@@ -9,12 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_day_start
 from mandali.core.pagination import Page, SortKey, fetch_page
+from mandali.core.queries import list_field_columns
 from mandali.core.schemas import Instant
 from mandali.ledger.access import resolve_member_id
+from mandali.ledger.aggregates import sum_paise
 from mandali.ledger.models import PAYMENTS, PaymentStatus
-from mandali.ledger.names import select_party_name
+from mandali.ledger.parties import select_party_name
 from mandali.ledger.payment_queries import is_party, matches_search
-from mandali.ledger.totals import sum_paise
 from mandali.ledger.transaction_schemas import Transaction, TransactionFilter, TransactionQuery, TransactionTotals
 from mandali.organizations.access import Actor
 
@@ -30,7 +31,7 @@ HISTORY = union_all(
 ).subquery("history")
 SIGNED_PAISE = case((HISTORY.c.is_reversal, -HISTORY.c.amount_paise), else_=HISTORY.c.amount_paise)
 SELECT_TRANSACTIONS = select(
-    *(column for column in HISTORY.c if column.name in Transaction.model_fields),
+    *list_field_columns(HISTORY, Transaction),
     HISTORY.c.id.label("payment_id"),
     select_party_name(HISTORY.c.org_id, HISTORY.c.payer_user_id).label("payer_display_name"),
     select_party_name(HISTORY.c.org_id, HISTORY.c.payee_user_id).label("payee_display_name"),
@@ -63,7 +64,7 @@ async def get_transaction_totals(session: AsyncSession, actor: Actor, query: Tra
 
 
 async def _resolve_viewer_id(session: AsyncSession, actor: Actor, query: TransactionFilter) -> UUID | None:
-    """Return the party from whose side the history is told; None is the organization."""
+    """Return the party relative to which `type` is computed; None is the organization."""
     if actor.is_admin and query.member_user_id is None:
         return None
     return await resolve_member_id(session, actor, query.member_user_id)

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError, DomainError, ForbiddenError
-from mandali.ledger.access import Audience, has_impartial_admin, load_audience, publish_record
+from mandali.ledger.access import Recipients, has_impartial_admin, load_recipients, publish_record
 from mandali.ledger.allocation import load_payable_dues, settle_dues
 from mandali.ledger.models import Due, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID
@@ -33,7 +33,7 @@ SELECT_LAST_RECEIPT_NUMBER = select(func.max(Payment.receipt_number)).where(Paym
 class VerificationState:
     """All that verifying some payments reads, so that the statement count does not grow with them."""
 
-    audience: Audience
+    recipients: Recipients
     dues_by_payment_id: dict[UUID, list[Due]]
     last_receipt_number: int
 
@@ -45,7 +45,7 @@ async def verify_payment(
     record = await load_record(session, actor, payment_id)
     state = await _load_state(session, actor, [record])
     _verify_record(session, actor, state, record, request)
-    return record.summarize()
+    return record.to_summary()
 
 
 async def verify_payments(session: AsyncSession, actor: Actor, request: BatchVerification) -> BatchVerificationResult:
@@ -88,7 +88,7 @@ async def reject_payment(
             reason=request.reason,
         )
         await publish_record(session, payment)
-    return record.summarize()
+    return record.to_summary()
 
 
 def check_unchanged(payment: Payment, status: PaymentStatus, version: int) -> None:
@@ -102,7 +102,7 @@ def check_unchanged(payment: Payment, status: PaymentStatus, version: int) -> No
 async def _load_state(session: AsyncSession, actor: Actor, records: Sequence[PaymentRecord]) -> VerificationState:
     payments = [record.payment for record in records]
     return VerificationState(
-        audience=await load_audience(session, actor.org_id, payments),
+        recipients=await load_recipients(session, actor.org_id, payments),
         dues_by_payment_id=await load_payable_dues(session, actor.org_id, payments),
         last_receipt_number=await session.scalar(SELECT_LAST_RECEIPT_NUMBER, {"org_id": actor.org_id}) or 0,
     )
@@ -136,7 +136,7 @@ def _verify_record(
             "isDuplicateConfirmed": record.has_duplicate,
         },
     )
-    state.audience.publish_record(session, payment)
+    state.recipients.publish_record(session, payment)
 
 
 def _check_verifiable(
@@ -144,7 +144,7 @@ def _check_verifiable(
 ) -> None:
     payment = record.payment
     check_unchanged(payment, PaymentStatus.SUBMITTED, request.version)
-    if actor.user_id in payment.party_ids and has_impartial_admin(state.audience.admin_ids, payment.party_ids):
+    if actor.user_id in payment.party_ids and has_impartial_admin(state.recipients.admin_ids, payment.party_ids):
         raise ForbiddenError("other_admin_required", f"The caller is a party to payment {payment.id}.")
     if payment.due_id and payment.amount_paise > state.dues_by_payment_id[payment.id][0].open_paise:
         raise ConflictError("payout_exceeds_due", f"Payment {payment.id} exceeds the open amount of its due.")

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
 from mandali.core.errors import ConflictError
-from mandali.ledger.access import needs_other_admin, publish_record, require_decider
+from mandali.ledger.access import authorize_decision, needs_other_admin, publish_record
 from mandali.ledger.allocation import allocate_advances
 from mandali.ledger.due_queries import load_due, summarize_due
 from mandali.ledger.due_schemas import DueSummary, DueWaiver
@@ -18,7 +18,7 @@ async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: 
     await lock_organization(session, actor.org_id)
     due = await load_due(session, actor, due_id)
     if actor.user_id != due.creditor_user_id:
-        await require_decider(session, actor, due)
+        await authorize_decision(session, actor, due)
     waived_paise = due.open_paise
     if waived_paise == 0:
         raise ConflictError("due_closed", f"Due {due_id} has no open amount.")

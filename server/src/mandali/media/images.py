@@ -45,14 +45,14 @@ def _decode_image(content: bytes) -> Image.Image:
             raise too_many_pixels
         image.thumbnail(FULL_SIZE)
         ImageOps.exif_transpose(image, in_place=True)
-        upright = image.convert("RGBA")
+        transposed = image.convert("RGBA")
         image.close()
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError("image_unsupported", "file is not a complete JPEG or PNG image.") from error
-    flattened = Image.new("RGB", upright.size, "white")
-    flattened.paste(upright, mask=upright)
+    flattened = Image.new("RGB", transposed.size, "white")
+    flattened.paste(transposed, mask=transposed)
     return flattened
 
 

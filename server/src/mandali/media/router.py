@@ -40,7 +40,7 @@ async def upload_media(
         await authorize_member(session, org_id, caller.user_id)
     # Returns the connection to the pool: decoding an image can take seconds.
     await session.commit()
-    # A payment's proof must not depend on Redis. The limits on guessing stay closed without it.
+    # A payment's proof must not depend on Redis. The limits on login attempts fail closed.
     with suppress(RedisError):
         await enforce_rate_limit(resources, UPLOAD_LIMIT, "upload", str(caller.user_id))
     async with UPLOAD_SEMAPHORE:

@@ -11,8 +11,10 @@ from mandali.media.schemas import SignedImage
 WINDOW_SECONDS = 30 * 60
 
 
-def sign_image(settings: Settings, key: UUID) -> SignedImage:
+def sign_image(settings: Settings, key: UUID | None) -> SignedImage | None:
     """Call only after checking that the caller may read the record that owns the image."""
+    if key is None:
+        return None
     expires = (int(get_now().timestamp()) // WINDOW_SECONDS + 2) * WINDOW_SECONDS
     query = f"expires={expires}&signature={sign_values(settings, 'media', key, expires)}"
     return SignedImage(key=key, url=f"/media/{key}/full?{query}", thumbnail_url=f"/media/{key}/thumbnail?{query}")

@@ -13,15 +13,14 @@ from mandali.accounts.models import User
 from mandali.audit.service import record_action
 from mandali.core.errors import ConflictError
 from mandali.core.schemas import hash_request
-from mandali.ledger.access import SELECT_ACTIVE_MEMBERS
 from mandali.members.schemas import MemberCreate
 from mandali.members.service import lock_membership, refuse_deleted_account
 from mandali.organizations.access import Actor, lock_organization
-from mandali.organizations.directory import JOINED_STATUSES
+from mandali.organizations.changes import publish_member_changes, publish_membership_change
+from mandali.organizations.directory import JOINED_STATUSES, find_membership, list_active_ids
 from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.placeholders import create_placeholder
 from mandali.organizations.roster import protect_last_admin, require_member_capacity
-from mandali.organizations.service import find_membership, publish_member_changes, publish_membership_change
 from mandali.realtime.service import publish_change
 
 
@@ -50,7 +49,7 @@ async def link_registration(session: AsyncSession, actor: Actor, user_id: UUID, 
     membership.status = MembershipStatus.ACTIVE
     # It is derived from the name and the phone, so it must not outlive the deletion of the account.
     membership.request_hash = None
-    await _report_move(session, actor, "membership.linked", placeholder_user_id, user_id)
+    await _record_user_change(session, actor, "membership.linked", placeholder_user_id, user_id)
 
 
 async def unlink_member(session: AsyncSession, actor: Actor, user_id: UUID) -> UUID:
@@ -67,11 +66,13 @@ async def unlink_member(session: AsyncSession, actor: Actor, user_id: UUID) -> U
     membership.role = Role.MEMBER
     await session.flush()
     session.add(Membership(org_id=actor.org_id, user_id=user_id, role=Role.MEMBER, status=MembershipStatus.PENDING))
-    await _report_move(session, actor, "membership.unlinked", user_id, placeholder_user_id)
+    await _record_user_change(session, actor, "membership.unlinked", user_id, placeholder_user_id)
     return placeholder_user_id
 
 
-async def _report_move(session: AsyncSession, actor: Actor, action: str, old_user_id: UUID, new_user_id: UUID) -> None:
+async def _record_user_change(
+    session: AsyncSession, actor: Actor, action: str, old_user_id: UUID, new_user_id: UUID
+) -> None:
     record_action(
         session,
         actor.org_id,
@@ -83,6 +84,6 @@ async def _report_move(session: AsyncSession, actor: Actor, action: str, old_use
     )
     await publish_member_changes(session, actor.org_id, [old_user_id, new_user_id], is_in_directory=True)
     # Any member can have cached a record that names `old_user_id`. These messages carry no record's id.
-    active_ids = list(await session.scalars(SELECT_ACTIVE_MEMBERS, {"org_id": actor.org_id}))
+    active_ids = await list_active_ids(session, actor.org_id)
     for resource in ("payment", "due", "event"):
         publish_change(session, actor.org_id, resource, new_user_id, active_ids)

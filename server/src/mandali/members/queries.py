@@ -1,29 +1,35 @@
 """What admins read about members."""
 
 import re
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import ColumnExpressionArgument
 
 from mandali.accounts.models import User
 from mandali.core.clock import get_today
 from mandali.core.errors import NotFoundError
-from mandali.core.pagination import Page, SortKey, fetch_page
-from mandali.core.schemas import limit_text
+from mandali.core.pagination import Page, fetch_page
+from mandali.core.queries import to_substring_pattern
 from mandali.core.settings import Settings
+from mandali.ledger.aggregates import sum_paise
+from mandali.ledger.member_totals import get_member_totals
 from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due
-from mandali.ledger.totals import get_member_totals, sum_paise
 from mandali.members.schemas import MemberDetail, MemberQuery, MemberSummary
 from mandali.organizations.access import Actor
-from mandali.organizations.directory import HAS_LOGIN, MEMBER_NAME, SELECT_DIRECTORY_ENTRIES, sign_photos
+from mandali.organizations.directory import (
+    BY_MEMBER_NAME,
+    HAS_LOGIN,
+    MEMBER_PHONE,
+    SELECT_DIRECTORY_ENTRIES,
+    sign_photos,
+)
 from mandali.organizations.models import Membership, MembershipStatus
 from mandali.organizations.schemas import DirectoryEntry
 
 MIN_PHONE_DIGIT_COUNT = 4
-NAME_ORDER = SortKey(tuple[Annotated[str, limit_text(200)], UUID], func.lower(MEMBER_NAME), Membership.user_id)
 
 
 async def list_members(
@@ -34,7 +40,7 @@ async def list_members(
         statement = statement.where(Membership.status == query.status)
     if query.search:
         statement = statement.where(_match_search(query.search))
-    page = await fetch_page(session, statement, MemberSummary, NAME_ORDER, query, is_descending=False)
+    page = await fetch_page(session, statement, MemberSummary, BY_MEMBER_NAME, query, is_descending=False)
     sign_photos(settings, page.items)
     return page
 
@@ -63,7 +69,7 @@ async def get_member_detail(session: AsyncSession, settings: Settings, actor: Ac
 
 def _select_summaries(actor: Actor) -> Select[*tuple[Any, ...]]:
     return SELECT_DIRECTORY_ENTRIES.add_columns(
-        func.coalesce(Membership.contact_phone, User.phone).label("phone"),
+        MEMBER_PHONE.label("phone"),
         Membership.joined_at,
         _sum_open_dues().label("owed_paise"),
         _sum_open_dues(Due.due_date < get_today(actor.organization.time_zone)).label("overdue_paise"),
@@ -79,7 +85,7 @@ def _sum_open_dues(*conditions: ColumnExpressionArgument[bool]) -> ColumnElement
 
 
 def _match_search(search: str) -> ColumnElement[bool]:
-    conditions = [name.icontains(search, autoescape=True) for name in (Membership.display_name, User.name)]
+    conditions = [name.ilike(to_substring_pattern(search)) for name in (Membership.display_name, User.name)]
     digits = re.sub(r"[\s#+()-]", "", search)
     if re.fullmatch(r"\d{1,15}", digits):
         # int() reads Devanagari digits too, and drops a trunk prefix of 0.

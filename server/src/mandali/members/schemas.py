@@ -7,7 +7,7 @@ from pydantic import Field
 from mandali.accounts.schemas import Phone
 from mandali.core.pagination import PageQuery
 from mandali.core.schemas import ApiModel, Name, Reason, limit_text
-from mandali.ledger.totals import MemberTotals
+from mandali.ledger.member_totals import MemberTotals
 from mandali.organizations.models import MembershipStatus
 from mandali.organizations.schemas import DirectoryEntry
 

@@ -13,10 +13,10 @@ from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError, InvalidInputError, NotFoundError
 from mandali.members.schemas import MemberUpdate
 from mandali.organizations.access import Actor, lock_organization
+from mandali.organizations.changes import publish_member_changes, publish_membership_change
 from mandali.organizations.directory import HAS_LOGIN, JOINED_STATUSES
 from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.roster import get_next_member_number, protect_last_admin, require_member_capacity
-from mandali.organizations.service import publish_member_changes, publish_membership_change
 
 
 async def approve_member(session: AsyncSession, actor: Actor, user_id: UUID) -> None:

@@ -10,13 +10,16 @@ from sqlalchemy.sql.expression import SQLColumnExpression
 
 from mandali.accounts.models import User
 from mandali.core.errors import NotFoundError
-from mandali.core.pagination import parse_rows
+from mandali.core.pagination import CursorText, SortKey
+from mandali.core.queries import parse_rows
 from mandali.core.settings import Settings
 from mandali.media.signed_urls import sign_image
 from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.schemas import Directory, DirectoryEntry
 
 MEMBER_NAME = func.coalesce(Membership.display_name, User.name)
+MEMBER_PHONE = func.coalesce(Membership.contact_phone, User.phone)
+BY_MEMBER_NAME = SortKey(tuple[CursorText, UUID], func.lower(MEMBER_NAME), Membership.user_id)
 IS_ACTIVE = Membership.status == MembershipStatus.ACTIVE
 # A deactivated member's money stays in the ledger.
 JOINED_STATUSES = (MembershipStatus.ACTIVE, MembershipStatus.DEACTIVATED)
@@ -56,7 +59,11 @@ async def get_directory(session: AsyncSession, org_id: UUID) -> Directory:
 
 def sign_photos(settings: Settings, entries: Iterable[DirectoryEntry]) -> None:
     for entry in entries:
-        entry.photo = sign_image(settings, entry.photo_key) if entry.photo_key else None
+        entry.photo = sign_image(settings, entry.photo_key)
+
+
+async def find_membership(session: AsyncSession, org_id: UUID, user_id: UUID) -> Membership | None:
+    return await session.scalar(select(Membership).where(Membership.org_id == org_id, Membership.user_id == user_id))
 
 
 async def require_members(session: AsyncSession, org_id: UUID, user_ids: Collection[UUID]) -> None:
@@ -67,6 +74,10 @@ async def require_members(session: AsyncSession, org_id: UUID, user_ids: Collect
     )
     if missing_ids := set(user_ids) - set(found_ids):
         raise NotFoundError("Member", min(missing_ids))
+
+
+async def list_active_ids(session: AsyncSession, org_id: UUID) -> list[UUID]:
+    return list(await session.scalars(select(Membership.user_id).where(Membership.org_id == org_id, IS_ACTIVE)))
 
 
 async def list_admin_ids(session: AsyncSession, org_id: UUID) -> list[UUID]:

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from mandali.accounts.dependencies import SignedIn
 from mandali.core.dependencies import AppResources, AppSettings, ClientAddress, Session
-from mandali.organizations import directory, service
+from mandali.organizations import directory, joining, service
 from mandali.organizations.dependencies import ActiveMember
 from mandali.organizations.schemas import (
     Directory,
@@ -18,15 +18,15 @@ router = APIRouter(tags=["organizations"])
 
 @router.get("/me/memberships")
 async def list_own_memberships(session: Session, caller: SignedIn) -> OwnMemberships:
-    return await service.list_own_memberships(session, caller.user_id)
+    return await joining.list_own_memberships(session, caller.user_id)
 
 
 @router.post("/memberships", status_code=201)
 async def join_organization(
     session: Session, resources: AppResources, client_address: ClientAddress, caller: SignedIn, body: MembershipCreate
 ) -> OwnMembership:
-    await service.limit_join_attempts(resources, caller.user_id, client_address)
-    return await service.join_organization(session, caller.user_id, body.join_code)
+    await joining.limit_join_attempts(resources, caller.user_id, client_address)
+    return await joining.join_organization(session, caller.user_id, body.join_code)
 
 
 @router.post("/orgs", status_code=201)

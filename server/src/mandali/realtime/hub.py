@@ -28,25 +28,25 @@ class Signal(enum.Enum):
     DISCONNECT = enum.auto()
 
 
-Inbox = asyncio.Queue[Change | Signal]
+MessageQueue = asyncio.Queue[Change | Signal]
 
 
 class Hub:
     def __init__(self) -> None:
         self.subscribed = asyncio.Event()
-        self._inboxes: defaultdict[UUID, set[Inbox]] = defaultdict(set)
+        self._queues: defaultdict[UUID, set[MessageQueue]] = defaultdict(set)
 
     @contextmanager
-    def open_inbox(self, user_id: UUID) -> Iterator[Inbox]:
+    def open_queue(self, user_id: UUID) -> Iterator[MessageQueue]:
         """Each socket has its own queue, so a slow one delays no other."""
-        inbox = Inbox()
-        self._inboxes[user_id].add(inbox)
+        queue = MessageQueue()
+        self._queues[user_id].add(queue)
         try:
-            yield inbox
+            yield queue
         finally:
-            self._inboxes[user_id].remove(inbox)
-            if not self._inboxes[user_id]:
-                del self._inboxes[user_id]
+            self._queues[user_id].remove(queue)
+            if not self._queues[user_id]:
+                del self._queues[user_id]
 
     async def relay_messages(self, resources: Resources) -> None:
         while True:
@@ -73,17 +73,17 @@ class Hub:
 
     def _deliver_envelope(self, envelope: Envelope) -> None:
         for user_id in envelope.user_ids:
-            for inbox in self._inboxes.get(user_id, ()):
-                if inbox.qsize() < MAX_BACKLOG:
-                    inbox.put_nowait(envelope.change or Signal.CHECK_SESSION)
-                elif inbox.qsize() == MAX_BACKLOG:
-                    inbox.put_nowait(Signal.DISCONNECT)
+            for queue in self._queues.get(user_id, ()):
+                if queue.qsize() < MAX_BACKLOG:
+                    queue.put_nowait(envelope.change or Signal.CHECK_SESSION)
+                elif queue.qsize() == MAX_BACKLOG:
+                    queue.put_nowait(Signal.DISCONNECT)
 
     def _disconnect_sockets(self) -> None:
         self.subscribed.clear()
-        for inboxes in self._inboxes.values():
-            for inbox in inboxes:
-                inbox.put_nowait(Signal.DISCONNECT)
+        for queues in self._queues.values():
+            for queue in queues:
+                queue.put_nowait(Signal.DISCONNECT)
 
 
 @asynccontextmanager

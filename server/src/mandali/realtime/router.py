@@ -9,8 +9,8 @@ from mandali.core.database import open_transaction
 from mandali.core.dependencies import AppResources
 from mandali.core.errors import UnauthorizedError
 from mandali.core.resources import Resources
-from mandali.realtime.hub import Hub, Inbox, Signal
-from mandali.realtime.schemas import Hello
+from mandali.realtime.hub import Hub, MessageQueue, Signal
+from mandali.realtime.schemas import Handshake
 
 router = APIRouter()
 
@@ -38,13 +38,13 @@ async def _serve_socket(socket: WebSocket, resources: Resources) -> None:
         message = await socket.receive()
         if message["type"] == "websocket.disconnect":
             return
-        token = Hello.model_validate_json(message.get("text") or "").token
-        caller = await _authenticate(resources, token)
+        token = Handshake.model_validate_json(message.get("text") or "").token
+        caller = await _authenticate_caller(resources, token)
         await hub.subscribed.wait()
-    with hub.open_inbox(caller.user_id) as inbox:
+    with hub.open_queue(caller.user_id) as queue:
         await socket.send_json({"type": "ready"})
-        sender = asyncio.create_task(_forward_inbox(socket, inbox, resources, token))
-        # The client sends nothing after `Hello`, so the next event is its disconnection.
+        sender = asyncio.create_task(_forward_messages(socket, queue, resources, token))
+        # The client sends nothing after `Handshake`, so the next event is its disconnection.
         receiver = asyncio.create_task(socket.receive())
         try:
             finished, _ = await asyncio.wait([sender, receiver], return_when=asyncio.FIRST_COMPLETED)
@@ -55,10 +55,10 @@ async def _serve_socket(socket: WebSocket, resources: Resources) -> None:
             receiver.cancel()
 
 
-async def _forward_inbox(socket: WebSocket, inbox: Inbox, resources: Resources, token: str) -> None:
+async def _forward_messages(socket: WebSocket, queue: MessageQueue, resources: Resources, token: str) -> None:
     while True:
         try:
-            item = await asyncio.wait_for(inbox.get(), HEARTBEAT_INTERVAL_SECONDS)
+            item = await asyncio.wait_for(queue.get(), HEARTBEAT_INTERVAL_SECONDS)
         except TimeoutError:
             await socket.send_json({"type": "heartbeat"})
             continue
@@ -66,11 +66,11 @@ async def _forward_inbox(socket: WebSocket, inbox: Inbox, resources: Resources, 
             await socket.close(status.WS_1013_TRY_AGAIN_LATER)
             return
         if item is Signal.CHECK_SESSION:
-            await _authenticate(resources, token)
+            await _authenticate_caller(resources, token)
         else:
             await socket.send_text(item.model_dump_json())
 
 
-async def _authenticate(resources: Resources, token: str) -> Caller:
+async def _authenticate_caller(resources: Resources, token: str) -> Caller:
     async with open_transaction(resources) as session:
         return await authenticate_token(session, resources.settings, token)

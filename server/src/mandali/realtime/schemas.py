@@ -6,7 +6,7 @@ from mandali.core.schemas import ApiModel
 Resource = Literal["payment", "due", "membership", "organization", "event", "ticket"]
 
 
-class Hello(ApiModel):
+class Handshake(ApiModel):
     """The client's first message. The token is never in the URL, which proxies log."""
 
     token: str

@@ -15,7 +15,7 @@ def get_channel_name(settings: Settings) -> str:
 def publish_change(
     session: AsyncSession, org_id: UUID, resource: Resource, record_id: UUID, user_ids: Iterable[UUID]
 ) -> None:
-    """After the commit, tell `user_ids` that the record changed. Pass only users who may read it."""
+    """After the commit, notify `user_ids` that the record changed. Pass only users who may read it."""
     change = Change(org_id=org_id, resource=resource, id=record_id)
     _publish_envelope(session, Envelope(user_ids=list(set(user_ids)), change=change))
 

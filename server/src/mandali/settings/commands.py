@@ -8,6 +8,7 @@ from sqlalchemy import select
 from mandali.core.clock import get_day_start, get_today
 from mandali.core.database import enter_organization_scope, open_transaction
 from mandali.core.jobs import run_job
+from mandali.core.queries import to_substring_pattern
 from mandali.core.resources import Resources
 from mandali.core.settings import Settings
 from mandali.organizations.access import lock_organization
@@ -25,7 +26,7 @@ def list_plans(search: Annotated[str, typer.Option(help="Part of an organization
     """Print each organization's id, plan in effect, expiry, name and branch."""
 
     async def list_organizations(resources: Resources) -> list[Organization]:
-        matches = select(Organization).where(Organization.name.icontains(search, autoescape=True))
+        matches = select(Organization).where(Organization.name.ilike(to_substring_pattern(search)))
         async with open_transaction(resources) as session:
             return list(await session.scalars(matches.order_by(Organization.name, Organization.id)))
 

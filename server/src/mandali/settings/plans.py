@@ -14,10 +14,10 @@ from mandali.core.errors import ConflictError, InvalidInputError
 from mandali.core.gateways import ReceiptVerifier
 from mandali.events.limits import count_month_events
 from mandali.organizations.access import Actor, lock_organization
+from mandali.organizations.changes import publish_organization_change
 from mandali.organizations.models import Organization, Plan, PlanPurchase
 from mandali.organizations.plans import FREE_MEMBER_LIMIT, FREE_MONTHLY_EVENT_LIMIT, get_effective_plan
 from mandali.organizations.roster import count_active_members
-from mandali.organizations.service import publish_organization_change
 from mandali.settings.schemas import PlanLimits, PlanStatus
 
 FREE_LIMITS = PlanLimits(member_count=FREE_MEMBER_LIMIT, monthly_event_count=FREE_MONTHLY_EVENT_LIMIT)

@@ -12,7 +12,9 @@ from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError
 from mandali.ledger.models import Due, Payment
 from mandali.organizations.access import Actor, lock_organization
-from mandali.organizations.service import describe_organization, generate_join_code, publish_organization_change
+from mandali.organizations.changes import publish_organization_change
+from mandali.organizations.joining import generate_join_code
+from mandali.organizations.service import describe_organization
 from mandali.settings.schemas import OrganizationSettings, SettingsUpdate
 
 CLEARABLE_FIELDS = {"branch", "upi_id"}

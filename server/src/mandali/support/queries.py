@@ -73,6 +73,6 @@ async def get_ticket(
     replies = await session.execute(SELECT_REPLIES.where(Reply.ticket_id == ticket_id))
     return TicketDetail(
         **dict(TicketSummary.model_validate(row)),
-        image=sign_image(settings, row.image_key) if row.image_key else None,
+        image=sign_image(settings, row.image_key),
         replies=[TicketReply.model_validate(reply) for reply in replies],
     )

@@ -14,8 +14,7 @@ from mandali.core.resources import Resources
 from mandali.core.schemas import hash_request
 from mandali.core.settings import Settings
 from mandali.media.service import get_own_upload
-from mandali.organizations.directory import list_admin_ids
-from mandali.organizations.service import find_membership
+from mandali.organizations.directory import find_membership, list_admin_ids
 from mandali.realtime.service import publish_change
 from mandali.support.mail import enqueue_mail
 from mandali.support.models import Reply, Ticket, TicketParty, TicketRecipient, TicketStatus

@@ -1,42 +1,31 @@
-"""The one place where balances are computed. Only verified, unreversed payments count."""
+"""The organization's balances. Only verified, unreversed payments count."""
 
 from datetime import date
-from typing import Any
-from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, and_, bindparam, cast, func, or_, select, true
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.sql.expression import ColumnExpressionArgument, SQLColumnExpression
 
 from mandali.core.clock import get_day_start, get_month_start, get_today
 from mandali.core.schemas import ApiModel
+from mandali.ledger.aggregates import (
+    IS_OWED_TO_ORGANIZATION,
+    IS_PAST_DUE,
+    join_single_rows,
+    sum_paise,
+)
 from mandali.ledger.models import (
-    HAS_ADVANCE,
     IS_COLLECTED,
     IS_COUNTED,
     IS_OPEN,
     IS_SUBMITTED,
     OPEN_PAISE,
-    REMAINING_PAISE,
     Due,
-    DueCategory,
     Payment,
-    PaymentStatus,
 )
-from mandali.ledger.parameters import ORG_ID, USER_ID
+from mandali.ledger.parameters import ORG_ID
 from mandali.organizations.models import Organization
 
 CHART_MONTH_COUNT = 6
-
-
-class MemberTotals(ApiModel):
-    owed_by_me_paise: int
-    owed_to_me_paise: int
-    total_sent_paise: int
-    total_received_paise: int
-    advance_paise: int
-    savings_paise: int
-    pending_payment_count: int
 
 
 class MonthlyCollection(ApiModel):
@@ -58,41 +47,6 @@ class GroupTotals(ApiModel):
     collections: list[MonthlyCollection]
 
 
-def sum_paise(amount: SQLColumnExpression[int], *conditions: ColumnExpressionArgument[bool]) -> ColumnElement[int]:
-    total = func.sum(amount).filter(*conditions) if conditions else func.sum(amount)
-    return cast(func.coalesce(total, 0), BigInteger)
-
-
-def _join_single_rows(*statements: Any) -> Any:
-    first, *others = (statement.subquery() for statement in statements)
-    joined = select(first, *others).select_from(first)
-    for other in others:
-        joined = joined.join(other, true())
-    return joined
-
-
-IS_PAYER, IS_PAYEE = Payment.payer_user_id == USER_ID, Payment.payee_user_id == USER_ID
-IS_DEBTOR, IS_CREDITOR = Due.debtor_user_id == USER_ID, Due.creditor_user_id == USER_ID
-IS_TO_ORGANIZATION = Payment.payee_user_id.is_(None)
-IS_OWED_TO_ORGANIZATION = and_(Due.org_id == ORG_ID, Due.creditor_user_id.is_(None))
-IS_SAVINGS = and_(IS_DEBTOR, Due.category == DueCategory.SAVINGS)
-IS_WITHDRAWAL = and_(IS_CREDITOR, Due.category == DueCategory.SAVINGS_WITHDRAWAL)
-SAVINGS_PAISE = sum_paise(Due.settled_paise, IS_SAVINGS) - sum_paise(Due.settled_paise, IS_WITHDRAWAL)
-
-SELECT_MEMBER_TOTALS = _join_single_rows(
-    select(
-        sum_paise(OPEN_PAISE, IS_DEBTOR).label("owed_by_me_paise"),
-        sum_paise(OPEN_PAISE, IS_CREDITOR).label("owed_to_me_paise"),
-        SAVINGS_PAISE.label("savings_paise"),
-    ).where(Due.org_id == ORG_ID, or_(IS_DEBTOR, IS_CREDITOR)),
-    select(
-        sum_paise(Payment.amount_paise, IS_COUNTED, IS_PAYER).label("total_sent_paise"),
-        sum_paise(Payment.amount_paise, IS_COUNTED, IS_PAYEE).label("total_received_paise"),
-        sum_paise(REMAINING_PAISE, HAS_ADVANCE, IS_PAYER).label("advance_paise"),
-        func.count().filter(Payment.status == PaymentStatus.SUBMITTED).label("pending_payment_count"),
-    ).where(Payment.org_id == ORG_ID, or_(IS_PAYER, IS_PAYEE)),
-)
-
 SELECT_COLLECTED = select(sum_paise(Payment.amount_paise)).where(Payment.org_id == ORG_ID, IS_COLLECTED)
 SELECT_PAID_OUT = select(sum_paise(Payment.amount_paise)).where(
     Payment.org_id == ORG_ID, IS_COUNTED, Payment.payer_user_id.is_(None)
@@ -106,11 +60,11 @@ MONTH_DEBTORS = (
     .group_by(Due.debtor_user_id)
     .subquery()
 )
-SELECT_GROUP_TOTALS = _join_single_rows(
+SELECT_GROUP_TOTALS = join_single_rows(
     select((SELECT_COLLECTED.scalar_subquery() - SELECT_PAID_OUT.scalar_subquery()).label("balance_paise")),
     select(
         sum_paise(OPEN_PAISE).label("outstanding_paise"),
-        sum_paise(OPEN_PAISE, Due.due_date < bindparam("today")).label("overdue_paise"),
+        sum_paise(OPEN_PAISE, IS_PAST_DUE).label("overdue_paise"),
     ).where(IS_OWED_TO_ORGANIZATION, IS_OPEN),
     select(
         sum_paise(MONTH_DEBTORS.c.due_paise).label("month_due_paise"),
@@ -130,11 +84,6 @@ SELECT_COLLECTIONS = select(
         for index in range(CHART_MONTH_COUNT)
     )
 )
-
-
-async def get_member_totals(session: AsyncSession, org_id: UUID, user_id: UUID) -> MemberTotals:
-    result = await session.execute(SELECT_MEMBER_TOTALS, {"org_id": org_id, "user_id": user_id})
-    return MemberTotals.model_validate(result.one()._asdict())
 
 
 async def get_group_totals(session: AsyncSession, organization: Organization) -> GroupTotals:

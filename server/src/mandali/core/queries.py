@@ -1,0 +1,31 @@
+"""Builds parts of a statement, and parses its rows."""
+
+import re
+from typing import Any, TypeVar
+
+from sqlalchemy import ColumnElement, FromClause, Integer, Result, literal_column
+
+from mandali.core.schemas import ApiModel
+
+Item = TypeVar("Item", bound=ApiModel)
+
+
+def to_constant(row_count: int) -> ColumnElement[int]:
+    """Write a LIMIT into the SQL text. With a parameter, PostgreSQL plans the statement again on every execution."""
+    return literal_column(f"{row_count:d}", Integer)
+
+
+def to_substring_pattern(text: str) -> str:
+    """Build a LIKE pattern. With `contains(autoescape=True)`, a cached plan builds it again for every row."""
+    return "%" + re.sub(r"[\\%_]", r"\\\g<0>", text) + "%"
+
+
+def list_field_columns(table: FromClause, item_type: type[ApiModel]) -> list[ColumnElement[Any]]:
+    """Return the columns of `table` that have the name of a field of `item_type`."""
+    return [column for column in table.columns if column.name in item_type.model_fields]
+
+
+def parse_rows(result: Result[*tuple[Any, ...]], item_type: type[Item]) -> list[Item]:
+    """Validate dictionaries: on a `Row`, the lookup of each camelCase alias raises and catches an exception."""
+    names = list(result.keys())
+    return [item_type.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
