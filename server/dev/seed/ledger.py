@@ -9,10 +9,7 @@ from mandali.core.clock import get_day_start, get_month_start, get_now, get_toda
 from mandali.ledger.due_schemas import DueWaiver
 from mandali.ledger.editing import update_payment
 from mandali.ledger.models import DueCategory
-from mandali.ledger.payment_schemas import (
-    PaymentReversal,
-    PaymentUpdate,
-)
+from mandali.ledger.payment_schemas import PaymentReversal, PaymentUpdate
 from mandali.ledger.reversal import reverse_payment
 from mandali.ledger.waivers import waive_due
 

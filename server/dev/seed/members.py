@@ -18,6 +18,7 @@ from mandali.settings.service import update_settings
 async def seed_members(jyoti: SampleGroup, sahyadri: SampleGroup) -> None:
     with travel_to(get_now() - timedelta(days=190)):
         await _set_upi_id(jyoti, "jyotishg@examplebank")
+        await _set_upi_id(sahyadri, "sahyadri@examplebank")
     # Recent, so that Sahyadri's members see the notice of the change.
     await _set_upi_id(sahyadri, "sahyadrichit@examplebank")
 

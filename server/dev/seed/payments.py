@@ -12,12 +12,7 @@ from mandali.core.clock import get_now
 from mandali.ledger.due_schemas import DueCreate, DueSummary
 from mandali.ledger.dues import create_due
 from mandali.ledger.models import Direction, DueCategory, PaymentMethod
-from mandali.ledger.payment_schemas import (
-    PaymentCreate,
-    PaymentRejection,
-    PaymentSummary,
-    PaymentVerification,
-)
+from mandali.ledger.payment_schemas import PaymentCreate, PaymentRejection, PaymentSummary, PaymentVerification
 from mandali.ledger.submission import submit_payment
 from mandali.ledger.verification import reject_payment, verify_payment
 from mandali.media.service import store_image

@@ -93,6 +93,15 @@ async def test_csv_keeps_formulas_as_text(admin, member, text):
     assert (row["Note"], row["Reference"]) == (f"'{text}", f"'{text}")
 
 
+@pytest.mark.parametrize(
+    ("reference_id", "expected"), [("618784452726", "'618784452726"), ("004512", "'004512"), ("4512", "4512")]
+)
+async def test_csv_keeps_every_digit_of_a_reference(admin, member, reference_id, expected):
+    await create_verified_payment(admin, member, referenceId=reference_id)
+
+    assert [row["Reference"] for row in await read_csv(admin)] == [expected]
+
+
 async def test_csv_amounts_are_numeric_and_a_reversal_is_negative(admin, member):
     await reverse_payment(admin, await create_verified_payment(admin, member, 1_50_000_05))
 

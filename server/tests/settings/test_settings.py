@@ -53,7 +53,20 @@ async def test_locked_currency_can_be_sent_unchanged(admin, member):
     assert read_body(await admin.patch("settings", {"currency": "INR", "name": "Jyoti"}))["name"] == "Jyoti"
 
 
+async def test_first_upi_id_is_not_a_change(admin):
+    assert read_body(await admin.patch("settings", {"upiId": "jyoti@sbi"}))["upiIdChangedAt"] is None
+
+
+async def test_upi_id_after_a_removal_is_a_change(admin):
+    await admin.patch("settings", {"upiId": "jyoti@sbi"})
+    await admin.patch("settings", {"upiId": None})
+
+    with advance_clock(days=8):
+        assert read_body(await admin.patch("settings", {"upiId": "asha@sbi"}))["upiIdChangedAt"] is not None
+
+
 async def test_upi_change_is_shown_for_7_days(admin, member):
+    await admin.patch("settings", {"upiId": "asha@sbi"})
     await admin.patch("settings", {"upiId": "jyoti@sbi"})
 
     with advance_clock(days=6, hours=23):

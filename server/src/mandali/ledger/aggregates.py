@@ -5,11 +5,7 @@ from typing import Any
 from sqlalchemy import BigInteger, ColumnElement, and_, cast, func, select, true
 from sqlalchemy.sql.expression import ColumnExpressionArgument, SQLColumnExpression
 
-from mandali.ledger.models import (
-    Due,
-    DueCategory,
-    Payment,
-)
+from mandali.ledger.models import Due, DueCategory, Payment
 from mandali.ledger.parameters import ORG_ID, TODAY, USER_ID
 
 

@@ -3,6 +3,7 @@
 import codecs
 import csv
 import io
+import re
 from collections.abc import AsyncIterator, Iterable, Sequence
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -17,6 +18,8 @@ from mandali.organizations.models import Organization
 
 CHUNK_ROW_COUNT = 250
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n", "＝", "＋", "－", "＠")
+# A spreadsheet drops a leading zero, and shows 12 or more digits in scientific notation.
+LOSSY_NUMBER = re.compile(r"0[0-9]+|[0-9]{12,}")
 HEADER = [
     *("Date", "Time", "Receipt number", "Type", "Status", "Paid by", "Paid to"),
     *("Amount", "Currency", "Method", "Reference", "Note", "Reversal reason"),
@@ -31,8 +34,9 @@ METHOD_LABELS = {
 
 
 def escape_cell(text: str | None) -> str:
-    """Keep users' text from being run as a formula."""
-    return f"'{text}" if text and text.startswith(FORMULA_PREFIXES) else text or ""
+    """Keep users' text from being run as a formula or altered as a number."""
+    text = text or ""
+    return f"'{text}" if text.startswith(FORMULA_PREFIXES) or LOSSY_NUMBER.fullmatch(text) else text
 
 
 def format_amount(amount_paise: int) -> str:

@@ -7,21 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_day_start, get_month_start, get_today
 from mandali.core.schemas import ApiModel
-from mandali.ledger.aggregates import (
-    IS_OWED_TO_ORGANIZATION,
-    IS_PAST_DUE,
-    join_single_rows,
-    sum_paise,
-)
-from mandali.ledger.models import (
-    IS_COLLECTED,
-    IS_COUNTED,
-    IS_OPEN,
-    IS_SUBMITTED,
-    OPEN_PAISE,
-    Due,
-    Payment,
-)
+from mandali.ledger.aggregates import IS_OWED_TO_ORGANIZATION, IS_PAST_DUE, join_single_rows, sum_paise
+from mandali.ledger.models import IS_COLLECTED, IS_COUNTED, IS_OPEN, IS_SUBMITTED, OPEN_PAISE, Due, Payment
 from mandali.ledger.parameters import ORG_ID
 from mandali.organizations.models import Organization
 

@@ -15,15 +15,7 @@ from mandali.ledger.aggregates import (
     join_single_rows,
     sum_paise,
 )
-from mandali.ledger.models import (
-    HAS_ADVANCE,
-    IS_COUNTED,
-    OPEN_PAISE,
-    REMAINING_PAISE,
-    Due,
-    Payment,
-    PaymentStatus,
-)
+from mandali.ledger.models import HAS_ADVANCE, IS_COUNTED, OPEN_PAISE, REMAINING_PAISE, Due, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID
 
 

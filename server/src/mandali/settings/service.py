@@ -35,7 +35,8 @@ async def update_settings(session: AsyncSession, actor: Actor, request: Settings
     changes = {name: value for name, value in requested_values.items() if value != getattr(organization, name)}
     if "currency" in changes and await _has_amounts(session, actor.org_id):
         raise ConflictError("currency_locked", f"currency stays {organization.currency}: a due or payment exists.")
-    if "upi_id" in changes:
+    # The first id replaces none, so members are not warned. A removal counts as a change, and so does each later id.
+    if "upi_id" in changes and (organization.upi_id or organization.upi_id_changed_at):
         organization.upi_id_changed_at = get_now()
     if changes:
         old_values = _to_audit_values({name: getattr(organization, name) for name in changes})
