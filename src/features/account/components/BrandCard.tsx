@@ -3,6 +3,9 @@ import styled from 'styled-components/native';
 import { getColor, radii, shadows, spacing } from '../../../theme';
 import { BrandBackground, Column, Text } from '../../../ui';
 
+// A name of 18 letters then fits on one line at 360 dp.
+const MAX_TITLE_FONT_SCALE = 1.35;
+
 interface BrandCardProps {
   image: ReactNode;
   title: string;
@@ -15,18 +18,28 @@ export function BrandCard({ image, title, subtitle, children }: BrandCardProps):
     <Body style={shadows.floating}>
       <BrandBackground markSize={180} />
       {image}
-      <Column $gap="xs">
-        <Text variant="heading" color="onBrand" align="center" role="heading">
+      <Titles $gap="xs">
+        <Text
+          variant="heading"
+          color="onBrand"
+          align="center"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text color="brandLabel" align="center">
           {subtitle}
         </Text>
-      </Column>
+      </Titles>
       {children}
     </Body>
   );
 }
+
+const Titles = styled(Column)`
+  align-self: stretch;
+`;
 
 const Body = styled.View`
   padding: ${spacing.xl}px ${spacing.lg}px;

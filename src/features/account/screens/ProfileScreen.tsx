@@ -51,7 +51,7 @@ export function ProfileScreen(): ReactElement {
             />
           </BrandCard>
         ) : (
-          <MissingData query={query} />
+          <MissingData query={query} skeletonRowCount={3} />
         )}
         {unsentEdit?.isFailed && (
           <Notice

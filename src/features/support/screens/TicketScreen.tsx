@@ -102,7 +102,7 @@ function Conversation({ inboxId, ticketId }: { inboxId: InboxId; ticketId: strin
           ))}
           {!isComplete &&
             (isConnected ? (
-              <MissingData query={query} />
+              <MissingData query={query} skeletonRowCount={2} />
             ) : (
               <Notice tone="info" icon="cloud-off-outline" message={t('support.ticket.repliesNotCached')} />
             ))}
