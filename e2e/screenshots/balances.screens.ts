@@ -1,7 +1,7 @@
 import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
-import { test } from './support';
+import { LONG_NAME, test } from './support';
 
-const LONG_NAME = 'Lakshmibai Venkataraman Subramaniam Iyer';
+const LONG_NAME_ROW = new RegExp(`^${LONG_NAME}.*₹`);
 const MAX_AMOUNT_PAISE = 1_00_00_000_00;
 
 test("a member's balances", async ({ openSeededPhone, capture, t }) => {
@@ -39,12 +39,12 @@ test('the largest advance and its refund', async ({ openPhone, capture, t }) => 
   await phone.tap(t('more.item.AdminBalances'));
   await phone.choose(t('balances.view.advances'));
   await capture(phone, 'advances-admin');
-  await phone.tap(/^Lakshmibai.*₹/);
+  await phone.tap(LONG_NAME_ROW);
   await capture(phone, 'advance-menu');
   await phone.tap(t('balances.targets.open'));
   await capture(phone, 'advance-targets');
   await phone.tap(t('common.cancel'));
-  await phone.tap(/^Lakshmibai.*₹/);
+  await phone.tap(LONG_NAME_ROW);
   await phone.tap(t('balances.refund.open'));
   await capture(phone, 'advance-refund');
   const memberPhone = await openPhone(member, group.id);
@@ -75,8 +75,41 @@ test('balances and history with a long name and the largest amount', async ({ op
   await phone.tap(t('common.back'));
   await phone.tap(t('more.item.AdminBalances'));
   await capture(phone, 'balances-admin-long');
-  await phone.tap(/^Lakshmibai.*₹/);
+  await phone.tap(LONG_NAME_ROW);
   await capture(phone, 'balances-of-member-long');
   await phone.tap(/Jyoti.*₹/);
   await capture(phone, 'balance-entries-long');
+});
+
+test('states of the balance entries', async ({ openPhone, capture, captureStates, t }) => {
+  const group = await createGroup();
+  const phone = await openPhone(await addMember(group), group.id);
+  async function openEntries(): Promise<void> {
+    await phone.openTab(t('common.tabs.Balances'));
+    await phone.tap(/Jyoti.*₹/);
+  }
+  await openEntries();
+  await capture(phone, 'states/balance-entries-empty');
+  await captureStates(phone, 'balance-entries', /\/dues$/, openEntries);
+});
+
+test('states of the advances', async ({ openPhone, capture, captureStates, t }) => {
+  const group = await createGroup();
+  const phone = await openPhone(await addMember(group), group.id);
+  async function openAdvances(): Promise<void> {
+    await phone.openTab(t('common.tabs.Balances'));
+    await phone.tap(new RegExp(t('balances.advanceHint')));
+  }
+  await openAdvances();
+  await capture(phone, 'states/advances-empty');
+  await captureStates(phone, 'advances', /\/advances$/, openAdvances);
+});
+
+test("states of a member's balances", async ({ openSeededPhone, captureStates, t }) => {
+  const phone = await openSeededPhone('admin');
+  await captureStates(phone, 'balances-of-member', /\/balances$/, async () => {
+    await phone.openTab(t('common.tabs.More'));
+    await phone.tap(t('more.item.AdminBalances'));
+    await phone.tap(/^Geeta More.*₹/);
+  });
 });

@@ -1,7 +1,5 @@
 import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
-import { test } from './support';
-
-const LONG_NAME = 'Lakshmibai Venkataraman Subramaniam Iyer';
+import { LONG_NAME, test } from './support';
 
 test("a member's dues", async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
@@ -79,4 +77,15 @@ test('a batch of the largest amount in the Outbox', async ({ openPhone, capture,
   await phone.tap(/₹2,00,00,000/);
   await phone.getHeading(t('dues.title')).waitFor();
   await capture(phone, 'dues-pending-batch');
+});
+
+test('states of a due that is in no cached list', async ({ openPhone, captureStates, t }) => {
+  const group = await createGroup();
+  await createDue(group, group.admin, 1500_00);
+  const phone = await openPhone(group.admin, group.id);
+  await captureStates(phone, 'due', /\/dues/, async () => {
+    await phone.openTab(t('common.tabs.More'));
+    await phone.tap(t('more.item.Activity'));
+    await phone.tap(/₹1,500/);
+  });
 });

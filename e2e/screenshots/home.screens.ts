@@ -1,5 +1,5 @@
 import { addMember, createDue, createGroup, submitPayment } from '../support/api';
-import { test } from './support';
+import { LONG_NAME, test } from './support';
 
 test('member home', async ({ openSeededPhone, capture, t }) => {
   const phone = await openSeededPhone('member');
@@ -29,7 +29,7 @@ test('home of a new group', async ({ openPhone, capture }) => {
 
 test('member home with the largest amount awaiting verification', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
-  const member = await addMember(group, 'Lakshmibai Venkataraman Subramaniam Iyer');
+  const member = await addMember(group, LONG_NAME);
   await createDue(group, member, 1_00_00_000_00);
   await submitPayment(group, member, 1_00_00_000_00);
   const phone = await openPhone(member, group.id);

@@ -40,6 +40,21 @@ export function createSheet(meeting: Meeting | null, presentUserIds: string[]): 
   return { ...EMPTY_SHEET, meeting, entries };
 }
 
+/** With the first member who is marked present, `recorderUserId` is too, unless that user already has an entry. */
+export function updateEntries(
+  entries: Sheet['entries'],
+  userId: string,
+  changes: Partial<Entry>,
+  recorderUserId: string | null,
+): Sheet['entries'] {
+  const isFirstMark = changes.isPresent && getTotals({ entries }).presentCount === 0;
+  return {
+    ...(isFirstMark && recorderUserId ? { [recorderUserId]: { ...EMPTY_ENTRY, isPresent: true } } : {}),
+    ...entries,
+    [userId]: { ...EMPTY_ENTRY, ...entries[userId], ...changes },
+  };
+}
+
 /** Like `parseAmount`, except that empty text and zero are valid: both mean that nothing was paid. */
 export function parseCash(cashText: string | null): ReturnType<typeof parseAmount> {
   const result = parseAmount(cashText ?? '');

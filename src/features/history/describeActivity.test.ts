@@ -26,6 +26,13 @@ test('every action that the server writes has its own sentence', () => {
   expect(actions.filter(action => !isDescribed(action))).toEqual([]);
 });
 
+test.each([
+  ['Asha', 'Asha submitted a payment of ₹1,500'],
+  ['Sunita', "Asha recorded Sunita's payment of ₹1,500"],
+])('a payment of %s that Asha submits reads: %s', (subjectName, expectedSentence) => {
+  expect(describeEntry({ action: 'payment.submitted', subjectName }).sentence).toBe(expectedSentence);
+});
+
 test('an unknown action names its actor', () => {
   expect(describeEntry({ action: 'loan.approved' }).sentence).toBe('Asha made a change');
 });

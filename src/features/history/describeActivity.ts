@@ -67,6 +67,8 @@ export function describeActivity(t: TFunction, format: Format, entry: ActivityEn
     actor: entry.actorName ?? t('common.appName'),
     subject: entry.subjectName ?? t('history.unnamedMember'),
     amount: format.formatMoney(entry.amountPaise ?? 0),
+    // Selects the `_onBehalf` text of an action that has one.
+    context: entry.subjectName && entry.subjectName !== entry.actorName ? 'onBehalf' : undefined,
     count: Number(entry.newValues?.dueCount ?? 0),
   };
   return {

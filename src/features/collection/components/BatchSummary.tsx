@@ -27,6 +27,7 @@ import { type CollectionStore, NEW_COLLECTION, type SavedCollection } from '../c
 import { queueBatch } from '../queueBatch';
 import type { Meeting } from '../sheet';
 import { buildSummaryText } from '../summaryText';
+import { AbsenteeNotice } from './AbsenteeNotice';
 import { BatchVerification } from './BatchVerification';
 
 interface BatchSummaryProps {
@@ -58,12 +59,12 @@ export function BatchSummary({ store, collection, meetings }: BatchSummaryProps)
     }
   }, [isQueued, startQueuing]);
 
-  const absentCount = listAbsentees(batch.attendance).length;
+  const absentees = listAbsentees(batch.attendance);
   const figures: Figure[] = [{ label: t('common.tabs.Payments'), value: String(batch.payments.length) }];
   if (batch.attendance.length > 0) {
     figures.push(
-      { label: t('collection.present'), value: String(batch.attendance.length - absentCount) },
-      { label: t('collection.absent'), value: String(absentCount) },
+      { label: t('collection.present'), value: String(batch.attendance.length - absentees.length) },
+      { label: t('collection.absent'), value: String(absentees.length) },
     );
   }
   if (batch.fine) {
@@ -114,12 +115,15 @@ export function BatchSummary({ store, collection, meetings }: BatchSummaryProps)
           <ItemRow title={name} leading={<Avatar name={name} />} amount={format.formatMoney(amountPaise)} />
         )}
         header={
-          <SummaryCard
-            label={t('collection.cashReceived')}
-            amount={format.formatMoney(getCollectedPaise(batch))}
-            caption={[batch.meeting?.title, format.formatDateTime(batch.collectedAt)].filter(Boolean).join(' · ')}
-            figures={figures}
-          />
+          <>
+            <SummaryCard
+              label={t('collection.cashReceived')}
+              amount={format.formatMoney(getCollectedPaise(batch))}
+              caption={[batch.meeting?.title, format.formatDateTime(batch.collectedAt)].filter(Boolean).join(' · ')}
+              figures={figures}
+            />
+            <AbsenteeNotice absentees={absentees} />
+          </>
         }
         empty={{
           icon: 'account-check-outline',

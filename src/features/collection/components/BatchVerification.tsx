@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useUnsyncedItems } from '../../../sync';
-import { Button, ErrorNotice, Notice, useFormat } from '../../../ui';
+import { Button, ErrorNotice, Notice, Text, useFormat } from '../../../ui';
 import { useVerifyPayments } from '../../verification';
 import { getCollectedPaise } from '../batch';
 import type { CollectionStore, SavedCollection } from '../collectionStore';
@@ -66,14 +66,19 @@ export function BatchVerification({ store, collection }: BatchVerificationProps)
       ) : null}
       <ErrorNotice error={verification.error} />
       {skippedCount === undefined && batch.payments.length > 0 && (
-        <Button
-          label={t('collection.verifyPayments', {
-            count: batch.payments.length,
-            amount: formatMoney(getCollectedPaise(batch)),
-          })}
-          isBusy={verification.isPending}
-          onPress={() => verification.mutate()}
-        />
+        <>
+          <Text variant="secondary" color="secondaryText" align="center">
+            {t('collection.verificationHint')}
+          </Text>
+          <Button
+            label={t('collection.verifyPayments', {
+              count: batch.payments.length,
+              amount: formatMoney(getCollectedPaise(batch)),
+            })}
+            isBusy={verification.isPending}
+            onPress={() => verification.mutate()}
+          />
+        </>
       )}
     </>
   );

@@ -5,28 +5,14 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import type { CollectionSheetRow } from '../../../api';
-import { getCurrencySymbol } from '../../../lib/money';
 import { sizes, spacing } from '../../../theme';
-import {
-  Button,
-  Checkbox,
-  CheckMark,
-  Column,
-  type Format,
-  Input,
-  Row,
-  Text,
-  toAmountText,
-  useFormat,
-} from '../../../ui';
+import { Button, Checkbox, CheckMark, Column, type Format, Row, Text, toAmountText, useFormat } from '../../../ui';
 import { type CollectionStore, selectSheet } from '../collectionStore';
 import { EMPTY_ENTRY, type Entry, getPayablePaise, parseCash } from '../sheet';
+import { CashInput } from './CashInput';
 
-const MAX_NARROW_TEXT_LENGTH = 6;
 // In dp at a font scale of 1. The cash control wraps below the name when both do not fit.
 const MIN_IDENTITY_WIDTH = 140;
-const NARROW_FIELD_WIDTH = 108;
-const WIDE_FIELD_WIDTH = 168;
 
 interface MemberEntryProps {
   member: CollectionSheetRow;
@@ -77,7 +63,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
           <Button
             isCompact
             variant={payablePaise > 0 ? 'tonal' : 'text'}
-            label={t(payablePaise > 0 ? 'collection.paidAll' : 'collection.addCash')}
+            label={payablePaise > 0 ? `+ ${format.formatMoney(payablePaise)}` : t('collection.addCash')}
             accessibilityLabel={t(payablePaise > 0 ? 'collection.paidAllLabel' : 'collection.addCashLabel', {
               name,
               amount: format.formatMoney(payablePaise),
@@ -85,21 +71,13 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
             onPress={() => onChange(userId, { cashText: toAmountText(payablePaise), isPresent: hasAttendance })}
           />
         ) : (
-          <CashField
-            $width={(cashText.length > MAX_NARROW_TEXT_LENGTH ? WIDE_FIELD_WIDTH : NARROW_FIELD_WIDTH) * fontScale}
-          >
-            <Input
-              selectTextOnFocus
-              autoFocus={wasFieldHidden && cashText === ''}
-              label={t('collection.cashLabel', { name })}
-              value={cashText}
-              hasError={amountError !== undefined}
-              keyboardType="decimal-pad"
-              maxLength={14}
-              leading={<Text variant="strong">{getCurrencySymbol(format.currency)}</Text>}
-              onChangeText={text => onChange(userId, { cashText: text })}
-            />
-          </CashField>
+          <CashInput
+            autoFocus={wasFieldHidden && cashText === ''}
+            label={t('collection.cashLabel', { name })}
+            value={cashText}
+            hasError={amountError !== undefined}
+            onChangeText={text => onChange(userId, { cashText: text })}
+          />
         )}
       </Row>
       {amountError && (
@@ -125,7 +103,8 @@ function describeDebt(t: TFunction, { formatMoney }: Format, member: CollectionS
 
 const Body = styled.View`
   min-height: ${sizes.row + 2}px;
-  padding: 6px ${spacing.md}px 6px ${spacing.lg}px;
+  gap: ${spacing.xs}px;
+  padding: ${spacing.sm}px ${spacing.md}px ${spacing.sm}px ${spacing.lg}px;
   justify-content: center;
 `;
 
@@ -139,9 +118,4 @@ const PresenceCheckbox = styled(Checkbox)`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.md}px;
-`;
-
-const CashField = styled.View<{ $width: number }>`
-  width: ${({ $width }) => $width}px;
-  max-width: 100%;
 `;

@@ -9,6 +9,7 @@ import { useDirectory } from '../../organizations';
 import { buildBatch, listAbsentees, listAttendance } from '../batch';
 import { type CollectionStore, selectSheet } from '../collectionStore';
 import { getTotals, parseCash } from '../sheet';
+import { AbsenteeNotice } from './AbsenteeNotice';
 
 interface SaveButtonProps {
   store: CollectionStore;
@@ -25,7 +26,8 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
   const [isConfirming, setIsConfirming] = useState(false);
   const [fineText, setFineText] = useState('');
   const { cashPaise, paymentCount, presentCount, invalidCount } = getTotals(sheet);
-  const absentCount = hasAttendance ? listAbsentees(listAttendance(sheet, members)).length : 0;
+  const absentees = hasAttendance ? listAbsentees(listAttendance(sheet, members)) : [];
+  const absentCount = absentees.length;
   const { paise: finePaise = 0, error: fineError } = parseCash(absentCount > 0 ? fineText : null);
   const hasEntries = sheet.startedAt !== null && paymentCount + presentCount > 0;
   const label =
@@ -68,12 +70,15 @@ export function SaveButton({ store, members, hasAttendance }: SaveButtonProps): 
           onClose={() => setIsConfirming(false)}
         >
           {absentCount > 0 && (
-            <AmountField
-              label={t('collection.fineLabel', { count: absentCount })}
-              value={fineText}
-              error={fineError && t(`common.amountError.${fineError}`)}
-              onChangeText={setFineText}
-            />
+            <>
+              <AmountField
+                label={t('collection.fineLabel', { count: absentCount })}
+                value={fineText}
+                error={fineError && t(`common.amountError.${fineError}`)}
+                onChangeText={setFineText}
+              />
+              <AbsenteeNotice absentees={absentees} />
+            </>
           )}
         </Dialog>
       )}

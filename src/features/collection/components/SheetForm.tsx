@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { getNow } from '../../../lib/serverClock';
+import { useActiveMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import {
   ChipGroup,
@@ -21,7 +23,7 @@ import {
 } from '../../../ui';
 import { useAttendanceMarks } from '../../events';
 import { type CollectionStore, NEW_COLLECTION, selectSheet } from '../collectionStore';
-import { createSheet, EMPTY_ENTRY, type Entry, getPayablePaise, isBackdated, type Meeting } from '../sheet';
+import { createSheet, type Entry, getPayablePaise, isBackdated, type Meeting, updateEntries } from '../sheet';
 import { useSheetMembers } from '../useSheetMembers';
 import { MemberEntry } from './MemberEntry';
 import { RunningTotal } from './RunningTotal';
@@ -35,6 +37,8 @@ interface SheetFormProps {
 
 export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId: recorderUserId } = useActiveMembership();
   const toast = useToast();
   const { formatDate, formatDateTime, timeZone } = useFormat();
   const { query, members } = useSheetMembers();
@@ -47,6 +51,7 @@ export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
     ? storedMeeting
     : (meetings.find(({ id }) => id === chosenMeetingId) ?? meetings[0] ?? null);
   const hasAttendance = meeting !== null && new Date(meeting.startsAt) <= getNow();
+  const isAfterMeetingDay = isBackdated({ meeting, startedAt }, getNow().toISOString(), timeZone);
   const marks = useAttendanceMarks(meeting?.id);
 
   // Until the first entry, the sheet follows the chosen meeting and its attendance.
@@ -64,7 +69,7 @@ export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
       .editSheet(sheet => ({
         meeting,
         startedAt: sheet.startedAt ?? getNow().toISOString(),
-        entries: { ...sheet.entries, [userId]: { ...EMPTY_ENTRY, ...sheet.entries[userId], ...changes } },
+        entries: updateEntries(sheet.entries, userId, changes, isAfterMeetingDay ? null : recorderUserId),
       }))
       .catch(toast.showError);
   }
@@ -89,10 +94,17 @@ export function SheetForm({ store, meetings }: SheetFormProps): ReactElement {
       {wasRestored && startedAt && (
         <Notice tone="info" message={t('collection.restored', { time: formatDateTime(startedAt) })} />
       )}
+      {!meeting && !startedAt && (
+        <Notice
+          tone="neutral"
+          message={t('collection.noMeeting')}
+          action={{ label: t('home.step.event.title'), onPress: () => navigation.navigate('EventForm') }}
+        />
+      )}
       {meeting && !hasAttendance && (
         <Notice tone="info" message={t('collection.notStarted', { time: formatDateTime(meeting.startsAt) })} />
       )}
-      {meeting && isBackdated({ meeting, startedAt }, getNow().toISOString(), timeZone) && (
+      {meeting && isAfterMeetingDay && (
         <Notice tone="info" message={t('collection.backdated', { date: formatDate(meeting.startsAt) })} />
       )}
       <ColumnTitles $justify="space-between">

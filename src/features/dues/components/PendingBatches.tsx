@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActiveMembership } from '../../../session';
-import { usePendingWrites } from '../../../sync';
+import type { OutboxItem } from '../../../sync';
 import { IconTile, ItemRow, RowGroup, useFormat } from '../../../ui';
 import { getSyncPill } from '../../unsynced';
-import { createDueBatchOperation } from '../api';
+import type { DueBatchPayload } from '../api';
 import { getDueTitle } from '../describeDue';
 
 /** One row for each unsent batch, because only the server assigns the ids of its dues. */
-export function PendingBatches(): ReactElement | null {
+export function PendingBatches({ items }: { items: OutboxItem<DueBatchPayload>[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
-  const items = usePendingWrites(createDueBatchOperation, useActiveMembership().orgId);
   return items.length === 0 ? null : (
     <RowGroup>
       {items.map(item => {

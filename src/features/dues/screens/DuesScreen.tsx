@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DueCategory } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
+import { usePendingWrites } from '../../../sync';
 import {
   ChipGroup,
   type EmptyStateProps,
@@ -17,6 +18,7 @@ import {
   useFormat,
 } from '../../../ui';
 import { useDirectory } from '../../organizations';
+import { createDueBatchOperation } from '../api';
 import { DueRow } from '../components/DueRow';
 import { PendingBatches } from '../components/PendingBatches';
 import { CATEGORY_ICONS, MANUAL_CATEGORIES } from '../describeDue';
@@ -28,7 +30,7 @@ const CATEGORIES: DueCategory[] = [...MANUAL_CATEGORIES, 'savings_withdrawal', '
 export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId, isAdmin } = useActiveMembership();
+  const { orgId, userId, isAdmin } = useActiveMembership();
   const { formatMonth } = useFormat();
   const memberUserId = params?.memberUserId;
   const memberName = useDirectory().get(memberUserId ?? '')?.name;
@@ -37,6 +39,8 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
   const list = useDues({ state, category, memberUserId, order: state === 'overdue' ? 'oldest' : undefined });
+  const batchItems = usePendingWrites(createDueBatchOperation, orgId);
+  const pendingBatches = !memberUserId && state !== 'closed' ? batchItems : [];
   const ownerUserId = memberUserId ?? (isAdmin ? null : userId);
 
   function clearFilters(): void {
@@ -44,19 +48,30 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
     setCategory(undefined);
   }
 
-  const empty: EmptyStateProps =
-    state || category
-      ? {
-          icon: 'clipboard-check-outline',
-          title: t(`dues.emptyTitle.${!category && state ? state : 'category'}`),
-          message: t('dues.emptyFilterMessage'),
-          action: { label: t('dues.showAll'), onPress: clearFilters },
-        }
-      : {
-          icon: 'clipboard-text-outline',
-          title: t('dues.emptyTitle.all'),
-          message: t(isAdmin ? 'dues.emptyAdminMessage' : 'dues.emptyMemberMessage'),
-        };
+  function getEmptyState(): EmptyStateProps {
+    if (pendingBatches.length > 0) {
+      return {
+        icon: 'cloud-upload-outline',
+        tone: 'info',
+        title: t('dues.emptyTitle.unsent'),
+        message: t('dues.unsentMessage'),
+      };
+    }
+    if (state || category) {
+      return {
+        icon: 'clipboard-check-outline',
+        title: t(`dues.emptyTitle.${!category && state ? state : 'category'}`),
+        message: t('dues.emptyFilterMessage'),
+        action: { label: t('dues.showAll'), onPress: clearFilters },
+      };
+    }
+    return {
+      icon: 'clipboard-text-outline',
+      title: t('dues.emptyTitle.all'),
+      message: t(isAdmin ? 'dues.emptyAdminMessage' : 'dues.emptyMemberMessage'),
+    };
+  }
+
   const filterButton = (
     <IconButton icon="filter-variant" label={t('dues.filterByCategory')} onPress={() => setIsFilterOpen(true)} />
   );
@@ -73,10 +88,10 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
           tone="neutral"
           icon="filter-variant"
           message={t('dues.onlyCategory', { category: t(`dues.category.${category}`) })}
-          action={{ label: t('common.clear'), onPress: () => setCategory(undefined) }}
+          action={{ label: t('dues.clearFilter'), onPress: () => setCategory(undefined) }}
         />
       )}
-      {!memberUserId && state !== 'closed' && <PendingBatches />}
+      <PendingBatches items={pendingBatches} />
     </>
   );
 
@@ -96,7 +111,7 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
         getSectionTitle={due => formatMonth(due.effectiveDate)}
         renderItem={due => <DueRow due={due} ownerUserId={ownerUserId} />}
         header={header}
-        empty={empty}
+        empty={getEmptyState()}
       />
       <FloatingButton
         label={t(isAdmin ? 'dues.addDue' : 'dues.addOwnDebt')}

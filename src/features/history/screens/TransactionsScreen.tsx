@@ -1,12 +1,14 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { useActiveMembership } from '../../../session';
 import {
   ChipGroup,
   type EmptyStateProps,
-  FloatingButton,
   Header,
+  IconButton,
   PagedList,
   Screen,
   SearchField,
@@ -25,6 +27,7 @@ const ADMIN_TYPES = ['received', 'sent', 'between_members', 'reversal'] as const
 
 export function TransactionsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const toast = useToast();
   const { orgId, isAdmin } = useActiveMembership();
   const { formatMonth } = useFormat();
@@ -55,10 +58,23 @@ export function TransactionsScreen(): ReactElement {
       }
     : { icon: 'history', title: t('history.emptyTitle'), message: t('history.emptyMessage') };
 
+  const exportButton = csvExport.isPending ? (
+    <ActivityIndicator aria-label={t('history.export')} color={colors.primary} />
+  ) : (
+    <IconButton
+      icon="export-variant"
+      label={t('history.export')}
+      onPress={() => csvExport.mutateAsync(filter).catch(toast.showError)}
+    />
+  );
+
   return (
-    <Screen header={<Header title={t('history.transactionsTitle')} />}>
+    <Screen
+      header={
+        <Header title={t('history.transactionsTitle')} trailing={isAdmin && transactions.length > 0 && exportButton} />
+      }
+    >
       <PagedList
-        hasFloatingButton={isAdmin}
         query={{ ...query, refetch: () => Promise.all([query.refetch(), totals.refetch()]) }}
         items={transactions}
         getKey={({ paymentId, isReversal }) => `${paymentId}:${isReversal}`}
@@ -82,14 +98,6 @@ export function TransactionsScreen(): ReactElement {
         }
         empty={empty}
       />
-      {isAdmin && transactions.length > 0 && (
-        <FloatingButton
-          icon="export-variant"
-          label={t('history.export')}
-          isBusy={csvExport.isPending}
-          onPress={() => csvExport.mutateAsync(filter).catch(toast.showError)}
-        />
-      )}
     </Screen>
   );
 }

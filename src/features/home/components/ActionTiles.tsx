@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getColor, radii, shadows, spacing } from '../../../theme';
-import { type Action, CountBadge, Icon, type IconName, Row, Text, Touchable } from '../../../ui';
+import { type Action, CountBadge, Icon, type IconName, Row, Text, Touchable, useIsLargeText } from '../../../ui';
 
 interface TileAction extends Action {
   icon: IconName;
@@ -11,10 +11,16 @@ interface TileAction extends Action {
 
 export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElement {
   const { t } = useTranslation();
+  const columnCount = useIsLargeText() ? 2 : actions.length;
   return (
-    <Row $align="flex-start">
+    <Row $wrap $align="flex-start">
       {actions.map(({ icon, label, count = 0, onPress }) => (
-        <Body key={icon} aria-label={count ? t('common.withCount', { label, count }) : label} onPress={() => onPress()}>
+        <Body
+          key={icon}
+          $columnCount={columnCount}
+          aria-label={count ? t('common.withCount', { label, count }) : label}
+          onPress={() => onPress()}
+        >
           <Tile style={shadows.card}>
             <Icon name={icon} size={24} color="primary" />
             <CountBadge count={count} />
@@ -28,8 +34,8 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElemen
   );
 }
 
-const Body = styled(Touchable)`
-  flex: 1;
+const Body = styled(Touchable)<{ $columnCount: number }>`
+  width: ${({ $columnCount }) => 100 / $columnCount}%;
   padding-top: ${spacing.xs}px;
   align-items: center;
   gap: 6px;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { MonthlyCollection } from '../../../api';
-import { spacing } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../theme';
 import { Card, Column, FigureRow, Row, Text, useFormat } from '../../../ui';
 import { useMaskedMoney } from './amountPrivacy';
 
@@ -45,6 +45,7 @@ export function CollectionsChart({ collections }: { collections: MonthlyCollecti
                 color={isCurrent ? 'text' : 'secondaryText'}
                 align="center"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {formatPattern(month, 'LLL')}
               </Text>

@@ -13,15 +13,15 @@ export function FirstSteps({ group }: { group: AdminDashboard }): ReactElement |
   const navigation = useNavigation();
   const { orgId } = useActiveMembership();
   const organization = useQuery({ ...getOrganizationQuery(orgId), enabled: false }).data;
-  const requiredSteps = [
+  const steps = [
     { key: 'invite', icon: 'account-plus-outline', route: 'Invite', isDone: group.activeMemberCount > 1 },
+    { key: 'upi', icon: 'qrcode', route: 'GroupSettings', isDone: organization?.upiId !== null },
     { key: 'dues', icon: 'piggy-bank-outline', route: 'DueForm', isDone: group.hasDues },
     { key: 'event', icon: 'calendar-plus-outline', route: 'EventForm', isDone: group.hasEvents },
   ] as const;
-  // Optional, because a group may take only cash.
-  const upiStep = { key: 'upi', icon: 'qrcode', route: 'GroupSettings', isDone: organization?.upiId !== null } as const;
-  const remainingSteps = [...requiredSteps, upiStep].filter(step => !step.isDone);
-  return requiredSteps.some(step => !step.isDone) ? (
+  const remainingSteps = steps.filter(step => !step.isDone);
+  // The UPI step is optional, because a group may take only cash.
+  return remainingSteps.some(step => step.key !== 'upi') ? (
     <Section title={t('home.firstSteps')}>
       <RowGroup>
         {remainingSteps.map(({ key, icon, route }) => (

@@ -5,6 +5,7 @@ import type { Dashboard } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Button, IconTile, ItemRow, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
 import { getDueDateText, getDueTitle } from '../../dues';
+import { isDebtCovered } from '../isDebtCovered';
 import { ActionTiles } from './ActionTiles';
 import { RecentPayments } from './RecentPayments';
 import { TodaySection } from './TodaySection';
@@ -36,7 +37,8 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
         caption={getCaption()}
         cornerButton={<PrivacyButton />}
         button={
-          nextDue && (
+          nextDue &&
+          !isDebtCovered(dashboard, userId) && (
             <Button isCompact variant="accent" label={t('home.payNow')} onPress={() => navigation.navigate('PayNow')} />
           )
         }
