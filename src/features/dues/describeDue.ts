@@ -36,7 +36,7 @@ export const CATEGORY_ICONS: Record<DueCategory, IconName> = {
   chit_installment: 'ticket-outline',
   other: 'text-box-outline',
   loan_disbursement: 'hand-coin-outline',
-  savings_withdrawal: 'piggy-bank-outline',
+  savings_withdrawal: 'cash-minus',
   advance_refund: 'cash-refund',
   chit_prize: 'trophy-outline',
 };

@@ -7,7 +7,7 @@ import { Input, type InputProps, Text, useAmountGrouping, useFormat } from '../.
 const MAX_NARROW_TEXT_LENGTH = 6;
 // In dp at a font scale of 1.
 const NARROW_WIDTH = 108;
-const WIDE_WIDTH = 168;
+const WIDE_WIDTH = 200;
 
 type CashInputProps = Pick<InputProps, 'label' | 'value' | 'hasError' | 'autoFocus' | 'onChangeText'>;
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -7,14 +7,13 @@ import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
 import { getItemError, useOutbox, usePendingWrites } from '../../../sync';
 import {
-  Button,
-  type ButtonProps,
   Dialog,
   DiscardGuard,
   ErrorNotice,
   Header,
   Screen,
   ScrollContent,
+  SubmitFooter,
   useFormat,
   useSubmission,
   useToast,
@@ -55,7 +54,7 @@ export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): Re
     defaultValues: failedItem ? toFormValues(failedItem.payload.body) : initialValues,
   });
 
-  const { submit, isBusy, isSaved, error } = useSubmission(async (values: ValidDueForm) => {
+  const { submit, ...submission } = useSubmission(async (values: ValidDueForm) => {
     const body = toDueBody(recordId, values, members);
     const write = { orgId, recordId, replacedItemId: failedItem?.id };
     const { isSynced } = await ('debtorUserId' in body
@@ -69,16 +68,11 @@ export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): Re
   const submitOrConfirm = handleSubmit(values =>
     listDebtorIds(values, members).length > 1 ? setUnconfirmedValues(values) : submit(values),
   );
-  const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <SubmitButton control={control} isBusy={isBusy || isSaved} onPress={submitOrConfirm} />
-    </>
-  );
+  const footer = <DueFormFooter control={control} submission={submission} onPress={submitOrConfirm} />;
   return (
     <Screen header={<Header title={t(isAdmin ? 'dues.addDue' : 'dues.addOwnDebt')} />} footer={footer}>
       <ScrollContent>
-        {failedItem && !error && !isBusy && <ErrorNotice error={getItemError(failedItem)} />}
+        {failedItem && !submission.error && !submission.isBusy && <ErrorNotice error={getItemError(failedItem)} />}
         <DueFields control={control} />
       </ScrollContent>
       {unconfirmedValues && (
@@ -88,7 +82,7 @@ export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): Re
           onClose={() => setUnconfirmedValues(null)}
         />
       )}
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
+      <DiscardGuard isDirty={formState.isDirty} isSaved={submission.isSaved} />
     </Screen>
   );
 }
@@ -101,24 +95,31 @@ interface BatchDialogProps {
 
 function BatchDialog({ control, ...handlers }: BatchDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const { shares } = useDuePreview(control);
+  const confirmLabel = useSubmitLabel(control);
   return (
     <Dialog
       {...handlers}
       title={t('dues.form.confirmTitle', { memberCount: shares.length })}
       message={t('dues.form.confirmMessage')}
-      confirmLabel={t('dues.form.submit', { count: shares.length, amount: formatMoney(sumShares(shares)) })}
+      confirmLabel={confirmLabel}
     >
       <DuePreview control={control} />
     </Dialog>
   );
 }
 
-function SubmitButton({ control, ...props }: Omit<ButtonProps, 'label'> & { control: DueFormControl }): ReactElement {
+type DueFormFooterProps = Omit<ComponentProps<typeof SubmitFooter>, 'label'> & { control: DueFormControl };
+
+function DueFormFooter({ control, ...props }: DueFormFooterProps): ReactElement {
+  return <SubmitFooter {...props} label={useSubmitLabel(control)} />;
+}
+
+function useSubmitLabel(control: DueFormControl): string {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { shares } = useDuePreview(control);
-  const values = { count: shares.length, amount: formatMoney(sumShares(shares)) };
-  return <Button {...props} label={shares.length > 0 ? t('dues.form.submit', values) : t('dues.addDue')} />;
+  return shares.length > 0
+    ? t('dues.form.submit', { count: shares.length, amount: formatMoney(sumShares(shares)) })
+    : t('dues.addDue');
 }

@@ -12,16 +12,18 @@ export function FirstSteps({ group }: { group: AdminDashboard }): ReactElement |
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { orgId } = useActiveMembership();
-  const organization = useQuery({ ...getOrganizationQuery(orgId), enabled: false }).data;
+  const hasMembers = group.activeMemberCount > 1;
+  // The UPI id is not required, because a group may take only cash.
+  const isComplete = hasMembers && group.hasDues && group.hasEvents;
+  const organization = useQuery({ ...getOrganizationQuery(orgId), enabled: !isComplete }).data;
   const steps = [
-    { key: 'invite', icon: 'account-plus-outline', route: 'Invite', isDone: group.activeMemberCount > 1 },
+    { key: 'invite', icon: 'account-plus-outline', route: 'Invite', isDone: hasMembers },
     { key: 'upi', icon: 'qrcode', route: 'GroupSettings', isDone: organization?.upiId !== null },
     { key: 'dues', icon: 'piggy-bank-outline', route: 'DueForm', isDone: group.hasDues },
     { key: 'event', icon: 'calendar-plus-outline', route: 'EventForm', isDone: group.hasEvents },
   ] as const;
   const remainingSteps = steps.filter(step => !step.isDone);
-  // The UPI step is optional, because a group may take only cash.
-  return remainingSteps.some(step => step.key !== 'upi') ? (
+  return isComplete ? null : (
     <Section title={t('home.firstSteps')}>
       <RowGroup>
         {remainingSteps.map(({ key, icon, route }) => (
@@ -35,5 +37,5 @@ export function FirstSteps({ group }: { group: AdminDashboard }): ReactElement |
         ))}
       </RowGroup>
     </Section>
-  ) : null;
+  );
 }
