@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { ActivityEntry } from '../../../api';
 import { sizes, spacing } from '../../../theme';
-import { Column, Icon, IconTile, Text, Touchable, useFormat } from '../../../ui';
+import { Column, Icon, IconTile, Text, Touchable, useFormat, useIsLargeText } from '../../../ui';
 import { describeActivity } from '../describeActivity';
 import { getRecordOpener } from '../getRecordOpener';
 
@@ -12,11 +12,12 @@ import { getRecordOpener } from '../getRecordOpener';
 export function ActivityRow({ entry }: { entry: ActivityEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const openRecord = getRecordOpener(useNavigation(), entry);
   const { sentence, details, icon, tone } = describeActivity(t, format, entry);
   return (
     <Body disabled={!openRecord} onPress={openRecord}>
-      <IconTile name={icon} tone={tone} />
+      {!isLargeText && <IconTile name={icon} tone={tone} />}
       <Column $fill>
         <Text font="medium">{sentence}</Text>
         <Text variant="secondary" color="secondaryText">

@@ -13,7 +13,7 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElemen
   const { t } = useTranslation();
   const columnCount = useIsLargeText() ? 2 : actions.length;
   return (
-    <Row $wrap $align="flex-start">
+    <Grid $wrap $align="flex-start">
       {actions.map(({ icon, label, count = 0, onPress }) => (
         <Body
           key={icon}
@@ -30,9 +30,13 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactElemen
           </Text>
         </Body>
       ))}
-    </Row>
+    </Grid>
   );
 }
+
+const Grid = styled(Row)`
+  row-gap: ${spacing.md}px;
+`;
 
 const Body = styled(Touchable)<{ $columnCount: number }>`
   width: ${({ $columnCount }) => 100 / $columnCount}%;
