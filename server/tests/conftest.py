@@ -1,4 +1,4 @@
-"""One migrated database per run. A test creates its own users and organizations, so nothing is truncated."""
+"""One migrated database per process. A test creates its own users and organizations, so nothing is truncated."""
 
 import asyncio
 import socket
