@@ -1,17 +1,11 @@
-import type { Phone } from '../support/Phone';
-import { callApi, createGroup, createUser, PASSWORD, receiveCode, type User } from '../support/api';
+import { callApi, createGroup, createUser, receiveCode } from '../support/api';
+import { requestLoginCode } from '../support/flows';
 import { expect, test } from '../support/test';
 import { getWrongCode } from './support';
 
-async function requestLoginCode(phone: Phone, user: User): Promise<string> {
-  await phone.tap('Member login');
-  await phone.getField('Mobile number').fill(user.phone);
-  await phone.getField('Password').fill(PASSWORD);
-  return receiveCode(user.phone, () => phone.tap('Send code'));
-}
-
 test('going back and resubmitting within 60 s continues with the same code', async ({ openPhone }) => {
   const phone = await openPhone();
+  await phone.tap('Member login');
   const code = await requestLoginCode(phone, await createUser('Sunita Devi'));
   await expect(phone.getField('6-digit code')).toBeVisible();
 
@@ -24,6 +18,7 @@ test('going back and resubmitting within 60 s continues with the same code', asy
 
 test('5 wrong codes start a lockout that counts down', async ({ openPhone }) => {
   const phone = await openPhone();
+  await phone.tap('Member login');
   const wrongCode = getWrongCode(await requestLoginCode(phone, await createUser('Sunita Devi')));
   for (const attemptsLeft of [4, 3, 2, 1]) {
     await phone.getField('6-digit code').fill(wrongCode);

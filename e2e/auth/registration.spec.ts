@@ -19,7 +19,7 @@ test('a wrong join code is corrected without a new SMS code', async ({ openPhone
   expect(items).toHaveLength(1);
 });
 
-test('a retry after a lost response creates no second group', async ({ openPhone }) => {
+test('a registration that is retried after a lost response creates no second group', async ({ openPhone }) => {
   const phone = await openPhone();
   let createCount = 0;
   await phone.page.route(`${API_URL}/orgs`, async route => {

@@ -9,10 +9,10 @@ async function openAdminBalances(phone: Phone): Promise<void> {
 
 test("a counterparty's row shows the net amount, and opens only the entries with them", async ({ openPhone }) => {
   const group = await createGroup();
-  const [member, other] = await Promise.all([addMember(group), addMember(group, 'Meena Patil')]);
-  await createDue(group, member, 150_000, { note: 'Monthly savings' });
-  await createDue(group, member, 20_000, { creditorUserId: other.id, category: 'other', note: 'Bus fare' });
-  await createDue(group, other, 60_000, { creditorUserId: member.id, category: 'other', note: 'Seeds' });
+  const [member, counterparty] = await Promise.all([addMember(group), addMember(group, 'Meena Patil')]);
+  await createDue(group, member, 1500_00, { note: 'Monthly savings' });
+  await createDue(group, member, 200_00, { creditorUserId: counterparty.id, category: 'other', note: 'Bus fare' });
+  await createDue(group, counterparty, 600_00, { creditorUserId: member.id, category: 'other', note: 'Seeds' });
   const phone = await openPhone(member, group.id);
 
   await phone.openTab('Balances');
@@ -26,7 +26,7 @@ test("a counterparty's row shows the net amount, and opens only the entries with
 test("an admin's reminder opens WhatsApp with the debtor's number and total", async ({ openPhone }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  await Promise.all([createDue(group, member, 150_000), createDue(group, member, 5000)]);
+  await Promise.all([createDue(group, member, 1500_00), createDue(group, member, 50_00)]);
   const phone = await openPhone(group.admin, group.id);
   await openAdminBalances(phone);
 
@@ -40,8 +40,8 @@ test("an admin's reminder opens WhatsApp with the debtor's number and total", as
 test("changing an advance's targets settles the dues that then match", async ({ openPhone }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  await verifyPayment(group, await submitPayment(group, member, 30_000, { allocationTargets: ['savings'] }));
-  await createDue(group, member, 5000, { category: 'fine' });
+  await verifyPayment(group, await submitPayment(group, member, 300_00, { allocationTargets: ['savings'] }));
+  await createDue(group, member, 50_00, { category: 'fine' });
   const phone = await openPhone(group.admin, group.id);
   await openAdminBalances(phone);
   await phone.choose('Advances');
@@ -56,7 +56,7 @@ test("changing an advance's targets settles the dues that then match", async ({ 
 
 test('a refund is limited to the advance, and leads to its payout', async ({ openPhone }) => {
   const group = await createGroup();
-  await verifyPayment(group, await submitPayment(group, await addMember(group), 30_000));
+  await verifyPayment(group, await submitPayment(group, await addMember(group), 300_00));
   const phone = await openPhone(group.admin, group.id);
   await openAdminBalances(phone);
   await phone.choose('Advances');
@@ -77,8 +77,8 @@ test('a refund is limited to the advance, and leads to its payout', async ({ ope
 test('a withdrawal of savings becomes a due that the group pays out', async ({ openPhone }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  await createDue(group, member, 100_000);
-  await verifyPayment(group, await submitPayment(group, member, 100_000));
+  await createDue(group, member, 1000_00);
+  await verifyPayment(group, await submitPayment(group, member, 1000_00));
   const phone = await openPhone(group.admin, group.id);
   await openAdminBalances(phone);
   await phone.tap(/^Savings and balance of a member/);

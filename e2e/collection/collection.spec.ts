@@ -73,7 +73,9 @@ test('the shared summary names who paid and who was absent', async ({ openPhone 
 
   await phone.tap('Share');
 
-  expect(await phone.getOutputs('share')).toEqual([expect.stringMatching(/Asha Jadhav: ₹200.*Absent: Geeta More/s)]);
+  await expect
+    .poll(() => phone.getOutputs('share'))
+    .toEqual([expect.stringMatching(/Asha Jadhav: ₹200.*Absent: Geeta More/s)]);
 });
 
 test("a latecomer's payment, collected from Event detail, keeps the earlier attendance", async ({ openPhone }) => {

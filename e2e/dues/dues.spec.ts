@@ -9,7 +9,7 @@ async function openDues(phone: Phone): Promise<void> {
 
 async function listDueAmounts(group: Group): Promise<number[]> {
   const { items } = await callApi(group.admin, 'GET', `/orgs/${group.id}/dues`);
-  return items.map(due => due.amountPaise).sort();
+  return items.map(due => due.amountPaise).sort((first, second) => first - second);
 }
 
 test('a total split offline among all members creates exact shares once', async ({ openPhone }) => {
@@ -36,7 +36,7 @@ test('a total split offline among all members creates exact shares once', async 
 
 test('the form says what an advance will settle, and the due opens with the rest', async ({ openPhone }) => {
   const group = await createGroup();
-  await verifyPayment(group, await submitPayment(group, await addMember(group), 30_000));
+  await verifyPayment(group, await submitPayment(group, await addMember(group), 300_00));
   const phone = await openPhone(group.admin, group.id);
   await openDues(phone);
 
@@ -85,8 +85,8 @@ test('a member records their own debt offline, and only its creditor can waive i
 test('an overdue due opens offline from its row', async ({ openPhone }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  await createDue(group, member, 50_000, { dueDate: '2020-03-15', note: 'March savings' });
-  await createDue(group, member, 20_000, { note: 'No deadline' });
+  await createDue(group, member, 500_00, { dueDate: '2020-03-15', note: 'March savings' });
+  await createDue(group, member, 200_00, { note: 'No deadline' });
   const phone = await openPhone(member, group.id);
   await phone.waitForCache('dues');
   await phone.setAirplaneMode(true);
@@ -118,7 +118,7 @@ test('a queued due that the server refused can be corrected', async ({ openPhone
   await phone.getField('Amount').fill('600');
   await phone.tap('Add due of ₹600');
 
-  await expect.poll(() => listDueAmounts(group)).toEqual([60_000]);
+  await expect.poll(() => listDueAmounts(group)).toEqual([600_00]);
   await expect(phone.getButton(/^Edit/)).toBeHidden();
 });
 

@@ -1,4 +1,5 @@
-import { addMember, createGroup, PASSWORD, receiveCode } from '../support/api';
+import { addMember, createGroup } from '../support/api';
+import { requestLoginCode } from '../support/flows';
 import { expect, test } from '../support/test';
 
 test('after Admin login, a user who administers no group is told so', async ({ openPhone }) => {
@@ -6,9 +7,7 @@ test('after Admin login, a user who administers no group is told so', async ({ o
   const phone = await openPhone();
 
   await phone.tap('Admin login');
-  await phone.getField('Mobile number').fill(member.phone);
-  await phone.getField('Password').fill(PASSWORD);
-  await phone.getField('6-digit code').fill(await receiveCode(member.phone, () => phone.tap('Send code')));
+  await phone.getField('6-digit code').fill(await requestLoginCode(phone, member));
 
   await expect(phone.getText(/^You are not an admin of any group/)).toBeVisible();
   await expect(phone.getButton(/Jyoti/)).toBeVisible();

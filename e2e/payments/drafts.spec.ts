@@ -1,11 +1,9 @@
 import { logInAndEnableLock } from '../auth/support';
 import type { Phone } from '../support/Phone';
 import { addMember, createGroup, listPayments } from '../support/api';
-import { logIn } from '../support/flows';
+import { logIn, OCR_TIMEOUT_MS } from '../support/flows';
 import { expect, test } from '../support/test';
 import { fillCashPayment, shareReceipt } from './steps';
-
-const READ_TIMEOUT_MS = 90_000;
 
 async function saveDraft(phone: Phone): Promise<void> {
   await phone.tap('Back');
@@ -26,7 +24,7 @@ test('an image shared while signed out survives a restart, and opens in the grou
 
   await logIn(phone, member);
   await phone.tap(/Sakhi Bachat Gat/);
-  await phone.getButton('Submit ₹1,500').click({ timeout: READ_TIMEOUT_MS });
+  await phone.getButton('Submit ₹1,500').click({ timeout: OCR_TIMEOUT_MS });
 
   await expect.poll(() => listPayments(secondGroup)).toMatchObject([{ amountPaise: 1500_00 }]);
 });
@@ -39,7 +37,7 @@ test('a shared image becomes a draft of the chosen group only, and keeps its ima
   await expect(phone.getButton('Upload')).toBeVisible();
   await shareReceipt(phone);
   await phone.tap(/Sakhi Bachat Gat/);
-  await expect(phone.getButton('Submit ₹1,500')).toBeVisible({ timeout: READ_TIMEOUT_MS });
+  await expect(phone.getButton('Submit ₹1,500')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
   await saveDraft(phone);
 
   await phone.restart();
@@ -86,7 +84,7 @@ test('an image shared while the app is locked shows only after it is unlocked', 
   await expect(phone.getHeading('Upload payment')).toBeHidden();
   await phone.setDevice({ isForeground: true });
 
-  await expect(phone.getButton('Submit ₹1,500')).toBeVisible({ timeout: READ_TIMEOUT_MS });
+  await expect(phone.getButton('Submit ₹1,500')).toBeVisible({ timeout: OCR_TIMEOUT_MS });
 });
 
 test('a form that was open when the app was killed in the background is a draft', async ({ openPhone }) => {

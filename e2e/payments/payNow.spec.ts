@@ -15,7 +15,7 @@ test('Pay now copies the UPI id, says that it changed, and leads to the upload',
   await phone.tap('Copy UPI ID');
   await phone.tap('Copy amount');
 
-  expect(await phone.getOutputs('clipboard')).toEqual(['jyoti@okaxis', '1500']);
+  await expect.poll(() => phone.getOutputs('clipboard')).toEqual(['jyoti@okaxis', '1500']);
   await expect(phone.getText(/This UPI ID was changed/)).toBeVisible();
   await phone.pickFile('Upload the screenshot', RECEIPT_1500);
   await expect(phone.getButton('Submit ₹1,500')).toBeEnabled({ timeout: 90_000 });

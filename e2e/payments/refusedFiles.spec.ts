@@ -35,5 +35,5 @@ test('with photo access denied, the form explains why and opens Settings', async
   await phone.tap('Choose screenshot');
   await phone.tap('Open Settings');
 
-  expect(await phone.getOutputs('settings')).toHaveLength(1);
+  await expect.poll(() => phone.getOutputs('settings')).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RECEIPT_1500 } from '../support/Phone';
 import { addMember, callApi, createDue, createGroup, listPayments, submitPayment } from '../support/api';
+import { OCR_TIMEOUT_MS } from '../support/flows';
 import { expect, test } from '../support/test';
 import { fillCashPayment } from './steps';
 
@@ -110,7 +111,7 @@ test('a UPI screenshot turns a cash entry into a UPI payment, and keeps the type
 
   await phone.pickFile('Choose screenshot', RECEIPT_1500);
 
-  await expect(phone.getField('Reference ID')).toHaveValue('618784452726', { timeout: 90_000 });
+  await expect(phone.getField('Reference ID')).toHaveValue('618784452726', { timeout: OCR_TIMEOUT_MS });
   await expect(phone.getField('Amount')).toHaveValue('500');
 });
 

@@ -38,5 +38,5 @@ test('the invitation carries the new code after it is replaced', async ({ phone,
 
   const { joinCode } = await callApi(group.admin, 'GET', `/orgs/${group.id}`);
   expect(joinCode).not.toBe(group.joinCode);
-  expect(await phone.getOutputs('share')).toEqual([expect.stringContaining(`mandali://join/${joinCode}`)]);
+  await expect.poll(() => phone.getOutputs('share')).toEqual([expect.stringContaining(`mandali://join/${joinCode}`)]);
 });

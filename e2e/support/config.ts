@@ -8,7 +8,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 5280);
 const API_PORT = PREVIEW_PORT + 1;
 
-export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 // Chromium reads only the last --disable-features, so this list replaces Playwright's and repeats what applies here.

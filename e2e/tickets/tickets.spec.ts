@@ -16,25 +16,25 @@ async function sendReply(phone: Phone, message: string): Promise<void> {
 
 test('an admin answers and closes a pending member’s ticket', async ({ openPhone }) => {
   const group = await createGroup();
-  const member = await openPhone(await applyToGroup(group, await createUser('Sunita Devi')), group.id);
-  await member.tap(/support$/i);
-  await fillTicket(member);
-  await member.pickFile('Add screenshot', RECEIPT_1500);
-  await expect(member.getButton('Remove')).toBeVisible();
-  await member.tap('Send');
-  await member.tap(/^Paid twice.*Waiting/);
+  const memberPhone = await openPhone(await applyToGroup(group, await createUser('Sunita Devi')), group.id);
+  await memberPhone.tap(/support$/i);
+  await fillTicket(memberPhone);
+  await memberPhone.pickFile('Add screenshot', RECEIPT_1500);
+  await expect(memberPhone.getButton('Remove')).toBeVisible();
+  await memberPhone.tap('Send');
+  await memberPhone.tap(/^Paid twice.*Waiting/);
 
-  const admin = await openPhone(group.admin, group.id);
-  await admin.openTab('More');
-  await admin.tap("Members' questions");
-  await admin.tap(/^Paid twice.*Sunita Devi.*To answer/);
-  await expect(admin.getButton('Screenshot')).toBeEnabled();
-  await sendReply(admin, 'Yes, it will.');
-  await expect(member.getText('Yes, it will.')).toBeVisible();
-  await admin.tap('Close question');
-  await admin.tap('Close question');
-  await expect(member.getText('Closed')).toBeVisible();
-  await expect(member.getField('Write a reply')).toBeHidden();
+  const adminPhone = await openPhone(group.admin, group.id);
+  await adminPhone.openTab('More');
+  await adminPhone.tap("Members' questions");
+  await adminPhone.tap(/^Paid twice.*Sunita Devi.*To answer/);
+  await expect(adminPhone.getButton('Screenshot')).toBeEnabled();
+  await sendReply(adminPhone, 'Yes, it will.');
+  await expect(memberPhone.getText('Yes, it will.')).toBeVisible();
+  await adminPhone.tap('Close question');
+  await adminPhone.tap('Close question');
+  await expect(memberPhone.getText('Closed')).toBeVisible();
+  await expect(memberPhone.getField('Write a reply')).toBeHidden();
 });
 
 test('a ticket and a reply written offline are sent in order', async ({ openPhone }) => {

@@ -29,9 +29,9 @@ test('a shared receipt has its number and what the payment settled', async ({ op
   await expect(phone.getHeading('Settled')).toBeVisible();
   await phone.tap('Share receipt');
 
-  expect(await phone.getOutputs('share')).toEqual([
-    expect.stringMatching(/Receipt no\. 1\n.*Settled: Savings \(₹500\)/s),
-  ]);
+  await expect
+    .poll(() => phone.getOutputs('share'))
+    .toEqual([expect.stringMatching(/Receipt no\. 1\n.*Settled: Savings \(₹500\)/s)]);
 });
 
 test('a payment that was never opened opens offline after a restart', async ({ openPhone }) => {

@@ -1,12 +1,12 @@
-import { fillCashPayment } from '../payments/steps';
-import { addMember, callApi, createGroup, listPayments, submitPayment, verifyPayment } from '../support/api';
+import { fillCashPayment, rejectLatestPayment } from '../payments/steps';
+import { addMember, createGroup, listPayments, submitPayment, verifyPayment } from '../support/api';
 import { expect, test } from '../support/test';
 
 test('a rejected payment is edited and submitted again', async ({ openPhone }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  const { id, version } = await submitPayment(group, member, 500_00);
-  await callApi(group.admin, 'POST', `/orgs/${group.id}/payments/${id}/reject`, { version, reason: 'It was ₹400' });
+  await submitPayment(group, member, 500_00);
+  await rejectLatestPayment(group, 'It was ₹400');
   const phone = await openPhone(member, group.id);
 
   await phone.tap(/It was ₹400/);
