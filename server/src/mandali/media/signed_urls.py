@@ -1,4 +1,5 @@
 import hmac
+from typing import overload
 from uuid import UUID
 
 from mandali.core.clock import get_now
@@ -11,6 +12,10 @@ from mandali.media.schemas import SignedImage
 WINDOW_SECONDS = 30 * 60
 
 
+@overload
+def sign_image(settings: Settings, key: UUID) -> SignedImage: ...
+@overload
+def sign_image(settings: Settings, key: None) -> None: ...
 def sign_image(settings: Settings, key: UUID | None) -> SignedImage | None:
     """Call only after checking that the caller may read the record that owns the image."""
     if key is None:

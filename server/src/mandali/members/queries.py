@@ -85,7 +85,8 @@ def _sum_open_dues(*conditions: ColumnExpressionArgument[bool]) -> ColumnElement
 
 
 def _match_search(search: str) -> ColumnElement[bool]:
-    conditions = [name.ilike(to_substring_pattern(search)) for name in (Membership.display_name, User.name)]
+    pattern = to_substring_pattern(search)
+    conditions: list[ColumnElement[bool]] = [name.ilike(pattern) for name in (Membership.display_name, User.name)]
     digits = re.sub(r"[\s#+()-]", "", search)
     if re.fullmatch(r"\d{1,15}", digits):
         # int() reads Devanagari digits too, and drops a trunk prefix of 0.
