@@ -37,6 +37,8 @@ test('verify queue', async ({ openSeededPhone, capture, t }) => {
   await capture(phone, 'payment-detail-flagged');
   await phone.tap(t('verification.compare'));
   await capture(phone, 'verify-compare');
+  await phone.getButton(t('verification.openOther')).scrollIntoViewIfNeeded();
+  await capture(phone, 'verify-compare-end');
 });
 
 test('warnings and reversal', async ({ openPhone, capture, t }) => {

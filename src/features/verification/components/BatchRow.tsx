@@ -31,9 +31,7 @@ export function BatchRow({ payment, warning, isSelected, onToggle }: BatchRowPro
         onPress={warning ? openPayment : onToggle}
       >
         <Column $fill>
-          <Text variant="strong" numberOfLines={2}>
-            {getPaymentTitle(t, payment, null)}
-          </Text>
+          <Text variant="strong">{getPaymentTitle(t, payment, null)}</Text>
           <AmountText variant="section">{formatMoney(payment.amountPaise)}</AmountText>
           <Text variant="secondary" color="secondaryText">
             {`${formatShortDate(payment.paidAt)} · ${source}`}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { DuplicatePayment, PaymentDetail, PaymentSummary, SignedImage } from '../../../api';
 import { spacing } from '../../../theme';
-import { Card, Column, ImagePreview, Notice, Pill, Row, RowGroup, Text, useFormat } from '../../../ui';
+import { Card, Column, ImagePreview, Notice, Pill, Row, RowGroup, Text, useFormat, useIsLargeText } from '../../../ui';
 import { formatReference, getPaymentPill } from '../../payments';
 import { useProofImage } from '../useProofImage';
 
@@ -37,27 +37,40 @@ export function Comparison({ payment, duplicate }: ComparisonProps): ReactElemen
         {fields
           .map(([label, getValue]) => ({ label, values: [getValue(payment), getValue(duplicate.payment)] }))
           .filter(({ values }) => values.some(Boolean))
-          .map(({ label, values }) => {
-            const isSame = values[0] === values[1];
-            return (
-              <Field key={label} accessible>
-                <Text variant="caption" color={isSame ? 'warning' : 'secondaryText'}>
-                  {isSame ? t('verification.sameField', { label }) : label}
-                </Text>
-                <Row $align="flex-start" $gap="md">
-                  {(isSame ? values.slice(0, 1) : values).map((value, index) => (
-                    <Column key={index} $fill>
-                      <Text variant="strong" color={isSame ? 'warning' : 'text'}>
-                        {value ?? '–'}
-                      </Text>
-                    </Column>
-                  ))}
-                </Row>
-              </Field>
-            );
-          })}
+          .map(field => (
+            <ComparedField key={field.label} {...field} />
+          ))}
       </RowGroup>
     </>
+  );
+}
+
+/** With large text, half a row cannot hold an amount, so different values are stacked and named. */
+function ComparedField({ label, values }: { label: string; values: (string | undefined)[] }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const isSame = values[0] === values[1];
+  const Values = isLargeText ? Column : Row;
+  return (
+    <Field accessible>
+      <Text variant="caption" color={isSame ? 'warning' : 'secondaryText'}>
+        {isSame ? t('verification.sameField', { label }) : label}
+      </Text>
+      {isSame ? (
+        <Text variant="strong" color="warning">
+          {values[0]}
+        </Text>
+      ) : (
+        <Values $align="flex-start" $gap={isLargeText ? 'xs' : 'md'}>
+          {(['thisPayment', 'otherPayment'] as const).map((side, index) => (
+            <Column key={side} $fill={!isLargeText}>
+              {isLargeText && <Text variant="caption">{t(`verification.${side}`)}</Text>}
+              <Text variant="strong">{values[index] ?? '–'}</Text>
+            </Column>
+          ))}
+        </Values>
+      )}
+    </Field>
   );
 }
 

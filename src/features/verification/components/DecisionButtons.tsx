@@ -1,7 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '../../../api';
-import { Button, Column, Dialog, Notice, ReasonDialog, Row, useDebouncedValue, useFormat, useToast } from '../../../ui';
+import {
+  Button,
+  Column,
+  Dialog,
+  Notice,
+  ReasonDialog,
+  Row,
+  useDebouncedValue,
+  useFormat,
+  useIsLargeText,
+  useToast,
+} from '../../../ui';
 import { useRejectPayment, useVerifyPayment } from '../api';
 import { getPaymentSubject } from '../describePayment';
 import { ReviewNotices } from './ReviewNotices';
@@ -17,6 +28,7 @@ export function DecisionButtons({ payment, isDisabled = false }: DecisionButtons
   const { t } = useTranslation();
   const toast = useToast();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const verification = useVerifyPayment();
   // A dialog holds a snapshot, so that the server refuses the decision if the payment changes while it is open.
   const [paymentToConfirm, setPaymentToConfirm] = useState<PaymentDetail | null>(null);
@@ -30,18 +42,19 @@ export function DecisionButtons({ payment, isDisabled = false }: DecisionButtons
     toast.showSuccess(t('verification.verified', getPaymentSubject(t, format, seenPayment)));
   }
 
+  const Buttons = isLargeText ? Column : Row;
   const isFlagged = payment.hasDuplicate || payment.reviewFlags.length > 0;
   return (
     <>
       {!payment.canVerify && <Notice tone="info" message={t('verification.errors.other_admin_required')} />}
-      <Row $gap="md">
+      <Buttons $gap="md">
         <Button
           variant="danger"
           label={t('verification.reject')}
           isDisabled={verification.isPending}
           onPress={() => setPaymentToReject(payment)}
         />
-        <Column $fill>
+        <Column $fill={!isLargeText}>
           <Button
             label={t('verification.verifyAmount', getPaymentSubject(t, format, payment))}
             isBusy={verification.isPending}
@@ -49,7 +62,7 @@ export function DecisionButtons({ payment, isDisabled = false }: DecisionButtons
             onPress={() => (isFlagged ? setPaymentToConfirm(payment) : verifyPayment(payment).catch(toast.showError))}
           />
         </Column>
-      </Row>
+      </Buttons>
       {paymentToReject && <RejectionDialog payment={paymentToReject} onClose={() => setPaymentToReject(null)} />}
       {paymentToConfirm && (
         <WarningDialog

@@ -6,7 +6,18 @@ import type { PaymentListItem } from '../../../api';
 import { useIsConnected } from '../../../lib/useIsConnected';
 import { useActiveMembership } from '../../../session';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
-import { Button, ErrorNotice, Header, Notice, QueryView, Row, Screen, Text, useFormat } from '../../../ui';
+import {
+  Button,
+  ErrorNotice,
+  Header,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+  useFormat,
+  useIsLargeText,
+} from '../../../ui';
 import { getPaymentQuery } from '../../payments';
 import { DecisionButtons } from './DecisionButtons';
 import { ProofCard } from './ProofCard';
@@ -24,6 +35,7 @@ export function PaymentReview({ row, position, isNewlyShown, onSkip }: PaymentRe
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   const {
     data: detail,
     error,
@@ -35,19 +47,20 @@ export function PaymentReview({ row, position, isNewlyShown, onSkip }: PaymentRe
       {position}
     </Text>
   );
+  const queueButtons = onSkip && (
+    <Row $wrap $justify="space-between">
+      <Button
+        isCompact
+        variant="text"
+        label={t('verification.batch.title')}
+        onPress={() => navigation.navigate('VerifyBatch')}
+      />
+      <Button isCompact variant="text" label={t('verification.skip')} onPress={onSkip} />
+    </Row>
+  );
   const footer = (
     <>
-      {onSkip && (
-        <Row $wrap $justify="space-between">
-          <Button
-            isCompact
-            variant="text"
-            label={t('verification.batch.title')}
-            onPress={() => navigation.navigate('VerifyBatch')}
-          />
-          <Button isCompact variant="text" label={t('verification.skip')} onPress={onSkip} />
-        </Row>
-      )}
+      {!isLargeText && queueButtons}
       {detail?.status === 'submitted' ? (
         <DecisionButtons payment={detail} isDisabled={isNewlyShown} />
       ) : (
@@ -68,6 +81,7 @@ export function PaymentReview({ row, position, isNewlyShown, onSkip }: PaymentRe
             {detail ? <ReviewNotices payment={detail} /> : <MissingDetailNotice error={error} onRetry={refetch} />}
             <ProofCard payment={payment} />
             {detail && <Settlement payment={detail} />}
+            {isLargeText && queueButtons}
           </>
         )}
       </QueryView>

@@ -10,7 +10,6 @@ import { AppError } from '../../../lib/AppError';
 import { useActiveMembership } from '../../../session';
 import {
   Button,
-  Column,
   Dialog,
   Header,
   LinkButton,
@@ -84,12 +83,10 @@ export function VerifyBatchScreen(): ReactElement {
     </>
   );
   const listHeader = (
-    <Row $gap="lg">
-      <Column $fill>
-        <Text variant="secondary" color="secondaryText">
-          {t('verification.batch.hint')}
-        </Text>
-      </Column>
+    <Row $wrap $justify="space-between" $gap="sm">
+      <Text variant="secondary" color="secondaryText">
+        {t('verification.batch.hint')}
+      </Text>
       <LinkButton
         label={t(isAllSelected ? 'verification.batch.selectNone' : 'verification.batch.selectAll')}
         onPress={() => setSelectedKeys(isAllSelected ? [] : unflagged.map(getSelectionKey))}
