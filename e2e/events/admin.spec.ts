@@ -12,8 +12,10 @@ test('a cancelled event can be repeated next month', async ({ openPhone }) => {
   const phone = await openPhone(group.admin, group.id);
   await openEvent(phone, 'Monthly meeting');
 
+  await phone.tap('More actions');
   await phone.tap('Cancel event');
-  await phone.tap('Cancel event');
+  await phone.page.getByRole('dialog', { name: /\?$/ }).getByRole('button', { name: 'Cancel event' }).click();
+  await phone.tap('More actions');
   await phone.tap('Repeat next month');
   await phone.tap('Create event');
 

@@ -41,6 +41,8 @@ test('events of an admin', async ({ openPhone, capture, t }) => {
   await phone.tap(t('common.back'));
   await phone.tap(/\d Monthly meeting/);
   await capture(phone, 'event-detail');
+  await phone.tap(t('members.moreActions'));
+  await capture(phone, 'event-menu');
   await phone.tap(t('events.cancel.action'));
   await capture(phone, 'event-cancel');
   await phone.tap(t('events.cancel.keep'));

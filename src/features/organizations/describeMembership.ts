@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { MembershipStatus, Role } from '../../api';
+import type { MembershipStatus, OwnMembership } from '../../api';
 import type { Tone } from '../../theme';
 import type { PillProps } from '../../ui';
 
@@ -14,6 +14,6 @@ export function getMembershipPill(t: TFunction, status: MembershipStatus): PillP
   return { label: t(`organizations.status.${status}`), tone: STATUS_TONES[status] };
 }
 
-export function describeMembership(t: TFunction, branch: string | null, role: Role): string {
-  return [branch, t(`common.role.${role}`)].filter(Boolean).join(' · ');
+export function describeMembership(t: TFunction, { organization, role, status }: OwnMembership): string {
+  return [organization.branch, status === 'active' && t(`common.role.${role}`)].filter(Boolean).join(' · ');
 }

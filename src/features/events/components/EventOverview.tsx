@@ -7,7 +7,13 @@ import type { ListedEvent } from '../mergeWrites';
 import { isRequest } from '../schedule';
 import { DateTile } from './DateTile';
 
-export function EventOverview({ event }: { event: ListedEvent }): ReactElement {
+interface EventOverviewProps {
+  event: ListedEvent;
+  /** For an event that the server refused to create. */
+  isStatusHidden: boolean;
+}
+
+export function EventOverview({ event, isStatusHidden }: EventOverviewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -19,7 +25,7 @@ export function EventOverview({ event }: { event: ListedEvent }): ReactElement {
             {event.title}
           </Text>
           <Row $wrap $gap="xs">
-            <Pill {...getStatusPill(t, event.status)} />
+            {!isStatusHidden && <Pill {...getStatusPill(t, event.status)} />}
             {event.status === 'scheduled' && event.joined && <Pill label={t('events.going')} tone="success" />}
             {event.outboxItem && <Pill {...getSyncPill(t, event.outboxItem)} />}
           </Row>

@@ -24,6 +24,7 @@ export function RequestDecision({ event, now, isCompact }: RequestDecisionProps)
   const { mutateAsync: rejectEvent } = useRejectEvent(event.id);
   const [isRejecting, setIsRejecting] = useState(false);
   const { title } = event;
+  const variant = isCompact ? 'tonal' : 'primary';
   const isStartPassed = hasStarted(event, now);
   const approval = useSubmission(async () => {
     await approveEvent();
@@ -50,6 +51,7 @@ export function RequestDecision({ event, now, isCompact }: RequestDecisionProps)
         <Column $fill>
           {isStartPassed ? (
             <Button
+              variant={variant}
               isCompact={isCompact}
               label={t('events.requests.changeTime')}
               accessibilityLabel={t('events.requests.changeTimeTitled', { title })}
@@ -57,6 +59,7 @@ export function RequestDecision({ event, now, isCompact }: RequestDecisionProps)
             />
           ) : (
             <Button
+              variant={variant}
               isCompact={isCompact}
               label={t('events.requests.approve')}
               accessibilityLabel={t('events.requests.approveTitled', { title })}

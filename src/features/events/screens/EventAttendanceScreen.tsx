@@ -9,11 +9,11 @@ import {
   Card,
   DiscardGuard,
   ErrorNotice,
+  FieldPair,
   FigureRow,
   Header,
   Notice,
   PagedList,
-  Row,
   Screen,
   Text,
   useSubmission,
@@ -69,7 +69,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
             { label: t('events.notMarked'), value: String(unmarkedIds.length) },
           ]}
         />
-        <Row $wrap $gap="sm">
+        <FieldPair>
           {[true, false].map(attended => (
             <Button
               key={String(attended)}
@@ -80,7 +80,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
               onPress={() => setMarks(unmarkedIds, attended)}
             />
           ))}
-        </Row>
+        </FieldPair>
       </Card>
       {!event.attendees && !query.isFetching && <Notice tone="warning" message={t('events.attendance.notLoaded')} />}
     </>

@@ -7,13 +7,14 @@ import { useActiveMembership } from '../../../session';
 import { Button, Column, Header, IconButton, QueryView, Row, Screen, useFormat } from '../../../ui';
 import { AttendeeList } from '../components/AttendeeList';
 import { EventActions } from '../components/EventActions';
+import { EventMenu } from '../components/EventMenu';
 import { EventNotices } from '../components/EventNotices';
 import { EventOverview } from '../components/EventOverview';
 import { ReplyButton } from '../components/ReplyButton';
 import { RequestDecision } from '../components/RequestDecision';
 import type { ListedEvent } from '../mergeWrites';
 import { canEditEvent } from '../permissions';
-import { isApproved } from '../schedule';
+import { isApproved, isRequest } from '../schedule';
 import { useEvent } from '../useEvents';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
@@ -25,14 +26,20 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const { query, now, isLocalOnly } = useEvent(eventId);
   const event = query.data;
 
+  const isCreateRefused = isLocalOnly && event?.outboxItem?.isFailed === true;
+  const openEditForm = (): void => navigation.navigate('EventForm', { eventId });
+
   function renderFooter(shownEvent: ListedEvent): ReactElement | false {
-    if (isLocalOnly && shownEvent.outboxItem?.isFailed) {
-      return (
-        <Button label={t('events.form.editTitle')} onPress={() => navigation.navigate('EventForm', { eventId })} />
-      );
+    if (isCreateRefused) {
+      return <Button label={t('events.form.editTitle')} onPress={openEditForm} />;
     }
     if (shownEvent.status === 'requested') {
       return membership.isAdmin && <RequestDecision event={shownEvent} now={now} />;
+    }
+    if (shownEvent.status === 'rejected' && !membership.isAdmin) {
+      return (
+        <Button variant="tonal" label={t('events.requestAnother')} onPress={() => navigation.navigate('EventForm')} />
+      );
     }
     const canReply = shownEvent.status === 'scheduled';
     if (membership.isAdmin && isApproved(shownEvent) && toCalendarDate(shownEvent.startsAt, timeZone) <= getToday()) {
@@ -48,26 +55,29 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
     return canReply && <ReplyButton variant={shownEvent.joined ? 'tonal' : 'primary'} event={shownEvent} />;
   }
 
-  const editButton = event && canEditEvent(event, membership) && (
-    <IconButton
-      icon="pencil-outline"
-      label={t('common.edit')}
-      onPress={() => navigation.navigate('EventForm', { eventId })}
-    />
+  const headerButtons = event && (
+    <>
+      {canEditEvent(event, membership) && (
+        <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openEditForm} />
+      )}
+      {membership.isAdmin && !isRequest(event) && !isCreateRefused && (
+        <EventMenu event={event} isLocalOnly={isLocalOnly} />
+      )}
+    </>
   );
   const summary = event && (
     <>
       <EventNotices event={event} />
-      <EventOverview event={event} />
-      <EventActions event={event} now={now} isLocalOnly={isLocalOnly} />
+      <EventOverview event={event} isStatusHidden={isCreateRefused} />
+      {!isCreateRefused && <EventActions event={event} now={now} />}
     </>
   );
   return (
     <Screen
-      header={<Header title={t('events.detailTitle')} trailing={editButton} />}
+      header={<Header title={t('events.detailTitle')} trailing={headerButtons} />}
       footer={event && renderFooter(event)}
     >
-      {event && isApproved(event) ? (
+      {event && isApproved(event) && !isCreateRefused ? (
         <AttendeeList event={event} query={query} header={summary} />
       ) : (
         <QueryView query={query}>{() => summary}</QueryView>

@@ -33,6 +33,13 @@ import { describeMember } from '../describeMember';
 import { useMembers } from '../useMembers';
 
 const STATUSES: MembershipStatus[] = ['pending', 'active', 'deactivated', 'rejected'];
+const EMPTY_ICONS = {
+  search: 'account-search-outline',
+  pending: 'account-check-outline',
+  active: 'account-group-outline',
+  deactivated: 'account-off-outline',
+  rejected: 'account-cancel-outline',
+} as const;
 
 export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): ReactElement {
   const { t } = useTranslation();
@@ -72,12 +79,11 @@ export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): Re
 
   function getEmptyState(): EmptyStateProps {
     const key = search ? 'search' : (status ?? 'active');
-    const isInviting = key === 'pending' || key === 'active';
     return {
-      icon: isInviting ? 'account-check-outline' : 'account-search-outline',
+      icon: EMPTY_ICONS[key],
       title: t(`members.empty.${key}.title`),
       message: t(`members.empty.${key}.message`),
-      action: isInviting ? inviteAction : { label: t('members.showAll'), onPress: clearFilters },
+      action: key === 'active' ? inviteAction : { label: t('members.showAll'), onPress: clearFilters },
     };
   }
 
@@ -131,14 +137,7 @@ export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): Re
           action={{ label: t('members.review'), onPress: () => changeStatus('pending') }}
         />
       )}
-      {isUnfiltered && members.length === 1 && (
-        <EmptyState
-          icon="account-group-outline"
-          title={t('members.empty.active.title')}
-          message={t('members.empty.active.message')}
-          action={inviteAction}
-        />
-      )}
+      {isUnfiltered && members.length === 1 && <EmptyState {...getEmptyState()} />}
       {status === 'pending' && !selectedIds && members.length > 1 && (
         <Row $justify="space-between" $gap="md">
           <Text variant="label" color="secondaryText">

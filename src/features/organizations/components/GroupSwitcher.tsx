@@ -20,7 +20,8 @@ export function GroupSwitcher(): ReactElement | null {
   if (!membership) {
     return null;
   }
-  const { organization, role } = membership;
+  const { organization } = membership;
+  const caption = describeMembership(t, membership);
   return (
     <>
       <Body aria-label={t('organizations.switchGroup', { name: organization.name })} onPress={() => setIsOpen(true)}>
@@ -32,9 +33,11 @@ export function GroupSwitcher(): ReactElement | null {
             </Text>
             <Icon name="chevron-down" size={18} />
           </Row>
-          <Text variant="secondary" color="secondaryText" numberOfLines={1}>
-            {describeMembership(t, organization.branch, role)}
-          </Text>
+          {caption ? (
+            <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+              {caption}
+            </Text>
+          ) : null}
         </Column>
       </Body>
       {isOpen && <GroupSheet onClose={() => setIsOpen(false)} />}

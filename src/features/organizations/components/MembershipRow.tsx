@@ -16,12 +16,12 @@ interface MembershipRowProps {
 export function MembershipRow({ membership, isNested, onSelected }: MembershipRowProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { orgId, organization, role, status } = membership;
+  const { orgId, organization, status } = membership;
   const isSelected = useSession(state => state.activeOrgId === orgId);
   return (
     <ItemRow
       title={organization.name}
-      subtitle={describeMembership(t, organization.branch, role)}
+      subtitle={describeMembership(t, membership)}
       leading={
         <Row $gap="sm">
           {isNested && <Icon name="subdirectory-arrow-right" size={20} color="secondaryText" />}
@@ -29,7 +29,9 @@ export function MembershipRow({ membership, isNested, onSelected }: MembershipRo
         </Row>
       }
       status={isSelected && status === 'active' ? null : getMembershipPill(t, status)}
-      trailing={isSelected && <Icon name="check-circle" color="primary" />}
+      trailing={
+        isSelected ? <Icon name="check-circle" color="primary" /> : <Icon name="chevron-right" color="secondaryText" />
+      }
       onPress={() => {
         onSelected();
         void selectOrganization(services, orgId);

@@ -1,5 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { BottomSheet, type ChoicesProps, type FieldProps, Icon, ItemRow, PickerField } from '../../../ui';
+import {
+  BottomSheet,
+  type ChoicesProps,
+  Column,
+  Divider,
+  type FieldProps,
+  Icon,
+  ItemRow,
+  PickerField,
+} from '../../../ui';
 
 /** Opens a sheet of `choices`. A `value` that is not among them is shown as it is. */
 export function ChoiceField({ choices, value, onChange, ...props }: ChoicesProps<string> & FieldProps): ReactElement {
@@ -10,16 +19,18 @@ export function ChoiceField({ choices, value, onChange, ...props }: ChoicesProps
       <PickerField {...props} text={text} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <BottomSheet isFlush title={props.label} onClose={() => setIsOpen(false)}>
-          {choices.map(choice => (
-            <ItemRow
-              key={choice.value}
-              title={choice.label}
-              trailing={choice.value === value && <Icon name="check-circle" color="primary" />}
-              onPress={() => {
-                setIsOpen(false);
-                onChange(choice.value);
-              }}
-            />
+          {choices.map((choice, index) => (
+            <Column key={choice.value}>
+              {index > 0 && <Divider />}
+              <ItemRow
+                title={choice.label}
+                trailing={choice.value === value && <Icon name="check-circle" color="primary" />}
+                onPress={() => {
+                  setIsOpen(false);
+                  onChange(choice.value);
+                }}
+              />
+            </Column>
           ))}
         </BottomSheet>
       )}

@@ -14,6 +14,7 @@ import {
   QueryView,
   RowGroup,
   Screen,
+  useCopyText,
   useToast,
 } from '../../../ui';
 import { getSettingsQuery, useRegenerateJoinCode } from '../api';
@@ -21,7 +22,8 @@ import { JoinCodeCard } from '../components/JoinCodeCard';
 
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
-  const { clipboard, sharing } = useServices();
+  const { sharing } = useServices();
+  const copyText = useCopyText();
   const { showSuccess, showError } = useToast();
   const { orgId, organization } = useActiveMembership();
   const query = useQuery(getSettingsQuery(orgId));
@@ -29,11 +31,6 @@ export function InviteScreen(): ReactElement {
   const { mutateAsync: regenerateJoinCode } = useRegenerateJoinCode();
   const joinCode = query.data?.joinCode ?? '';
   const link = createJoinLink(joinCode);
-
-  function copyText(text: string): void {
-    clipboard.copyText(text);
-    showSuccess(t('common.copied'));
-  }
 
   function shareInvitation(): void {
     sharing.shareText(t('settings.invite.shareText', { name: organization.name, joinCode, link })).catch(showError);

@@ -10,14 +10,15 @@ import { PlanUsage } from '../components/PlanUsage';
 import { PurchaseControls } from '../components/PurchaseControls';
 import { describePlan } from '../describePlan';
 
-// With larger text, the controls would cover the screen as a footer, so they scroll.
-const MAX_FOOTER_FONT_SCALE = 1.3;
+// In a shorter window, or with larger text, a footer would cover the comparison, so the controls scroll.
+const MIN_FOOTER_WINDOW_HEIGHT = 720;
 
 export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useQuery(getPlanQuery(useActiveMembership().orgId));
-  const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
+  const { height, fontScale } = useWindowDimensions();
+  const hasFooter = height / fontScale >= MIN_FOOTER_WINDOW_HEIGHT;
   const controls = query.data && <PurchaseControls status={query.data} />;
   return (
     <Screen header={<Header title={t('settings.plans.title')} />} footer={hasFooter && controls}>
