@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { DirectoryEntry } from '../../../api';
 import { sizes } from '../../../theme';
-import { Icon, ItemRow, Row, Touchable } from '../../../ui';
+import { Icon, ItemRow, Touchable, useIsLargeText } from '../../../ui';
 import { MemberAvatar } from '../../organizations';
 import { getAttendancePill } from '../describeEvent';
 
@@ -21,13 +21,14 @@ interface AttendanceRowProps {
 
 export function AttendanceRow({ member: { name, photo }, attended, onChange }: AttendanceRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <ItemRow
       title={name}
       subtitle={getAttendancePill(t, attended).label}
-      leading={<MemberAvatar name={name} photo={photo} />}
+      leading={!isLargeText && <MemberAvatar name={name} photo={photo} />}
       trailing={
-        <Options role="radiogroup" aria-label={name}>
+        <Options role="radiogroup" aria-label={name} $isStacked={isLargeText}>
           {OPTIONS.map(({ value, icon, outlineIcon, color }) => {
             const isSelected = value === attended;
             return (
@@ -48,7 +49,8 @@ export function AttendanceRow({ member: { name, photo }, attended, onChange }: A
   );
 }
 
-const Options = styled(Row)`
+const Options = styled.View<{ $isStacked: boolean }>`
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
   margin: -4px -8px -4px 0px;
 `;
 

@@ -51,7 +51,7 @@ export function EventOverview({ event, isStatusHidden }: EventOverviewProps): Re
 
 function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <Row $gap="md" $align="flex-start">
+    <Row $gap="md">
       <Icon name={icon} size={20} color="primary" />
       <Text>{text}</Text>
     </Row>

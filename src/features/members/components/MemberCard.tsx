@@ -2,35 +2,38 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { Card, Column, Divider, FigureRow, Pill, Row, Text, useFormat } from '../../../ui';
+import { Card, Column, Divider, FigureRow, Pill, Row, Text, useFormat, useIsLargeText } from '../../../ui';
 import { getParticipationQuery } from '../../events';
 import { getMembershipPill, MemberAvatar } from '../../organizations';
 import { hasJoined, type Member } from '../memberRules';
 import { QuickActions } from './QuickActions';
 
 const UNKNOWN_VALUE = '–';
+// A longer name gets smaller type, so that its words fit beside the avatar at 320 dp.
+const MAX_HEADING_LENGTH = 20;
 
 export function MemberCard({ member }: { member: Member }): ReactElement {
   const { name, photo, status, role, joinedAt } = member;
   const { t } = useTranslation();
   const { formatMonth, formatShortDate } = useFormat();
+  const isLargeText = useIsLargeText();
   const caption = hasJoined(member)
     ? t(role === 'admin' ? 'members.adminSince' : 'members.memberSince', { month: formatMonth(joinedAt) })
     : t('members.appliedOn', { date: formatShortDate(joinedAt) });
   return (
     <Card $gap="md">
       <Row $gap="md">
-        <MemberAvatar name={name} photo={photo} size={60} />
-        <Column $fill>
-          <Row $wrap $justify="space-between" $gap="xs">
-            <Text variant="heading" role="heading">
-              {name}
+        {!isLargeText && <MemberAvatar name={name} photo={photo} size={60} />}
+        <Column $fill $gap="xs">
+          <Text variant={name.length > MAX_HEADING_LENGTH ? 'section' : 'heading'} role="heading">
+            {name}
+          </Text>
+          <Row $wrap $gap="xs" $justify="space-between">
+            <Text variant="secondary" color="secondaryText">
+              {caption}
             </Text>
             <Pill {...getMembershipPill(t, status)} />
           </Row>
-          <Text variant="secondary" color="secondaryText">
-            {caption}
-          </Text>
         </Column>
       </Row>
       <QuickActions member={member} />

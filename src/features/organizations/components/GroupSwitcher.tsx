@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useSession } from '../../../session';
 import { sizes, spacing } from '../../../theme';
-import { Avatar, BottomSheet, Column, Divider, Icon, Row, Text, Touchable } from '../../../ui';
+import { Avatar, BottomSheet, Column, Divider, Icon, MAX_BAR_FONT_SCALE, Row, Text, Touchable } from '../../../ui';
 import { membershipsQuery, useSelectedMembership } from '../api';
 import { describeMembership } from '../describeMembership';
 import { sortMemberships } from '../sortMemberships';
@@ -28,13 +28,18 @@ export function GroupSwitcher(): ReactElement | null {
         <Avatar isSolid name={organization.name} />
         <Column $fill>
           <Row $gap="xs">
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {organization.name}
             </Text>
             <Icon name="chevron-down" size={18} />
           </Row>
           {caption ? (
-            <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {caption}
             </Text>
           ) : null}
