@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DirectoryEntry } from '../../../api';
-import { Checkbox, CheckMark, ItemRow } from '../../../ui';
+import { Checkbox, CheckMark, ItemRow, useIsLargeText } from '../../../ui';
 import { MemberAvatar } from '../../organizations';
 
 interface CheckRowProps {
@@ -11,12 +11,13 @@ interface CheckRowProps {
 }
 
 export function CheckRow({ member, subtitle, isChecked, onPress }: CheckRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Checkbox label={`${member.name}, ${subtitle}`} isChecked={isChecked} onChange={onPress}>
       <ItemRow
         title={member.name}
         subtitle={subtitle}
-        leading={<MemberAvatar name={member.name} photo={member.photo} />}
+        leading={!isLargeText && <MemberAvatar name={member.name} photo={member.photo} />}
         trailing={<CheckMark isChecked={isChecked} />}
       />
     </Checkbox>

@@ -139,7 +139,7 @@ export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): Re
       )}
       {isUnfiltered && members.length === 1 && <EmptyState {...getEmptyState()} />}
       {status === 'pending' && !selectedIds && members.length > 1 && (
-        <Row $justify="space-between" $gap="md">
+        <Row $wrap $justify="space-between" $gap="md">
           <Text variant="label" color="secondaryText">
             {t('members.waiting', { count: applicants.length })}
           </Text>
@@ -147,7 +147,7 @@ export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): Re
         </Row>
       )}
       {selectedIds && (
-        <Row $justify="space-between" $gap="md">
+        <Row $wrap $justify="space-between" $gap="md">
           <LinkButton
             label={t('members.bulk.selectAll')}
             onPress={() => selectMembers(members.map(member => member.userId))}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Card, type IconName, IconTile, Row, Text } from '../../../ui';
+import { Card, type IconName, IconTile, Row, Text, useIsLargeText } from '../../../ui';
 
 export function FormIntro({ icon, message }: { icon: IconName; message: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row $gap="md">
-        <IconTile name={icon} size={48} />
+        {!isLargeText && <IconTile name={icon} size={48} />}
         <Text color="secondaryText">{message}</Text>
       </Row>
     </Card>

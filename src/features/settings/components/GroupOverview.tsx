@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrganizationSettings } from '../../../api';
-import { Button, IconTile, ItemRow, RowGroup, useFormat } from '../../../ui';
+import { Button, IconTile, ItemRow, RowGroup, useFormat, useIsLargeText } from '../../../ui';
 import { getPlanQuery } from '../api';
 import { describePlan } from '../describePlan';
 
@@ -13,7 +13,8 @@ export function GroupOverview({ settings }: { settings: OrganizationSettings }):
   const navigation = useNavigation();
   const format = useFormat();
   const { data: status } = useQuery(getPlanQuery(settings.id));
-  const isFree = status?.plan === 'free';
+  const isLargeText = useIsLargeText();
+  const hasUpgradeButton = status?.plan === 'free' && !isLargeText;
   const openPlans = (): void => navigation.navigate('Plans');
   return (
     <RowGroup>
@@ -28,9 +29,11 @@ export function GroupOverview({ settings }: { settings: OrganizationSettings }):
         subtitle={status && describePlan(t, format, status)}
         leading={<IconTile name="star-outline" tone="warning" />}
         trailing={
-          isFree ? <Button isCompact variant="tonal" label={t('settings.upgrade')} onPress={openPlans} /> : undefined
+          hasUpgradeButton ? (
+            <Button isCompact variant="tonal" label={t('settings.upgrade')} onPress={openPlans} />
+          ) : undefined
         }
-        onPress={isFree ? undefined : openPlans}
+        onPress={hasUpgradeButton ? undefined : openPlans}
       />
     </RowGroup>
   );

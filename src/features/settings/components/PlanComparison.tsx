@@ -75,13 +75,13 @@ const LabelCell = styled(Column)`
 `;
 
 const Cell = styled.View`
-  width: 21%;
+  width: 24%;
   padding: ${spacing.xs}px;
   align-items: center;
   justify-content: center;
 `;
 
 const ProCell = styled(Cell)`
-  width: 27%;
+  width: 26%;
   background-color: ${getColor('primaryTint')};
 `;

@@ -23,7 +23,7 @@ export function PlanUsage({ status }: { status: PlanStatus }): ReactElement {
         <Column $gap="md">
           {LIMIT_NAMES.map(name => (
             <Column key={name} accessible $gap="xs">
-              <Row $justify="space-between" $gap="sm">
+              <Row $wrap $justify="space-between" $gap="sm">
                 <Text variant="secondary" color="brandLabel">
                   {t(`settings.plans.usage.${name}`)}
                 </Text>
