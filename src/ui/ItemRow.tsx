@@ -16,6 +16,8 @@ const MIN_TITLE_WIDTH = 112;
 const AMOUNT_CHARACTER_WIDTH = 9.5;
 const PILL_CHARACTER_WIDTH = 6;
 const PILL_PADDING_WIDTH = 27;
+// Devanagari signs that sit above or below a letter.
+const ZERO_WIDTH_MARKS = /[\u0900-\u0902\u093C\u0941-\u0948\u094D]/g;
 
 export interface ItemRowProps {
   title: string;
@@ -71,7 +73,9 @@ export function ItemRow(props: ItemRowProps): ReactElement {
 
 /** An estimate from character counts, because measuring would render each row of a list twice. */
 function estimateFiguresWidth({ amount = '', status }: ItemRowProps): number {
-  const pillWidth = status ? status.label.length * PILL_CHARACTER_WIDTH + PILL_PADDING_WIDTH : 0;
+  const pillWidth = status
+    ? status.label.replace(ZERO_WIDTH_MARKS, '').length * PILL_CHARACTER_WIDTH + PILL_PADDING_WIDTH
+    : 0;
   return Math.max(amount.length * AMOUNT_CHARACTER_WIDTH, pillWidth);
 }
 

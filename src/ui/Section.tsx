@@ -6,6 +6,8 @@ import type { Action } from './Notice';
 import { AmountText, Text } from './Text';
 import { Row } from './layout';
 
+const MAX_FIGURES_PER_LINE = 3;
+
 interface SectionProps {
   title: string;
   action?: Action | null;
@@ -53,19 +55,25 @@ export interface Figure {
   color?: ColorName;
 }
 
-/** Labelled amounts side by side. They wrap when they do not fit. */
+/** Labelled amounts side by side. They wrap when they do not fit, and four or more form two columns. */
 export function FigureRow({ figures, isOnBrand = false }: { figures: Figure[]; isOnBrand?: boolean }): ReactElement {
   return (
     <Row $wrap $justify="space-between" $align="flex-start" $gap="md">
       {figures.map(({ label, value, color }) => (
-        <Shrinkable key={label} accessible role="group" aria-label={`${label} ${value}`}>
+        <FigureCell
+          key={label}
+          $isInGrid={figures.length > MAX_FIGURES_PER_LINE}
+          accessible
+          role="group"
+          aria-label={`${label} ${value}`}
+        >
           <Text variant="caption" color={isOnBrand ? 'brandLabel' : 'secondaryText'}>
             {label}
           </Text>
           <AmountText variant="section" color={color ?? (isOnBrand ? 'onBrand' : 'text')}>
             {value}
           </AmountText>
-        </Shrinkable>
+        </FigureCell>
       ))}
     </Row>
   );
@@ -83,4 +91,8 @@ const TitleRow = styled(Row)`
 
 const Shrinkable = styled.View`
   flex-shrink: 1;
+`;
+
+const FigureCell = styled(Shrinkable)<{ $isInGrid: boolean }>`
+  ${({ $isInGrid }) => $isInGrid && 'min-width: 47%;'}
 `;

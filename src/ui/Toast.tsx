@@ -78,6 +78,7 @@ const Slot = styled.View`
 const Bubble = styled.View`
   max-width: 100%;
   padding: ${spacing.md}px ${spacing.lg}px;
+  border: 2px solid ${getColor('background')};
   border-radius: ${radii.summary}px;
   background-color: ${getColor('text')};
   align-self: center;
