@@ -20,12 +20,16 @@ export function applyFontScale(): void {
   const reportFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
-  const observer = new MutationObserver(() => scaleTexts(fontScale));
+  // A list cell or a hidden screen gets its width after it is mounted.
+  const resizeObserver = new ResizeObserver(() => requestAnimationFrame(() => scaleTexts(fontScale)));
+  const observer = new MutationObserver(() =>
+    scaleTexts(fontScale).forEach(({ parentElement }) => parentElement && resizeObserver.observe(parentElement)),
+  );
   observer.observe(document.body, { subtree: true, childList: true, characterData: true });
 }
 
-/** Sets the custom properties that the `[data-scaled]` rule of preview.css reads. */
-function scaleTexts(fontScale: number): void {
+/** Sets the custom properties that the `[data-scaled]` rule of preview.css reads. Returns the auto-fitted texts. */
+function scaleTexts(fontScale: number): HTMLElement[] {
   const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
   elements.forEach(element => element.removeAttribute('data-scaled'));
   const texts = elements.map(element => {
@@ -41,7 +45,9 @@ function scaleTexts(fontScale: number): void {
     );
     element.setAttribute('data-scaled', '');
   }
-  texts.filter(({ props }) => props.adjustsFontSizeToFit).forEach(({ element }) => shrinkToFit(element));
+  const fittedElements = texts.filter(({ props }) => props.adjustsFontSizeToFit).map(({ element }) => element);
+  fittedElements.forEach(shrinkToFit);
+  return fittedElements;
 }
 
 function shrinkToFit(element: HTMLElement): void {

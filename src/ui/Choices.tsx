@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 import { Row } from './layout';
 import { useIsLargeText } from './useIsLargeText';
 
+// Fits inside a dialog, the narrowest container of chips.
+const MAX_CHIP_WIDTH_RATIO = 0.76;
+
 export interface Choice<Value> {
   value: Value;
   label: string;
@@ -59,12 +62,14 @@ interface ChipProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function Chip({ label, isSelected = false, role = 'button', onLayout, onPress }: ChipProps): ReactElement {
+  const maxWidth = useWindowDimensions().width * MAX_CHIP_WIDTH_RATIO;
   return (
     <ChipBody
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={{ top: 6, bottom: 6 }}
       $isSelected={isSelected}
+      style={{ maxWidth }}
       onLayout={onLayout}
       onPress={() => onPress()}
     >
@@ -133,7 +138,6 @@ const ChipRow = styled(Row)`
 `;
 
 const ChipBody = styled(Touchable)<{ $isSelected: boolean }>`
-  max-width: 100%;
   min-height: 36px;
   padding: 2px ${spacing.lg}px;
   border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};

@@ -36,7 +36,7 @@ export function Notice({ tone, message, title, icon = TONE_ICONS[tone], action }
   return (
     <Body $tint={tint} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
       <Icon name={icon} size={20} color={foreground} />
-      <Column $fill $align="flex-start">
+      <Column $fill>
         {title ? (
           <Text variant="label" font="bold" color={foreground}>
             {title}

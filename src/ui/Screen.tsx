@@ -57,7 +57,7 @@ export function Header({ title, trailing }: { title?: string; trailing?: ReactNo
         )}
       </HeaderSide>
       {title ? (
-        <Text
+        <HeaderTitle
           variant="section"
           font="semibold"
           role="heading"
@@ -66,7 +66,7 @@ export function Header({ title, trailing }: { title?: string; trailing?: ReactNo
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}
-        </Text>
+        </HeaderTitle>
       ) : null}
       <HeaderSide $justify="flex-end">{trailing}</HeaderSide>
     </HeaderBar>
@@ -148,6 +148,10 @@ export const HeaderBar = styled.View`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.md}px;
+`;
+
+const HeaderTitle = styled(Text)`
+  min-width: 0px;
 `;
 
 const HeaderSide = styled(Row)`
