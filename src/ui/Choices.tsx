@@ -141,7 +141,7 @@ const ChipBody = styled(Touchable)<{ $isSelected: boolean }>`
   min-height: 36px;
   padding: 2px ${spacing.lg}px;
   border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};
-  border-radius: ${radii.pill}px;
+  border-radius: ${radii.summary}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.surface)};
   justify-content: center;
 `;
