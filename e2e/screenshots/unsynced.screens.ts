@@ -21,6 +21,10 @@ test('waiting, refused and discarded items', async ({ openPhone, capture, t }) =
   await phone.setAirplaneMode(false);
   await phone.getButton(t('unsynced.retry')).waitFor();
   await capture(phone, 'unsynced-refused');
+  await phone.tap(t('common.edit'));
+  await phone.getText(t('payments.unavailable.locked.title')).waitFor();
+  await capture(phone, 'upload-locked');
+  await phone.tap(t('common.back'));
   await phone.tap(t('common.discard'));
   await capture(phone, 'unsynced-discard-dialog');
   await phone.tap(t('common.discard'));
