@@ -28,13 +28,16 @@ export interface CollectionStore {
   replaceCollection(collection: Collection): Promise<void>;
 }
 
-/** The user's collection in the active organization, or null while it loads. It outlives a restart and a logout. */
-export function useCollectionStore(): CollectionStore | null {
+/** The user's collection in the active organization, null while it loads. It outlives a restart and a logout. */
+export function useCollectionStore(): CollectionStore | Error | null {
   const { keyValueStorage } = useServices();
   const { userId, orgId } = useActiveMembership();
-  const [store, setStore] = useState<CollectionStore | null>(null);
+  const [store, setStore] = useState<CollectionStore | Error | null>(null);
   useEffect(() => {
-    void openCollectionStore(keyValueStorage, `collection:${userId}:${orgId}`).then(setStore);
+    const key = `collection:${userId}:${orgId}`;
+    openCollectionStore(keyValueStorage, key).then(setStore, error =>
+      setStore(new Error(`Key ${key} was not read: ${String(error)}`)),
+    );
   }, [keyValueStorage, userId, orgId]);
   return store;
 }

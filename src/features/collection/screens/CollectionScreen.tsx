@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Header, Screen } from '../../../ui';
+import { EmptyState, Header, Screen } from '../../../ui';
 import { useEvent, useTodayEvents } from '../../events';
 import { getDashboardQuery } from '../../home';
 import { type CollectionStore, useCollectionStore } from '../collectionStore';
@@ -17,8 +17,19 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
   const { t } = useTranslation();
   const store = useCollectionStore();
   const eventId = route.params?.eventId;
-  if (!store) {
-    return <Screen header={<Header title={t('collection.title')} />}>{null}</Screen>;
+  if (!store || store instanceof Error) {
+    return (
+      <Screen header={<Header title={t('collection.title')} />}>
+        {store && (
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="danger"
+            title={t('common.loadFailed')}
+            message={t('collection.unreadable')}
+          />
+        )}
+      </Screen>
+    );
   }
   return eventId ? <EventCollection store={store} eventId={eventId} /> : <TodayCollection store={store} />;
 }
