@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemberSummary } from '../../../api';
-import { ItemRow, useFormat } from '../../../ui';
+import { ItemRow, useFormat, useIsLargeText } from '../../../ui';
 import { MemberAvatar } from '../../organizations';
 import { describeMember, getMemberPill } from '../describeMember';
 
@@ -16,11 +16,12 @@ export const MemberRow = memo(function MemberRowContent({ member, isPillHidden }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   return (
     <ItemRow
       title={member.name}
       subtitle={describeMember(t, member)}
-      leading={<MemberAvatar name={member.name} photo={member.photo} />}
+      leading={!isLargeText && <MemberAvatar name={member.name} photo={member.photo} />}
       amount={member.owedPaise > 0 ? formatMoney(member.owedPaise) : undefined}
       status={isPillHidden ? null : getMemberPill(t, member)}
       onPress={() => navigation.navigate('MemberDetail', { userId: member.userId })}
