@@ -1,15 +1,21 @@
 import { accountFeature } from '../features/account';
 import { authFeature } from '../features/auth';
 import { balancesFeature } from '../features/balances';
+import { bankMatchingFeature } from '../features/bankMatching';
+import { cashbookFeature } from '../features/cashbook';
 import { collectionFeature } from '../features/collection';
 import { duesFeature } from '../features/dues';
 import { eventsFeature } from '../features/events';
 import { historyFeature } from '../features/history';
 import { homeFeature } from '../features/home';
+import { memberImportFeature } from '../features/memberImport';
 import { membersFeature } from '../features/members';
 import { moreFeature } from '../features/more';
 import { organizationsFeature } from '../features/organizations';
+import { passbookFeature } from '../features/passbook';
 import { paymentsFeature } from '../features/payments';
+import { reportsFeature } from '../features/reports';
+import { schedulesFeature } from '../features/schedules';
 import { settingsFeature } from '../features/settings';
 import { supportFeature } from '../features/support';
 import { unsyncedFeature } from '../features/unsynced';
@@ -20,15 +26,21 @@ export const features: Feature[] = [
   accountFeature,
   authFeature,
   balancesFeature,
+  bankMatchingFeature,
+  cashbookFeature,
   collectionFeature,
   duesFeature,
   eventsFeature,
   historyFeature,
   homeFeature,
+  memberImportFeature,
   membersFeature,
   moreFeature,
   organizationsFeature,
+  passbookFeature,
   paymentsFeature,
+  reportsFeature,
+  schedulesFeature,
   settingsFeature,
   supportFeature,
   unsyncedFeature,

@@ -2,7 +2,8 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import { ApiError } from '../api';
 
-export type Resource = 'payment' | 'due' | 'membership' | 'organization' | 'event' | 'ticket' | 'profile';
+export type Resource =
+  'payment' | 'due' | 'membership' | 'organization' | 'event' | 'ticket' | 'schedule' | 'cash_entry' | 'profile';
 
 /** The first element of a query key is an organization id, or this for data that belongs to the user. */
 export const USER_SCOPE = 'me';

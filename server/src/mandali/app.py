@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
 from mandali.accounts.router import router as accounts_router
+from mandali.cashbook.router import router as cashbook_router
 from mandali.core.error_handlers import ErrorResponse, add_error_handlers
 from mandali.core.gateways import Gateways
 from mandali.core.middleware import BodyLimitMiddleware, NoStoreMiddleware
@@ -16,12 +17,17 @@ from mandali.core.settings import Settings
 from mandali.dashboard.router import router as dashboard_router
 from mandali.deletion.router import router as deletion_router
 from mandali.events.router import router as events_router
+from mandali.imports.matching.router import router as bank_matching_router
+from mandali.imports.members.router import router as member_import_router
 from mandali.ledger.router import router as ledger_router
 from mandali.media.router import router as media_router
 from mandali.members.router import router as members_router
 from mandali.organizations.router import router as organizations_router
 from mandali.realtime.hub import open_hub
 from mandali.realtime.router import router as realtime_router
+from mandali.reports.documents.router import router as documents_router
+from mandali.reports.router import router as reports_router
+from mandali.schedules.router import router as schedules_router
 from mandali.settings.router import router as settings_router
 from mandali.support.router import router as support_router
 
@@ -37,6 +43,12 @@ ROUTERS = [
     ledger_router,
     members_router,
     events_router,
+    schedules_router,
+    cashbook_router,
+    reports_router,
+    documents_router,
+    member_import_router,
+    bank_matching_router,
     settings_router,
     support_router,
     deletion_router,

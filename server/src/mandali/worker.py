@@ -9,9 +9,10 @@ from mandali.core.resources import create_celery
 from mandali.core.settings import Settings
 from mandali.deletion import tasks as deletion_tasks
 from mandali.media import tasks as media_tasks
+from mandali.schedules import tasks as schedules_tasks
 from mandali.support import tasks as support_tasks
 
-TASK_MODULES = [accounts_tasks, deletion_tasks, media_tasks, support_tasks]
+TASK_MODULES = [accounts_tasks, deletion_tasks, media_tasks, schedules_tasks, support_tasks]
 
 
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:

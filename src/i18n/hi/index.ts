@@ -1,16 +1,22 @@
 import account from './account.json';
 import auth from './auth.json';
 import balances from './balances.json';
+import bankMatching from './bankMatching.json';
+import cashbook from './cashbook.json';
 import collection from './collection.json';
 import common from './common.json';
 import dues from './dues.json';
 import events from './events.json';
 import history from './history.json';
 import home from './home.json';
+import memberImport from './memberImport.json';
 import members from './members.json';
 import more from './more.json';
 import organizations from './organizations.json';
+import passbook from './passbook.json';
 import payments from './payments.json';
+import reports from './reports.json';
+import schedules from './schedules.json';
 import settings from './settings.json';
 import support from './support.json';
 import unsynced from './unsynced.json';
@@ -20,16 +26,22 @@ export const hi = {
   account,
   auth,
   balances,
+  bankMatching,
+  cashbook,
   collection,
   common,
   dues,
   events,
   history,
   home,
+  memberImport,
   members,
   more,
   organizations,
+  passbook,
   payments,
+  reports,
+  schedules,
   settings,
   support,
   unsynced,

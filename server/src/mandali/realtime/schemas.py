@@ -3,7 +3,7 @@ from uuid import UUID
 
 from mandali.core.schemas import ApiModel
 
-Resource = Literal["payment", "due", "membership", "organization", "event", "ticket"]
+Resource = Literal["payment", "due", "membership", "organization", "event", "ticket", "schedule", "cash_entry"]
 
 
 class Handshake(ApiModel):

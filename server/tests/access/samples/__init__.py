@@ -4,11 +4,17 @@ import pytest
 
 from tests.access.samples import (
     accounts,
+    bank_matching,
+    cashbook,
+    documents,
     dues,
     events,
+    member_import,
     members,
     organizations,
     payments,
+    reports,
+    schedules,
     support,
 )
 
@@ -20,6 +26,12 @@ MODULES = [
     dues,
     events,
     support,
+    schedules,
+    cashbook,
+    reports,
+    documents,
+    member_import,
+    bank_matching,
 ]
 SAMPLES = [sample for module in MODULES for sample in module.SAMPLES]
 FIRST_SAMPLES = {sample.operation_id: sample for sample in reversed(SAMPLES)}

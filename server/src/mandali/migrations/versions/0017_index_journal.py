@@ -1,0 +1,8 @@
+"""Index journal"""
+
+revision = "0017"
+down_revision = "0016"
+
+
+def upgrade() -> None:
+    pass
