@@ -5,7 +5,7 @@ test('admin history', async ({ openSeededPhone, capture, t }) => {
   await phone.openTab(t('common.tabs.More'));
   await phone.tap(t('more.item.Transactions'));
   await capture(phone, 'transactions-admin');
-  await phone.choose(t('history.period.custom'));
+  await phone.choose(t('common.period.custom'));
   await capture(phone, 'transactions-dates');
   await phone.getField(t('history.search')).fill('Zubeida');
   await phone.getHeading(t('history.noMatchTitle')).scrollIntoViewIfNeeded();

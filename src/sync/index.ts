@@ -6,3 +6,4 @@ export type { Outbox } from './Outbox';
 export { cursorPaging, MEMBERSHIPS_KEY, type Resource, USER_SCOPE } from './queries';
 export { SyncProvider } from './SyncProvider';
 export type { Feature } from './feature';
+export { type Download, useShareDownload } from './useShareDownload';

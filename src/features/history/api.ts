@@ -1,17 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
-import qs from 'qs';
-import {
-  type ExportTransactionsData,
-  getTransactionTotals,
-  listActivity,
-  listTransactions,
-  readData,
-  toApiUrl,
-} from '../../api';
-import { AppError } from '../../lib/AppError';
-import { useServices } from '../../services';
-import { useActiveMembership, useSession } from '../../session';
-import { cursorPaging, useOnlineAction } from '../../sync';
+import { type ExportTransactionsData, getTransactionTotals, listActivity, listTransactions, readData } from '../../api';
+import { cursorPaging, type Download } from '../../sync';
 import { LEDGER_RESOURCES } from '../dues';
 
 export type TransactionFilter = NonNullable<ExportTransactionsData['query']>;
@@ -40,18 +29,9 @@ export const getActivityQuery = (orgId: string, resource: string | null = null) 
     meta: { resources: [...LEDGER_RESOURCES, 'organization', 'event'] },
   });
 
-/** Streams the CSV to a file, since it can be too large for memory, and opens the share sheet. */
-export function useExportTransactions() {
-  const { files, sharing } = useServices();
-  const { orgId } = useActiveMembership();
-  const token = useSession(state => state.token);
-  return useOnlineAction([], async (filter: TransactionFilter) => {
-    const query = qs.stringify(filter, { skipNulls: true, addQueryPrefix: true });
-    const url = toApiUrl(`/orgs/${orgId}/transactions.csv${query}`);
-    const fileName = `${['transactions', filter.from, filter.to].filter(Boolean).join('_')}.csv`;
-    const uri = await files.downloadFile(url, 'cache', fileName, { Authorization: `Bearer ${token}` }).catch(error => {
-      throw new AppError('export_failed', `The download of ${fileName} failed: ${error}`);
-    });
-    await sharing.shareFile(uri, 'text/csv');
-  });
-}
+export const getTransactionsCsv = (filter: TransactionFilter): Download => ({
+  path: 'transactions.csv',
+  query: filter,
+  fileName: `${['transactions', filter.from, filter.to].filter(Boolean).join('_')}.csv`,
+  mimeType: 'text/csv',
+});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TransactionTotals } from '../../../api';
+import type { DateRange } from '../../../lib/periods';
 import { useActiveMembership } from '../../../session';
 import { SummaryCard, useFormat } from '../../../ui';
-import type { DateRange } from '../periods';
 
 interface PeriodTotalsProps {
   totals: TransactionTotals | undefined;

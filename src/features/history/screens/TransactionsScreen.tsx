@@ -3,13 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import type { Period } from '../../../lib/periods';
 import { useActiveMembership } from '../../../session';
+import { useShareDownload } from '../../../sync';
 import {
   ChipGroup,
   type EmptyStateProps,
   Header,
   IconButton,
   PagedList,
+  PeriodFilter,
   Screen,
   SearchField,
   useDebouncedValue,
@@ -17,8 +20,7 @@ import {
   usePageItems,
   useToast,
 } from '../../../ui';
-import { getTransactionsQuery, getTransactionTotalsQuery, type TransactionFilter, useExportTransactions } from '../api';
-import { type Period, PeriodFilter } from '../components/PeriodFilter';
+import { getTransactionsCsv, getTransactionsQuery, getTransactionTotalsQuery, type TransactionFilter } from '../api';
 import { PeriodTotals } from '../components/PeriodTotals';
 import { TransactionRow } from '../components/TransactionRow';
 
@@ -41,7 +43,7 @@ export function TransactionsScreen(): ReactElement {
   const query = useInfiniteQuery(getTransactionsQuery(orgId, filter));
   const totals = useQuery(getTransactionTotalsQuery(orgId, periodFilter));
   const transactions = usePageItems(query.data);
-  const csvExport = useExportTransactions();
+  const csvExport = useShareDownload();
 
   function clearFilters(): void {
     setPeriod({ name: 'all' });
@@ -64,7 +66,7 @@ export function TransactionsScreen(): ReactElement {
     <IconButton
       icon="export-variant"
       label={t('history.export')}
-      onPress={() => csvExport.mutateAsync(filter).catch(toast.showError)}
+      onPress={() => csvExport.mutateAsync(getTransactionsCsv(filter)).catch(toast.showError)}
     />
   );
 

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, DateField, FieldPair, useFormat } from '../../../ui';
-import { type DateRange, getPresetRange, type Preset, PRESETS, setRangeBound } from '../periods';
+import { getPresetRange, type Period, type Preset, PRESETS, setRangeBound } from '../lib/periods';
+import { ChipGroup } from './Choices';
+import { DateField } from './DateField';
+import { FieldPair } from './Field';
+import { useFormat } from './useFormat';
 
-export interface Period extends DateRange {
-  name: Preset | 'custom';
+interface PeriodFilterProps {
+  period: Period;
+  presets?: readonly Preset[];
+  onChange(period: Period): void;
 }
 
-export function PeriodFilter({ period, onChange }: { period: Period; onChange(period: Period): void }): ReactElement {
+export function PeriodFilter({ period, presets = PRESETS, onChange }: PeriodFilterProps): ReactElement {
   const { t } = useTranslation();
   const today = useFormat().getToday();
 
@@ -20,8 +25,8 @@ export function PeriodFilter({ period, onChange }: { period: Period; onChange(pe
   return (
     <>
       <ChipGroup
-        label={t('history.periodLabel')}
-        choices={[...PRESETS, 'custom' as const].map(value => ({ value, label: t(`history.period.${value}`) }))}
+        label={t('common.period.label')}
+        choices={[...presets, 'custom' as const].map(value => ({ value, label: t(`common.period.${value}`) }))}
         value={period.name}
         onChange={name => name !== period.name && selectPeriod(name)}
       />
@@ -30,7 +35,7 @@ export function PeriodFilter({ period, onChange }: { period: Period; onChange(pe
           {(['from', 'to'] as const).map(bound => (
             <DateField
               key={bound}
-              label={t(`history.${bound}`)}
+              label={t(`common.period.${bound}`)}
               value={period[bound] ?? ''}
               maximumDate={today}
               onChange={date => onChange({ name: 'custom', ...setRangeBound(period, bound, date) })}

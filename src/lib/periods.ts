@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
-import type { CalendarDate } from '../../lib/dates';
+import type { CalendarDate } from './dates';
 
 const APRIL_INDEX = 3;
 
@@ -17,6 +17,10 @@ export type Preset = (typeof PRESETS)[number];
 export interface DateRange {
   from?: CalendarDate;
   to?: CalendarDate;
+}
+
+export interface Period extends DateRange {
+  name: Preset | 'custom';
 }
 
 /** A year is the financial year, which starts on 1 April. */
