@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, func, or_, select
+from sqlalchemy import ARRAY, ScalarSelect, Uuid, any_, func, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import SQLColumnExpression
 
@@ -86,7 +86,8 @@ async def list_admin_ids(session: AsyncSession, org_id: UUID) -> list[UUID]:
 
 async def list_reader_ids(session: AsyncSession, org_id: UUID, party_ids: Collection[UUID | None]) -> list[UUID]:
     """Return who may read a record of `party_ids`: those of them who are active, and the active admins."""
-    is_reader = or_(Membership.role == Role.ADMIN, Membership.user_id.in_([item for item in party_ids if item]))
+    member_ids = literal([item for item in party_ids if item], ARRAY(Uuid()))
+    is_reader = or_(Membership.role == Role.ADMIN, Membership.user_id == any_(member_ids))
     return list(
         await session.scalars(select(Membership.user_id).where(Membership.org_id == org_id, IS_ACTIVE, is_reader))
     )
