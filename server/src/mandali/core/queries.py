@@ -15,6 +15,11 @@ def to_constant(row_count: int) -> ColumnElement[int]:
     return literal_column(f"{row_count:d}", Integer)
 
 
+def to_literal(value: str | int) -> ColumnElement[Any]:
+    """Write a constant of the source code into the SQL text: a parameter cannot match a partial index."""
+    return literal_column(f"'{value}'" if isinstance(value, str) else f"{value:d}")
+
+
 def to_substring_pattern(text: str) -> str:
     """Build a LIKE pattern. With `contains(autoescape=True)`, a cached plan builds it again for every row."""
     return "%" + re.sub(r"[\\%_]", r"\\\g<0>", text) + "%"

@@ -108,7 +108,21 @@ class Payment(Base):
         Index(None, "org_id", "reversed_at", "id", postgresql_where=text("reversed_at IS NOT NULL")),
         Index(None, "org_id", "reference_key", postgresql_where=text("reference_key IS NOT NULL")),
         Index(None, "org_id", "image_hash", postgresql_where=text("image_hash IS NOT NULL")),
-        Index("ix_payments_collected", "org_id", "amount_paise", postgresql_where=IS_COLLECTED),
+        Index("ix_payments_balances", "org_id", "direction", "method", "amount_paise", postgresql_where=IS_COUNTED),
+        Index(
+            "ix_payments_cash",
+            "org_id",
+            "paid_at",
+            "id",
+            postgresql_where=text("status = 'verified' AND method = 'cash'"),
+        ),
+        Index(
+            "ix_payments_bank",
+            "org_id",
+            "paid_at",
+            "id",
+            postgresql_where=text("status = 'verified' AND method <> 'cash'"),
+        ),
         Index(
             "ix_payments_collected_by_time",
             "org_id",
@@ -204,6 +218,13 @@ class Due(Base):
         Index(None, "org_id", "creditor_user_id", "effective_date"),
         Index(None, "org_id", "created_by"),
         Index(None, "org_id", "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
+        Index(
+            "ix_dues_savings",
+            "org_id",
+            "debtor_user_id",
+            "settled_paise",
+            postgresql_where=text("category = 'savings'"),
+        ),
         Index("ix_dues_open", "org_id", "debtor_user_id", postgresql_where=IS_OPEN),
         Index("ix_dues_open_by_date", "org_id", "effective_date", "id", postgresql_where=IS_OPEN),
     )

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError
+from mandali.ledger.cash_models import CashEntry
 from mandali.ledger.models import Due, Payment
 from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.changes import publish_organization_change
@@ -18,6 +19,7 @@ from mandali.organizations.service import describe_organization
 from mandali.settings.schemas import OrganizationSettings, SettingsUpdate
 
 CLEARABLE_FIELDS = {"branch", "upi_id"}
+MODELS_WITH_AMOUNTS = (Due, Payment, CashEntry)
 
 
 async def get_settings(session: AsyncSession, actor: Actor) -> OrganizationSettings:
@@ -34,7 +36,7 @@ async def update_settings(session: AsyncSession, actor: Actor, request: Settings
     }
     changes = {name: value for name, value in requested_values.items() if value != getattr(organization, name)}
     if "currency" in changes and await _has_amounts(session, actor.org_id):
-        raise ConflictError("currency_locked", f"currency stays {organization.currency}: a due or payment exists.")
+        raise ConflictError("currency_locked", f"currency stays {organization.currency}: an amount is recorded.")
     # The first id replaces none, so members are not warned. A removal counts as a change, and so does each later id.
     if "upi_id" in changes and (organization.upi_id or organization.upi_id_changed_at):
         organization.upi_id_changed_at = get_now()
@@ -64,7 +66,7 @@ async def regenerate_join_code(session: AsyncSession, actor: Actor) -> Organizat
 
 
 async def _has_amounts(session: AsyncSession, org_id: UUID) -> bool:
-    has_rows = or_(exists().where(Due.org_id == org_id), exists().where(Payment.org_id == org_id))
+    has_rows = or_(*(exists().where(model.org_id == org_id) for model in MODELS_WITH_AMOUNTS))
     return (await session.scalars(select(has_rows))).one()
 
 
