@@ -93,6 +93,14 @@ export type AdminDashboard = {
      */
     balancePaise: number;
     /**
+     * Cashpaise
+     */
+    cashPaise: number;
+    /**
+     * Bankpaise
+     */
+    bankPaise: number;
+    /**
      * Outstandingpaise
      */
     outstandingPaise: number;
