@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import any_, case, select
@@ -82,7 +83,8 @@ def plan_allocations(payment: Payment, dues: Iterable[Due]) -> list[tuple[Due, i
     return shares
 
 
-def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due]) -> None:
+def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due], available_at: datetime) -> None:
+    """`available_at` is the instant from which the remainder of `payment` could settle `dues`."""
     for due, share_paise in plan_allocations(payment, dues):
         due.settled_paise += share_paise
         if due.open_paise == 0:
@@ -90,7 +92,12 @@ def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due]) ->
         payment.allocated_paise += share_paise
         session.add(
             Allocation(
-                org_id=payment.org_id, id=uuid4(), payment_id=payment.id, due_id=due.id, amount_paise=share_paise
+                org_id=payment.org_id,
+                id=uuid4(),
+                payment_id=payment.id,
+                due_id=due.id,
+                amount_paise=share_paise,
+                effective_at=max(available_at, payment.paid_at, due.reopened_at or due.created_at),
             )
         )
 
@@ -101,7 +108,7 @@ async def allocate_advances(session: AsyncSession, org_id: UUID, member_user_ids
     dues = await load_payable_dues(session, org_id, advances)
     for advance in advances:
         targets = advance.allocation_targets
-        settle_dues(session, advance, [due for due in dues[advance.id] if accepts_advance(targets, due)])
+        settle_dues(session, advance, [due for due in dues[advance.id] if accepts_advance(targets, due)], get_now())
 
 
 async def allocate_between_members(session: AsyncSession, org_id: UUID, payer_id: UUID, payee_id: UUID) -> None:
@@ -116,17 +123,19 @@ async def allocate_between_members(session: AsyncSession, org_id: UUID, payer_id
     dues = await load_payable_dues(session, org_id, payments)
     for payment in payments:
         verified_at = payment.verified_at
-        settle_dues(session, payment, [due for due in dues[payment.id] if verified_at and due.created_at < verified_at])
+        earlier_dues = [due for due in dues[payment.id] if verified_at and due.created_at < verified_at]
+        settle_dues(session, payment, earlier_dues, get_now())
 
 
-async def release_allocations(session: AsyncSession, payment: Payment) -> None:
+async def release_allocations(session: AsyncSession, payment: Payment, reversed_at: datetime) -> None:
     rows = await session.execute(
         select(Allocation, Due)
         .join(Due)
         .where(Allocation.org_id == payment.org_id, Allocation.payment_id == payment.id, IS_IN_EFFECT)
     )
     for allocation, due in rows:
-        allocation.released_at = get_now()
+        allocation.released_at = max(reversed_at, allocation.effective_at)
+        due.reopened_at = max(allocation.released_at, due.reopened_at or due.created_at)
         due.settled_paise -= allocation.amount_paise
         due.settled_at = None
         payment.allocated_paise -= allocation.amount_paise

@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, Query
 from fastapi.responses import StreamingResponse
@@ -19,6 +19,13 @@ StreamSession = Annotated[AsyncSession, Depends(get_session, scope="request")]
 
 class CsvResponse(StreamingResponse):
     media_type = "text/csv"
+
+
+# With `response_class=CsvResponse`, the OpenAPI document would describe the JSON refusals as CSV too.
+CSV_ROUTE_OPTIONS: dict[str, Any] = {
+    "response_class": StreamingResponse,
+    "responses": {200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
+}
 
 
 @router.get("/balances")
@@ -50,12 +57,7 @@ async def get_transaction_totals(
     return await transactions.get_transaction_totals(session, actor, query)
 
 
-# With `response_class=CsvResponse`, the OpenAPI document would describe the JSON refusals as CSV too.
-@router.get(
-    "/transactions.csv",
-    response_class=StreamingResponse,
-    responses={200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
-)
+@router.get("/transactions.csv", **CSV_ROUTE_OPTIONS)
 async def export_transactions(
     session: Session, stream_session: StreamSession, actor: Admin, query: Annotated[TransactionFilter, Query()]
 ) -> CsvResponse:

@@ -217,6 +217,7 @@ class Due(Base):
         Index(None, "org_id", "debtor_user_id", "effective_date"),
         Index(None, "org_id", "creditor_user_id", "effective_date"),
         Index(None, "org_id", "created_by"),
+        Index(None, "org_id", "created_at"),
         Index(None, "org_id", "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
         Index(
             "ix_dues_savings",
@@ -240,6 +241,8 @@ class Due(Base):
     waived_paise: Mapped[int] = mapped_column(default=0)
     # `paid_at` of the payment that closed this due.
     settled_at: Mapped[datetime | None]
+    # The latest `released_at` of this due's allocations.
+    reopened_at: Mapped[datetime | None]
     note: Mapped[str | None]
     due_date: Mapped[date | None]
     # `due_date`, or the local date of creation when there is none.
@@ -275,6 +278,8 @@ class Allocation(Base):
         CheckConstraint("amount_paise > 0", name="amount"),
         Index(None, "org_id", "payment_id"),
         Index(None, "org_id", "due_id"),
+        Index(None, "org_id", "effective_at", postgresql_include=["due_id", "amount_paise"]),
+        Index(None, "org_id", "released_at", postgresql_where=text("released_at IS NOT NULL")),
     )
 
     org_id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -283,6 +288,8 @@ class Allocation(Base):
     due_id: Mapped[UUID]
     amount_paise: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    # When reports count this allocation: the first instant at which the money was free and the due was open.
+    effective_at: Mapped[datetime]
     released_at: Mapped[datetime | None]
 
 

@@ -44,10 +44,11 @@ async def reverse_payment(
 
 
 async def _mark_reversed(session: AsyncSession, actor: Actor, payment: Payment, reason: str) -> None:
-    await release_allocations(session, payment)
-    payment.refunded_paise = 0
     # `paid_at` can be minutes ahead of the server's clock, and the history lists a reversal after its payment.
-    payment.reversed_at = max(get_now(), payment.paid_at + timedelta(microseconds=1))
+    reversed_at = max(get_now(), payment.paid_at + timedelta(microseconds=1))
+    await release_allocations(session, payment, reversed_at)
+    payment.refunded_paise = 0
+    payment.reversed_at = reversed_at
     payment.reason = reason
     payment.increment_version()
     record_action(

@@ -123,7 +123,7 @@ def _verify_record(
     payment.verified_at = get_now()
     payment.is_self_verified = actor.user_id in payment.party_ids
     payment.increment_version()
-    settle_dues(session, payment, state.dues_by_payment_id[payment.id])
+    settle_dues(session, payment, state.dues_by_payment_id[payment.id], payment.paid_at)
     record_action(
         session,
         actor.org_id,
