@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetBalancesData, GetBalancesErrors, GetBalancesResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetMemberData, GetMemberErrors, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses } from './types.gen';
+import type { AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetMemberData, GetMemberErrors, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -730,6 +730,116 @@ export const getParticipation = <ThrowOnError extends boolean = true>(options: O
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/members/{userId}/participation',
+    ...options
+});
+
+/**
+ * Get Collections Report
+ */
+export const getCollectionsReport = <ThrowOnError extends boolean = true>(options: Options<GetCollectionsReportData, ThrowOnError>) => (options.client ?? client).get<GetCollectionsReportResponses, GetCollectionsReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/collections',
+    ...options
+});
+
+/**
+ * Get Arrears Report
+ */
+export const getArrearsReport = <ThrowOnError extends boolean = true>(options: Options<GetArrearsReportData, ThrowOnError>) => (options.client ?? client).get<GetArrearsReportResponses, GetArrearsReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/arrears',
+    ...options
+});
+
+/**
+ * Get Receipts And Payments Report
+ */
+export const getReceiptsAndPaymentsReport = <ThrowOnError extends boolean = true>(options: Options<GetReceiptsAndPaymentsReportData, ThrowOnError>) => (options.client ?? client).get<GetReceiptsAndPaymentsReportResponses, GetReceiptsAndPaymentsReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/receipts-and-payments',
+    ...options
+});
+
+/**
+ * Get Balance Sheet
+ */
+export const getBalanceSheet = <ThrowOnError extends boolean = true>(options: Options<GetBalanceSheetData, ThrowOnError>) => (options.client ?? client).get<GetBalanceSheetResponses, GetBalanceSheetErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/balance-sheet',
+    ...options
+});
+
+/**
+ * Get Attendance Report
+ */
+export const getAttendanceReport = <ThrowOnError extends boolean = true>(options: Options<GetAttendanceReportData, ThrowOnError>) => (options.client ?? client).get<GetAttendanceReportResponses, GetAttendanceReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/attendance',
+    ...options
+});
+
+/**
+ * List Member Attendance
+ */
+export const listMemberAttendance = <ThrowOnError extends boolean = true>(options: Options<ListMemberAttendanceData, ThrowOnError>) => (options.client ?? client).get<ListMemberAttendanceResponses, ListMemberAttendanceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/attendance/members',
+    ...options
+});
+
+/**
+ * Export Collections Report
+ */
+export const exportCollectionsReport = <ThrowOnError extends boolean = true>(options: Options<ExportCollectionsReportData, ThrowOnError>) => (options.client ?? client).get<ExportCollectionsReportResponses, ExportCollectionsReportErrors, ThrowOnError>({
+    responseType: 'text',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/collections.csv',
+    ...options
+});
+
+/**
+ * Export Arrears Report
+ */
+export const exportArrearsReport = <ThrowOnError extends boolean = true>(options: Options<ExportArrearsReportData, ThrowOnError>) => (options.client ?? client).get<ExportArrearsReportResponses, ExportArrearsReportErrors, ThrowOnError>({
+    responseType: 'text',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/arrears.csv',
+    ...options
+});
+
+/**
+ * Export Receipts And Payments Report
+ */
+export const exportReceiptsAndPaymentsReport = <ThrowOnError extends boolean = true>(options: Options<ExportReceiptsAndPaymentsReportData, ThrowOnError>) => (options.client ?? client).get<ExportReceiptsAndPaymentsReportResponses, ExportReceiptsAndPaymentsReportErrors, ThrowOnError>({
+    responseType: 'text',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/receipts-and-payments.csv',
+    ...options
+});
+
+/**
+ * Export Balance Sheet
+ */
+export const exportBalanceSheet = <ThrowOnError extends boolean = true>(options: Options<ExportBalanceSheetData, ThrowOnError>) => (options.client ?? client).get<ExportBalanceSheetResponses, ExportBalanceSheetErrors, ThrowOnError>({
+    responseType: 'text',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/balance-sheet.csv',
+    ...options
+});
+
+/**
+ * Export Attendance Report
+ */
+export const exportAttendanceReport = <ThrowOnError extends boolean = true>(options: Options<ExportAttendanceReportData, ThrowOnError>) => (options.client ?? client).get<ExportAttendanceReportResponses, ExportAttendanceReportErrors, ThrowOnError>({
+    responseType: 'text',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/reports/attendance.csv',
     ...options
 });
 

@@ -226,6 +226,78 @@ export type AdvanceTargetsUpdate = {
 };
 
 /**
+ * AgeBucket
+ */
+export type AgeBucket = {
+    /**
+     * Mindays
+     */
+    minDays: number;
+    /**
+     * Maxdays
+     */
+    maxDays: number | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+};
+
+/**
+ * ArrearsReport
+ *
+ * `items` are the members in arrears, largest amount first.
+ */
+export type ArrearsReport = {
+    /**
+     * Items
+     */
+    items: Array<MemberArrears>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Buckets
+     */
+    buckets: Array<AgeBucket>;
+};
+
+/**
+ * Assets
+ */
+export type Assets = {
+    /**
+     * Cashpaise
+     */
+    cashPaise: number;
+    /**
+     * Bankpaise
+     */
+    bankPaise: number;
+    /**
+     * Loanspaise
+     */
+    loansPaise: number;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+};
+
+/**
  * AttendanceMark
  *
  * A null `attended` clears the mark.
@@ -239,6 +311,34 @@ export type AttendanceMark = {
      * Attended
      */
     attended: boolean | null;
+};
+
+/**
+ * AttendanceReport
+ *
+ * `items` are the period's meetings that have started, latest first. A member without a mark is in no count.
+ */
+export type AttendanceReport = {
+    /**
+     * Items
+     */
+    items: Array<MeetingAttendance>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+    /**
+     * Meetingcount
+     */
+    meetingCount: number;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Markedcount
+     */
+    markedCount: number;
 };
 
 /**
@@ -365,6 +465,17 @@ export type Attendee = {
 };
 
 /**
+ * BalanceSheet
+ *
+ * `income_statement` explains the surplus: it runs from the first entry to the sheet's date.
+ */
+export type BalanceSheet = {
+    assets: Assets;
+    liabilities: Liabilities;
+    incomeStatement: IncomeStatement;
+};
+
+/**
  * Balances
  *
  * `counterparties` has those with an open due: the organization first, then the largest net amounts.
@@ -483,6 +594,33 @@ export type BulkApproval = {
 };
 
 /**
+ * CategoryCollection
+ */
+export type CategoryCollection = {
+    /**
+     * Duepaise
+     */
+    duePaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Waivedpaise
+     */
+    waivedPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Collectedpaise
+     */
+    collectedPaise: number;
+    category: DueCategory;
+};
+
+/**
  * CodeRequest
  */
 export type CodeRequest = {
@@ -545,6 +683,70 @@ export type CodeVerification = {
 };
 
 /**
+ * CollectionBucket
+ */
+export type CollectionBucket = {
+    /**
+     * Duepaise
+     */
+    duePaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Waivedpaise
+     */
+    waivedPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Collectedpaise
+     */
+    collectedPaise: number;
+    /**
+     * Startdate
+     */
+    startDate: string;
+    /**
+     * Enddate
+     */
+    endDate: string;
+};
+
+/**
+ * CollectionFigures
+ *
+ * `due` fell due in the range; at the end of the report's period it was `settled` + `waived` + `open`.
+ *
+ * `collected` was paid in the range towards dues of any date, less the range's reversals, so it can be negative.
+ */
+export type CollectionFigures = {
+    /**
+     * Duepaise
+     */
+    duePaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Waivedpaise
+     */
+    waivedPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Collectedpaise
+     */
+    collectedPaise: number;
+};
+
+/**
  * CollectionSheet
  */
 export type CollectionSheet = {
@@ -588,6 +790,27 @@ export type CollectionSheetRow = {
      * Submittedpaise
      */
     submittedPaise: number;
+};
+
+/**
+ * CollectionsReport
+ *
+ * `buckets` cover the period without a gap, oldest first.
+ */
+export type CollectionsReport = {
+    totals: CollectionFigures;
+    /**
+     * Categories
+     */
+    categories: Array<CategoryCollection>;
+    /**
+     * Bucketunit
+     */
+    bucketUnit: 'day' | 'week' | 'month' | 'year';
+    /**
+     * Buckets
+     */
+    buckets: Array<CollectionBucket>;
 };
 
 /**
@@ -1411,7 +1634,129 @@ export type EventSummary = {
     attended: boolean | null;
 };
 
+/**
+ * Funds
+ */
+export type Funds = {
+    /**
+     * Cashpaise
+     */
+    cashPaise: number;
+    /**
+     * Bankpaise
+     */
+    bankPaise: number;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+};
+
+/**
+ * Head
+ *
+ * Includes every `DueCategory` and `CashHead`. `income` and `expense` are cash entries without a head.
+ */
+export type Head = 'opening_balance' | 'savings' | 'fee' | 'fine' | 'loan_principal' | 'loan_interest' | 'chit_installment' | 'other' | 'advance' | 'bank_interest' | 'sales' | 'donation' | 'income' | 'grant' | 'savings_withdrawal' | 'advance_refund' | 'loan_disbursement' | 'chit_prize' | 'stationery' | 'travel' | 'meeting' | 'bank_charges' | 'honorarium' | 'expense' | 'write_off';
+
+/**
+ * HeadAmount
+ */
+export type HeadAmount = {
+    head: Head;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+};
+
+/**
+ * IncomeStatement
+ */
+export type IncomeStatement = {
+    /**
+     * Income
+     */
+    income: Array<HeadAmount>;
+    /**
+     * Incomepaise
+     */
+    incomePaise: number;
+    /**
+     * Expenses
+     */
+    expenses: Array<HeadAmount>;
+    /**
+     * Expensespaise
+     */
+    expensesPaise: number;
+    /**
+     * Surpluspaise
+     */
+    surplusPaise: number;
+};
+
 export type JsonValue = unknown;
+
+/**
+ * Liabilities
+ */
+export type Liabilities = {
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Advancespaise
+     */
+    advancesPaise: number;
+    /**
+     * Chitfundspaise
+     */
+    chitFundsPaise: number;
+    /**
+     * Grantspaise
+     */
+    grantsPaise: number;
+    /**
+     * Openingreservepaise
+     */
+    openingReservePaise: number;
+    /**
+     * Surpluspaise
+     */
+    surplusPaise: number;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+};
+
+/**
+ * MeetingAttendance
+ */
+export type MeetingAttendance = {
+    /**
+     * Eventid
+     */
+    eventId: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Startsat
+     */
+    startsAt: string;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Markedcount
+     */
+    markedCount: number;
+};
 
 /**
  * MemberApproval
@@ -1423,6 +1768,68 @@ export type MemberApproval = {
      * Linktouserid
      */
     linkToUserId?: string | null;
+};
+
+/**
+ * MemberArrears
+ *
+ * `bucket_paise` has the order of the report's `buckets`.
+ */
+export type MemberArrears = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Bucketpaise
+     */
+    bucketPaise: Array<number>;
+    /**
+     * Oldestduedate
+     */
+    oldestDueDate: string;
+    /**
+     * Overduedays
+     */
+    overdueDays: number;
+};
+
+/**
+ * MemberAttendance
+ */
+export type MemberAttendance = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Markedcount
+     */
+    markedCount: number;
 };
 
 /**
@@ -1918,6 +2325,20 @@ export type PageEventSummary = {
      * Items
      */
     items: Array<EventSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[MemberAttendance]
+ */
+export type PageMemberAttendance = {
+    /**
+     * Items
+     */
+    items: Array<MemberAttendance>;
     /**
      * Nextcursor
      */
@@ -2695,6 +3116,34 @@ export type ProfileEdit = {
      * Updatedat
      */
     updatedAt: string;
+};
+
+/**
+ * ReceiptsAndPaymentsReport
+ *
+ * Opening + receipts - payments = closing. A head is net of the period's reversals, and is left out when zero.
+ *
+ * The head `advance` is what members paid ahead, less the earlier advances that settled dues, so it can be negative.
+ */
+export type ReceiptsAndPaymentsReport = {
+    opening: Funds;
+    /**
+     * Receipts
+     */
+    receipts: Array<HeadAmount>;
+    /**
+     * Receiptspaise
+     */
+    receiptsPaise: number;
+    /**
+     * Payments
+     */
+    payments: Array<HeadAmount>;
+    /**
+     * Paymentspaise
+     */
+    paymentsPaise: number;
+    closing: Funds;
 };
 
 /**
@@ -5341,6 +5790,463 @@ export type GetParticipationResponses = {
 };
 
 export type GetParticipationResponse = GetParticipationResponses[keyof GetParticipationResponses];
+
+export type GetCollectionsReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/collections';
+};
+
+export type GetCollectionsReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCollectionsReportError = GetCollectionsReportErrors[keyof GetCollectionsReportErrors];
+
+export type GetCollectionsReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: CollectionsReport;
+};
+
+export type GetCollectionsReportResponse = GetCollectionsReportResponses[keyof GetCollectionsReportResponses];
+
+export type GetArrearsReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Date
+         */
+        date: string;
+    };
+    url: '/orgs/{orgId}/reports/arrears';
+};
+
+export type GetArrearsReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetArrearsReportError = GetArrearsReportErrors[keyof GetArrearsReportErrors];
+
+export type GetArrearsReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ArrearsReport;
+};
+
+export type GetArrearsReportResponse = GetArrearsReportResponses[keyof GetArrearsReportResponses];
+
+export type GetReceiptsAndPaymentsReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/receipts-and-payments';
+};
+
+export type GetReceiptsAndPaymentsReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetReceiptsAndPaymentsReportError = GetReceiptsAndPaymentsReportErrors[keyof GetReceiptsAndPaymentsReportErrors];
+
+export type GetReceiptsAndPaymentsReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReceiptsAndPaymentsReport;
+};
+
+export type GetReceiptsAndPaymentsReportResponse = GetReceiptsAndPaymentsReportResponses[keyof GetReceiptsAndPaymentsReportResponses];
+
+export type GetBalanceSheetData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Date
+         */
+        date: string;
+    };
+    url: '/orgs/{orgId}/reports/balance-sheet';
+};
+
+export type GetBalanceSheetErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetBalanceSheetError = GetBalanceSheetErrors[keyof GetBalanceSheetErrors];
+
+export type GetBalanceSheetResponses = {
+    /**
+     * Successful Response
+     */
+    200: BalanceSheet;
+};
+
+export type GetBalanceSheetResponse = GetBalanceSheetResponses[keyof GetBalanceSheetResponses];
+
+export type GetAttendanceReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/attendance';
+};
+
+export type GetAttendanceReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetAttendanceReportError = GetAttendanceReportErrors[keyof GetAttendanceReportErrors];
+
+export type GetAttendanceReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: AttendanceReport;
+};
+
+export type GetAttendanceReportResponse = GetAttendanceReportResponses[keyof GetAttendanceReportResponses];
+
+export type ListMemberAttendanceData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/attendance/members';
+};
+
+export type ListMemberAttendanceErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListMemberAttendanceError = ListMemberAttendanceErrors[keyof ListMemberAttendanceErrors];
+
+export type ListMemberAttendanceResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMemberAttendance;
+};
+
+export type ListMemberAttendanceResponse = ListMemberAttendanceResponses[keyof ListMemberAttendanceResponses];
+
+export type ExportCollectionsReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/collections.csv';
+};
+
+export type ExportCollectionsReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportCollectionsReportError = ExportCollectionsReportErrors[keyof ExportCollectionsReportErrors];
+
+export type ExportCollectionsReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportCollectionsReportResponse = ExportCollectionsReportResponses[keyof ExportCollectionsReportResponses];
+
+export type ExportArrearsReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * Date
+         */
+        date: string;
+    };
+    url: '/orgs/{orgId}/reports/arrears.csv';
+};
+
+export type ExportArrearsReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportArrearsReportError = ExportArrearsReportErrors[keyof ExportArrearsReportErrors];
+
+export type ExportArrearsReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportArrearsReportResponse = ExportArrearsReportResponses[keyof ExportArrearsReportResponses];
+
+export type ExportReceiptsAndPaymentsReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/receipts-and-payments.csv';
+};
+
+export type ExportReceiptsAndPaymentsReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportReceiptsAndPaymentsReportError = ExportReceiptsAndPaymentsReportErrors[keyof ExportReceiptsAndPaymentsReportErrors];
+
+export type ExportReceiptsAndPaymentsReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportReceiptsAndPaymentsReportResponse = ExportReceiptsAndPaymentsReportResponses[keyof ExportReceiptsAndPaymentsReportResponses];
+
+export type ExportBalanceSheetData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * Date
+         */
+        date: string;
+    };
+    url: '/orgs/{orgId}/reports/balance-sheet.csv';
+};
+
+export type ExportBalanceSheetErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportBalanceSheetError = ExportBalanceSheetErrors[keyof ExportBalanceSheetErrors];
+
+export type ExportBalanceSheetResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportBalanceSheetResponse = ExportBalanceSheetResponses[keyof ExportBalanceSheetResponses];
+
+export type ExportAttendanceReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/attendance.csv';
+};
+
+export type ExportAttendanceReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportAttendanceReportError = ExportAttendanceReportErrors[keyof ExportAttendanceReportErrors];
+
+export type ExportAttendanceReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportAttendanceReportResponse = ExportAttendanceReportResponses[keyof ExportAttendanceReportResponses];
 
 export type GetOrganizationSettingsData = {
     body?: never;
