@@ -7,6 +7,7 @@ import collection from './collection.json';
 import common from './common.json';
 import dues from './dues.json';
 import events from './events.json';
+import files from './files.json';
 import history from './history.json';
 import home from './home.json';
 import memberImport from './memberImport.json';
@@ -32,6 +33,7 @@ export const en = {
   common,
   dues,
   events,
+  files,
   history,
   home,
   memberImport,
