@@ -45,5 +45,5 @@ async def _seed_database(resources: Resources) -> None:
     await seed_sahyadri_events(sahyadri)
     await seed_support(jyoti)
     await seed_members(jyoti, sahyadri)
-    await seed_cashbook(jyoti, sahyadri)
+    await seed_cashbook(jyoti)
     await seed_schedules(jyoti, sahyadri)

@@ -12,6 +12,7 @@ from mandali.audit.models import AuditEntry
 from mandali.core.pagination import BigInt, Page, PageQuery, SortKey, fetch_page
 from mandali.core.queries import list_field_columns
 from mandali.core.schemas import ApiModel, Instant, limit_text
+from mandali.ledger.cash_models import CashEntry
 from mandali.ledger.models import Due, Payment
 from mandali.ledger.timeline import ACTOR_NAME, AUDITED_RESOURCE, IS_SELF_DECIDED
 from mandali.organizations.access import Actor
@@ -43,7 +44,7 @@ class ActivityEntry(ApiModel):
     created_at: datetime
 
 
-def _select_from_record(model: type[Payment] | type[Due], column: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+def _select_from_record(model: type[Payment | Due | CashEntry], column: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
     return (
         select(column)
         .where(model.org_id == AuditEntry.org_id, model.id == AuditEntry.record_id)
@@ -57,6 +58,7 @@ SUBJECT_NAME = case(
     {
         "payment": _select_from_record(Payment, select_member_name(Payment.org_id, Payment.member_user_id)),
         "due": _select_from_record(Due, select_member_name(Due.org_id, DUE_MEMBER_ID)),
+        "cash_entry": _select_from_record(CashEntry, select_member_name(CashEntry.org_id, CashEntry.member_user_id)),
         "membership": select_member_name(AuditEntry.org_id, AuditEntry.record_id),
     },
     value=AUDITED_RESOURCE,
