@@ -594,6 +594,143 @@ export type BulkApproval = {
 };
 
 /**
+ * CashAccount
+ */
+export type CashAccount = 'cash' | 'bank';
+
+/**
+ * CashBookTotals
+ */
+export type CashBookTotals = {
+    /**
+     * Cashpaise
+     */
+    cashPaise: number;
+    /**
+     * Bankpaise
+     */
+    bankPaise: number;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Openingcashpaise
+     */
+    openingCashPaise: number;
+    /**
+     * Openingbankpaise
+     */
+    openingBankPaise: number;
+};
+
+/**
+ * CashEntryCreate
+ *
+ * `opening_savings` takes `memberUserId`; every other kind takes `account`, which for a transfer is the source.
+ */
+export type CashEntryCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: CashEntryKind;
+    account?: CashAccount | null;
+    /**
+     * Memberuserid
+     */
+    memberUserId?: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Date
+     */
+    date: string;
+    head?: CashHead | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
+ * CashEntryDetail
+ */
+export type CashEntryDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: CashEntryKind;
+    account: CashAccount | null;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string | null;
+    /**
+     * Membername
+     */
+    memberName: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    head: CashHead | null;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Occurredat
+     */
+    occurredAt: string;
+    /**
+     * Creatorname
+     */
+    creatorName: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Reversername
+     */
+    reverserName: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+};
+
+/**
+ * CashEntryKind
+ */
+export type CashEntryKind = 'income' | 'grant' | 'expense' | 'transfer' | 'opening_balance' | 'opening_savings';
+
+/**
+ * CashEntryReversal
+ */
+export type CashEntryReversal = {
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * CashHead
+ *
+ * The auditor's classification of an income or an expense.
+ */
+export type CashHead = 'bank_interest' | 'sales' | 'donation' | 'stationery' | 'travel' | 'meeting' | 'bank_charges' | 'honorarium';
+
+/**
  * CategoryCollection
  */
 export type CategoryCollection = {
@@ -1935,6 +2072,29 @@ export type MemberRejection = {
 };
 
 /**
+ * MemberSavings
+ */
+export type MemberSavings = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number;
+    status: MembershipStatus;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+};
+
+/**
  * MemberSummary
  *
  * `phone` is the contact phone, or else the login's. `joinedAt` is the time of registration until approval.
@@ -2054,6 +2214,57 @@ export type MonthlyCollection = {
      * Amountpaise
      */
     amountPaise: number;
+};
+
+/**
+ * Movement
+ *
+ * `id` is a payment's for the kinds `payment` and `payout`, otherwise a cash entry's; a reversal repeats it.
+ *
+ * `cashPaise` and `bankPaise` are signed changes.
+ */
+export type Movement = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Kind
+     */
+    kind: CashEntryKind | 'payment' | 'payout';
+    /**
+     * Isreversal
+     */
+    isReversal: boolean;
+    /**
+     * Occurredat
+     */
+    occurredAt: string;
+    /**
+     * Reversedat
+     */
+    reversedAt: string | null;
+    /**
+     * Membername
+     */
+    memberName: string | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Cashpaise
+     */
+    cashPaise: number;
+    /**
+     * Bankpaise
+     */
+    bankPaise: number;
+    head: CashHead | null;
+    /**
+     * Note
+     */
+    note: string | null;
 };
 
 /**
@@ -2290,6 +2501,20 @@ export type PageAdvance = {
 };
 
 /**
+ * Page[CashEntryDetail]
+ */
+export type PageCashEntryDetail = {
+    /**
+     * Items
+     */
+    items: Array<CashEntryDetail>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[Debtor]
  */
 export type PageDebtor = {
@@ -2346,6 +2571,20 @@ export type PageMemberAttendance = {
 };
 
 /**
+ * Page[MemberSavings]
+ */
+export type PageMemberSavings = {
+    /**
+     * Items
+     */
+    items: Array<MemberSavings>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[MemberSummary]
  */
 export type PageMemberSummary = {
@@ -2353,6 +2592,20 @@ export type PageMemberSummary = {
      * Items
      */
     items: Array<MemberSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[Movement]
+ */
+export type PageMovement = {
+    /**
+     * Items
+     */
+    items: Array<Movement>;
     /**
      * Nextcursor
      */
@@ -5790,6 +6043,263 @@ export type GetParticipationResponses = {
 };
 
 export type GetParticipationResponse = GetParticipationResponses[keyof GetParticipationResponses];
+
+export type GetCashBookTotalsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/cash-book';
+};
+
+export type GetCashBookTotalsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCashBookTotalsError = GetCashBookTotalsErrors[keyof GetCashBookTotalsErrors];
+
+export type GetCashBookTotalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: CashBookTotals;
+};
+
+export type GetCashBookTotalsResponse = GetCashBookTotalsResponses[keyof GetCashBookTotalsResponses];
+
+export type ListMovementsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Account
+         */
+        account?: CashAccount | null;
+    };
+    url: '/orgs/{orgId}/cash-book/movements';
+};
+
+export type ListMovementsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListMovementsError = ListMovementsErrors[keyof ListMovementsErrors];
+
+export type ListMovementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMovement;
+};
+
+export type ListMovementsResponse = ListMovementsResponses[keyof ListMovementsResponses];
+
+export type CreateCashEntryData = {
+    body: CashEntryCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/cash-entries';
+};
+
+export type CreateCashEntryErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateCashEntryError = CreateCashEntryErrors[keyof CreateCashEntryErrors];
+
+export type CreateCashEntryResponses = {
+    /**
+     * Successful Response
+     */
+    201: CashEntryDetail;
+};
+
+export type CreateCashEntryResponse = CreateCashEntryResponses[keyof CreateCashEntryResponses];
+
+export type GetCashEntryData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/cash-entries/{id}';
+};
+
+export type GetCashEntryErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCashEntryError = GetCashEntryErrors[keyof GetCashEntryErrors];
+
+export type GetCashEntryResponses = {
+    /**
+     * Successful Response
+     */
+    200: CashEntryDetail;
+};
+
+export type GetCashEntryResponse = GetCashEntryResponses[keyof GetCashEntryResponses];
+
+export type ReverseCashEntryData = {
+    body: CashEntryReversal;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/cash-entries/{id}/reverse';
+};
+
+export type ReverseCashEntryErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReverseCashEntryError = ReverseCashEntryErrors[keyof ReverseCashEntryErrors];
+
+export type ReverseCashEntryResponses = {
+    /**
+     * Successful Response
+     */
+    200: CashEntryDetail;
+};
+
+export type ReverseCashEntryResponse = ReverseCashEntryResponses[keyof ReverseCashEntryResponses];
+
+export type ListMemberSavingsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Search
+         */
+        search?: string | null;
+    };
+    url: '/orgs/{orgId}/savings';
+};
+
+export type ListMemberSavingsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListMemberSavingsError = ListMemberSavingsErrors[keyof ListMemberSavingsErrors];
+
+export type ListMemberSavingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMemberSavings;
+};
+
+export type ListMemberSavingsResponse = ListMemberSavingsResponses[keyof ListMemberSavingsResponses];
+
+export type ListOpeningSavingsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+    };
+    url: '/orgs/{orgId}/savings/opening';
+};
+
+export type ListOpeningSavingsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListOpeningSavingsError = ListOpeningSavingsErrors[keyof ListOpeningSavingsErrors];
+
+export type ListOpeningSavingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageCashEntryDetail;
+};
+
+export type ListOpeningSavingsResponse = ListOpeningSavingsResponses[keyof ListOpeningSavingsResponses];
 
 export type GetCollectionsReportData = {
     body?: never;
