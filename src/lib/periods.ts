@@ -23,17 +23,20 @@ export interface Period extends DateRange {
   name: Preset | 'custom';
 }
 
-/** A year is the financial year, which starts on 1 April. */
 export function getPresetRange(preset: Preset, today: CalendarDate): DateRange {
   if (preset === 'all') {
     return {};
   }
-  const date = parseISO(today);
   if (preset === 'thisMonth' || preset === 'lastMonth') {
-    const month = subMonths(date, preset === 'lastMonth' ? 1 : 0);
+    const month = subMonths(parseISO(today), preset === 'lastMonth' ? 1 : 0);
     return toRange(startOfMonth(month), endOfMonth(month));
   }
-  const startYear = subMonths(date, APRIL_INDEX).getFullYear() - (preset === 'lastYear' ? 1 : 0);
+  return getFinancialYear(today, preset === 'lastYear' ? 1 : 0);
+}
+
+/** A financial year starts on 1 April. */
+export function getFinancialYear(today: CalendarDate, yearsAgo: number): Required<DateRange> {
+  const startYear = subMonths(parseISO(today), APRIL_INDEX).getFullYear() - yearsAgo;
   const start = new Date(startYear, APRIL_INDEX, 1);
   return toRange(start, subDays(addYears(start, 1), 1));
 }
@@ -45,6 +48,6 @@ export function setRangeBound(range: DateRange, bound: keyof DateRange, date: Ca
   return from > to ? { from: date, to: date } : { from, to };
 }
 
-function toRange(from: Date, to: Date): DateRange {
+function toRange(from: Date, to: Date): Required<DateRange> {
   return { from: format(from, 'yyyy-MM-dd'), to: format(to, 'yyyy-MM-dd') };
 }

@@ -26,7 +26,7 @@ export const getActivityQuery = (orgId: string, resource: string | null = null) 
     ...cursorPaging,
     queryKey: [orgId, 'activity', resource],
     queryFn: ({ pageParam }) => readData(listActivity({ path: { orgId }, query: { resource, cursor: pageParam } })),
-    meta: { resources: [...LEDGER_RESOURCES, 'organization', 'event'] },
+    meta: { resources: [...LEDGER_RESOURCES, 'organization', 'event', 'schedule', 'cash_entry'] },
   });
 
 export const getTransactionsCsv = (filter: TransactionFilter): Download => ({

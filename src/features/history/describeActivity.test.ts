@@ -5,7 +5,8 @@ import { formatMoney } from '../../lib/money';
 import { describeActivity } from './describeActivity';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../../server/src');
-const ACTION_PATTERN = /(?<=")(?:payment|due|due_batch|event|membership|organization)\.[a-z_]+(?=")/g;
+const ACTION_PATTERN =
+  /(?<=")(?:payment|due|due_batch|schedule|cash_entry|import|bank_statement|event|membership|organization)\.[a-z_]+(?=")/g;
 const ENTRY = { actorName: 'Asha', subjectName: 'Sunita', amountPaise: 1500_00 };
 
 const describeEntry = fields =>

@@ -5,8 +5,11 @@ import { getResource } from './describeActivity';
 /** Returns undefined when the entry's record has no screen. */
 export function getRecordOpener(navigation: Navigation, entry: ActivityEntry): (() => void) | undefined {
   const { recordId } = entry;
+  const openPayment = (): void => navigation.navigate('PaymentDetail', { paymentId: recordId });
   const openers: Record<string, (() => void) | undefined> = {
-    payment: () => navigation.navigate('PaymentDetail', { paymentId: recordId }),
+    payment: openPayment,
+    bank_statement: openPayment,
+    import: () => navigation.navigate('Tabs', { screen: 'Members' }),
     due: () => navigation.navigate('DueDetail', { dueId: recordId }),
     due_batch: () => navigation.navigate('Dues'),
     event: () => navigation.navigate('EventDetail', { eventId: recordId }),

@@ -1,3 +1,14 @@
 import type { Feature } from '../../sync';
+import { ArrearsScreen } from './screens/ArrearsScreen';
+import { AttendanceScreen } from './screens/AttendanceScreen';
+import { BalanceSheetScreen } from './screens/BalanceSheetScreen';
+import { CollectionsScreen } from './screens/CollectionsScreen';
+import { ReceiptsScreen } from './screens/ReceiptsScreen';
+import { ReportsScreen } from './screens/ReportsScreen';
 
-export const reportsFeature: Feature = { screens: {} };
+export const reportsFeature: Feature = {
+  screens: {
+    member: { Reports: ReportsScreen, ReceiptsReport: ReceiptsScreen, BalanceSheet: BalanceSheetScreen },
+    admin: { CollectionsReport: CollectionsScreen, ArrearsReport: ArrearsScreen, AttendanceReport: AttendanceScreen },
+  },
+};

@@ -1,0 +1,82 @@
+import type { TFunction } from 'i18next';
+import type { Phone } from '../support/Phone';
+import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
+import { LONG_NAME, test } from './support';
+
+const REPORT_NAMES = ['collections', 'arrears', 'receipts-and-payments', 'balance-sheet', 'attendance'];
+const MAX_AMOUNT_PAISE = 1_00_00_000_00;
+
+async function openReports(phone: Phone, t: TFunction): Promise<void> {
+  await phone.openTab(t('common.tabs.More'));
+  await phone.tap(t('more.item.Reports'));
+}
+
+const openReport = (phone: Phone, t: TFunction, name: string) => phone.tap(new RegExp(t(`reports.${name}.subtitle`)));
+
+async function scrollDown({ page }: Phone): Promise<void> {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, page.viewportSize().height * 0.7);
+}
+
+test('admin reports', async ({ openSeededPhone, capture, t }) => {
+  const phone = await openSeededPhone('admin');
+  await openReports(phone, t);
+  await capture(phone, 'reports-admin');
+  for (const name of REPORT_NAMES) {
+    await openReport(phone, t, name);
+    await capture(phone, `report-${name}`);
+    await scrollDown(phone);
+    await capture(phone, `report-${name}-scrolled`);
+    await phone.tap(t('common.back'));
+  }
+  await phone.tap(new RegExp(t('reports.annualStatement.subtitle')));
+  await capture(phone, 'reports-annual-statement');
+});
+
+test('member reports', async ({ openSeededPhone, capture, t }) => {
+  const phone = await openSeededPhone('member');
+  await openReports(phone, t);
+  await capture(phone, 'reports-member');
+});
+
+test('reports of a new group', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const phone = await openPhone(group.admin, group.id);
+  await openReports(phone, t);
+  for (const name of REPORT_NAMES) {
+    await openReport(phone, t, name);
+    await capture(phone, `report-${name}-empty`);
+    await phone.tap(t('common.back'));
+  }
+});
+
+test('reports with the largest amount and a long name', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, LONG_NAME);
+  await createDue(group, member, MAX_AMOUNT_PAISE);
+  await verifyPayment(group, await submitPayment(group, member, MAX_AMOUNT_PAISE));
+  await createDue(group, member, MAX_AMOUNT_PAISE, { dueDate: '2025-06-10' });
+  const phone = await openPhone(group.admin, group.id);
+  await openReports(phone, t);
+  await capture(phone, 'reports-largest');
+  await openReport(phone, t, 'collections');
+  await phone.choose(t('common.period.custom'));
+  await capture(phone, 'report-collections-largest');
+  await phone.tap(t('common.back'));
+  await openReport(phone, t, 'arrears');
+  await phone.choose(t('reports.cutoff.custom'));
+  await capture(phone, 'report-arrears-date');
+  await scrollDown(phone);
+  await capture(phone, 'report-arrears-largest');
+});
+
+test('report states', async ({ openSeededPhone, captureStates, t }) => {
+  const phone = await openSeededPhone('admin');
+  await captureStates(phone, 'reports', /\/reports\//, () => openReports(phone, t));
+  for (const name of ['collections', 'arrears']) {
+    await captureStates(phone, `report-${name}`, /\/reports\//, async () => {
+      await openReports(phone, t);
+      await openReport(phone, t, name);
+    });
+  }
+});
