@@ -20,6 +20,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
   '@react-native-community/*',
+  '@react-native-documents/*',
   '@react-native-ml-kit/*',
   'react-native-calendar-events',
   'react-native-device-info',

@@ -4,6 +4,7 @@ import { App } from '../../App';
 import type { Services } from '../../src/services';
 import { createFakeDevice } from '../services/fakeDevice';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFilePicker } from './browserFilePicker';
 import { browserImageResizer, chooseFile } from './browserImages';
 import { browserFiles, createBrowserStorage } from './browserStorage';
 import { API_URL, SETTINGS_KEY } from './config';
@@ -22,6 +23,7 @@ window.parent.dispatchEvent(new Event('deviceready'));
 const services: Services = {
   ...device.services,
   DatePicker: BrowserDatePicker,
+  filePicker: browserFilePicker,
   files: browserFiles,
   imageResizer: browserImageResizer,
   keyValueStorage: createBrowserStorage('storage'),

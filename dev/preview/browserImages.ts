@@ -1,13 +1,10 @@
 import type { ImageResizer } from '../../src/services';
+import { openFileDialog } from './browserFilePicker';
 import { readBlob } from './browserStorage';
 
-export function chooseFile(): Promise<string | null> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
-    input.onchange = () => resolve(input.files?.[0] ? URL.createObjectURL(input.files[0]) : null);
-    input.oncancel = () => resolve(null);
-    input.click();
-  });
+export async function chooseFile(): Promise<string | null> {
+  const file = await openFileDialog();
+  return file && URL.createObjectURL(file);
 }
 
 export const browserImageResizer: ImageResizer = {

@@ -91,6 +91,7 @@ export function createFakeDevice(chooseImage: () => Promise<string | null> = asy
     },
     DatePicker: () => null,
     deviceInfo: { getDeviceId: async () => 'fake-device', getAppVersion: () => '0.1.0' },
+    filePicker: { pickFile: async () => null, removeCopy: async () => {} },
     files: createMemoryFiles(),
     haptics: { trigger: () => {} },
     imagePicker: {

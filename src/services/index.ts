@@ -3,6 +3,7 @@ import type { BillingService } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Calendar } from './calendar';
 import type { ImagePicker, ImageResizer, SharedImages, TextRecognition } from './images';
+import type { FilePicker } from './pickedFiles';
 import type { Files, KeyValueStorage, SecureStorage } from './storage';
 import type {
   AppLifecycle,
@@ -20,6 +21,7 @@ export type * from './billing';
 export type * from './biometrics';
 export type * from './calendar';
 export type * from './images';
+export type { FilePicker, PickedFile } from './pickedFiles';
 export type * from './storage';
 export type * from './system';
 
@@ -34,6 +36,7 @@ export interface Services {
   crashReporter: CrashReporter;
   DatePicker: DatePicker;
   deviceInfo: DeviceInfo;
+  filePicker: FilePicker;
   files: Files;
   haptics: Haptics;
   imagePicker: ImagePicker;

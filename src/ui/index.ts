@@ -46,5 +46,6 @@ export * from './useErrorText';
 export * from './useFormat';
 export * from './useImageDraft';
 export * from './useImagePicker';
+export * from './useTableFile';
 export * from './useIsLargeText';
 export * from './useSubmission';

@@ -8,6 +8,7 @@ import { clipboard } from './clipboard';
 import { connectivity } from './connectivity';
 import { crashReporter } from './crashReporter';
 import { deviceInfo } from './deviceInfo';
+import { filePicker } from './filePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
@@ -31,6 +32,7 @@ export const nativeServices: Services = {
   crashReporter,
   DatePicker,
   deviceInfo,
+  filePicker,
   files,
   haptics,
   imagePicker,

@@ -38,6 +38,7 @@ beforeEach(async () => {
   useLock.setState(useLock.getInitialState());
   // The picker stays open for the whole test.
   device = createFakeDevice(() => new Promise(() => {}));
+  device.services.filePicker.pickFile = () => new Promise(() => {});
   const policy = createLockPolicy(device.services);
   policy.observeLifecycle();
   services = policy.services;
@@ -60,6 +61,12 @@ describe('the lock policy', () => {
 
   test('exempts a picker that the app opened', () => {
     void services.imagePicker.pickImage();
+    leaveAndResume(60_000);
+    expect(isLocked()).toBe(false);
+  });
+
+  test('exempts the file picker', () => {
+    void services.filePicker.pickFile();
     leaveAndResume(60_000);
     expect(isLocked()).toBe(false);
   });

@@ -16,7 +16,7 @@ interface LockPolicy {
 
 /** Locks when the user leaves the app. Android also reports system UI that the app opened as leaving; that is exempt. */
 export function createLockPolicy(services: Services): LockPolicy {
-  const { appLifecycle, billing, biometrics, calendar, DatePicker, imagePicker, sharing } = services;
+  const { appLifecycle, billing, biometrics, calendar, DatePicker, filePicker, imagePicker, sharing } = services;
   let pendingCallCount = 0;
   let launchDeadline = 0;
   let exemptSince: number | null = null;
@@ -71,6 +71,7 @@ export function createLockPolicy(services: Services): LockPolicy {
       },
       calendar: { ...calendar, saveEntry: wrapExemptCall(calendar.saveEntry) },
       DatePicker: HideableDatePicker,
+      filePicker: { ...filePicker, pickFile: wrapExemptCall(filePicker.pickFile) },
       imagePicker: { ...imagePicker, pickImage: wrapExemptCall(imagePicker.pickImage) },
       sharing: {
         shareText: wrapExemptCall(sharing.shareText, SHARE_SHEET_LAUNCH_TIMEOUT_MS),
