@@ -29,6 +29,15 @@ test('admin reports', async ({ openSeededPhone, capture, t }) => {
     await capture(phone, `report-${name}-scrolled`);
     await phone.tap(t('common.back'));
   }
+  await openReport(phone, t, 'collections');
+  await phone.choose(t('common.period.thisMonth'));
+  await capture(phone, 'report-collections-month');
+  await phone.tap(t('common.back'));
+  await openReport(phone, t, 'attendance');
+  await phone.choose(t('reports.attendance.view.meetings'));
+  await scrollDown(phone);
+  await capture(phone, 'report-attendance-meetings');
+  await phone.tap(t('common.back'));
   await phone.tap(new RegExp(t('reports.annualStatement.subtitle')));
   await capture(phone, 'reports-annual-statement');
 });

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactElement, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { type ColorName, getColor, MAX_BAR_FONT_SCALE, sizes, spacing } from '../theme';
 import { AmountText, Text } from './Text';
@@ -31,6 +31,7 @@ interface ColumnChartProps {
 
 export function ColumnChart({ columns, colors, selectedKey, onSelect }: ColumnChartProps): ReactElement {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const windowWidth = useWindowDimensions().width;
   const maxValue = Math.max(1, ...columns.flatMap(column => column.values));
   const cells = columns.map(({ key, label, description, values }) => {
     const isSelected = key === selectedKey;
@@ -40,7 +41,7 @@ export function ColumnChart({ columns, colors, selectedKey, onSelect }: ColumnCh
           {values.map((value, index) => (
             <VerticalBar
               key={index}
-              $color={colors?.[index] ?? (isSelected ? 'primary' : 'chartBar')}
+              $color={value > 0 ? (colors?.[index] ?? (isSelected ? 'primary' : 'chartBar')) : 'inset'}
               style={{ height: Math.max(MIN_COLUMN_HEIGHT, (value / maxValue) * MAX_COLUMN_HEIGHT) }}
             />
           ))}
@@ -73,12 +74,20 @@ export function ColumnChart({ columns, colors, selectedKey, onSelect }: ColumnCh
       </Column>
     );
   });
+
+  function scrollToSelection(contentWidth: number): void {
+    const selectedIndex = columns.findIndex(column => column.key === selectedKey);
+    const selectedEnd = (contentWidth * (selectedIndex + 1)) / columns.length;
+    scroller.current?.scrollTo({ x: Math.max(0, selectedEnd - windowWidth / 2), animated: false });
+  }
+
   return onSelect ? (
     <ScrollView
       ref={scroller}
       horizontal
+      role="radiogroup"
       contentContainerStyle={GROWING_CONTENT}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToSelection}
     >
       {cells}
     </ScrollView>

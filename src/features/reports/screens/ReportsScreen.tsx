@@ -19,6 +19,7 @@ import {
 } from '../../../ui';
 import { getReceiptsQuery } from '../api';
 import { AnnualStatementRow } from '../components/AnnualStatementRow';
+import { Glossary } from '../components/Glossary';
 import { HeadlineTiles } from '../components/HeadlineTiles';
 import { usePeriod } from '../usePeriod';
 
@@ -81,6 +82,7 @@ export function ReportsScreen(): ReactElement {
             <AnnualStatementRow />
           </RowGroup>
         </Section>
+        <Glossary terms={['savings', 'surplus']} />
       </ScrollContent>
     </Screen>
   );
