@@ -23,7 +23,7 @@ test('an admin shares the arrears as CSV', async ({ openPhone }) => {
   const phone = await openReports(openPhone, 'admin');
   await phone.tap('Overdue ₹300');
 
-  await phone.tap('Share spreadsheet (CSV)');
+  await phone.tap('Export CSV');
 
   expect(await readSharedFile(phone)).toMatch(/Sunita Devi.*300\.00/);
 });

@@ -11,6 +11,8 @@ import { getArrearsQuery, getBalanceSheetQuery, getCollectionsQuery } from '../a
 import { formatPercent, getPayablePaise, getSurplusTerm, MISSING_FIGURE } from '../figures';
 import { getCutoff, type ReportRange } from '../reportDates';
 
+const MAX_HALF_WIDTH_VALUE_LENGTH = 10;
+
 interface Tile extends Figure {
   route: 'CollectionsReport' | 'ArrearsReport' | 'BalanceSheet';
 }
@@ -50,13 +52,14 @@ export function HeadlineTiles({ period, range }: { period: Period; range: Report
     },
     ...(isAdmin ? adminTiles : []),
   ];
+  const isFullWidth = isLargeText || tiles.some(({ value }) => value.length > MAX_HALF_WIDTH_VALUE_LENGTH);
   return (
     <Row $wrap $align="stretch" $gap="sm">
       {tiles.map(({ label, value, color, route }) => (
         <TileSlot
           key={label}
           aria-label={`${label} ${value}`}
-          $isFullWidth={isLargeText}
+          $isFullWidth={isFullWidth}
           onPress={() => navigation.navigate(route, { period })}
         >
           <TileCard $justify="space-between">

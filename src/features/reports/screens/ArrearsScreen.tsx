@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ArrearsReport } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Avatar, ItemRow, PagedList, SummaryCard, useFormat, usePageItems } from '../../../ui';
+import { Avatar, ItemRow, PagedList, SummaryCard, useFormat, useIsLargeText, usePageItems } from '../../../ui';
 import { getArrearsQuery } from '../api';
 import { AmountChart } from '../components/AmountChart';
 import { CutoffFilter } from '../components/CutoffFilter';
@@ -15,6 +15,7 @@ import { getCutoff } from '../reportDates';
 export function ArrearsScreen({ route }: ScreenProps<'ArrearsReport'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { formatMoney, getToday } = useFormat();
   const [cutoff, setCutoff] = useState(getCutoff(route.params.period, getToday()));
   const query = useInfiniteQuery(getArrearsQuery(useActiveMembership().orgId, cutoff.date));
@@ -31,7 +32,7 @@ export function ArrearsScreen({ route }: ScreenProps<'ArrearsReport'>): ReactEle
           <ItemRow
             title={displayName}
             subtitle={t('reports.arrears.oldestDue', { count: overdueDays })}
-            leading={<Avatar name={displayName} />}
+            leading={!isLargeText && <Avatar name={displayName} />}
             amount={formatMoney(amountPaise)}
             onPress={() => navigation.navigate('MemberBalances', { userId })}
           />

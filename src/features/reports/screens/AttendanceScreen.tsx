@@ -14,6 +14,7 @@ import {
   SegmentedControl,
   SummaryCard,
   useFormat,
+  useIsLargeText,
   usePageItems,
 } from '../../../ui';
 import { getAttendanceQuery, getMemberAttendanceQuery } from '../api';
@@ -102,12 +103,13 @@ function AttendanceSummary({ report, rangeText }: { report: AttendanceReport; ra
 function MemberRow({ member }: { member: MemberAttendance }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { userId, displayName, attendedCount, markedCount } = member;
   return (
     <ItemRow
       title={displayName}
       subtitle={t('reports.attendance.memberCounts', { attendedCount, count: markedCount })}
-      leading={<Avatar name={displayName} />}
+      leading={!isLargeText && <Avatar name={displayName} />}
       amount={formatPercent(attendedCount, markedCount)}
       onPress={() => navigation.navigate('MemberDetail', { userId })}
     />
@@ -126,7 +128,7 @@ function MeetingRow({ meeting }: { meeting: MeetingAttendance }): ReactElement {
   return (
     <ItemRow
       title={title}
-      subtitle={`${formatShortDate(startsAt)} · ${counts}`}
+      subtitle={`${formatShortDate(startsAt)}\n${counts}`}
       leading={<IconTile name="calendar-blank-outline" />}
       amount={markedCount > 0 ? formatPercent(attendedCount, markedCount) : undefined}
       onPress={() => navigation.navigate('EventDetail', { eventId })}
