@@ -13,7 +13,7 @@ import {
   type WithdrawalCreate,
 } from '../../api';
 import { cursorPaging, useOnlineAction } from '../../sync';
-import { LEDGER_RESOURCES } from '../dues';
+import { LEDGER_RESOURCES, SAVINGS_RESOURCES } from '../dues';
 
 export const DEBTOR_SORTS = ['amount', 'overdue', 'name'] as const;
 
@@ -23,7 +23,7 @@ export const getBalancesQuery = (orgId: string, memberUserId: string) =>
   queryOptions({
     queryKey: [orgId, 'balances', memberUserId],
     queryFn: () => readData(getBalances({ path: { orgId }, query: { memberUserId } })),
-    meta: { resources: LEDGER_RESOURCES },
+    meta: { resources: SAVINGS_RESOURCES },
   });
 
 export const getDebtorsQuery = (orgId: string, sort: DebtorSort) =>

@@ -7,6 +7,7 @@ import { BalancesScreen } from './screens/BalancesScreen';
 import { MemberBalancesScreen } from './screens/MemberBalancesScreen';
 
 export { getBalancesQuery } from './api';
+export { WithdrawalDialog } from './components/WithdrawalDialog';
 
 export const balancesFeature: Feature = {
   screens: {

@@ -24,6 +24,9 @@ const MAX_PAGE_SIZE = 200;
 /** Payments and dues change each other, and their rows hold members' names and ids, which an edit or a link changes. */
 export const LEDGER_RESOURCES: Resource[] = ['payment', 'due', 'membership'];
 
+/** Opening savings are cash entries. */
+export const SAVINGS_RESOURCES: Resource[] = [...LEDGER_RESOURCES, 'cash_entry'];
+
 export type DueFilter = Omit<NonNullable<ListDuesData['query']>, 'cursor'>;
 
 export const getDuesQuery = (orgId: string, filter: DueFilter = {}) =>

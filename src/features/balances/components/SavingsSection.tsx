@@ -4,17 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Balances } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { IconTile, ItemRow, RowGroup, Section, useFormat } from '../../../ui';
-import { useDirectory } from '../../organizations';
-import { useCreateWithdrawal } from '../api';
-import { PayoutDueDialog } from './PayoutDueDialog';
+import { WithdrawalDialog } from './WithdrawalDialog';
 
 export function SavingsSection({ userId, balances }: { userId: string; balances: Balances }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { orgId, isAdmin } = useActiveMembership();
+  const { isAdmin } = useActiveMembership();
   const { formatMoney } = useFormat();
-  const name = useDirectory().get(userId)?.name;
-  const createWithdrawal = useCreateWithdrawal(orgId);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const canWithdraw = isAdmin && balances.withdrawablePaise > 0;
   return (
@@ -28,7 +24,7 @@ export function SavingsSection({ userId, balances }: { userId: string; balances:
           subtitle={t('balances.savingsHint')}
           leading={<IconTile name="piggy-bank-outline" tone="success" />}
           amount={formatMoney(balances.savingsPaise)}
-          onPress={() => navigation.navigate('Dues', { memberUserId: userId, category: 'savings' })}
+          onPress={() => isAdmin ? navigation.navigate('MemberSavings', { userId }) : navigation.navigate('Dues', { category: 'savings' })}
         />
         <ItemRow
           title={t('balances.advance')}
@@ -39,11 +35,8 @@ export function SavingsSection({ userId, balances }: { userId: string; balances:
         />
       </RowGroup>
       {isWithdrawing && (
-        <PayoutDueDialog
-          kind="withdrawal"
-          name={name ?? ''}
+        <WithdrawalDialog userId={userId}
           availablePaise={balances.withdrawablePaise}
-          createDue={request => createWithdrawal.mutateAsync({ ...request, memberUserId: userId })}
           onClose={() => setIsWithdrawing(false)}
         />
       )}

@@ -6,6 +6,7 @@ import { type Action, Card, FigureRow, ProgressBar, Section, SummaryCard, useFor
 import { ActionTiles } from './ActionTiles';
 import { CollectionsChart } from './CollectionsChart';
 import { FirstSteps } from './FirstSteps';
+import { GroupBooks } from './GroupBooks';
 import { RecentPayments } from './RecentPayments';
 import { TodaySection } from './TodaySection';
 import { PrivacyButton, useMaskedMoney } from './amountPrivacy';
@@ -49,6 +50,7 @@ export function AdminHome({ dashboard, group }: { dashboard: Dashboard; group: A
       />
       <FirstSteps group={group} />
       <TodaySection serverEvents={dashboard.todayEvents} />
+      <GroupBooks group={group} />
       <Section title={t('home.ownMoney')} action={ownMoneyAction}>
         <Card>
           <FigureRow
