@@ -30,10 +30,10 @@ test('the payout form warns of a payout that is not verified yet', async ({ open
   const group = await createGroupWithPayout();
   const [due] = (await callApi(group.admin, 'GET', `/orgs/${group.id}/dues?state=open`)).items;
   const payout = { direction: 'from_org', memberUserId: due.creditorUserId, dueId: due.id };
-  await submitPayment(group, group.admin, 400_00, payout);
   const phone = await openPhone(group.admin, group.id);
-
   await openPayoutForm(phone);
+
+  await submitPayment(group, group.admin, 400_00, payout);
 
   await expect(phone.getText(/^A payout of ₹400 to this member is already recorded/)).toBeVisible();
 });

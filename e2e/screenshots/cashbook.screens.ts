@@ -78,7 +78,7 @@ test("the group's totals for a member", async ({ openSeededPhone, capture, captu
   const phone = await openSeededPhone('member');
   async function openTotals(): Promise<void> {
     await phone.openTab(t('common.tabs.More'));
-    await phone.tap(t('cashbook.memberTitle'));
+    await phone.tap(t('more.item.CashBook'));
   }
   await openTotals();
   await capture(phone, 'cashbook-member');

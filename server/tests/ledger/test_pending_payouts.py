@@ -51,3 +51,12 @@ async def test_reversal_bills_the_payout_once_it_is_verified(admin, member, depo
 
     dues = (await member.read("dues", state="open"))["items"]
     assert [due["openPaise"] for due in dues] == [500_00, 500_00]
+
+
+async def test_due_names_its_submitted_payout(admin, member):
+    await add_savings(admin, member, 500_00)
+    due = read_body(await post_withdrawal(admin, member, 500_00))
+
+    payout = read_body(await admin.post("payments", build_payout(due)))
+
+    assert (await admin.read(f"dues/{due['id']}"))["submittedPayoutId"] == payout["id"]

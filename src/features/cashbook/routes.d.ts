@@ -4,7 +4,10 @@ declare namespace ReactNavigation {
     CashBook: undefined;
     CashEntry: { entryId: string };
     /** The fields of an entry prefill the form. */
-    CashEntryForm: Partial<Omit<import('../../api').CashEntryCreate, 'id'>> & { kind: import('../../api').CashEntryKind; failedItemId?: string };
+    CashEntryForm: Partial<Omit<import('../../api').CashEntryCreate, 'id'>> & {
+      kind: import('../../api').CashEntryKind;
+      failedItemId?: string;
+    };
     Savings: undefined;
     MemberSavings: { userId: string };
   }

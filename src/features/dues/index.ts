@@ -4,7 +4,14 @@ import { DueDetailScreen } from './screens/DueDetailScreen';
 import { DueFormScreen } from './screens/DueFormScreen';
 import { DuesScreen } from './screens/DuesScreen';
 
-export { createDueBatchOperation, getAdvancesQuery, getDueQuery, getDuesQuery, LEDGER_RESOURCES, SAVINGS_RESOURCES } from './api';
+export {
+  createDueBatchOperation,
+  getAdvancesQuery,
+  getDueQuery,
+  getDuesQuery,
+  LEDGER_RESOURCES,
+  SAVINGS_RESOURCES,
+} from './api';
 export { DueRow } from './components/DueRow';
 export { CATEGORY_ICONS, getDueDateText, getDueTitle, MANUAL_CATEGORIES } from './describeDue';
 export { useDues } from './useDues';

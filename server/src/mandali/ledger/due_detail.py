@@ -10,7 +10,7 @@ from mandali.ledger.due_schemas import DueAllocation, DueDetail
 from mandali.ledger.models import Allocation, Payment
 from mandali.ledger.parameters import ORG_ID, RECORD_ID, USER_ID
 from mandali.ledger.timeline import list_timeline
-from mandali.ledger.waivers import can_waive
+from mandali.ledger.waivers import can_waive, find_submitted_payout_id
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import MEMBER_PHONE
 from mandali.organizations.models import Membership
@@ -41,6 +41,7 @@ async def get_due_detail(session: AsyncSession, actor: Actor, due_id: UUID) -> D
         **dict(await summarize_due(session, due)),
         is_overdue=is_past and due.open_paise > 0,
         source_payment_id=due.source_payment_id,
+        submitted_payout_id=await find_submitted_payout_id(session, due),
         debtor_phone=await session.scalar(SELECT_PHONE, parameters) if actor.is_admin else None,
         allocations=[
             DueAllocation.model_validate(row) for row in await session.execute(SELECT_ALLOCATIONS, parameters)

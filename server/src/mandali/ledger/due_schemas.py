@@ -118,11 +118,12 @@ class DueAllocation(ApiModel):
 class DueDetail(DueSummary):
     """`sourcePaymentId` is the advance of a refund, or the reversed payment of a shortfall.
 
-    Only admins get `debtorPhone`.
+    `submittedPayoutId` is the oldest payout of this due that awaits verification. Only admins get `debtorPhone`.
     """
 
     is_overdue: bool
     source_payment_id: UUID | None
+    submitted_payout_id: UUID | None
     debtor_phone: str | None
     allocations: list[DueAllocation]
     timeline: list[TimelineEntry]

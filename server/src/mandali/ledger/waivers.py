@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
@@ -32,7 +32,7 @@ async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: 
 
 
 async def can_waive(session: AsyncSession, actor: Actor, due: Due) -> bool:
-    if due.open_paise == 0 or await _has_submitted_payout(session, due):
+    if due.open_paise == 0 or await find_submitted_payout_id(session, due):
         return False
     is_creditor = actor.user_id == due.creditor_user_id
     return is_creditor or (actor.is_admin and not await needs_other_admin(session, actor, due.party_ids))
@@ -40,7 +40,7 @@ async def can_waive(session: AsyncSession, actor: Actor, due: Due) -> bool:
 
 async def add_waiver(session: AsyncSession, actor: Actor, due: Due, amount_paise: int, reason: str) -> None:
     """Requires the organization lock."""
-    if await _has_submitted_payout(session, due):
+    if await find_submitted_payout_id(session, due):
         raise ConflictError("payout_pending", f"Due {due.id} has a submitted payout; verify or reject that first.")
     due.waived_paise += amount_paise
     session.add(Waiver(org_id=due.org_id, id=uuid4(), due_id=due.id, amount_paise=amount_paise))
@@ -55,17 +55,17 @@ async def add_waiver(session: AsyncSession, actor: Actor, due: Due, amount_paise
     )
 
 
-async def _has_submitted_payout(session: AsyncSession, due: Due) -> bool:
+async def find_submitted_payout_id(session: AsyncSession, due: Due) -> UUID | None:
     """The money of such a payout has left. After a waiver it could not be verified, so it would be owed again."""
     if due.debtor_user_id is not None:
-        return False
-    payouts = exists().where(
+        return None
+    payouts = select(Payment.id).where(
         Payment.org_id == due.org_id,
         Payment.payee_user_id == due.creditor_user_id,
         Payment.due_id == due.id,
         IS_SUBMITTED,
     )
-    return (await session.scalars(select(payouts))).one()
+    return await session.scalar(payouts.order_by(Payment.created_at).limit(1))
 
 
 async def _restore_advance(session: AsyncSession, refund: Due, amount_paise: int) -> None:

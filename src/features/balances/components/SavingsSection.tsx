@@ -24,7 +24,11 @@ export function SavingsSection({ userId, balances }: { userId: string; balances:
           subtitle={t('balances.savingsHint')}
           leading={<IconTile name="piggy-bank-outline" tone="success" />}
           amount={formatMoney(balances.savingsPaise)}
-          onPress={() => isAdmin ? navigation.navigate('MemberSavings', { userId }) : navigation.navigate('Dues', { category: 'savings' })}
+          onPress={() =>
+            isAdmin
+              ? navigation.navigate('MemberSavings', { userId })
+              : navigation.navigate('Dues', { category: 'savings' })
+          }
         />
         <ItemRow
           title={t('balances.advance')}
@@ -35,7 +39,8 @@ export function SavingsSection({ userId, balances }: { userId: string; balances:
         />
       </RowGroup>
       {isWithdrawing && (
-        <WithdrawalDialog userId={userId}
+        <WithdrawalDialog
+          userId={userId}
           availablePaise={balances.withdrawablePaise}
           onClose={() => setIsWithdrawing(false)}
         />

@@ -65,7 +65,13 @@ export function EntryFields({ entryId, kind, control }: EntryFieldsProps): React
           </Row>
         </Field>
       )}
-      <FormDateField control={control} name="date" label={t('cashbook.date')} minimumDate="1990-01-01" maximumDate={today} />
+      <FormDateField
+        control={control}
+        name="date"
+        label={t('cashbook.date')}
+        minimumDate="1990-01-01"
+        maximumDate={today}
+      />
       <FormTextField control={control} name="note" label={t('dues.note')} maxLength={500} />
     </>
   );

@@ -37,7 +37,10 @@ export function BalanceNotice({ entryId, control }: NoticeProps): ReactElement |
   const balancePaise = totals[`${account}Paise`] + queuedPaise;
   const { paise } = parseAmount(amountText);
   return paise && paise > balancePaise ? (
-    <Notice tone="warning" message={t(`cashbook.form.belowZero.${account}`, { amount: formatMoney(balancePaise - paise) })} />
+    <Notice
+      tone="warning"
+      message={t(`cashbook.form.belowZero.${account}`, { amount: formatMoney(balancePaise - paise) })}
+    />
   ) : (
     <Text variant="secondary" color="secondaryText">
       {t(`cashbook.form.available.${account}`, { amount: formatMoney(balancePaise) })}
@@ -46,7 +49,11 @@ export function BalanceNotice({ entryId, control }: NoticeProps): ReactElement |
 }
 
 /** Warns that the account or the member already has an opening amount. */
-export function OpeningNotice({ entryId, control, isSavings }: NoticeProps & { isSavings: boolean }): ReactElement | null {
+export function OpeningNotice({
+  entryId,
+  control,
+  isSavings,
+}: NoticeProps & { isSavings: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { orgId } = useActiveMembership();
   const { formatMoney } = useFormat();

@@ -8,9 +8,5 @@ import { Register } from '../components/Register';
 export function CashBookScreen(): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useActiveMembership();
-  return (
-    <Screen header={<Header title={t(isAdmin ? 'cashbook.title' : 'cashbook.memberTitle')} />}>
-      {isAdmin ? <Register /> : <GroupTotals />}
-    </Screen>
-  );
+  return <Screen header={<Header title={t('cashbook.title')} />}>{isAdmin ? <Register /> : <GroupTotals />}</Screen>;
 }

@@ -7,7 +7,17 @@ import type { ScreenProps } from '../../../lib/routes';
 import { parseAmount } from '../../../lib/typedAmount';
 import { useActiveMembership } from '../../../session';
 import { getItemError, useOutbox, usePendingWrites } from '../../../sync';
-import { DiscardGuard, ErrorNotice, Header, Screen, ScrollContent, SubmitFooter, useFormat, useSubmission, useToast } from '../../../ui';
+import {
+  DiscardGuard,
+  ErrorNotice,
+  Header,
+  Screen,
+  ScrollContent,
+  SubmitFooter,
+  useFormat,
+  useSubmission,
+  useToast,
+} from '../../../ui';
 import { createEntryOperation } from '../api';
 import { EntryFields } from '../form/EntryFields';
 import { createEntrySchema, toEntryBody, toFormValues, type ValidEntryForm } from '../form/entryForm';

@@ -4,7 +4,24 @@ import { useTranslation } from 'react-i18next';
 import type { CashEntryDetail } from '../../../api';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { AmountText, Button, Card, Column, Detail, Header, IconTile, Pill, QueryView, ReasonDialog, Screen, Text, Timeline, type TimelineStep, useFormat, useToast } from '../../../ui';
+import {
+  AmountText,
+  Button,
+  Card,
+  Column,
+  Detail,
+  Header,
+  IconTile,
+  Pill,
+  QueryView,
+  ReasonDialog,
+  Screen,
+  Text,
+  Timeline,
+  type TimelineStep,
+  useFormat,
+  useToast,
+} from '../../../ui';
 import { getEntryQuery, useReverseEntry } from '../api';
 import { KIND_ICONS } from '../entryKinds';
 
@@ -20,7 +37,12 @@ export function CashEntryScreen({ route }: ScreenProps<'CashEntry'>): ReactEleme
             <EntryOverview entry={entry} />
             <EntryTimeline entry={entry} />
             {!entry.reversedAt && (
-              <Button variant="danger" icon="undo-variant" label={t('cashbook.reversal.open')} onPress={() => setIsReversing(true)} />
+              <Button
+                variant="danger"
+                icon="undo-variant"
+                label={t('cashbook.reversal.open')}
+                onPress={() => setIsReversing(true)}
+              />
             )}
             {isReversing && <ReversalDialog entry={entry} onClose={() => setIsReversing(false)} />}
           </>
@@ -62,7 +84,11 @@ function EntryTimeline({ entry }: { entry: CashEntryDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const steps: TimelineStep[] = [
-    { title: t('cashbook.detail.created', { name: entry.creatorName }), subtitle: formatDateTime(entry.createdAt), tone: 'primary' },
+    {
+      title: t('cashbook.detail.created', { name: entry.creatorName }),
+      subtitle: formatDateTime(entry.createdAt),
+      tone: 'primary',
+    },
   ];
   if (entry.reversedAt) {
     steps.push({

@@ -4,7 +4,19 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Button, Header, IconTile, ItemRow, QueryView, RowGroup, Screen, Section, SummaryCard, useFormat, usePageItems } from '../../../ui';
+import {
+  Button,
+  Header,
+  IconTile,
+  ItemRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  Section,
+  SummaryCard,
+  useFormat,
+  usePageItems,
+} from '../../../ui';
 import { getBalancesQuery, WithdrawalDialog } from '../../balances';
 import { DueRow, getDuesQuery } from '../../dues';
 import { useDirectory } from '../../organizations';
@@ -31,7 +43,12 @@ export function MemberSavingsScreen({ route }: ScreenProps<'MemberSavings'>): Re
               caption={t('cashbook.savings.withdrawable', { amount: formatMoney(withdrawablePaise) })}
               button={
                 withdrawablePaise > 0 && (
-                  <Button isCompact variant="accent" label={t('balances.withdrawal.open')} onPress={() => setIsWithdrawing(true)} />
+                  <Button
+                    isCompact
+                    variant="accent"
+                    label={t('balances.withdrawal.open')}
+                    onPress={() => setIsWithdrawing(true)}
+                  />
                 )
               }
             />
@@ -45,7 +62,11 @@ export function MemberSavingsScreen({ route }: ScreenProps<'MemberSavings'>): Re
               />
             </RowGroup>
             {isWithdrawing && (
-              <WithdrawalDialog userId={userId} availablePaise={withdrawablePaise} onClose={() => setIsWithdrawing(false)} />
+              <WithdrawalDialog
+                userId={userId}
+                availablePaise={withdrawablePaise}
+                onClose={() => setIsWithdrawing(false)}
+              />
             )}
           </>
         )}
@@ -75,7 +96,9 @@ function OpeningSavings({ userId }: { userId: string }): ReactElement {
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormat();
   const entries = useQuery(getOpeningSavingsQuery(useActiveMembership().orgId, userId)).data?.items ?? [];
-  const pendingEntries = usePendingMovements(entries).filter(item => item.outboxItem?.payload.body.memberUserId === userId);
+  const pendingEntries = usePendingMovements(entries).filter(
+    item => item.outboxItem?.payload.body.memberUserId === userId,
+  );
   return (
     <Section title={t('cashbook.kind.opening_savings')}>
       <RowGroup>

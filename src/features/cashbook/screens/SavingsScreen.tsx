@@ -3,7 +3,18 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { Avatar, Header, ItemRow, PagedList, Screen, SearchField, SummaryCard, useDebouncedValue, useFormat, usePageItems } from '../../../ui';
+import {
+  Avatar,
+  Header,
+  ItemRow,
+  PagedList,
+  Screen,
+  SearchField,
+  SummaryCard,
+  useDebouncedValue,
+  useFormat,
+  usePageItems,
+} from '../../../ui';
 import { getSavingsQuery, getTotalsQuery } from '../api';
 
 export function SavingsScreen(): ReactElement {

@@ -20,7 +20,7 @@ export function DueDetailScreen({ route }: ScreenProps<'DueDetail'>): ReactEleme
   const action = query.data && getSettlementAction(query.data, membership);
   const footer = query.data && action && (
     <>
-      {action.kind !== 'payout' && (
+      {query.data.debtorUserId !== null && (
         <Text variant="secondary" color="secondaryText" align="center">
           {t('dues.detail.oldestFirst')}
         </Text>
@@ -38,6 +38,7 @@ export function DueDetailScreen({ route }: ScreenProps<'DueDetail'>): ReactEleme
           <>
             <DueOverview due={due} />
             {due.openPaise > 0 && !action && <Notice tone="info" message={t('dues.detail.awaitingPayout')} />}
+            {action?.kind === 'verifyPayout' && <Notice tone="info" message={t('dues.detail.payoutSubmitted')} />}
             <SourcePaymentNotice due={due} />
             {due.openPaise > 0 && <DueActions due={due} />}
             <DueAllocations allocations={due.allocations ?? []} />
