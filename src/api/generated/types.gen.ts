@@ -1244,7 +1244,7 @@ export type DueCreate = {
  *
  * `sourcePaymentId` is the advance of a refund, or the reversed payment of a shortfall.
  *
- * Only admins get `debtorPhone`.
+ * `submittedPayoutId` is the oldest payout of this due that awaits verification. Only admins get `debtorPhone`.
  */
 export type DueDetail = {
     /**
@@ -1312,6 +1312,10 @@ export type DueDetail = {
      * Sourcepaymentid
      */
     sourcePaymentId: string | null;
+    /**
+     * Submittedpayoutid
+     */
+    submittedPayoutId: string | null;
     /**
      * Debtorphone
      */
