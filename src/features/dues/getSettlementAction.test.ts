@@ -14,6 +14,7 @@ test.each([
   ],
   ['admin', {}, 'UploadPayment', { memberUserId: 'a', amountPaise: 700 }],
   ['admin', PAYOUT, 'UploadPayment', { payoutDueId: 'due' }],
+  ['admin', { ...PAYOUT, submittedPayoutId: 'payout' }, 'PaymentDetail', { paymentId: 'payout' }],
 ])('viewer %s settles %j on %s', (userId, fields, route, params) => {
   const navigate = jest.fn();
   getSettlementAction({ ...DUE, ...fields }, { userId, isAdmin: userId === 'admin' }).openScreen({ navigate });
