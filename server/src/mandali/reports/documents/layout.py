@@ -39,6 +39,8 @@ class Letterhead:
     footer: str
     page_template: str
     language: str
+    # Repeated at the top of each page after the first.
+    account_name: str | None = None
 
 
 @dataclass(frozen=True)
@@ -193,7 +195,9 @@ class Document(Typesetter):
 
     def _draw_running_head(self) -> None:
         letterhead = self._letterhead
-        text = f"{letterhead.organization_name} · {letterhead.title} · {letterhead.period}"
+        text = " · ".join(
+            filter(None, (letterhead.organization_name, letterhead.title, letterhead.account_name, letterhead.period))
+        )
         self.y = self.draw_paragraph(MARGIN, MARGIN - 4, CONTENT_WIDTH, text, CAPTION_STYLE) + 5
 
     def _draw_mark(self, center_x: float, center_y: float, size: float) -> None:

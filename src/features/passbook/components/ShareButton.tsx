@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useShareDownload } from '../../../sync';
+import { IconButton, MenuSheet, useToast } from '../../../ui';
+import type { PassbookSummary } from '../../../api';
+import type { PassbookFilter } from '../api';
+
+const FORMATS = [
+  { extension: 'pdf', mimeType: 'application/pdf', icon: 'file-pdf-box' },
+  { extension: 'csv', mimeType: 'text/csv', icon: 'file-table-outline' },
+] as const;
+
+export function ShareButton({ filter, summary }: { filter: PassbookFilter; summary: PassbookSummary }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const toast = useToast();
+  const download = useShareDownload();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const baseName = ['passbook', summary.memberNumber, summary.fromDate, summary.toDate].filter(Boolean).join('_');
+
+  const actions = FORMATS.map(({ extension, mimeType, icon }) => ({
+    icon,
+    label: t(`passbook.format.${extension}`),
+    subtitle: t(`passbook.formatHint.${extension}`),
+    onPress: () =>
+      download
+        .mutateAsync({
+          path: `passbook.${extension}`,
+          query: { ...filter, language: i18n.language },
+          fileName: `${baseName}.${extension}`,
+          mimeType,
+        })
+        .catch(toast.showError),
+  }));
+
+  return download.isPending ? (
+    <ActivityIndicator aria-label={t('passbook.share')} color={colors.primary} />
+  ) : (
+    <>
+      <IconButton icon="export-variant" label={t('passbook.share')} onPress={() => setIsMenuOpen(true)} />
+      {isMenuOpen && <MenuSheet title={t('passbook.share')} actions={actions} onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { TFunction } from 'i18next';
+import type { PassbookLine } from '../../api';
+
+/** Names what a line was for. A line with several purposes gives the amount of each. */
+export function getLineTitle(t: TFunction, line: PassbookLine, formatMoney: (paise: number) => string): string {
+  if (line.kind === 'opening_savings' || line.kind === 'write_off') {
+    return t(`passbook.kind.${line.kind}`);
+  }
+  return line.purposes
+    .map(({ head, amountPaise }) => {
+      const label = t(head === 'advance' ? 'balances.advance' : `dues.category.${head}`);
+      return line.purposes.length > 1 ? `${label}\u00a0${formatMoney(Math.abs(amountPaise))}` : label;
+    })
+    .join(', ');
+}
+
+/** Signed for money that changed hands: positive when the member paid. */
+export function getLineAmount(line: PassbookLine, formatMoney: (paise: number) => string): string {
+  const netPaise = line.paidInPaise - line.paidOutPaise;
+  if (netPaise === 0) {
+    return formatMoney(line.purposes.reduce((total, { amountPaise }) => total + amountPaise, 0));
+  }
+  return `${netPaise > 0 ? '+' : ''}${formatMoney(netPaise)}`;
+}
