@@ -37,6 +37,12 @@ export function SavingsSection({ userId, balances }: { userId: string; balances:
           amount={formatMoney(balances.advancePaise)}
           onPress={() => navigation.navigate('Advances', { userId })}
         />
+        <ItemRow
+          title={t('passbook.title')}
+          subtitle={t('passbook.hint')}
+          leading={<IconTile name="book-open-outline" />}
+          onPress={() => navigation.navigate('Passbook', { userId })}
+        />
       </RowGroup>
       {isWithdrawing && (
         <WithdrawalDialog

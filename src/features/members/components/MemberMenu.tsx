@@ -32,6 +32,11 @@ export function MemberMenu({ member, onSelect, onClose }: MemberMenuProps): Reac
     label: t('common.tabs.Balances'),
     onPress: () => navigation.navigate('MemberBalances', { userId: member.userId }),
   };
+  const passbookAction: MenuAction = {
+    icon: 'book-open-outline',
+    label: t('passbook.title'),
+    onPress: () => navigation.navigate('Passbook', { userId: member.userId }),
+  };
   const dialogActions = [...(member.canUnlink ? (['unlink'] as const) : []), ...listTransitions(member)].map(
     action => ({
       icon: ACTION_ICONS[action],
@@ -40,6 +45,6 @@ export function MemberMenu({ member, onSelect, onClose }: MemberMenuProps): Reac
       onPress: () => onSelect(action),
     }),
   );
-  const actions = [editAction, ...(hasJoined(member) ? [balancesAction] : []), ...dialogActions];
+  const actions = [editAction, ...(hasJoined(member) ? [balancesAction, passbookAction] : []), ...dialogActions];
   return <MenuSheet title={member.name} actions={actions} onClose={onClose} />;
 }

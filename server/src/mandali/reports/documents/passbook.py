@@ -30,7 +30,7 @@ from mandali.reports.documents.schemas import (
 )
 from mandali.reports.due_history import select_due_parts
 from mandali.reports.journal import JOURNAL, Account, EntryKind
-from mandali.reports.periods import END, START, force_custom_plans, get_period_parameters
+from mandali.reports.periods import END, START, get_period_parameters
 from mandali.reports.schemas import Head, Period
 from mandali.reports.statements import IS_IN_PERIOD
 

@@ -41,7 +41,7 @@ class PassbookLineKind(enum.StrEnum):
 
 
 class PassbookLine(ApiModel):
-    """A reversal has the opposite amounts of what it reverses. `savingsPaise` and `advancePaise` are running balances."""
+    """A reversal has the opposite amounts of the original. `savingsPaise` and `advancePaise` are running balances."""
 
     occurred_at: datetime
     # The payment, the cash entry, or the due that was written off.

@@ -45,7 +45,7 @@ TEXTS = LABELS | {
     "auditor": ("Auditor", "ऑडिटर"),
     "signature": ("Signature and date", "हस्ताक्षर और तारीख"),
     "statement_note": (
-        "Prepared on a cash basis from verified payments and cash book entries. A reversal counts on the day it was made.",
+        "Prepared on a cash basis from verified payments and the cash book. A reversal counts on the day it was made.",
         "यह हिसाब सत्यापित भुगतानों और कैश बुक से नकद आधार पर बना है। पलटी गई रकम पलटने के दिन गिनी गई है।",
     ),
 }

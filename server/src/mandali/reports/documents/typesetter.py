@@ -25,7 +25,7 @@ SCRIPT_FONTS = {
     "TELUGU": "NotoSansTelugu",
 }
 BOLD_SCRIPT_FONTS = {"NotoSansDevanagari"}
-JOINERS = "\u200c\u200d"
+JOINERS, DANDAS = "\u200c\u200d", "।॥"
 # fpdf2 omits a character that no font has, so this is drawn instead.
 MISSING_GLYPH = "□"
 # `sanitize_text` replaces private-use characters, so users' text cannot contain this alias.
@@ -62,9 +62,10 @@ class Typesetter(FPDF):
 
     def get_fallback_font(self, char: str, style: str = "") -> str | None:
         """Stay in the current script's font while it has `char`, because scripts share the joiners and the danda."""
-        if char not in self._load_script_font(self._current_script_font):
-            self._current_script_font = _find_script_font(char) or self._current_script_font
+        if char not in self._script_characters.get(self._current_script_font, ()):
+            self._current_script_font = _find_script_font(char) or SCRIPT_FONTS["DEVANAGARI"]
         name = self._current_script_font
+        self._load_script_font(name)
         return name.lower() + (style if name in BOLD_SCRIPT_FONTS else "")
 
     def sanitize_text(self, text: str) -> str:
@@ -135,7 +136,7 @@ class Typesetter(FPDF):
         return self._split_word(word[:index], width, style) + self._split_word(word[index:], width, style)
 
     def _sanitize_character(self, character: str) -> str:
-        if character in self._base_characters or character in JOINERS:
+        if character in self._base_characters or character in JOINERS + DANDAS:
             return character
         if unicodedata.category(character) == "Cf" or unicodedata.name(character, "").startswith("VARIATION"):
             return ""
