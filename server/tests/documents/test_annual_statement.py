@@ -12,9 +12,9 @@ PERIOD = {"from": "2024-04-01", "to": "2099-03-31"}
 
 
 def get_cells_after(drawn_lines, label, cell_count=1):
-    """Return the cells that follow the last occurrence of `label`."""
+    """Return the non-empty cells that follow the last occurrence of `label`."""
     index = len(drawn_lines) - drawn_lines[::-1].index(label)
-    return drawn_lines[index : index + cell_count]
+    return [line for line in drawn_lines[index:] if line][:cell_count]
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 import csv
 import io
 from datetime import timedelta
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -142,11 +143,24 @@ async def test_csv_has_opening_row_lines_and_totals(admin, member):
     response = await member.get("passbook.csv", **{"from": "2024-04-01", "to": "2024-04-30"})
 
     assert list(csv.reader(io.StringIO(response.content.decode("utf-8-sig")))) == [
+        ["Passbook"],
+        ["Group", ANY],
+        ["Member", "Sunita Devi"],
+        ["Member number", "2"],
+        ["Currency", "INR"],
+        ["Dues to the group", "0.00"],
+        [],
         ["Date", "Particulars", "Receipt", "Paid in", "Paid out", "Advance", "Savings balance"],
         ["2024-04-01", "Opening balance", "", "", "", "0.00", "0.00"],
         ["2024-04-01", "Advance", "1", "100.50", "", "100.50", "0.00"],
         ["2024-04-30", "Closing balance", "", "100.50", "0.00", "100.50", "0.00"],
     ]
+
+
+async def test_csv_escapes_a_name_that_is_a_formula(factory, admin):
+    member = await factory.create_member(admin, "=1+1")
+
+    assert "Member,'=1+1" in (await member.get("passbook.csv")).text
 
 
 @pytest.mark.parametrize(("language", "title"), [("en", "Passbook"), ("hi", "पासबुक")])

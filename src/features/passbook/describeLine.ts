@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
-import type { PassbookLine } from '../../api';
+import type { PassbookLine, PassbookPurpose } from '../../api';
+
+function getPurposeLabel(t: TFunction, head: PassbookPurpose['head']): string {
+  const isDueCategory = head !== 'advance' && head !== 'opening_balance' && head !== 'write_off';
+  return isDueCategory ? t(`dues.category.${head}`) : t(`passbook.purpose.${head}`);
+}
 
 /** Names what a line was for. A line with several purposes gives the amount of each. */
 export function getLineTitle(t: TFunction, line: PassbookLine, formatMoney: (paise: number) => string): string {
-  if (line.kind === 'opening_savings' || line.kind === 'write_off') {
-    return t(`passbook.kind.${line.kind}`);
-  }
   return line.purposes
     .map(({ head, amountPaise }) => {
-      const label = t(head === 'advance' ? 'balances.advance' : `dues.category.${head}`);
+      const label = getPurposeLabel(t, head);
       return line.purposes.length > 1 ? `${label}\u00a0${formatMoney(Math.abs(amountPaise))}` : label;
     })
     .join(', ');

@@ -30,9 +30,7 @@ export function PassbookRow({ line }: { line: PassbookLine }): ReactElement {
       amount={getLineAmount(line, formatMoney)}
       amountColor={line.paidInPaise > 0 ? 'success' : 'text'}
       status={{ label: t('passbook.runningSavings', { amount: formatMoney(line.savingsPaise) }), tone: 'neutral' }}
-      onPress={
-        receiptNumber ? () => navigation.navigate('PaymentDetail', { paymentId: recordId }) : undefined
-      }
+      onPress={receiptNumber ? () => navigation.navigate('PaymentDetail', { paymentId: recordId }) : undefined}
     />
   );
 }

@@ -22,7 +22,7 @@ export function PassbookScreen({ route }: ScreenProps<'Passbook'>): ReactElement
   const filter = { memberUserId, from: period.from, to: period.to };
   const query = useInfiniteQuery(getPassbookQuery(orgId, filter));
   const lines = usePageItems(query.data);
-  const summary = query.data?.pages[0].summary;
+  const summary = query.data?.pages[0]?.summary;
 
   const empty: EmptyStateProps =
     period.name === 'all'

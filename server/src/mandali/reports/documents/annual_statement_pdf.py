@@ -68,7 +68,10 @@ class _StatementWriter:
         """Keep the account on one page, with its signatures."""
         height = (len(rows) + 1) * get_row_height(1) + (SIGNED_ENDING_HEIGHT if is_signed else 0)
         self.document.draw_heading(self._get_text(key), caption, height)
-        columns = [Column(self._get_text("particulars"), 138), self._build_amount_column("amount", 40)]
+        columns = [
+            Column(self._get_text("particulars"), 102),
+            *(self._build_amount_column(key, 38) for key in ("amount", "total")),
+        ]
         self.document.draw_table(columns, rows)
         if is_signed:
             self.document.draw_note(self._get_text("statement_note"))
@@ -121,21 +124,22 @@ class _StatementWriter:
         amounts = {name.removesuffix("_paise"): paise for name, paise in fields.items()}
         total_row = self._build_total_row(key, amounts.pop("total"), RowKind.TOTAL)
         return [total_row] + [
-            Row([self._get_text(name), format_figure(paise)])
-            for name, paise in amounts.items()
-            if paise or name in PERMANENT_LINES
+            self._build_item_row(name, paise) for name, paise in amounts.items() if paise or name in PERMANENT_LINES
         ]
 
     def _list_fund_rows(self, key: str, funds: Funds, kind: RowKind) -> list[Row]:
         return [
             self._build_total_row(key, funds.total_paise, kind),
-            Row([self._get_text("cash"), format_figure(funds.cash_paise)]),
-            Row([self._get_text("bank"), format_figure(funds.bank_paise)]),
+            self._build_item_row("cash", funds.cash_paise),
+            self._build_item_row("bank", funds.bank_paise),
         ]
 
     def _list_head_rows(self, key: str, heads: Sequence[HeadAmount], total_paise: int) -> list[Row]:
-        rows = [Row([self._get_text(item.head), format_figure(item.amount_paise)]) for item in heads]
+        rows = [self._build_item_row(item.head, item.amount_paise) for item in heads]
         return [self._build_total_row(key, total_paise, RowKind.SUBHEADING), *rows]
 
     def _build_total_row(self, key: str, amount_paise: int, kind: RowKind) -> Row:
-        return Row([self._get_text(key), format_figure(amount_paise)], kind)
+        return Row([self._get_text(key), "", format_figure(amount_paise)], kind)
+
+    def _build_item_row(self, key: str, amount_paise: int) -> Row:
+        return Row([self._get_text(key), format_figure(amount_paise), ""])

@@ -106,13 +106,13 @@ class Document(Typesetter):
         self._reserve_height(len(self.wrap_text(text, CONTENT_WIDTH, CAPTION_STYLE)) * CAPTION_STYLE.line_height)
         self.y = self.draw_paragraph(MARGIN, self.y, CONTENT_WIDTH, text, CAPTION_STYLE) + 2
 
-    def draw_figures(self, figures: Sequence[tuple[str, str]]) -> None:
+    def draw_figures(self, figures: Sequence[tuple[str, str]], highlighted_index: int = 0) -> None:
         """Draw one tile for each (label, amount), side by side."""
         gap, padding, height = 3, 3.5, 17
         width = (CONTENT_WIDTH + gap) / len(figures) - gap
         for index, (label, amount) in enumerate(figures):
             left = MARGIN + index * (width + gap)
-            self.set_fill_color(BACKGROUND if index else TINT)
+            self.set_fill_color(TINT if index == highlighted_index else BACKGROUND)
             self.rect(left, self.y, width, height, style="F", round_corners=True, corner_radius=2.5)
             for line, offset, style in ((label, 3, CAPTION_STYLE), (amount, 7.6, FIGURE_STYLE)):
                 self.draw_line(left + padding, self.y + offset, line, self.fit_style(line, width - 2 * padding, style))

@@ -4,13 +4,13 @@ from datetime import date
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import BigInteger, and_, case, cast, func, select
+from sqlalchemy import BigInteger, and_, case, cast, func, select, tuple_
 from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.errors import InvalidInputError
 from mandali.core.pagination import BigInt, SortKey, fetch_page
-from mandali.core.queries import parse_rows, to_constant
+from mandali.core.queries import parse_rows
 from mandali.ledger.access import resolve_member_id
 from mandali.ledger.aggregates import IS_DEBTOR, join_single_rows, sum_paise
 from mandali.ledger.balances import SELECT_MEMBERS
@@ -113,6 +113,7 @@ DUE_PARTS = select_due_parts(IS_DEBTOR, is_open_only=True)
 SELECT_SUMMARY = join_single_rows(
     SELECT_MEMBERS.where(Membership.user_id == USER_ID),
     select(
+        func.count(tuple_(*LINE_KEYS).distinct()).filter(IS_IN_PERIOD).label("line_count"),
         sum_credit_balance(Account.SAVINGS, ~IS_IN_PERIOD).label("opening_savings_paise"),
         sum_credit_balance(Account.ADVANCES, ~IS_IN_PERIOD).label("opening_advance_paise"),
         sum_entries(IS_PAID_IN, IS_IN_PERIOD).label("paid_in_paise"),
@@ -135,12 +136,12 @@ async def list_all_lines(
 ) -> tuple[PassbookSummary, list[PassbookLine]]:
     """The lines are oldest first."""
     parameters = await _resolve_parameters(session, actor, query)
-    statement = SELECT_LINES.order_by(*BY_TIME.columns).limit(to_constant(MAX_FILE_LINE_COUNT + 1))
-    lines = parse_rows(await session.execute(statement, parameters), PassbookLine)
-    if len(lines) > MAX_FILE_LINE_COUNT:
-        message = f"The period has more than {MAX_FILE_LINE_COUNT} passbook lines."
+    summary = await _get_summary(session, query, parameters)
+    if summary.line_count > MAX_FILE_LINE_COUNT:
+        message = f"The period has {summary.line_count} passbook lines; a file holds {MAX_FILE_LINE_COUNT}."
         raise InvalidInputError("passbook_too_long", message, {"maxLineCount": MAX_FILE_LINE_COUNT})
-    return await _get_summary(session, query, parameters), lines
+    result = await session.execute(SELECT_LINES.order_by(*BY_TIME.columns), parameters)
+    return summary, parse_rows(result, PassbookLine)
 
 
 async def _resolve_parameters(session: AsyncSession, actor: Actor, query: PassbookFilter) -> dict[str, object]:

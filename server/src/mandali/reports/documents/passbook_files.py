@@ -5,7 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass, replace
 
 from mandali.core.clock import to_local_date
-from mandali.ledger.export import encode_rows, format_amount
+from mandali.ledger.export import encode_rows, escape_cell, format_amount
 from mandali.organizations.models import Organization
 from mandali.reports.documents.formatting import format_figure, get_currency_symbol
 from mandali.reports.documents.layout import Column, Document, Row, RowKind
@@ -14,8 +14,8 @@ from mandali.reports.documents.schemas import PassbookLine, PassbookLineKind, Pa
 from mandali.reports.documents.texts import get_text
 from mandali.reports.schemas import Head, Language
 
-TEXT_COLUMN_WIDTHS = {"date": 23, "particulars": 52}
-NUMERIC_COLUMN_WIDTHS = {"receipt": 15, "paid_in": 22, "paid_out": 21, "advance_balance": 20, "savings_balance": 25}
+TEXT_COLUMN_WIDTHS = {"date": 24, "particulars": 48}
+NUMERIC_COLUMN_WIDTHS = {"receipt": 15, "paid_in": 23, "paid_out": 21, "advance_balance": 20, "savings_balance": 27}
 
 
 @dataclass(frozen=True)
@@ -30,8 +30,8 @@ class PassbookFile:
 
 def describe_line(line: PassbookLine, language: Language) -> str:
     purposes = ", ".join(
-        get_text("advance_balance" if purpose.head is Head.ADVANCE else purpose.head, language)
-        + (f" {format_figure(abs(purpose.amount_paise)).removesuffix('.00')}" if _needs_amounts(line) else "")
+        get_text("advance_balance" if purpose.head == Head.ADVANCE else purpose.head, language)
+        + (f"\u00a0{format_figure(abs(purpose.amount_paise)).removesuffix('.00')}" if _needs_amounts(line) else "")
         for purpose in line.purposes
     )
     description = purposes
@@ -52,12 +52,13 @@ def render_passbook_pdf(passbook: PassbookFile) -> bytes:
     document.draw_heading(summary.display_name, get_text("numbered_member", language, number=summary.member_number))
     symbol = get_currency_symbol(organization.currency)
     figures = {
-        "closing_savings": summary.closing_savings_paise,
         "opening_savings": summary.opening_savings_paise,
+        "closing_savings": summary.closing_savings_paise,
         "advance_balance": summary.closing_advance_paise,
         "open_dues": summary.open_dues_paise,
     }
-    document.draw_figures([(get_text(key, language), format_figure(paise, symbol)) for key, paise in figures.items()])
+    tiles = [(get_text(key, language), format_figure(paise, symbol)) for key, paise in figures.items()]
+    document.draw_figures(tiles, highlighted_index=1)
     columns = [
         Column(get_text(key, language), width, is_numeric=key in NUMERIC_COLUMN_WIDTHS)
         for key, width in (TEXT_COLUMN_WIDTHS | NUMERIC_COLUMN_WIDTHS).items()
@@ -68,11 +69,21 @@ def render_passbook_pdf(passbook: PassbookFile) -> bytes:
 
 
 def render_passbook_csv(passbook: PassbookFile) -> bytes:
-    """No cell holds users' text, so none needs escaping."""
-    language = passbook.language
+    summary, language = passbook.summary, passbook.language
+    details = {
+        "group": escape_cell(passbook.organization.name),
+        "member": escape_cell(summary.display_name),
+        "member_number": summary.member_number,
+        "currency": passbook.organization.currency,
+        "open_dues": format_amount(summary.open_dues_paise),
+    }
+    title_block: list[list[object]] = [
+        [get_text("passbook", language)],
+        *([get_text(key, language), details[key]] for key in details),
+    ]
     header = [get_text(key, language) for key in TEXT_COLUMN_WIDTHS | NUMERIC_COLUMN_WIDTHS]
     rows = [row.cells for row in _list_rows(passbook, "%Y-%m-%d", format_amount)]
-    return codecs.BOM_UTF8 + encode_rows([header, *rows])
+    return codecs.BOM_UTF8 + encode_rows([*title_block, [], header, *rows])
 
 
 def _list_rows(passbook: PassbookFile, date_format: str, format_paise: Callable[[int], str]) -> list[Row]:

@@ -35,6 +35,7 @@ TEXTS = LABELS | {
     "members_savings": ("Members' savings", "सदस्यों की बचत"),
     "income_and_expenses": ("Income and expenses", "आय और खर्च"),
     "period_surplus": ("Surplus for the period", "इस अवधि का मुनाफ़ा"),
+    "surplus": ("Surplus to date", "अब तक का मुनाफ़ा"),
     "period_deficit": ("Deficit for the period", "इस अवधि का घाटा"),
     "schedule": ("Schedule of members' savings and arrears", "सदस्यों की बचत और बकाये की सूची"),
     "number": ("No.", "नंबर"),

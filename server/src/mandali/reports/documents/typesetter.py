@@ -1,5 +1,6 @@
 """Measures, wraps and draws plain text in Latin and the scripts of India."""
 
+import re
 import unicodedata
 from dataclasses import dataclass, replace
 from pathlib import Path
@@ -26,6 +27,7 @@ SCRIPT_FONTS = {
 }
 BOLD_SCRIPT_FONTS = {"NotoSansDevanagari"}
 JOINERS, DANDAS = "\u200c\u200d", "।॥"
+BREAKING_WHITESPACE = re.compile(r"[^\S\u00a0]+")
 # fpdf2 omits a character that no font has, so this is drawn instead.
 MISSING_GLYPH = "□"
 # `sanitize_text` replaces private-use characters, so users' text cannot contain this alias.
@@ -70,7 +72,7 @@ class Typesetter(FPDF):
 
     def sanitize_text(self, text: str) -> str:
         """Return `text` as one line in which each character has a glyph."""
-        line = " ".join(unicodedata.normalize("NFC", text).split())
+        line = BREAKING_WHITESPACE.sub(" ", unicodedata.normalize("NFC", text)).strip()
         return line if self._base_characters.issuperset(line) else "".join(map(self._sanitize_character, line))
 
     def measure_text(self, line: str, style: TextStyle) -> float:
