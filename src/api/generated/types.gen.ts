@@ -2709,6 +2709,143 @@ export type ParticipationEntry = {
 };
 
 /**
+ * Passbook
+ *
+ * `items` are the period's lines, latest first.
+ */
+export type Passbook = {
+    /**
+     * Items
+     */
+    items: Array<PassbookLine>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+    summary: PassbookSummary;
+};
+
+/**
+ * PassbookLine
+ *
+ * A reversal has the opposite amounts of the original. `savingsPaise` and `advancePaise` are running balances.
+ */
+export type PassbookLine = {
+    /**
+     * Occurredat
+     */
+    occurredAt: string;
+    /**
+     * Recordid
+     */
+    recordId: string;
+    kind: PassbookLineKind;
+    /**
+     * Isreversal
+     */
+    isReversal: boolean;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    /**
+     * Purposes
+     */
+    purposes: Array<PassbookPurpose>;
+    /**
+     * Paidinpaise
+     */
+    paidInPaise: number;
+    /**
+     * Paidoutpaise
+     */
+    paidOutPaise: number;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+};
+
+/**
+ * PassbookLineKind
+ */
+export type PassbookLineKind = 'payment' | 'payout' | 'advance_use' | 'opening_savings' | 'write_off';
+
+/**
+ * PassbookPurpose
+ */
+export type PassbookPurpose = {
+    /**
+     * Head
+     */
+    head: DueCategory | 'advance' | 'opening_balance' | 'write_off';
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+};
+
+/**
+ * PassbookSummary
+ *
+ * `openDuesPaise` is what the member owed the group at the end of `toDate`, which is `to` or today if earlier.
+ */
+export type PassbookSummary = {
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number;
+    /**
+     * Fromdate
+     */
+    fromDate: string | null;
+    /**
+     * Todate
+     */
+    toDate: string;
+    /**
+     * Linecount
+     */
+    lineCount: number;
+    /**
+     * Openingsavingspaise
+     */
+    openingSavingsPaise: number;
+    /**
+     * Openingadvancepaise
+     */
+    openingAdvancePaise: number;
+    /**
+     * Paidinpaise
+     */
+    paidInPaise: number;
+    /**
+     * Paidoutpaise
+     */
+    paidOutPaise: number;
+    /**
+     * Closingsavingspaise
+     */
+    closingSavingsPaise: number;
+    /**
+     * Closingadvancepaise
+     */
+    closingAdvancePaise: number;
+    /**
+     * Openduespaise
+     */
+    openDuesPaise: number;
+};
+
+/**
  * PasswordUpdate
  *
  * With `currentPassword`, the bearer token is a session's. Without it, the bearer token is a reset token.
@@ -6761,6 +6898,194 @@ export type ExportAttendanceReportResponses = {
 };
 
 export type ExportAttendanceReportResponse = ExportAttendanceReportResponses[keyof ExportAttendanceReportResponses];
+
+export type GetPassbookData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * From
+         */
+        from?: string | null;
+        /**
+         * To
+         */
+        to?: string | null;
+    };
+    url: '/orgs/{orgId}/passbook';
+};
+
+export type GetPassbookErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetPassbookError = GetPassbookErrors[keyof GetPassbookErrors];
+
+export type GetPassbookResponses = {
+    /**
+     * Successful Response
+     */
+    200: Passbook;
+};
+
+export type GetPassbookResponse = GetPassbookResponses[keyof GetPassbookResponses];
+
+export type ExportPassbookCsvData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * From
+         */
+        from?: string | null;
+        /**
+         * To
+         */
+        to?: string | null;
+    };
+    url: '/orgs/{orgId}/passbook.csv';
+};
+
+export type ExportPassbookCsvErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportPassbookCsvError = ExportPassbookCsvErrors[keyof ExportPassbookCsvErrors];
+
+export type ExportPassbookCsvResponses = {
+    /**
+     * Successful Response
+     */
+    200: Blob | File;
+};
+
+export type ExportPassbookCsvResponse = ExportPassbookCsvResponses[keyof ExportPassbookCsvResponses];
+
+export type ExportPassbookPdfData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * From
+         */
+        from?: string | null;
+        /**
+         * To
+         */
+        to?: string | null;
+    };
+    url: '/orgs/{orgId}/passbook.pdf';
+};
+
+export type ExportPassbookPdfErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportPassbookPdfError = ExportPassbookPdfErrors[keyof ExportPassbookPdfErrors];
+
+export type ExportPassbookPdfResponses = {
+    /**
+     * Successful Response
+     */
+    200: Blob | File;
+};
+
+export type ExportPassbookPdfResponse = ExportPassbookPdfResponses[keyof ExportPassbookPdfResponses];
+
+export type ExportAnnualStatementData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * From
+         */
+        from: string;
+        /**
+         * To
+         */
+        to: string;
+    };
+    url: '/orgs/{orgId}/reports/annual-statement.pdf';
+};
+
+export type ExportAnnualStatementErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportAnnualStatementError = ExportAnnualStatementErrors[keyof ExportAnnualStatementErrors];
+
+export type ExportAnnualStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: Blob | File;
+};
+
+export type ExportAnnualStatementResponse = ExportAnnualStatementResponses[keyof ExportAnnualStatementResponses];
 
 export type GetOrganizationSettingsData = {
     body?: never;
