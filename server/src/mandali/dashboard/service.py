@@ -1,4 +1,4 @@
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.queries import parse_rows, to_constant
@@ -18,6 +18,7 @@ from mandali.ledger.payment_schemas import PaymentQuery
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import IS_ACTIVE
 from mandali.organizations.models import Membership, MembershipStatus
+from mandali.schedules.models import Schedule
 
 RECENT_PAYMENT_COUNT = 3
 TODAY_EVENT_COUNT = 10
@@ -33,7 +34,7 @@ SELECT_ADMIN_COUNTS = select(
     select(func.count())
     .where(Event.org_id == ORG_ID, Event.status == EventStatus.REQUESTED)
     .label("event_request_count"),
-    exists().where(Due.org_id == ORG_ID).label("has_dues"),
+    or_(exists().where(Due.org_id == ORG_ID), exists().where(Schedule.org_id == ORG_ID)).label("has_dues"),
     exists().where(Event.org_id == ORG_ID, IS_PUBLIC).label("has_events"),
 ).where(Membership.org_id == ORG_ID)
 

@@ -56,6 +56,8 @@ async def list_dues(session: AsyncSession, actor: Actor, query: DueQuery) -> Pag
         conditions.append(Due.creditor_user_id == query.creditor_user_id)
     if query.category:
         conditions.append(Due.category == query.category)
+    if query.batch_id:
+        conditions.append(Due.batch_id == query.batch_id)
     if query.state == "closed":
         conditions.append(OPEN_PAISE == 0)
     if query.state == "overdue":

@@ -69,6 +69,7 @@ class DueQuery(PageQuery):
     debtor_user_id: UUID | None = None
     creditor_user_id: UUID | None = None
     category: DueCategory | None = None
+    batch_id: UUID | None = None
     order: Literal["newest", "oldest"] = "newest"
 
 

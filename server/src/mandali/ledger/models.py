@@ -218,7 +218,7 @@ class Due(Base):
         Index(None, "org_id", "creditor_user_id", "effective_date"),
         Index(None, "org_id", "created_by"),
         Index(None, "org_id", "created_at"),
-        Index(None, "org_id", "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
+        Index(None, "org_id", "batch_id", "debtor_user_id", unique=True, postgresql_where=text("batch_id IS NOT NULL")),
         Index(
             "ix_dues_savings",
             "org_id",
@@ -247,7 +247,7 @@ class Due(Base):
     due_date: Mapped[date | None]
     # `due_date`, or the local date of creation when there is none.
     effective_date: Mapped[date]
-    # The request that created this due together with other members'.
+    # The request or schedule period that created this due together with other members'.
     batch_id: Mapped[UUID | None]
     # The loan or chit ticket that this due belongs to.
     contract_id: Mapped[UUID | None]

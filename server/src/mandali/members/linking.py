@@ -22,6 +22,7 @@ from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.placeholders import create_placeholder
 from mandali.organizations.roster import protect_last_admin, require_member_capacity
 from mandali.realtime.service import publish_change
+from mandali.schedules.billing import bill_organization
 
 
 async def add_member(session: AsyncSession, actor: Actor, request: MemberCreate) -> None:
@@ -43,6 +44,7 @@ async def link_registration(session: AsyncSession, actor: Actor, user_id: UUID, 
         raise ConflictError("member_has_login", f"linkToUserId {placeholder_user_id} was not added without a login.")
     if membership.status is MembershipStatus.DEACTIVATED:
         await require_member_capacity(session, actor.organization)
+        await bill_organization(session, actor.organization)
     await session.delete(registration)
     await session.flush()
     membership.user_id = user_id

@@ -17,6 +17,7 @@ from mandali.organizations.changes import publish_member_changes, publish_member
 from mandali.organizations.directory import HAS_LOGIN, JOINED_STATUSES
 from mandali.organizations.models import Membership, MembershipStatus, Role
 from mandali.organizations.roster import get_next_member_number, protect_last_admin, require_member_capacity
+from mandali.schedules.billing import bill_organization
 
 
 async def approve_member(session: AsyncSession, actor: Actor, user_id: UUID) -> None:
@@ -47,6 +48,7 @@ async def reject_member(session: AsyncSession, actor: Actor, user_id: UUID, reas
 async def deactivate_member(session: AsyncSession, actor: Actor, user_id: UUID) -> None:
     membership = await lock_membership(session, actor, user_id, MembershipStatus.ACTIVE)
     await protect_last_admin(session, membership)
+    await bill_organization(session, actor.organization)
     membership.status = MembershipStatus.DEACTIVATED
     record_action(session, actor.org_id, actor.user_id, "membership.deactivated", user_id)
     await publish_membership_change(session, membership)
@@ -56,6 +58,7 @@ async def reactivate_member(session: AsyncSession, actor: Actor, user_id: UUID) 
     membership = await lock_membership(session, actor, user_id, MembershipStatus.DEACTIVATED)
     await refuse_deleted_account(session, membership)
     await require_member_capacity(session, actor.organization)
+    await bill_organization(session, actor.organization)
     membership.status = MembershipStatus.ACTIVE
     record_action(session, actor.org_id, actor.user_id, "membership.reactivated", user_id)
     await publish_membership_change(session, membership)

@@ -16,10 +16,11 @@ from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.changes import publish_organization_change
 from mandali.organizations.joining import generate_join_code
 from mandali.organizations.service import describe_organization
+from mandali.schedules.models import Schedule
 from mandali.settings.schemas import OrganizationSettings, SettingsUpdate
 
 CLEARABLE_FIELDS = {"branch", "upi_id"}
-MODELS_WITH_AMOUNTS = (Due, Payment, CashEntry)
+MODELS_WITH_AMOUNTS = (Due, Payment, CashEntry, Schedule)
 
 
 async def get_settings(session: AsyncSession, actor: Actor) -> OrganizationSettings:
