@@ -15,7 +15,7 @@ export function useDues(filter: DueFilter): Pick<PagedListProps<ListedDue>, 'que
   const today = useFormat().getToday();
   const query = useInfiniteQuery(getDuesQuery(orgId, filter));
   const openList = useQueryClient().getQueryState(getDuesQuery(orgId, { state: 'open' }).queryKey);
-  const isSubset = filter.state === 'open' || filter.state === 'overdue';
+  const isSubset = !filter.batchId && (filter.state === 'open' || filter.state === 'overdue');
   const isComplete = openList?.data?.pages.at(-1)?.nextCursor === null;
   const fallback = !query.data &&
     isSubset &&

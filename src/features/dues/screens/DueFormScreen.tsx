@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import {
   DiscardGuard,
   ErrorNotice,
   Header,
+  Notice,
   Screen,
   ScrollContent,
   SubmitFooter,
@@ -36,6 +38,7 @@ import { type DueFormControl, useDuePreview } from '../form/useDuePreview';
 export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): ReactElement {
   const { t } = useTranslation();
   const { orgId, userId, isAdmin } = useActiveMembership();
+  const navigation = useNavigation();
   const outbox = useOutbox();
   const toast = useToast();
   const members = [...useDirectory().values()];
@@ -73,6 +76,17 @@ export function DueFormScreen({ route: { params } }: ScreenProps<'DueForm'>): Re
     <Screen header={<Header title={t(isAdmin ? 'dues.addDue' : 'dues.addOwnDebt')} />} footer={footer}>
       <ScrollContent>
         {failedItem && !submission.error && !submission.isBusy && <ErrorNotice error={getItemError(failedItem)} />}
+        {isAdmin && !params?.debtorUserId && !failedItem && (
+          <Notice
+            tone="neutral"
+            icon="calendar-sync-outline"
+            message={t('dues.form.recurringMessage')}
+            action={{
+              label: t('dues.form.recurringAction'),
+              onPress: () => navigation.dispatch(StackActions.replace('ScheduleForm')),
+            }}
+          />
+        )}
         <DueFields control={control} />
       </ScrollContent>
       {unconfirmedValues && (

@@ -11,9 +11,12 @@ import {
   FloatingButton,
   Header,
   IconButton,
+  IconTile,
+  ItemRow,
   MenuSheet,
   Notice,
   PagedList,
+  RowGroup,
   Screen,
   useFormat,
 } from '../../../ui';
@@ -31,21 +34,29 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { orgId, userId, isAdmin } = useActiveMembership();
-  const { formatMonth } = useFormat();
+  const { formatDate, formatMonth } = useFormat();
   const memberUserId = params?.memberUserId;
   const memberName = useDirectory().get(memberUserId ?? '')?.name;
-  const [state, setState] = useState<(typeof STATES)[number]>(params?.category ? undefined : 'open');
+  const [state, setState] = useState<(typeof STATES)[number]>(params?.category || params?.batch ? undefined : 'open');
   const [category, setCategory] = useState(params?.category);
+  const [batch, setBatch] = useState(params?.batch);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
-  const list = useDues({ state, category, memberUserId, order: state === 'overdue' ? 'oldest' : undefined });
+  const list = useDues({
+    state,
+    category,
+    memberUserId,
+    batchId: batch?.id,
+    order: state === 'overdue' ? 'oldest' : undefined,
+  });
   const batchItems = usePendingWrites(createDueBatchOperation, orgId);
-  const pendingBatches = !memberUserId && state !== 'closed' ? batchItems : [];
+  const pendingBatches = !memberUserId && !batch && state !== 'closed' ? batchItems : [];
   const ownerUserId = memberUserId ?? (isAdmin ? null : userId);
 
   function clearFilters(): void {
     setState(undefined);
     setCategory(undefined);
+    setBatch(undefined);
   }
 
   function getEmptyState(): EmptyStateProps {
@@ -57,7 +68,7 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
         message: t('dues.unsentMessage'),
       };
     }
-    if (state || category) {
+    if (state || category || batch) {
       return {
         icon: 'clipboard-check-outline',
         title: t(`dues.emptyTitle.${!category && state ? state : 'category'}`),
@@ -77,6 +88,16 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
   );
   const header = (
     <>
+      {!params && (
+        <RowGroup>
+          <ItemRow
+            title={t('schedules.title')}
+            subtitle={t('dues.recurringHint')}
+            leading={<IconTile name="calendar-sync-outline" />}
+            onPress={() => navigation.navigate('Schedules')}
+          />
+        </RowGroup>
+      )}
       <ChipGroup
         label={t('dues.filterByState')}
         choices={STATES.map(value => ({ value, label: value ? t(`dues.filter.${value}`) : t('common.all') }))}
@@ -89,6 +110,14 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactEle
           icon="filter-variant"
           message={t('dues.onlyCategory', { category: t(`dues.category.${category}`) })}
           action={{ label: t('dues.clearFilter'), onPress: () => setCategory(undefined) }}
+        />
+      )}
+      {batch && (
+        <Notice
+          tone="neutral"
+          icon="calendar-sync-outline"
+          message={t('dues.onlyBatch', { date: formatDate(batch.dueDate) })}
+          action={{ label: t('dues.clearFilter'), onPress: () => setBatch(undefined) }}
         />
       )}
       <PendingBatches items={pendingBatches} />

@@ -19,7 +19,7 @@ export function FirstSteps({ group }: { group: AdminDashboard }): ReactElement |
   const steps = [
     { key: 'invite', icon: 'account-plus-outline', route: 'Invite', isDone: hasMembers },
     { key: 'upi', icon: 'qrcode', route: 'GroupSettings', isDone: organization?.upiId !== null },
-    { key: 'dues', icon: 'piggy-bank-outline', route: 'DueForm', isDone: group.hasDues },
+    { key: 'dues', icon: 'piggy-bank-outline', route: 'ScheduleForm', isDone: group.hasDues },
     { key: 'event', icon: 'calendar-plus-outline', route: 'EventForm', isDone: group.hasEvents },
   ] as const;
   const remainingSteps = steps.filter(step => !step.isDone);
