@@ -6,7 +6,7 @@ from tests.access.records import register_record
 from tests.access.samples.values import ADMIN, MEMBER, NEW_ID, build_id_path
 from tests.helpers import schedules
 
-TERMS = {"frequency": "monthly", "day": 10, "amountPaise": 200_00}
+TERMS = {"frequency": "monthly", "day": 3, "amountPaise": 200_00}
 SCHEDULE = build_id_path("schedule")
 
 SAMPLES = [
