@@ -11,6 +11,7 @@ const MENU = [
   { section: 'money', route: 'AdminBalances', icon: 'wallet-outline', isAdminOnly: true },
   { section: 'money', route: 'Transactions', icon: 'history', isAdminOnly: false },
   { section: 'money', route: 'Dues', icon: 'clipboard-text-outline', isAdminOnly: false },
+  { section: 'money', route: 'Schedules', icon: 'calendar-sync-outline', isAdminOnly: false },
   { section: 'books', route: 'CashBook', icon: 'book-open-outline', isAdminOnly: false },
   { section: 'books', route: 'Savings', icon: 'piggy-bank-outline', isAdminOnly: true },
   { section: 'books', route: 'Reports', icon: 'chart-box-outline', isAdminOnly: false },
