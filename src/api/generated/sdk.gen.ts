@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, CreateCashEntryData, CreateCashEntryErrors, CreateCashEntryResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, ExportAnnualStatementData, ExportAnnualStatementErrors, ExportAnnualStatementResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportPassbookCsvData, ExportPassbookCsvErrors, ExportPassbookCsvResponses, ExportPassbookPdfData, ExportPassbookPdfErrors, ExportPassbookPdfResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetCashBookTotalsData, GetCashBookTotalsErrors, GetCashBookTotalsResponses, GetCashEntryData, GetCashEntryErrors, GetCashEntryResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetMemberData, GetMemberErrors, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPassbookData, GetPassbookErrors, GetPassbookResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMemberSavingsData, ListMemberSavingsErrors, ListMemberSavingsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMovementsData, ListMovementsErrors, ListMovementsResponses, ListOpeningSavingsData, ListOpeningSavingsErrors, ListOpeningSavingsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ReverseCashEntryData, ReverseCashEntryErrors, ReverseCashEntryResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses } from './types.gen';
+import type { AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, CreateCashEntryData, CreateCashEntryErrors, CreateCashEntryResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateScheduleData, CreateScheduleErrors, CreateScheduleResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, EndScheduleData, EndScheduleErrors, EndScheduleResponses, ExportAnnualStatementData, ExportAnnualStatementErrors, ExportAnnualStatementResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportPassbookCsvData, ExportPassbookCsvErrors, ExportPassbookCsvResponses, ExportPassbookPdfData, ExportPassbookPdfErrors, ExportPassbookPdfResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetCashBookTotalsData, GetCashBookTotalsErrors, GetCashBookTotalsResponses, GetCashEntryData, GetCashEntryErrors, GetCashEntryResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetMemberData, GetMemberErrors, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPassbookData, GetPassbookErrors, GetPassbookResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetScheduleData, GetScheduleErrors, GetScheduleResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMemberSavingsData, ListMemberSavingsErrors, ListMemberSavingsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMovementsData, ListMovementsErrors, ListMovementsResponses, ListOpeningSavingsData, ListOpeningSavingsErrors, ListOpeningSavingsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSchedulePeriodsData, ListSchedulePeriodsErrors, ListSchedulePeriodsResponses, ListSchedulesData, ListSchedulesErrors, ListSchedulesResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, PauseScheduleData, PauseScheduleErrors, PauseScheduleResponses, PreviewScheduleData, PreviewScheduleErrors, PreviewScheduleResponses, PreviewScheduleUpdateData, PreviewScheduleUpdateErrors, PreviewScheduleUpdateResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ResumeScheduleData, ResumeScheduleErrors, ResumeScheduleResponses, ReverseCashEntryData, ReverseCashEntryErrors, ReverseCashEntryResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateScheduleData, UpdateScheduleErrors, UpdateScheduleResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -730,6 +730,122 @@ export const getParticipation = <ThrowOnError extends boolean = true>(options: O
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/members/{userId}/participation',
+    ...options
+});
+
+/**
+ * List Schedules
+ */
+export const listSchedules = <ThrowOnError extends boolean = true>(options: Options<ListSchedulesData, ThrowOnError>) => (options.client ?? client).get<ListSchedulesResponses, ListSchedulesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules',
+    ...options
+});
+
+/**
+ * Create Schedule
+ */
+export const createSchedule = <ThrowOnError extends boolean = true>(options: Options<CreateScheduleData, ThrowOnError>) => (options.client ?? client).post<CreateScheduleResponses, CreateScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Preview Schedule
+ */
+export const previewSchedule = <ThrowOnError extends boolean = true>(options: Options<PreviewScheduleData, ThrowOnError>) => (options.client ?? client).post<PreviewScheduleResponses, PreviewScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Schedule
+ */
+export const getSchedule = <ThrowOnError extends boolean = true>(options: Options<GetScheduleData, ThrowOnError>) => (options.client ?? client).get<GetScheduleResponses, GetScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}',
+    ...options
+});
+
+/**
+ * Update Schedule
+ */
+export const updateSchedule = <ThrowOnError extends boolean = true>(options: Options<UpdateScheduleData, ThrowOnError>) => (options.client ?? client).put<UpdateScheduleResponses, UpdateScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Preview Schedule Update
+ */
+export const previewScheduleUpdate = <ThrowOnError extends boolean = true>(options: Options<PreviewScheduleUpdateData, ThrowOnError>) => (options.client ?? client).post<PreviewScheduleUpdateResponses, PreviewScheduleUpdateErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Schedule Periods
+ */
+export const listSchedulePeriods = <ThrowOnError extends boolean = true>(options: Options<ListSchedulePeriodsData, ThrowOnError>) => (options.client ?? client).get<ListSchedulePeriodsResponses, ListSchedulePeriodsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}/periods',
+    ...options
+});
+
+/**
+ * Pause Schedule
+ */
+export const pauseSchedule = <ThrowOnError extends boolean = true>(options: Options<PauseScheduleData, ThrowOnError>) => (options.client ?? client).post<PauseScheduleResponses, PauseScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}/pause',
+    ...options
+});
+
+/**
+ * Resume Schedule
+ */
+export const resumeSchedule = <ThrowOnError extends boolean = true>(options: Options<ResumeScheduleData, ThrowOnError>) => (options.client ?? client).post<ResumeScheduleResponses, ResumeScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}/resume',
+    ...options
+});
+
+/**
+ * End Schedule
+ */
+export const endSchedule = <ThrowOnError extends boolean = true>(options: Options<EndScheduleData, ThrowOnError>) => (options.client ?? client).post<EndScheduleResponses, EndScheduleErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/schedules/{id}/end',
     ...options
 });
 

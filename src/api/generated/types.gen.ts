@@ -560,6 +560,46 @@ export type BatchVerificationResult = {
 };
 
 /**
+ * BilledPeriod
+ *
+ * `id` is the `batchId` of the period's dues, and `amountPaise` the amount of each.
+ */
+export type BilledPeriod = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Duedate
+     */
+    dueDate: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Duecount
+     */
+    dueCount: number;
+    /**
+     * Opencount
+     */
+    openCount: number;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+};
+
+/**
  * BlockingOrganization
  */
 export type BlockingOrganization = {
@@ -1776,6 +1816,11 @@ export type EventSummary = {
 };
 
 /**
+ * Frequency
+ */
+export type Frequency = 'weekly' | 'monthly';
+
+/**
  * Funds
  */
 export type Funds = {
@@ -2505,6 +2550,20 @@ export type PageAdvance = {
 };
 
 /**
+ * Page[BilledPeriod]
+ */
+export type PageBilledPeriod = {
+    /**
+     * Items
+     */
+    items: Array<BilledPeriod>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[CashEntryDetail]
  */
 export type PageCashEntryDetail = {
@@ -2624,6 +2683,20 @@ export type PagePaymentListItem = {
      * Items
      */
     items: Array<PaymentListItem>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ScheduleSummary]
+ */
+export type PageScheduleSummary = {
+    /**
+     * Items
+     */
+    items: Array<ScheduleSummary>;
     /**
      * Nextcursor
      */
@@ -3586,6 +3659,195 @@ export type RecognizedTextOutput = {
 export type Role = 'admin' | 'member';
 
 /**
+ * ScheduleCreate
+ */
+export type ScheduleCreate = {
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Day
+     */
+    day: number;
+    /**
+     * Note
+     */
+    note?: string | null;
+    frequency: Frequency;
+    /**
+     * Category
+     */
+    category?: 'savings' | 'fee' | 'other';
+    /**
+     * Startdate
+     */
+    startDate?: string | null;
+    /**
+     * Id
+     */
+    id: string;
+};
+
+/**
+ * ScheduleDetail
+ */
+export type ScheduleDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    frequency: Frequency;
+    /**
+     * Day
+     */
+    day: number;
+    category: DueCategory;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Note
+     */
+    note: string | null;
+    status: ScheduleStatus;
+    /**
+     * Nextduedate
+     */
+    nextDueDate: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Upcomingperiods
+     */
+    upcomingPeriods: Array<UpcomingPeriod>;
+};
+
+/**
+ * ScheduleDraft
+ *
+ * The first due date is the first `day` on or after `startDate`, which defaults to today.
+ */
+export type ScheduleDraft = {
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Day
+     */
+    day: number;
+    /**
+     * Note
+     */
+    note?: string | null;
+    frequency: Frequency;
+    /**
+     * Category
+     */
+    category?: 'savings' | 'fee' | 'other';
+    /**
+     * Startdate
+     */
+    startDate?: string | null;
+};
+
+/**
+ * SchedulePreview
+ *
+ * Saving bills `memberCount` members for each of `billedDueDates`. Advances settle `advancePaise` of the total.
+ */
+export type SchedulePreview = {
+    /**
+     * Billedduedates
+     */
+    billedDueDates: Array<string>;
+    /**
+     * Membercount
+     */
+    memberCount: number;
+    /**
+     * Totalpaise
+     */
+    totalPaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Advancemembercount
+     */
+    advanceMemberCount: number;
+    /**
+     * Upcomingperiods
+     */
+    upcomingPeriods: Array<UpcomingPeriod>;
+};
+
+/**
+ * ScheduleStatus
+ */
+export type ScheduleStatus = 'active' | 'paused' | 'ended';
+
+/**
+ * ScheduleSummary
+ *
+ * `nextDueDate` belongs to the first period that is not billed. It is null unless the schedule is active.
+ */
+export type ScheduleSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    frequency: Frequency;
+    /**
+     * Day
+     */
+    day: number;
+    category: DueCategory;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Note
+     */
+    note: string | null;
+    status: ScheduleStatus;
+    /**
+     * Nextduedate
+     */
+    nextDueDate: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ScheduleUpdate
+ *
+ * `day` is a day of the month, or a weekday from 1 (Monday) to 7.
+ */
+export type ScheduleUpdate = {
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Day
+     */
+    day: number;
+    /**
+     * Note
+     */
+    note?: string | null;
+};
+
+/**
  * SettingsUpdate
  *
  * An omitted field is unchanged. Null clears `branch` or `upiId`, and leaves the other fields unchanged.
@@ -4049,6 +4311,20 @@ export type TransactionTotals = {
      * Transactioncount
      */
     transactionCount: number;
+};
+
+/**
+ * UpcomingPeriod
+ */
+export type UpcomingPeriod = {
+    /**
+     * Duedate
+     */
+    dueDate: string;
+    /**
+     * Billingdate
+     */
+    billingDate: string;
 };
 
 /**
@@ -4869,6 +5145,10 @@ export type ListDuesData = {
          * Category
          */
         category?: DueCategory | null;
+        /**
+         * Batchid
+         */
+        batchId?: string | null;
         /**
          * Order
          */
@@ -6184,6 +6464,352 @@ export type GetParticipationResponses = {
 };
 
 export type GetParticipationResponse = GetParticipationResponses[keyof GetParticipationResponses];
+
+export type ListSchedulesData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/orgs/{orgId}/schedules';
+};
+
+export type ListSchedulesErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSchedulesError = ListSchedulesErrors[keyof ListSchedulesErrors];
+
+export type ListSchedulesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageScheduleSummary;
+};
+
+export type ListSchedulesResponse = ListSchedulesResponses[keyof ListSchedulesResponses];
+
+export type CreateScheduleData = {
+    body: ScheduleCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules';
+};
+
+export type CreateScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateScheduleError = CreateScheduleErrors[keyof CreateScheduleErrors];
+
+export type CreateScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    201: ScheduleDetail;
+};
+
+export type CreateScheduleResponse = CreateScheduleResponses[keyof CreateScheduleResponses];
+
+export type PreviewScheduleData = {
+    body: ScheduleDraft;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/preview';
+};
+
+export type PreviewScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewScheduleError = PreviewScheduleErrors[keyof PreviewScheduleErrors];
+
+export type PreviewScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    200: SchedulePreview;
+};
+
+export type PreviewScheduleResponse = PreviewScheduleResponses[keyof PreviewScheduleResponses];
+
+export type GetScheduleData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/{id}';
+};
+
+export type GetScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetScheduleError = GetScheduleErrors[keyof GetScheduleErrors];
+
+export type GetScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    200: ScheduleDetail;
+};
+
+export type GetScheduleResponse = GetScheduleResponses[keyof GetScheduleResponses];
+
+export type UpdateScheduleData = {
+    body: ScheduleUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/{id}';
+};
+
+export type UpdateScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateScheduleError = UpdateScheduleErrors[keyof UpdateScheduleErrors];
+
+export type UpdateScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    200: ScheduleDetail;
+};
+
+export type UpdateScheduleResponse = UpdateScheduleResponses[keyof UpdateScheduleResponses];
+
+export type PreviewScheduleUpdateData = {
+    body: ScheduleUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/{id}/preview';
+};
+
+export type PreviewScheduleUpdateErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewScheduleUpdateError = PreviewScheduleUpdateErrors[keyof PreviewScheduleUpdateErrors];
+
+export type PreviewScheduleUpdateResponses = {
+    /**
+     * Successful Response
+     */
+    200: SchedulePreview;
+};
+
+export type PreviewScheduleUpdateResponse = PreviewScheduleUpdateResponses[keyof PreviewScheduleUpdateResponses];
+
+export type ListSchedulePeriodsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/orgs/{orgId}/schedules/{id}/periods';
+};
+
+export type ListSchedulePeriodsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSchedulePeriodsError = ListSchedulePeriodsErrors[keyof ListSchedulePeriodsErrors];
+
+export type ListSchedulePeriodsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageBilledPeriod;
+};
+
+export type ListSchedulePeriodsResponse = ListSchedulePeriodsResponses[keyof ListSchedulePeriodsResponses];
+
+export type PauseScheduleData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/{id}/pause';
+};
+
+export type PauseScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PauseScheduleError = PauseScheduleErrors[keyof PauseScheduleErrors];
+
+export type PauseScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    200: ScheduleDetail;
+};
+
+export type PauseScheduleResponse = PauseScheduleResponses[keyof PauseScheduleResponses];
+
+export type ResumeScheduleData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/{id}/resume';
+};
+
+export type ResumeScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ResumeScheduleError = ResumeScheduleErrors[keyof ResumeScheduleErrors];
+
+export type ResumeScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    200: ScheduleDetail;
+};
+
+export type ResumeScheduleResponse = ResumeScheduleResponses[keyof ResumeScheduleResponses];
+
+export type EndScheduleData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/schedules/{id}/end';
+};
+
+export type EndScheduleErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type EndScheduleError = EndScheduleErrors[keyof EndScheduleErrors];
+
+export type EndScheduleResponses = {
+    /**
+     * Successful Response
+     */
+    200: ScheduleDetail;
+};
+
+export type EndScheduleResponse = EndScheduleResponses[keyof EndScheduleResponses];
 
 export type GetCashBookTotalsData = {
     body?: never;
