@@ -3,6 +3,10 @@ import { getRecordOpener } from './getRecordOpener';
 test.each([
   [{ action: 'due.waived' }, ['DueDetail', { dueId: 'record' }]],
   [{ action: 'due_batch.created' }, ['Dues']],
+  [{ action: 'schedule.billed' }, ['ScheduleDetail', { scheduleId: 'record' }]],
+  [{ action: 'cash_entry.reversed' }, ['CashEntry', { entryId: 'record' }]],
+  [{ action: 'bank_statement.confirmed' }, ['PaymentDetail', { paymentId: 'record' }]],
+  [{ action: 'import.committed' }, ['Tabs', { screen: 'Members' }]],
   [{ action: 'event.approved' }, ['EventDetail', { eventId: 'record' }]],
   [{ action: 'membership.approved' }, ['MemberDetail', { userId: 'record' }]],
   [{ action: 'organization.edited' }, ['GroupSettings']],

@@ -12,6 +12,8 @@ export function getRecordOpener(navigation: Navigation, entry: ActivityEntry): (
     import: () => navigation.navigate('Tabs', { screen: 'Members' }),
     due: () => navigation.navigate('DueDetail', { dueId: recordId }),
     due_batch: () => navigation.navigate('Dues'),
+    schedule: () => navigation.navigate('ScheduleDetail', { scheduleId: recordId }),
+    cash_entry: () => navigation.navigate('CashEntry', { entryId: recordId }),
     event: () => navigation.navigate('EventDetail', { eventId: recordId }),
     // Linking changes a member's user id, so older entries refer to no membership.
     membership: entry.subjectName ? () => navigation.navigate('MemberDetail', { userId: recordId }) : undefined,

@@ -10,11 +10,11 @@ import {
 } from '../../api';
 import type { CalendarDate } from '../../lib/dates';
 import { cursorPaging, type Resource } from '../../sync';
-import { LEDGER_RESOURCES } from '../dues';
+import { SAVINGS_RESOURCES } from '../dues';
 import type { ReportRange } from './reportDates';
 
 // A change of the organization's time zone moves entries between days.
-const BOOK_RESOURCES: Resource[] = [...LEDGER_RESOURCES, 'cash_entry', 'organization'];
+const BOOK_RESOURCES: Resource[] = [...SAVINGS_RESOURCES, 'organization'];
 const ATTENDANCE_RESOURCES: Resource[] = ['event', 'membership', 'organization'];
 
 export const getCollectionsQuery = (orgId: string, range: ReportRange) =>

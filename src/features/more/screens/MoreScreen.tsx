@@ -9,6 +9,7 @@ import { SyncBadge } from '../../unsynced';
 
 const MENU = [
   { section: 'money', route: 'AdminBalances', icon: 'wallet-outline', isAdminOnly: true },
+  { section: 'money', route: 'Passbook', icon: 'book-account-outline', isAdminOnly: false },
   { section: 'money', route: 'Transactions', icon: 'history', isAdminOnly: false },
   { section: 'money', route: 'Dues', icon: 'clipboard-text-outline', isAdminOnly: false },
   { section: 'money', route: 'Schedules', icon: 'calendar-sync-outline', isAdminOnly: false },

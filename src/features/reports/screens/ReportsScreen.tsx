@@ -80,6 +80,12 @@ export function ReportsScreen(): ReactElement {
         <Section title={t('reports.documents')}>
           <RowGroup>
             <AnnualStatementRow />
+            <ItemRow
+              title={t('reports.passbook.title')}
+              subtitle={t('reports.passbook.subtitle')}
+              leading={<IconTile name="book-account-outline" />}
+              onPress={() => navigation.navigate('Passbook')}
+            />
           </RowGroup>
         </Section>
         <Glossary terms={['savings', 'surplus']} />
