@@ -5,13 +5,17 @@ from dataclasses import replace
 from itertools import pairwise
 
 from mandali.imports.bank_statement.transactions import Transaction
-from mandali.imports.values import Cell, CellError, parse_amount
+from mandali.imports.headers import Header
+from mandali.imports.values import Cell, CellError, match_date, parse_amount
 
 SIGNS = {
     **dict.fromkeys(("cr", "c", "credit", "credited", "deposit", "dep", "receipt", "received", "+", "जमा"), 1),
     **dict.fromkeys(("dr", "d", "db", "debit", "debited", "withdrawal", "wdl", "payment", "paid", "नामे"), -1),
 }
 MARKER = re.compile(r"\(?(?<![a-z])(cr|dr|c|d)(?![a-z])\.?\)?", re.IGNORECASE)
+DIRECTION_KEYS = ("direction", "second_direction", "type")
+
+Signs = list[int | None]
 
 
 def parse_amounts(transactions: list[Transaction]) -> list[int]:
@@ -36,35 +40,58 @@ def _parse_two_columns(transaction: Transaction, has_positive_debits: bool) -> i
 
 def _parse_single_column(transactions: list[Transaction]) -> list[int]:
     marked_amounts = [_parse_marked(item.get_cell("amount")) for item in transactions]
-    has_own_signs = any(paise < 0 or sign == -1 for paise, sign in marked_amounts)
-    signs = [
-        sign or _get_sign(item, "direction") or (None if has_own_signs else _get_sign(item, "trailing_direction"))
-        for item, (_, sign) in zip(transactions, marked_amounts, strict=True)
-    ]
-    amounts = [
-        paise if sign is None else abs(paise) * sign for (paise, _), sign in zip(marked_amounts, signs, strict=True)
-    ]
-    is_signed = not any(signs) and (has_own_signs or _follow_balances(transactions, amounts))
-    has_trailing_signs = not has_own_signs and any("trailing_direction" in item.header.columns for item in transactions)
-    # With no debit among them, the signs after the balance may be the balance's own.
-    if has_trailing_signs and -1 not in signs and not _follow_balances(transactions, amounts):
-        raise _create_direction_error(transactions[0].get_cell("amount"))
-    for item, (paise, _), sign in zip(transactions, marked_amounts, signs, strict=True):
+    amounts = [paise for paise, _ in marked_amounts]
+    signs = [sign for _, sign in marked_amounts]
+    has_negatives = any(paise < 0 for paise in amounts)
+    if not any(signs):
+        signs = _select_direction_column(transactions, amounts, has_negatives) or signs
+    is_signed = not any(signs) and (has_negatives or _follow_balances(transactions, amounts))
+    for item, paise, sign in zip(transactions, amounts, signs, strict=True):
         if (sign is None and paise > 0 and not is_signed) or (sign == 1 and paise < 0):
-            direction = item.get_cell("direction")
-            raise _create_direction_error(direction if direction.text else item.get_cell("amount"))
-    return amounts
+            raise _create_direction_error(item.get_cell("amount"))
+    return _apply_signs(amounts, signs)
+
+
+def _select_direction_column(transactions: list[Transaction], amounts: list[int], has_negatives: bool) -> Signs | None:
+    """A "Dr/Cr" column gives the sign of either the amount or the balance, and some statements have both."""
+    columns = {key: [_get_sign(item, key) for item in transactions] for key in DIRECTION_KEYS}
+    columns = {key: signs for key, signs in columns.items() if any(signs)}
+    if not columns:
+        return None
+    header = transactions[0].header
+    candidates = [signs for key, signs in columns.items() if not _is_directly_after(header, key, "balance")]
+    if len(columns) == len(candidates) == 1:
+        return candidates[0]
+    for signs in columns.values():
+        if _follow_balances(transactions, _apply_signs(amounts, signs)):
+            return signs
+    # The balances prove nothing if rows were filtered out. The balance's own sign is nearly always constant.
+    varying = [signs for signs in columns.values() if {1, -1} <= set(signs)]
+    if len(varying) == 1 and not has_negatives:
+        return varying[0]
+    return candidates[0] if candidates and all(signs == candidates[0] for signs in candidates) else None
+
+
+def _is_directly_after(header: Header, key: str, previous_key: str) -> bool:
+    column, previous = header.columns.get(key), header.columns.get(previous_key)
+    return key != "type" and column is not None and previous is not None and column.index == previous.index + 1
+
+
+def _apply_signs(amounts: list[int], signs: Signs) -> list[int]:
+    return [paise if sign is None else abs(paise) * sign for paise, sign in zip(amounts, signs, strict=True)]
 
 
 def _follow_balances(transactions: list[Transaction], amounts: list[int]) -> bool:
     """Whether `amounts` explain every change of the balance, oldest first or newest first."""
-    if not all(item.get_cell("balance").text for item in transactions):
+    if not transactions or not all(item.get_cell("balance").text for item in transactions):
         return False
     balances = (_parse_marked(item.get_cell("balance")) for item in transactions)
     changes = [after - before for before, after in pairwise(paise * (sign or 1) for paise, sign in balances)]
-    # Equal debits, oldest first, change the balance as equal credits do newest first.
-    is_newest_first = [-change for change in changes] == amounts[:-1] and len(set(amounts)) > 1
-    return changes == amounts[1:] or is_newest_first
+    # Equal debits, oldest first, change the balance as equal credits do newest first, so the dates must agree.
+    first_day, last_day = (match_date(transactions[index].get_cell("date").text) for index in (0, -1))
+    if first_day and last_day and first_day > last_day:
+        return [-change for change in changes] == amounts[:-1]
+    return changes == amounts[1:]
 
 
 def _parse_marked(cell: Cell) -> tuple[int, int | None]:

@@ -1,9 +1,10 @@
 """The titles that banks give to a statement's columns."""
 
+import re
 from collections.abc import Sequence
 from itertools import product, zip_longest
 
-from mandali.imports.headers import Column, Header, match_columns, normalize_title
+from mandali.imports.headers import MAX_TITLE_LENGTH, Column, Header, match_columns
 from mandali.imports.tables import Row
 
 
@@ -26,6 +27,10 @@ CREDIT = "credit|credits|credited|cr|deposit|deposits|deposited|receipt|receipts
 DEBIT = (
     "debit|debits|debited|dr|withdrawal|withdrawals|withdrawl|withdrawls|withdraw|withdraws|withdrawn"
     "|payment|payments|money out|paid out|outflow|नामे|नावे|निकासी|आहरण"
+)
+BOTH_SIDES = (
+    "dr cr|cr dr|d c|c d|dr or cr|debit credit|credit debit|debit or credit|withdrawal deposit|deposit withdrawal"
+    "|withdrawal dr deposit cr|deposit cr withdrawal dr"
 )
 TITLES = {
     "date": (
@@ -55,18 +60,22 @@ TITLES = {
     "channel": _combine_words("mode|channel|payment mode|transaction mode"),
     "credit": _list_side_titles(CREDIT, "cr"),
     "debit": _list_side_titles(DEBIT, "dr"),
-    "amount": _combine_words(f"{TRANSACTION}|", "amount|amt|राशि|रकम|रक्कम", "|dr cr|cr dr"),
-    "direction": (
-        *_combine_words(
-            f"|{TRANSACTION}",
-            "dr cr|cr dr|debit credit|credit debit|d c|c d|dr or cr|debit or credit|withdrawal deposit",
-            "|flag|indicator|ind|type",
-        ),
-        *_combine_words(f"{TRANSACTION}||amount|entry", "type"),
+    "amount": (
+        *_combine_words(f"{TRANSACTION}|", "amount|amt|राशि|रकम|रक्कम", f"|{BOTH_SIDES}"),
+        *_combine_words(BOTH_SIDES, "amount|amt"),
     ),
+    "direction": _combine_words(f"|{TRANSACTION}", BOTH_SIDES, "|flag|indicator|ind|type"),
+    "type": _combine_words(f"{TRANSACTION}||amount|entry", "type"),
     "balance": _combine_words(
         "|closing|running|available|account|total|ledger|net", "balance|bal|शेष|शिल्लक", "|amount|amt"
     ),
+}
+# For a title that `TITLES` lacks.
+KEYWORDS = {
+    "narration": re.compile(r"narrat|descri|particular|remark|detail", re.IGNORECASE),
+    "date": re.compile(r"date", re.IGNORECASE),
+    "credit": re.compile(r"credit|deposit|\bcr\b", re.IGNORECASE),
+    "debit": re.compile(r"debit|withdr|\bdr\b", re.IGNORECASE),
 }
 
 
@@ -88,21 +97,41 @@ def _match_statement_columns(row: Row) -> dict[str, Column]:
     columns = match_columns(row, TITLES)
     if "date" not in columns and "value_date" in columns:
         columns["date"] = columns["value_date"]
+    extended_columns = columns | _match_keywords(row, columns)
+    # A line of the account's summary can have some keywords, but not all.
+    if extended_columns.keys() >= KEYWORDS.keys():
+        columns = extended_columns
+    elif "narration" in extended_columns:
+        columns["narration"] = extended_columns["narration"]
     if columns.get("remarks") == columns.get("narration"):
         columns.pop("remarks", None)
     if "credit" in columns and ("debit" in columns or "amount" not in columns):
         columns.pop("amount", None)
     else:
         columns.pop("credit", None)
-    direction, balance = columns.get("direction"), columns.get("balance")
-    # A "Dr/Cr" directly after the balance is the balance's sign, if the amounts have signs of their own.
-    if (
-        direction
-        and balance
-        and direction.index == balance.index + 1
-        and "type" not in normalize_title(direction.title)
-    ):
-        columns["trailing_direction"] = columns.pop("direction")
+    if direction := columns.get("direction"):
+        other_cells = [text if index != direction.index else "" for index, text in enumerate(row.cells)]
+        columns |= match_columns(Row(row.number, other_cells), {"second_direction": TITLES["direction"]})
+        # Alone, a "Debit/Credit" column holds signed amounts.
+        if "credit" not in columns and "amount" not in columns:
+            columns["amount"] = columns.pop("direction")
+    return columns
+
+
+def _match_keywords(row: Row, known_columns: dict[str, Column]) -> dict[str, Column]:
+    """Returns the missing columns whose keyword is in exactly one of the other titles."""
+    used_indexes = {column.index for column in known_columns.values()}
+    other_columns = [
+        Column(index, text)
+        for index, text in enumerate(row.cells)
+        if index not in used_indexes and 0 < len(text) <= MAX_TITLE_LENGTH
+    ]
+    columns = {}
+    for key, keyword in KEYWORDS.items():
+        matches = [column for column in other_columns if keyword.search(column.title)]
+        if key not in known_columns and len(matches) == 1:
+            columns[key] = matches[0]
+            other_columns.remove(matches[0])
     return columns
 
 

@@ -11,12 +11,13 @@ from datetime import date, timedelta
 from mandali.imports.bank_statement.transactions import Transaction
 from mandali.imports.values import parse_identifier
 
-CHANNEL = re.compile(r"(?<![A-Z])(?:UPI|IMPS|NEFT|RTGS|RRN|P2[APM])|(?:UPI|IMPS|NEFT|RTGS)(?![A-Z])")
+CHANNEL = re.compile(r"(?<![A-Z])(?:UPI|IMPS|NEFT|RTGS|RRN|UTR\b|P2[APM])|(?:UPI|IMPS|NEFT|RTGS)(?![A-Z])")
 WITHOUT_REFERENCE = re.compile(r"\b(?:CASH|CSH|CDM|ATM|CHQ|CHEQUE|CLG|CLEARING|INT|INTEREST)\b")
 RRN_LABEL = r"(?:UPI|IMPS|RRN|UTR|REF|REFNO|P2[APM])(?:AB|IN|CR)?"
 # Not part of a longer token or of a UPI id.
-RRN = re.compile(rf"(?:(?<![A-Z\d@])|{RRN_LABEL})(?!000)(\d{{12}})(?!\d|(?:-\d|\.\w+)?@)")
+RRN = re.compile(rf"(?:(?<![A-Z\d@])|{RRN_LABEL})(?!000)(\d{{12}})(?!\d|[A-F]+\d|(?:-\d|\.\w+)?@)")
 UTR = re.compile(r"(?:NEFT|RTGS|UTR|(?<![A-Z\d]))(?!XX|NEFT|RTGS)([A-Z](?=[A-Z]{0,6}\d)[A-Z\d]{9,15}\d{6})(?![A-Z\d@])")
+PRECEDING_LABEL = re.compile(rf"(?:{RRN_LABEL}|NEFT|RTGS)(?:\W+(?:CR|IN|NO))?\W*$")
 BANK_UTR = re.compile(r"[A-Z]{4}[A-Z\d]\d{11}|[A-Z]{4}[NR][A-Z\d]\d{16}")
 ACCOUNT_NUMBER = re.compile(r"\b(?:A/C|AC|ACC|ACCT|ACCOUNT|TRANSFER FROM|TRF FROM)(?: NO)?[ .:]*\d+")
 PHONE_NUMBER = re.compile(r"91[6-9]\d{9}")
@@ -29,12 +30,16 @@ def find_reference(transaction: Transaction, narration: str, day: date) -> str |
         return (RRN.findall(utr_text) or UTR.findall(utr_text))[0]
     text = ACCOUNT_NUMBER.sub("", narration.upper())
     column_text = _remove_padding(transaction.get_cell("reference").text.upper())
-    labels = [text, transaction.get_cell("channel").text, transaction.get_cell("direction").text, column_text]
+    labels = [text, transaction.get_cell("channel").text, transaction.get_cell("type").text, column_text]
     channel = CHANNEL.search(" ".join(labels).upper())
     if channel is None:
         return None if WITHOUT_REFERENCE.search(text) else _find_unlabelled(f"{text} {column_text}", day)
-    is_utr = channel[0] in {"NEFT", "RTGS"}
-    reference = _find_utr(text, column_text) if is_utr else _find_rrn(text, column_text, day)
+    if channel[0] == "UTR":
+        reference = _find_utr(text, column_text) or _find_rrn(text, column_text, day)
+    elif channel[0] in {"NEFT", "RTGS"}:
+        reference = _find_utr(text, column_text)
+    else:
+        reference = _find_rrn(text, column_text, day)
     if reference is None:
         # Refuses a reference that a spreadsheet has rounded, since nothing else supplies it.
         parse_identifier(transaction.get_cell("utr"))
@@ -44,28 +49,28 @@ def find_reference(transaction: Transaction, narration: str, day: date) -> str |
 
 def _find_rrn(text: str, column_text: str, day: date) -> str | None:
     candidates = [
-        number
-        for number in RRN.findall(text)
-        if _has_date_prefix(number, day)
-        or (not PHONE_NUMBER.fullmatch(number) and not re.search(rf"{number}[A-F\d]{{4}}", text))
+        number for number in RRN.findall(text) if not PHONE_NUMBER.fullmatch(number) or _has_date_prefix(number, day)
     ]
     if not candidates:
         # "UPI-" and 12 digits in this column is the bank's own number, so only a bare one counts.
         if re.fullmatch(r"(?!000)\d{12}", column_text):
             return column_text
-        wrapped = RRN.findall(re.sub(r"(?<=\d) (?=\d)", "", text))
-        return _select_candidate([number for number in wrapped if _has_date_prefix(number, day)])
+        unwrapped_text = _unwrap_digits(text)
+        wrapped = [number for number in RRN.findall(unwrapped_text) if not PHONE_NUMBER.fullmatch(number)]
+        return _select_candidate(
+            [number for number in wrapped if _has_date_prefix(number, day) or _is_labelled(number, unwrapped_text)]
+        )
     return _select_candidate(
         candidates,
         lambda number: number == column_text,
-        lambda number: re.search(rf"{RRN_LABEL}(?:\W+(?:CR|IN|NO))?\W*{number}", text),
+        lambda number: _is_labelled(number, text),
         lambda number: _has_date_prefix(number, day),
-        lambda number: re.search(rf"[-/*:] ?{number} ?(?:[-/*:]|$)", text),
+        lambda number: number in re.split(r" ?[-/*:] ?", text),
     )
 
 
 def _find_utr(text: str, column_text: str) -> str | None:
-    wrapped = [token for token in UTR.findall(re.sub(r"(?<=\d) (?=\d)", "", text)) if BANK_UTR.fullmatch(token)]
+    wrapped = [token for token in UTR.findall(_unwrap_digits(text)) if BANK_UTR.fullmatch(token)]
     whole = UTR.findall(text)
     # The first part of a wrapped 22-character UTR can look like a whole one.
     completed = [token for token in wrapped if len(token) == 22 and token[6:8] == "20" and token not in whole]
@@ -73,7 +78,7 @@ def _find_utr(text: str, column_text: str) -> str | None:
         completed or whole or UTR.findall(column_text) or wrapped,
         lambda token: token == column_text,
         BANK_UTR.fullmatch,
-        lambda token: re.search(rf"(?:NEFT|RTGS|UTR)(?:\W+(?:CR|IN|NO))?\W*{token}", text),
+        lambda token: _is_labelled(token, text),
     )
 
 
@@ -89,6 +94,14 @@ def _select_candidate(candidates: list[str], *preferences: Callable[[str], objec
         if len(remaining) > 1:
             remaining = set(filter(preference, remaining)) or remaining
     return remaining.pop() if len(remaining) == 1 else None
+
+
+def _is_labelled(candidate: str, text: str) -> bool:
+    return PRECEDING_LABEL.search(text.partition(candidate)[0]) is not None
+
+
+def _unwrap_digits(text: str) -> str:
+    return re.sub(r"(?<=\d) (?=\d)", "", text)
 
 
 def _has_date_prefix(number: str, day: date) -> bool:

@@ -15,9 +15,12 @@ AMOUNT_KEYS = ("credit", "debit", "amount")
 MAX_WRAPPED_ROWS = 10
 WORD = re.compile(r"[a-z\u0900-\u0963]+")
 NUMBER = re.compile(r"[^a-z]*\d[^a-z]*|#.*", re.IGNORECASE)
+SLASHED_ABBREVIATION = re.compile(r"\b([bc])[/.]f\b")
+BALANCE_KEYWORDS = {"opening", "closing", "forward", "fwd", "bf", "cf", "प्रारंभिक", "अंतिम"}
 SUMMARY_KEYWORDS = {
-    *("total", "totals", "subtotal", "summary", "count", "opening", "closing", "balance", "bal", "forward", "fwd"),
-    *("bf", "cf", "debits", "credits", "deposits", "withdrawals", "कुल", "योग", "शेष", "एकूण"),
+    *BALANCE_KEYWORDS,
+    *("total", "totals", "subtotal", "summary", "count", "balance", "bal", "debits", "credits", "deposits"),
+    *("withdrawals", "कुल", "योग", "शेष", "एकूण"),
 }
 SUMMARY_WORDS = {
     *SUMMARY_KEYWORDS,
@@ -36,7 +39,7 @@ SUMMARY_WORDS = {
         "deposit",
         "withdrawal",
     ),
-    *("dr", "cr", "inr", "rs", "as", "on", "at", "of", "for", "the", "in", "by", "to", "and", "प्रारंभिक", "अंतिम"),
+    *("dr", "cr", "inr", "rs", "as", "on", "at", "of", "for", "the", "in", "by", "to", "and"),
 }
 
 
@@ -110,12 +113,12 @@ def _scan_rows(rows: list[Row], layout: _Layout) -> Iterator[Transaction]:
             continue
         if layout.is_dated(row):
             previous, is_in_summary = None, False
-            if not _is_summary_label(current.get_cell("narration").text):
+            if not _is_dated_summary(current.get_cell("narration").text):
                 previous = Transaction(layout.header, layout.align_row(row))
                 if not previous.has_amount():
                     layout.check_untitled_cells(row)
                 yield previous
-        elif any(map(_is_summary_label, row.cells)) and not (_has_titles(row) and match_header(rows, index)):
+        elif _is_summary_row(current) and not (_has_titles(row) and match_header(rows, index)):
             previous, is_in_summary = None, True
         elif _has_titles(row) and (header := match_header(rows, index)):
             previous, is_in_summary, layout = None, False, _Layout(header, rows)
@@ -146,9 +149,23 @@ def _is_unlabelled_total(transaction: Transaction) -> bool:
     return not has_description and _has_only_numbers(transaction.row) and (has_both_sides or not has_balance)
 
 
-def _is_summary_label(text: str) -> bool:
-    words = set(WORD.findall(re.sub(r"\b([bc])[/.]f\b", r"\1f", text.lower())))
-    return words <= SUMMARY_WORDS and not words.isdisjoint(SUMMARY_KEYWORDS)
+def _is_summary_row(transaction: Transaction) -> bool:
+    """A row with a mistyped date is a transaction, even if the payer's note is "balance"."""
+    date_text = transaction.get_cell("date").text
+    if _is_number(date_text) and not _is_dated_summary(transaction.get_cell("narration").text):
+        return False
+    return any(_get_summary_words(text) & SUMMARY_KEYWORDS for text in transaction.row.cells)
+
+
+def _is_dated_summary(narration: str) -> bool:
+    words = _get_summary_words(narration)
+    return bool(words & BALANCE_KEYWORDS) or ("total" in words and words.isdisjoint(MONTHS))
+
+
+def _get_summary_words(text: str) -> set[str]:
+    """Returns no words if any of them does not belong in a summary label."""
+    words = set(WORD.findall(SLASHED_ABBREVIATION.sub(r"\1f", text.lower())))
+    return words if words <= SUMMARY_WORDS else set()
 
 
 def _is_number(text: str) -> bool:

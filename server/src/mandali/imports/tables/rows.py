@@ -8,6 +8,8 @@ MAX_DATA_ROWS = 50_000
 # For titles, headers and footers. A caller that has found the header checks the exact count.
 MAX_EXTRA_ROWS = 200
 MAX_CELLS = 2_000_000
+# A 10 MB CSV file cannot have more, but a column span in markup can.
+MAX_CELLS_WITH_BLANKS = 11_000_000
 MAX_COLUMNS = 256
 # Zero-width joiners are not listed: they shape Devanagari.
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x1a\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
@@ -35,10 +37,13 @@ def create_range_error() -> TooLargeError:
 def collect_sheets(raw_sheets: Iterable[Iterable[NumberedCells]]) -> list[list[Row]]:
     """Drops blank rows and empty sheets, and stops at the first row past a limit."""
     sheets = []
-    row_count = cell_count = 0
+    row_count = cell_count = raw_cell_count = 0
     for raw_sheet in raw_sheets:
         rows = []
         for number, raw_cells in raw_sheet:
+            raw_cell_count += len(raw_cells)
+            if raw_cell_count > MAX_CELLS_WITH_BLANKS:
+                raise create_range_error()
             if not any(raw_cells):
                 continue
             cells = [_clean_text(text) if text else "" for text in raw_cells[:MAX_COLUMNS]]
