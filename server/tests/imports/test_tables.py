@@ -80,6 +80,11 @@ REFUSALS = {
     "image": (lambda: b"\x89PNG\r\n\x1a\n\0\0\0\rIHDR" + bytes(range(256)), "file_unsupported"),
     "archive": (lambda: build_archive({"a.csv": "a,b"}), "file_unsupported"),
     "encrypted XLS": (encrypt_xls, "file_password_protected"),
+    "encrypted XLSX": (lambda: XLS_CONTENT[:512] + "EncryptedPackage".encode("utf-16-le"), "file_password_protected"),
+    "encrypted ODS": (
+        lambda: build_archive({"META-INF/manifest.xml": "<encryption-data/>"}),
+        "file_password_protected",
+    ),
     "truncated XLS": (lambda: XLS_CONTENT[:1500], "file_damaged"),
     "truncated XLSX": (lambda: build_xlsx({"A1": 1})[:-40], "file_damaged"),
     "size": (lambda: b"a" * (MAX_FILE_BYTES + 1), "file_too_large"),
@@ -87,6 +92,7 @@ REFUSALS = {
     "ODS rows": (lambda: build_ods(ODS_ROW.format(51_000, ODS_CELL.format(1))), "file_too_many_rows"),
     "columns": (lambda: b"a," * 300, "file_range_too_large"),
     "distant cell": (lambda: build_xlsx({"A1": 1, "XFD1048576": 1}), "file_range_too_large"),
+    "large allocation": (lambda: build_xlsx({"A1": 1, "CA1000000": 1}), "file_range_too_large"),
     "repeated cells": (lambda: build_ods(ODS_ROW.format(5000, ODS_CELL.format(16_000))), "file_range_too_large"),
     "unpacked size": (lambda: build_archive({"xl/a.xml": bytes(101 * 1024 * 1024)}), "file_range_too_large"),
 }

@@ -8,7 +8,7 @@ import json
 import resource
 import sys
 
-from python_calamine import CalamineWorkbook, CellError, PasswordError, SheetTypeEnum, SheetVisibleEnum
+from python_calamine import CalamineError, CalamineWorkbook, CellError, SheetTypeEnum, SheetVisibleEnum
 
 MAX_MEMORY_BYTES = 512 * 1024 * 1024
 # A shared string is stored once, and can be referenced by every cell.
@@ -39,7 +39,8 @@ def extract_sheets(content: bytes, max_rows: int, max_cells: int) -> list[Sheet]
             raise MemoryError
         first_row_index, first_column_index = sheet.start or (0, 0)
         sheets.append([])
-        for number, values in enumerate(sheet.to_python(preserve_errors=True), start=first_row_index + 1):
+        rows = sheet.to_python(preserve_errors=True)
+        for number, values in enumerate(rows, start=first_row_index + 1):
             cells = [format_cell(value) for value in values]
             text_length += sum(map(len, cells)) + first_column_index
             if text_length > MAX_TEXT_LENGTH:
@@ -62,8 +63,8 @@ def main() -> None:
         output = json.dumps(extract_sheets(sys.stdin.buffer.read(), max_rows, max_cells))
     except MemoryError:
         output = json.dumps("too_large")
-    except PasswordError:
-        output = json.dumps("encrypted")
+    except CalamineError as error:
+        output = json.dumps("too_large" if "limit exceeded" in str(error) else "damaged")
     except BaseException:  # A Rust panic does not derive from Exception.
         output = json.dumps("damaged")
     sys.stdout.write(output)
