@@ -16,8 +16,12 @@ NON_ID_KINDS = {"new_id", "join_code", "receipt", "phone"}
 SHARED_KINDS = {"org", "peer", "event", "schedule"}
 PRIVATE_KINDS = ("payment", "advance", "payout_due", "due", "proof", "event_request", "ticket", "phone")
 REFUSALS = {(403, "membership_inactive"), (403, "admin_required"), (404, "not_found"), (422, "image_key_unknown")}
-# These succeed with an unknown id: the first ignores it, and the second reports `not_found` for that item.
-LENIENT_INPUTS = {("check_duplicate_payment", ("body", "id")), ("verify_payments", ("body", "payments", 0, "id"))}
+# These succeed with an unknown id: the first ignores it, and the others skip that item.
+LENIENT_INPUTS = {
+    ("check_duplicate_payment", ("body", "id")),
+    ("verify_payments", ("body", "payments", 0, "id")),
+    ("verify_matches", ("body", "payments", 0, "id")),
+}
 
 
 async def create_history(group):

@@ -22,6 +22,7 @@ from mandali.ledger.payment_schemas import (
     PaymentRejection,
     PaymentSummary,
     PaymentVerification,
+    PaymentVersion,
 )
 from mandali.ledger.review import list_review_flags
 from mandali.organizations.access import Actor, lock_organization
@@ -49,22 +50,46 @@ async def verify_payment(
 
 
 async def verify_payments(session: AsyncSession, actor: Actor, request: BatchVerification) -> BatchVerificationResult:
-    """Verify the unflagged payments in the given order, and report why each other one was skipped."""
     await lock_organization(session, actor.org_id)
-    records = await load_records(session, actor.org_id, [item.id for item in request.payments])
+    return BatchVerificationResult(items=await verify_batch(session, actor, request.payments))
+
+
+async def verify_batch(
+    session: AsyncSession, actor: Actor, payments: Sequence[PaymentVersion], *, confirm_duplicate: bool = False
+) -> list[BatchVerificationItem]:
+    """Verify the unflagged payments in the given order, and report why each other one was skipped.
+
+    Requires the organization lock.
+    """
+    records = await load_records(session, actor.org_id, [item.id for item in payments])
     state = await _load_state(session, actor, list(records.values()))
     items = []
-    for item in request.payments:
+    for item in payments:
         record, outcome, receipt_number = records.get(item.id), "not_found", None
         if record:
             try:
                 _check_receipt_unflagged(record.payment)
-                _verify_record(session, actor, state, record, PaymentVerification(version=item.version))
+                request = PaymentVerification(version=item.version, confirm_duplicate=confirm_duplicate)
+                _verify_record(session, actor, state, record, request)
                 outcome, receipt_number = "verified", record.payment.receipt_number
             except DomainError as error:
                 outcome = error.code
         items.append(BatchVerificationItem(id=item.id, outcome=outcome, receipt_number=receipt_number))
-    return BatchVerificationResult(items=items)
+    return items
+
+
+async def find_obstacles(session: AsyncSession, actor: Actor, payment_ids: Sequence[UUID]) -> dict[UUID, str]:
+    """Map the id of each payment that `verify_batch` would skip to its outcome. Changes nothing."""
+    records = await load_records(session, actor.org_id, payment_ids)
+    state = await _load_state(session, actor, list(records.values()))
+    obstacles = {}
+    for payment_id, record in records.items():
+        try:
+            _check_receipt_unflagged(record.payment)
+            _check_verifiable(actor, state, record, PaymentVerification(version=record.payment.version))
+        except DomainError as error:
+            obstacles[payment_id] = error.code
+    return obstacles
 
 
 async def reject_payment(

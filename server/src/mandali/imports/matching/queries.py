@@ -1,0 +1,116 @@
+"""Reads what a statement's credits can belong to, and stores links."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ARRAY, LargeBinary, Text, and_, any_, bindparam, delete, func, insert, or_, select, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mandali.core.clock import get_day_start
+from mandali.core.queries import to_literal
+from mandali.imports.matching.models import CreditLink
+from mandali.imports.matching.rules import (
+    DATE_TOLERANCE,
+    Assignment,
+    BankEntry,
+    BankPayment,
+    Credit,
+    assign_credits,
+    identify_credits,
+)
+from mandali.imports.matching.schemas import Statement
+from mandali.ledger.cash_models import CashEntryKind
+from mandali.ledger.cash_movements import IS_MOVEMENT, MOVEMENTS
+from mandali.ledger.models import IS_SUBMITTED, Direction, Payment, PaymentMethod, PaymentStatus
+from mandali.ledger.parameters import IDS, ORG_ID
+from mandali.organizations.access import Actor
+from mandali.organizations.directory import select_member_name
+
+START_TIME, END_TIME = bindparam("start_time"), bindparam("end_time")
+TIME_ZONE = bindparam("time_zone", type_=Text)
+CREDIT_KEYS = bindparam("credit_keys", type_=ARRAY(LargeBinary))
+REFERENCE_KEYS = bindparam("reference_keys", type_=ARRAY(Text))
+
+SELECT_PAYMENT_IDS = select(Payment.id).where(Payment.org_id == ORG_ID)
+# A union, so that each branch uses its own index.
+SELECT_RELEVANT_IDS = union(
+    SELECT_PAYMENT_IDS.where(Payment.paid_at >= START_TIME, Payment.paid_at < END_TIME),
+    SELECT_PAYMENT_IDS.where(Payment.reference_key == any_(REFERENCE_KEYS)),
+    SELECT_PAYMENT_IDS.where(IS_SUBMITTED),
+    select(CreditLink.payment_id).where(CreditLink.org_id == ORG_ID, CreditLink.credit_key == any_(CREDIT_KEYS)),
+)
+SELECT_LINKED_KEY = select(CreditLink.credit_key).where(
+    CreditLink.org_id == Payment.org_id,
+    CreditLink.payment_id == Payment.id,
+    CreditLink.amount_paise == Payment.amount_paise,
+)
+# A rejected or reversed payment is left out, which is what frees its credit.
+SELECT_BANK_PAYMENTS = (
+    select(
+        Payment.id,
+        Payment.version,
+        Payment.status,
+        Payment.member_user_id,
+        select_member_name(Payment.org_id, Payment.member_user_id),
+        Payment.amount_paise,
+        Payment.method,
+        Payment.reference_id,
+        Payment.reference_key,
+        func.date(func.timezone(TIME_ZONE, Payment.paid_at)),
+        SELECT_LINKED_KEY.scalar_subquery(),
+    )
+    .where(
+        Payment.org_id == ORG_ID,
+        Payment.id == any_(func.array(SELECT_RELEVANT_IDS.scalar_subquery())),
+        Payment.direction == Direction.TO_ORG,
+        Payment.method != PaymentMethod.CASH,
+        Payment.status != PaymentStatus.REJECTED,
+        Payment.reversed_at.is_(None),
+    )
+    # Verified payments come first, so that they keep their credits against later proofs.
+    .order_by(Payment.receipt_number.nulls_last(), Payment.created_at, Payment.id)
+)
+CREDITING_KINDS = (CashEntryKind.INCOME, CashEntryKind.GRANT, CashEntryKind.TRANSFER)
+SELECT_BANK_ENTRIES = select(
+    func.date(func.timezone(TIME_ZONE, MOVEMENTS.c.occurred_at)), MOVEMENTS.c.bank_paise, MOVEMENTS.c.is_cash
+).where(
+    and_(MOVEMENTS.c.org_id == ORG_ID, IS_MOVEMENT, MOVEMENTS.c.reversed_at.is_(None)),
+    and_(MOVEMENTS.c.occurred_at >= START_TIME, MOVEMENTS.c.occurred_at < END_TIME),
+    and_(MOVEMENTS.c.kind.in_([to_literal(kind) for kind in CREDITING_KINDS]), MOVEMENTS.c.bank_paise > 0),
+)
+DELETE_LINKS = (
+    delete(CreditLink)
+    .where(CreditLink.org_id == ORG_ID)
+    .where(or_(CreditLink.credit_key == any_(CREDIT_KEYS), CreditLink.payment_id == any_(IDS)))
+    .execution_options(synchronize_session=False)
+)
+
+
+async def load_assignment(session: AsyncSession, actor: Actor, statement: Statement) -> Assignment:
+    statement_credits = identify_credits(actor.org_id, statement.credits)
+    dates, time_zone = [credit.date for credit in statement_credits], actor.organization.time_zone
+    parameters = {
+        "org_id": actor.org_id,
+        "time_zone": time_zone,
+        "start_time": get_day_start(min(dates) - DATE_TOLERANCE, time_zone),
+        "end_time": get_day_start(max(dates) + DATE_TOLERANCE + timedelta(days=1), time_zone),
+        "credit_keys": [credit.key for credit in statement_credits],
+        "reference_keys": [credit.reference_key for credit in statement_credits if credit.reference_key],
+    }
+    payments = [BankPayment(*row) for row in await session.execute(SELECT_BANK_PAYMENTS, parameters)]
+    entries = [BankEntry(*row) for row in await session.execute(SELECT_BANK_ENTRIES, parameters)]
+    return assign_credits(statement_credits, payments, entries)
+
+
+async def insert_links(session: AsyncSession, org_id: UUID, payment_ids: Mapping[Credit, UUID]) -> None:
+    """Replaces the void links of these credits and payments. Requires the organization lock."""
+    if not payment_ids:
+        return
+    credit_keys = [credit.key for credit in payment_ids]
+    await session.execute(DELETE_LINKS, {"org_id": org_id, "credit_keys": credit_keys, "ids": [*payment_ids.values()]})
+    rows = [
+        {"org_id": org_id, "credit_key": credit.key, "payment_id": payment_id, "amount_paise": credit.amount_paise}
+        for credit, payment_id in payment_ids.items()
+    ]
+    await session.execute(insert(CreditLink), rows)
