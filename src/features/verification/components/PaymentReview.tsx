@@ -82,6 +82,12 @@ export function PaymentReview({ row, position, isNewlyShown, onSkip }: PaymentRe
             <ProofCard payment={payment} />
             {detail && <Settlement payment={detail} />}
             {isLargeText && queueButtons}
+            <Button
+              variant="text"
+              icon="bank-check"
+              label={t('bankMatching.open')}
+              onPress={() => navigation.navigate('BankMatching')}
+            />
           </>
         )}
       </QueryView>

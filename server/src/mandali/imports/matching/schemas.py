@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from mandali.core.schemas import ApiModel, CalendarDate, limit_text
-from mandali.imports.tables import MAX_ROW_COUNT
+from mandali.imports.tables.rows import MAX_DATA_ROWS
 from mandali.ledger.models import PaymentMethod, PaymentStatus
 from mandali.ledger.payment_schemas import AllocationTargets, PaymentVersion, VerificationOutcome
 
@@ -13,7 +13,7 @@ MAX_VERIFIED_MATCH_COUNT = 2_000
 # A bank can credit more than one payment may hold. This is the largest integer that the app represents exactly.
 MAX_CREDIT_PAISE = 2**53 - 1
 
-CreditIndex = Annotated[int, Field(strict=True, ge=0, lt=MAX_ROW_COUNT)]
+CreditIndex = Annotated[int, Field(strict=True, ge=0, lt=MAX_DATA_ROWS)]
 MissingCreditReason = Literal["not_in_statement", "credit_used", "no_reference"]
 
 
@@ -37,7 +37,7 @@ class ParsedStatement(ApiModel):
 class Statement(ApiModel):
     """The server keeps no statement, so every request carries all of its credits, in file order."""
 
-    credits: list[StatementCredit] = Field(min_length=1, max_length=MAX_ROW_COUNT)
+    credits: list[StatementCredit] = Field(min_length=1, max_length=MAX_DATA_ROWS)
 
 
 class Proof(ApiModel):
@@ -62,7 +62,7 @@ class ProofWithCredit(ApiModel):
 class Match(ProofWithCredit):
     """`obstacle` is the outcome with which a verification by the caller would skip the proof."""
 
-    obstacle: VerificationOutcome | None
+    obstacle: Literal["other_admin_required", "duplicate_unconfirmed", "review_required"] | None
 
 
 class ProofWithoutCredit(ApiModel):
