@@ -41,7 +41,13 @@ export function buildLists(report: MatchReport | undefined, credits: ParsedCredi
     })),
     creditsWithoutProof: sortBy(creditsWithoutProof, item => !item.likelyProof).map(item => {
       const credit = credits[item.creditIndex]!;
-      return { list: 'creditsWithoutProof', key: `${item.creditIndex}`, amountPaise: credit.amountPaise, credit, ...item };
+      return {
+        list: 'creditsWithoutProof',
+        key: `${item.creditIndex}`,
+        amountPaise: credit.amountPaise,
+        credit,
+        ...item,
+      };
     }),
   };
 }

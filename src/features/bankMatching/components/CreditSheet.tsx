@@ -36,7 +36,10 @@ export function CreditSheet({ statement, credit, creditIndex, likelyProof, onClo
 
   const actionProps = { statement, creditIndex, onSave: handleSave };
   return (
-    <BottomSheet title={t('bankMatching.creditTitle', { amount, date: formatShortDate(credit.date) })} onClose={onClose}>
+    <BottomSheet
+      title={t('bankMatching.creditTitle', { amount, date: formatShortDate(credit.date) })}
+      onClose={onClose}
+    >
       <Column $gap="md">
         <Text variant="secondary" color="secondaryText">
           {credit.narration || credit.referenceId}

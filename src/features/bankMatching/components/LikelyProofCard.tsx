@@ -17,7 +17,11 @@ export function LikelyProofCard({ proof, ...props }: CreditActionProps & { proof
   const confirmation = useConfirmCredit(props.statement, props.creditIndex);
   const { submit, isBusy, error } = useSubmission(async () => props.onSave(await confirmation.mutateAsync(proof)));
   const isVerified = proof.status === 'verified';
-  const values = { name: proof.memberName, amount: formatMoney(proof.amountPaise), date: formatShortDate(proof.paidOn) };
+  const values = {
+    name: proof.memberName,
+    amount: formatMoney(proof.amountPaise),
+    date: formatShortDate(proof.paidOn),
+  };
   return (
     <>
       <Notice

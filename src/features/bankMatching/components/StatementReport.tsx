@@ -37,7 +37,16 @@ export function StatementReport({ statement, onClose }: { statement: Statement; 
         renderItem={item => <ReportRow item={item} onOpenCredit={setOpenCredit} />}
         header={
           report && (
-            <>{notices}<ReportHeader statement={statement} report={report} lists={lists} value={listName} onChange={setChosenList} /></>
+            <>
+              {notices}
+              <ReportHeader
+                statement={statement}
+                report={report}
+                lists={lists}
+                value={listName}
+                onChange={setChosenList}
+              />
+            </>
           )
         }
         empty={{

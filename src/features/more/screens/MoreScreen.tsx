@@ -16,6 +16,7 @@ const MENU = [
   { section: 'books', route: 'CashBook', icon: 'book-open-outline', isAdminOnly: false },
   { section: 'books', route: 'Savings', icon: 'piggy-bank-outline', isAdminOnly: true },
   { section: 'books', route: 'Reports', icon: 'chart-box-outline', isAdminOnly: false },
+  { section: 'books', route: 'BankMatching', icon: 'bank-check', isAdminOnly: true },
   { section: 'group', route: 'GroupSettings', icon: 'cog-outline', isAdminOnly: true },
   { section: 'group', route: 'Invite', icon: 'account-plus-outline', isAdminOnly: true },
   { section: 'group', route: 'Plans', icon: 'star-outline', isAdminOnly: true },

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, LargeBinary, Text, and_, any_, bindparam, delete, func, insert, or_, select, union
+from sqlalchemy import ARRAY, LargeBinary, Text, any_, bindparam, delete, func, insert, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_day_start
@@ -27,7 +27,8 @@ from mandali.ledger.parameters import IDS, ORG_ID
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import select_member_name
 
-START_TIME, END_TIME = bindparam("start_time"), bindparam("end_time")
+START_TIME = bindparam("start_time", type_=Payment.paid_at.type)
+END_TIME = bindparam("end_time", type_=Payment.paid_at.type)
 TIME_ZONE = bindparam("time_zone", type_=Text)
 CREDIT_KEYS = bindparam("credit_keys", type_=ARRAY(LargeBinary))
 REFERENCE_KEYS = bindparam("reference_keys", type_=ARRAY(Text))
@@ -75,9 +76,13 @@ CREDITING_KINDS = (CashEntryKind.INCOME, CashEntryKind.GRANT, CashEntryKind.TRAN
 SELECT_BANK_ENTRIES = select(
     func.date(func.timezone(TIME_ZONE, MOVEMENTS.c.occurred_at)), MOVEMENTS.c.bank_paise, MOVEMENTS.c.is_cash
 ).where(
-    and_(MOVEMENTS.c.org_id == ORG_ID, IS_MOVEMENT, MOVEMENTS.c.reversed_at.is_(None)),
-    and_(MOVEMENTS.c.occurred_at >= START_TIME, MOVEMENTS.c.occurred_at < END_TIME),
-    and_(MOVEMENTS.c.kind.in_([to_literal(kind) for kind in CREDITING_KINDS]), MOVEMENTS.c.bank_paise > 0),
+    MOVEMENTS.c.org_id == ORG_ID,
+    IS_MOVEMENT,
+    MOVEMENTS.c.reversed_at.is_(None),
+    MOVEMENTS.c.occurred_at >= START_TIME,
+    MOVEMENTS.c.occurred_at < END_TIME,
+    MOVEMENTS.c.kind.in_([to_literal(kind) for kind in CREDITING_KINDS]),
+    MOVEMENTS.c.bank_paise > 0,
 )
 DELETE_LINKS = (
     delete(CreditLink)

@@ -73,7 +73,12 @@ async def confirm_credit(session: AsyncSession, actor: Actor, request: CreditCon
         _check_linkable(assignment, credit, request.payment)
         await insert_links(session, actor.org_id, {credit: payment.id})
         record_action(
-            session, actor.org_id, actor.user_id, "bank_statement.confirmed", payment.id, new_values={"amountPaise": payment.amount_paise}
+            session,
+            actor.org_id,
+            actor.user_id,
+            "bank_statement.confirmed",
+            payment.id,
+            new_values={"amountPaise": payment.amount_paise},
         )
         await publish_record(session, payment)
     if payment.status is PaymentStatus.VERIFIED:

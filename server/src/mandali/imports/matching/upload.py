@@ -3,7 +3,7 @@
 import asyncio
 
 from fastapi import Request
-from starlette.datastructures import UploadFile
+from starlette.datastructures import FormData, UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 
 from mandali.core.errors import InvalidInputError
@@ -14,7 +14,9 @@ from mandali.imports.tables import MAX_FILE_BYTES
 MAX_UPLOAD_BYTES = MAX_FILE_BYTES + 64 * 1024
 FILE_SCHEMA = {"type": "string", "contentMediaType": "application/octet-stream"}
 UPLOAD_SCHEMA = {"type": "object", "properties": {"file": FILE_SCHEMA}, "required": ["file"]}
-UPLOAD_DOCUMENTATION = {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}}
+UPLOAD_DOCUMENTATION = {
+    "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
+}
 PARSE_SEMAPHORE = asyncio.Semaphore(2)
 
 
@@ -25,21 +27,23 @@ class InMemoryParser(MultiPartParser):
 
 
 async def read_statement(request: Request) -> ParsedStatement:
-    file = await _receive_file(request)
-    async with PARSE_SEMAPHORE:
-        return await asyncio.to_thread(_parse_credits, await file.read(), file.filename or "")
+    form = await _receive_form(request)
+    try:
+        if not isinstance(file := form.get("file"), UploadFile):
+            raise InvalidInputError("invalid_input", "The multipart field file is required.")
+        async with PARSE_SEMAPHORE:
+            return await asyncio.to_thread(_parse_credits, await file.read(), file.filename or "")
+    finally:
+        await form.close()
 
 
-async def _receive_file(request: Request) -> UploadFile:
+async def _receive_form(request: Request) -> FormData:
     if not request.headers.get("content-type", "").startswith("multipart/form-data"):
         raise InvalidInputError("invalid_input", "The body must be multipart/form-data.")
     try:
-        form = await InMemoryParser(request.headers, request.stream(), max_files=1, max_fields=1).parse()
+        return await InMemoryParser(request.headers, request.stream(), max_files=1, max_fields=1).parse()
     except MultiPartException as error:
         raise InvalidInputError("invalid_input", error.message) from error
-    if not isinstance(file := form.get("file"), UploadFile):
-        raise InvalidInputError("invalid_input", "The multipart field file is required.")
-    return file
 
 
 def _parse_credits(content: bytes, filename: str) -> ParsedStatement:
