@@ -1031,6 +1031,66 @@ export type CounterpartyBalance = {
 };
 
 /**
+ * CreditConfirmation
+ */
+export type CreditConfirmation = {
+    /**
+     * Credits
+     */
+    credits: Array<StatementCredit>;
+    /**
+     * Creditindex
+     */
+    creditIndex: number;
+    payment: PaymentVersion;
+};
+
+/**
+ * CreditRecording
+ *
+ * `id` is the new payment's. `confirmDuplicate` records it although a similar payment exists.
+ */
+export type CreditRecording = {
+    /**
+     * Credits
+     */
+    credits: Array<StatementCredit>;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Creditindex
+     */
+    creditIndex: number;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Allocationtargets
+     */
+    allocationTargets?: Array<DueCategory>;
+    /**
+     * Confirmduplicate
+     */
+    confirmDuplicate?: boolean;
+};
+
+/**
+ * CreditWithoutProof
+ *
+ * `likelyProof` has the credit's amount, a nearby date, and no reference that could be compared.
+ */
+export type CreditWithoutProof = {
+    /**
+     * Creditindex
+     */
+    creditIndex: number;
+    likelyProof: Proof | null;
+};
+
+/**
  * Dashboard
  */
 export type Dashboard = {
@@ -1919,6 +1979,97 @@ export type Liabilities = {
 };
 
 /**
+ * Match
+ *
+ * `obstacle` is the outcome with which a verification by the caller would skip the proof.
+ */
+export type Match = {
+    proof: Proof;
+    /**
+     * Creditindex
+     */
+    creditIndex: number;
+    /**
+     * Obstacle
+     */
+    obstacle: 'other_admin_required' | 'duplicate_unconfirmed' | 'review_required' | null;
+};
+
+/**
+ * MatchOutcome
+ *
+ * Every outcome but `verified` is also an error code.
+ */
+export type MatchOutcome = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Outcome
+     */
+    outcome: 'verified' | 'not_found' | 'payment_changed' | 'other_admin_required' | 'payout_exceeds_due' | 'duplicate_unconfirmed' | 'review_required' | 'credit_unavailable';
+};
+
+/**
+ * MatchReport
+ *
+ * `accounted` tallies the credits that are in the books; `outside`, the submitted proofs beyond the dates.
+ */
+export type MatchReport = {
+    /**
+     * Firstdate
+     */
+    firstDate: string;
+    /**
+     * Lastdate
+     */
+    lastDate: string;
+    /**
+     * Matches
+     */
+    matches: Array<Match>;
+    /**
+     * Amountmismatches
+     */
+    amountMismatches: Array<ProofWithCredit>;
+    /**
+     * Proofswithoutcredit
+     */
+    proofsWithoutCredit: Array<ProofWithoutCredit>;
+    /**
+     * Creditswithoutproof
+     */
+    creditsWithoutProof: Array<CreditWithoutProof>;
+    accounted: Tally;
+    outside: Tally;
+};
+
+/**
+ * MatchVerification
+ */
+export type MatchVerification = {
+    /**
+     * Credits
+     */
+    credits: Array<StatementCredit>;
+    /**
+     * Payments
+     */
+    payments: Array<PaymentVersion>;
+};
+
+/**
+ * MatchVerificationResult
+ */
+export type MatchVerificationResult = {
+    /**
+     * Items
+     */
+    items: Array<MatchOutcome>;
+};
+
+/**
  * MeetingAttendance
  */
 export type MeetingAttendance = {
@@ -2729,6 +2880,38 @@ export type PageTransaction = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * ParsedCredit
+ */
+export type ParsedCredit = {
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Narration
+     */
+    narration: string;
+};
+
+/**
+ * ParsedStatement
+ */
+export type ParsedStatement = {
+    /**
+     * Credits
+     */
+    credits: Array<ParsedCredit>;
 };
 
 /**
@@ -3586,6 +3769,66 @@ export type ProfileEdit = {
 };
 
 /**
+ * Proof
+ *
+ * A submitted or counted payment to the organization that is not cash.
+ */
+export type Proof = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Version
+     */
+    version: number;
+    status: PaymentStatus;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Membername
+     */
+    memberName: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    method: PaymentMethod;
+    /**
+     * Referenceid
+     */
+    referenceId: string | null;
+    /**
+     * Paidon
+     */
+    paidOn: string;
+};
+
+/**
+ * ProofWithCredit
+ */
+export type ProofWithCredit = {
+    proof: Proof;
+    /**
+     * Creditindex
+     */
+    creditIndex: number;
+};
+
+/**
+ * ProofWithoutCredit
+ */
+export type ProofWithoutCredit = {
+    proof: Proof;
+    /**
+     * Reason
+     */
+    reason: 'not_in_statement' | 'credit_used' | 'no_reference';
+};
+
+/**
  * ReceiptsAndPaymentsReport
  *
  * Opening + receipts - payments = closing. A head is net of the period's reversals, and is left out when zero.
@@ -3909,6 +4152,36 @@ export type SignedInUser = {
 };
 
 /**
+ * Statement
+ *
+ * The server keeps no statement, so every request carries all of its credits, in file order.
+ */
+export type Statement = {
+    /**
+     * Credits
+     */
+    credits: Array<StatementCredit>;
+};
+
+/**
+ * StatementCredit
+ */
+export type StatementCredit = {
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Referenceid
+     */
+    referenceId?: string | null;
+};
+
+/**
  * SubmittedPayment
  */
 export type SubmittedPayment = {
@@ -4007,6 +4280,20 @@ export type SubmittedPayment = {
      * Hasduplicate
      */
     hasDuplicate: boolean;
+};
+
+/**
+ * Tally
+ */
+export type Tally = {
+    /**
+     * Count
+     */
+    count: number;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
 };
 
 /**
@@ -7712,6 +7999,158 @@ export type ExportAnnualStatementResponses = {
 };
 
 export type ExportAnnualStatementResponse = ExportAnnualStatementResponses[keyof ExportAnnualStatementResponses];
+
+export type ParseStatementData = {
+    body: {
+        file: Blob | File;
+    };
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/bank-statement/parse';
+};
+
+export type ParseStatementErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ParseStatementError = ParseStatementErrors[keyof ParseStatementErrors];
+
+export type ParseStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: ParsedStatement;
+};
+
+export type ParseStatementResponse = ParseStatementResponses[keyof ParseStatementResponses];
+
+export type MatchStatementData = {
+    body: Statement;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/bank-statement/match';
+};
+
+export type MatchStatementErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type MatchStatementError = MatchStatementErrors[keyof MatchStatementErrors];
+
+export type MatchStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: MatchReport;
+};
+
+export type MatchStatementResponse = MatchStatementResponses[keyof MatchStatementResponses];
+
+export type VerifyMatchesData = {
+    body: MatchVerification;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/bank-statement/verify';
+};
+
+export type VerifyMatchesErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type VerifyMatchesError = VerifyMatchesErrors[keyof VerifyMatchesErrors];
+
+export type VerifyMatchesResponses = {
+    /**
+     * Successful Response
+     */
+    200: MatchVerificationResult;
+};
+
+export type VerifyMatchesResponse = VerifyMatchesResponses[keyof VerifyMatchesResponses];
+
+export type RecordCreditData = {
+    body: CreditRecording;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/bank-statement/record';
+};
+
+export type RecordCreditErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RecordCreditError = RecordCreditErrors[keyof RecordCreditErrors];
+
+export type RecordCreditResponses = {
+    /**
+     * Successful Response
+     */
+    200: MatchOutcome;
+};
+
+export type RecordCreditResponse = RecordCreditResponses[keyof RecordCreditResponses];
+
+export type ConfirmCreditData = {
+    body: CreditConfirmation;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/bank-statement/confirm';
+};
+
+export type ConfirmCreditErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ConfirmCreditError = ConfirmCreditErrors[keyof ConfirmCreditErrors];
+
+export type ConfirmCreditResponses = {
+    /**
+     * Successful Response
+     */
+    200: MatchOutcome;
+};
+
+export type ConfirmCreditResponse = ConfirmCreditResponses[keyof ConfirmCreditResponses];
 
 export type GetOrganizationSettingsData = {
     body?: never;
