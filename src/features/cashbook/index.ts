@@ -6,6 +6,8 @@ import { CashEntryScreen } from './screens/CashEntryScreen';
 import { MemberSavingsScreen } from './screens/MemberSavingsScreen';
 import { SavingsScreen } from './screens/SavingsScreen';
 
+export { createEntryOperation } from './api';
+
 export const cashbookFeature: Feature = {
   screens: {
     member: { CashBook: CashBookScreen },

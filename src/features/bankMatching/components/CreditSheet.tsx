@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MatchOutcome } from '../../../api';
-import { BottomSheet, Button, Column, Text, useFormat, useToast } from '../../../ui';
+import { useActiveMembership } from '../../../session';
+import { usePendingWrites } from '../../../sync';
+import { BottomSheet, Button, Column, Notice, Text, useFormat, useToast } from '../../../ui';
+import { createEntryOperation } from '../../cashbook';
 import type { Statement } from '../api';
 import type { UnmatchedCredit } from '../reportLists';
 import { CashBookChoices, type EntryChoice } from './CashBookChoices';
@@ -21,6 +24,10 @@ export function CreditSheet({ statement, credit, creditIndex, likelyProof, onClo
   const toast = useToast();
   const { formatMoney, formatShortDate } = useFormat();
   const [isRecording, setIsRecording] = useState(false);
+  // The server offers the credit until the entry reaches it.
+  const hasUnsentEntry = usePendingWrites(createEntryOperation, useActiveMembership().orgId).some(
+    ({ payload: { body } }) => body.date === credit.date && body.amountPaise === credit.amountPaise,
+  );
   const amount = formatMoney(credit.amountPaise);
 
   function handleSave({ outcome }: MatchOutcome): void {
@@ -44,6 +51,7 @@ export function CreditSheet({ statement, credit, creditIndex, likelyProof, onClo
         <Text variant="secondary" color="secondaryText">
           {credit.narration || credit.referenceId}
         </Text>
+        {hasUnsentEntry && <Notice tone="warning" message={t('bankMatching.unsentEntry')} />}
         {isRecording ? (
           <RecordCreditForm {...actionProps} amount={amount} />
         ) : (
@@ -54,7 +62,7 @@ export function CreditSheet({ statement, credit, creditIndex, likelyProof, onClo
               label={t(likelyProof ? 'bankMatching.recordForOther' : 'bankMatching.recordForMember')}
               onPress={() => setIsRecording(true)}
             />
-            <CashBookChoices onChoose={openEntryForm} />
+            {!hasUnsentEntry && <CashBookChoices onChoose={openEntryForm} />}
           </>
         )}
       </Column>

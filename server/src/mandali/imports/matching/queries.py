@@ -41,10 +41,9 @@ SELECT_RELEVANT_IDS = union(
     SELECT_PAYMENT_IDS.where(IS_SUBMITTED),
     select(CreditLink.payment_id).where(CreditLink.org_id == ORG_ID, CreditLink.credit_key == any_(CREDIT_KEYS)),
 )
-SELECT_LINKED_KEY = select(CreditLink.credit_key).where(
-    CreditLink.org_id == Payment.org_id,
-    CreditLink.payment_id == Payment.id,
-    CreditLink.amount_paise == Payment.amount_paise,
+# Not joined to the payments: statistics from before a large verification would make that join a nested scan.
+SELECT_LINKS = select(CreditLink.payment_id, CreditLink.amount_paise, CreditLink.credit_key).where(
+    CreditLink.org_id == ORG_ID, CreditLink.payment_id == any_(IDS)
 )
 # A rejected or reversed payment is left out, which is what frees its credit.
 SELECT_BANK_PAYMENTS = (
@@ -59,11 +58,10 @@ SELECT_BANK_PAYMENTS = (
         Payment.reference_id,
         Payment.reference_key,
         func.date(func.timezone(TIME_ZONE, Payment.paid_at)),
-        SELECT_LINKED_KEY.scalar_subquery(),
     )
     .where(
         Payment.org_id == ORG_ID,
-        Payment.id == any_(func.array(SELECT_RELEVANT_IDS.scalar_subquery())),
+        Payment.id == any_(IDS),
         Payment.direction == Direction.TO_ORG,
         Payment.method != PaymentMethod.CASH,
         Payment.status != PaymentStatus.REJECTED,
@@ -103,7 +101,15 @@ async def load_assignment(session: AsyncSession, actor: Actor, statement: Statem
         "credit_keys": [credit.key for credit in statement_credits],
         "reference_keys": [credit.reference_key for credit in statement_credits if credit.reference_key],
     }
-    payments = [BankPayment(*row) for row in await session.execute(SELECT_BANK_PAYMENTS, parameters)]
+    # PostgreSQL hashes an array only when it plans with its values.
+    await force_custom_plans(session)
+    parameters["ids"] = list(await session.scalars(SELECT_RELEVANT_IDS, parameters))
+    links = await session.execute(SELECT_LINKS, parameters)
+    linked_keys = {(link.payment_id, link.amount_paise): link.credit_key for link in links}
+    payments = [
+        BankPayment._make((*row, linked_keys.get((row.id, row.amount_paise))))
+        for row in await session.execute(SELECT_BANK_PAYMENTS, parameters)
+    ]
     entries = [BankEntry(*row) for row in await session.execute(SELECT_BANK_ENTRIES, parameters)]
     return assign_credits(statement_credits, payments, entries)
 
