@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
+import type { Phone } from '../support/Phone';
 import { addMember, createGroup, verifyPayment } from '../support/api';
 import { buildStatementFile, submitBankPayment } from '../support/bankStatement';
-import type { Phone } from '../support/Phone';
 import { LONG_NAME, test } from './support';
 
 const STATEMENT = buildStatementFile([

@@ -1,6 +1,6 @@
+import type { Phone } from '../support/Phone';
 import { addMember, createGroup, listPayments } from '../support/api';
 import { buildStatementFile, submitBankPayment } from '../support/bankStatement';
-import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/test';
 
 async function openStatement(phone: Phone, rows: Parameters<typeof buildStatementFile>[0]) {

@@ -10,7 +10,7 @@ from sqlalchemy.exc import DBAPIError
 from mandali.core.database import TENANT_ROLE, enter_organization_scope, open_transaction
 from mandali.core.models import Base
 from tests.access.records import create_records
-from tests.helpers import events, ledger
+from tests.helpers import events, ledger, matching
 from tests.helpers.responses import read_body
 from tests.helpers.support import build_reply, create_ticket
 
@@ -25,6 +25,7 @@ async def fill_tables(group):
     read_body(await group.admin.post(f"tickets/{ticket_id}/replies", build_reply()))
     read_body(await ledger.post_waiver(group.admin, {"id": due_id}))
     read_body(await events.post_action(group.member, {"id": event_id}, "join"))
+    read_body(await matching.post_recording(group.admin, group.member, [matching.build_credit()]))
     return UUID(group.admin.org_id)
 
 

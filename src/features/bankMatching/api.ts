@@ -19,8 +19,8 @@ import { type PickedFile, useServices } from '../../services';
 import { useActiveMembership } from '../../session';
 import { useOnlineAction } from '../../sync';
 
-// Half of the server's limit, so that a request ends well within the client's timeout.
-const VERIFICATION_BATCH_SIZE = 1_000;
+// A quarter of the server's limit, so that a request ends well within the client's timeout.
+const VERIFICATION_BATCH_SIZE = 500;
 
 /** Lives only in the screen's state. `id` names this reading of a file. */
 export interface Statement {

@@ -12,7 +12,7 @@ from mandali.imports.matching.schemas import ParsedStatement
 from mandali.imports.tables import MAX_FILE_BYTES
 
 MAX_UPLOAD_BYTES = MAX_FILE_BYTES + 64 * 1024
-FILE_SCHEMA = {"type": "string", "contentMediaType": "application/octet-stream"}
+FILE_SCHEMA = {"type": "string", "format": "binary"}
 UPLOAD_SCHEMA = {"type": "object", "properties": {"file": FILE_SCHEMA}, "required": ["file"]}
 UPLOAD_DOCUMENTATION = {
     "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
