@@ -41,7 +41,7 @@ export function BillingPreview({ terms }: { terms: ScheduleTerms }): ReactElemen
           tone={isOverdue ? 'warning' : 'primary'}
           icon="clipboard-plus-outline"
           title={t('schedules.preview.billedTitle', { total: formatMoney(preview.totalPaise) })}
-          message={sentences.filter(Boolean).join(' ')}
+          message={sentences.filter(Boolean).join('\n')}
         />
       )}
       {nextPeriod && (
@@ -70,9 +70,10 @@ interface BillingDialogProps {
 
 /** A due cannot be deleted, so the admin confirms only once the preview has loaded. */
 export function BillingDialog({ terms, ...props }: BillingDialogProps): ReactElement {
+  const isConnected = useIsConnected();
   const { isSuccess } = useQuery(getPreviewQuery(useActiveMembership().orgId, terms));
   return (
-    <Dialog {...props} isConfirmDisabled={!isSuccess}>
+    <Dialog {...props} isConfirmDisabled={!isSuccess || !isConnected}>
       <BillingPreview terms={terms} />
     </Dialog>
   );

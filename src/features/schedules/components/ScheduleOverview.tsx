@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import type { ScheduleDetail } from '../../../api';
-import { AmountText, Column, IconTile, ItemRow, Notice, Pill, RowGroup, Section, Text, useFormat } from '../../../ui';
+import { spacing } from '../../../theme';
+import { AmountText, Column, IconTile, ItemRow, Notice, Pill, RowGroup, Text, useFormat } from '../../../ui';
 import { CATEGORY_ICONS } from '../../dues';
 import { getRecurrenceText, getStatusPill } from '../describeSchedule';
 
@@ -20,7 +22,7 @@ export function ScheduleOverview({ schedule }: { schedule: ScheduleDetail }): Re
         <Text variant="secondary" color="secondaryText" align="center">
           {[t('schedules.detail.perMember', { category: t(`dues.category.${category}`) }), note]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
         </Text>
       </Column>
       <Pill {...getStatusPill(t, status)} />
@@ -32,7 +34,10 @@ export function UpcomingPeriods({ schedule: { status, upcomingPeriods } }: { sch
   const { t } = useTranslation();
   const { formatDate, formatShortDate } = useFormat();
   return status === 'active' ? (
-    <Section title={t('schedules.detail.upcoming')}>
+    <Column $gap="sm">
+      <ListTitle variant="label" color="secondaryText" role="heading">
+        {t('schedules.detail.upcoming')}
+      </ListTitle>
       <RowGroup>
         {upcomingPeriods.map(({ dueDate, billingDate }) => (
           <ItemRow
@@ -43,8 +48,13 @@ export function UpcomingPeriods({ schedule: { status, upcomingPeriods } }: { sch
           />
         ))}
       </RowGroup>
-    </Section>
+    </Column>
   ) : (
     <Notice tone="neutral" message={t(`schedules.detail.${status}Message`)} />
   );
 }
+
+// Aligned with the section title of the list that follows.
+const ListTitle = styled(Text)`
+  padding: 0px ${spacing.xs}px;
+`;
