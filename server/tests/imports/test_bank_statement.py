@@ -104,6 +104,15 @@ def test_every_sheet_is_read():
     assert [credit.amount_paise for credit in parse_bank_statement(content, "a.xlsx")] == [500, 600]
 
 
+def test_sheet_with_other_columns_is_not_skipped():
+    content = build_xlsx({"A1": "Date", "B1": "Credit"}, {"A1": "02/12/2026", "B1": "UPI", "C1": 5, "D1": 105})
+
+    with pytest.raises(DomainError) as error:
+        parse_bank_statement(content, "a.xlsx")
+
+    assert error.value.code == "statement_row_misaligned"
+
+
 def test_file_without_a_header_is_refused():
     with pytest.raises(DomainError) as error:
         parse_lines("Name,Phone", "Asha,9000041711")

@@ -26,8 +26,8 @@ MAX_POSTING_DELAY_DAYS = 4
 
 def find_reference(transaction: Transaction, narration: str, day: date) -> str | None:
     utr_text = _remove_padding(transaction.get_cell("utr").text.upper())
-    if RRN.fullmatch(utr_text) or UTR.fullmatch(utr_text):
-        return (RRN.findall(utr_text) or UTR.findall(utr_text))[0]
+    if match := RRN.fullmatch(utr_text) or UTR.fullmatch(utr_text):
+        return match[1]
     text = ACCOUNT_NUMBER.sub("", narration.upper())
     column_text = _remove_padding(transaction.get_cell("reference").text.upper())
     labels = [text, transaction.get_cell("channel").text, transaction.get_cell("type").text, column_text]

@@ -66,6 +66,8 @@ def find_transactions(sheets: list[list[Row]]) -> list[Transaction] | None:
             transactions += _scan_rows(rows[header.row_index + 1 :], layout)
         elif layout and any(layout.is_dated(row) and len(row.cells) == layout.width for row in rows):
             transactions += _scan_rows(rows, layout)
+        elif layout:
+            _check_no_transactions(rows, layout)
     return transactions if layout else None
 
 
@@ -99,6 +101,14 @@ class _Layout:
         for index, text in enumerate(row.cells[: self.width]):
             if index not in self.indexes and not "".join(self.titles[index : index + 1]) and _is_number(text):
                 raise _create_alignment_error(row, index)
+
+
+def _check_no_transactions(rows: list[Row], layout: _Layout) -> None:
+    """A sheet with no header and other columns cannot be read, so it may only hold notes or a summary."""
+    for row in rows:
+        is_dated = layout.is_dated(row) and not _is_serial(layout.header.get_cell(row, "date"))
+        if is_dated and sum(map(_is_number, row.cells)) > 2:
+            raise _create_alignment_error(row, len(row.cells) - 1)
 
 
 def _scan_rows(rows: list[Row], layout: _Layout) -> Iterator[Transaction]:

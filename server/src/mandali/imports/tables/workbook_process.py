@@ -7,6 +7,7 @@ import io
 import json
 import resource
 import sys
+from collections.abc import Sequence
 
 from python_calamine import CalamineError, CalamineWorkbook, CellError, SheetTypeEnum, SheetVisibleEnum
 
@@ -39,7 +40,7 @@ def extract_sheets(content: bytes, max_rows: int, max_cells: int) -> list[Sheet]
             raise MemoryError
         first_row_index, first_column_index = sheet.start or (0, 0)
         sheets.append([])
-        rows = sheet.to_python(preserve_errors=True)
+        rows: Sequence[Sequence[object]] = sheet.to_python(preserve_errors=True)
         for number, values in enumerate(rows, start=first_row_index + 1):
             cells = [format_cell(value) for value in values]
             text_length += sum(map(len, cells)) + first_column_index
