@@ -1,7 +1,8 @@
 """Builds parts of a statement, and parses its rows."""
 
 import re
-from typing import Any, TypeVar
+from collections.abc import Sequence
+from typing import Any, NamedTuple, TypeVar
 
 from sqlalchemy import ColumnElement, FromClause, Integer, Result, literal_column
 
@@ -23,6 +24,12 @@ def to_literal(value: str | int) -> ColumnElement[Any]:
 def to_substring_pattern(text: str) -> str:
     """Build a LIKE pattern. With `contains(autoescape=True)`, a cached plan builds it again for every row."""
     return "%" + re.sub(r"[\\%_]", r"\\\g<0>", text) + "%"
+
+
+def to_array_parameters(rows: Sequence[NamedTuple]) -> dict[str, list[Any]]:
+    """Return a `<field>_array` parameter for `unnest` per field of `rows`, which must not be empty."""
+    columns = zip(*rows, strict=True)
+    return {f"{name}_array": list(values) for name, values in zip(rows[0]._fields, columns, strict=True)}
 
 
 def list_field_columns(table: FromClause, item_type: type[ApiModel]) -> list[ColumnElement[Any]]:

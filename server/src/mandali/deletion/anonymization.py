@@ -18,7 +18,7 @@ from mandali.ledger.models import Payment, PaymentStatus
 from mandali.ledger.payment_queries import is_party
 from mandali.media.models import Media
 from mandali.organizations.changes import publish_membership_change
-from mandali.organizations.models import Membership, MembershipStatus, Role
+from mandali.organizations.models import ImportedRow, Membership, MembershipStatus, Role
 from mandali.support.models import Reply, Ticket
 from mandali.support.service import publish_ticket_change
 
@@ -67,6 +67,11 @@ async def _anonymize_membership(session: AsyncSession, membership: Membership) -
         membership.role = Role.MEMBER
         membership.display_name = f"#{membership.member_number}"
         membership.contact_phone = None
+        await session.execute(
+            update(ImportedRow)
+            .where(ImportedRow.org_id == membership.org_id, ImportedRow.user_id == membership.user_id)
+            .values(name_key=None, phone=None)
+        )
     record_action(session, membership.org_id, None, "membership.anonymized", membership.user_id)
     await publish_membership_change(session, membership)
 

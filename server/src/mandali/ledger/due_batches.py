@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now, get_today
 from mandali.core.errors import InvalidInputError, NotFoundError
+from mandali.core.queries import to_array_parameters
 from mandali.core.schemas import hash_request
 from mandali.ledger.allocation import allocate_advances
 from mandali.ledger.due_schemas import DueBatch, DueBatchCreate
@@ -71,14 +72,11 @@ async def insert_dues(
     """
     if not dues:
         return
-    parameters = {
-        f"{name}_array": list(values) for name, values in zip(NewDue._fields, zip(*dues, strict=True), strict=True)
-    }
     await session.flush()
     await session.execute(
         INSERT_DUES,
         {
-            **parameters,
+            **to_array_parameters(dues),
             "org_id": organization.id,
             "user_id": created_by,
             "request_hash": request_hash,

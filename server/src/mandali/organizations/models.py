@@ -1,12 +1,12 @@
 import enum
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mandali.core.clock import get_now
-from mandali.core.models import Base, restrict_to_enum
+from mandali.core.models import Base, reference_member, restrict_to_enum
 
 
 class Plan(enum.StrEnum):
@@ -76,6 +76,32 @@ class Membership(Base):
     @property
     def is_placeholder(self) -> bool:
         return self.user_id == self.placeholder_user_id
+
+
+class ImportedRow(Base):
+    """The values of a row that was imported for a member, by which a later import recognizes that row.
+
+    No balance is computed from it. The deletion of the member's account erases `name_key` and `phone`.
+    """
+
+    __tablename__ = "imported_rows"
+    __table_args__ = (
+        reference_member("user_id"),
+        CheckConstraint("savings_paise >= 0 AND arrears_paise >= 0", name="amounts"),
+        Index(None, "org_id", "user_id"),
+    )
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    # It is also the `batch_id` of the arrears that the import created.
+    import_id: Mapped[UUID]
+    user_id: Mapped[UUID]
+    member_number: Mapped[int | None]
+    name_key: Mapped[str | None]
+    phone: Mapped[str | None]
+    joined_on: Mapped[date | None]
+    savings_paise: Mapped[int | None]
+    arrears_paise: Mapped[int | None]
 
 
 class PlanPurchase(Base):

@@ -15,11 +15,16 @@ async def count_active_members(session: AsyncSession, org_id: UUID) -> int:
     return (await session.scalars(select(func.count()).where(Membership.org_id == org_id, IS_ACTIVE))).one()
 
 
-async def require_member_capacity(session: AsyncSession, organization: Organization, added_count: int = 1) -> None:
+async def get_member_capacity(session: AsyncSession, organization: Organization) -> int | None:
+    """Return how many more active members the plan allows, or None if it has no limit."""
     if get_effective_plan(organization) is not Plan.FREE:
-        return
-    available_count = max(0, FREE_MEMBER_LIMIT - await count_active_members(session, organization.id))
-    if added_count > available_count:
+        return None
+    return max(0, FREE_MEMBER_LIMIT - await count_active_members(session, organization.id))
+
+
+async def require_member_capacity(session: AsyncSession, organization: Organization, added_count: int = 1) -> None:
+    available_count = await get_member_capacity(session, organization)
+    if available_count is not None and added_count > available_count:
         raise ConflictError(
             "member_limit_reached",
             f"The free plan allows {FREE_MEMBER_LIMIT} active members: {available_count} more, not {added_count}.",
