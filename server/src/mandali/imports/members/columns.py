@@ -43,6 +43,7 @@ COLUMN_TITLES: dict[MemberField, list[str]] = {
         कुल बकाया, बकाया, बकाया राशि, बकाया रकम, पिछला बकाया, थकबाकी
     """),
 }
+# A label that has the word "total" is recognized too. "कुल" can also begin a name.
 TOTAL_LABELS = _split_titles("""
-    Total, Totals, Grand total, Subtotal, Page total, Total amount, Sum, कुल, योग, कुल योग, महायोग, जोड़, कुल जोड़, टोटल, एकूण
+    Sum, कुल, योग, कुल योग, महायोग, जोड़, कुल जोड़, कुल राशि, कुल रकम, कुल बचत, कुल जमा, कुल सदस्य, टोटल, एकूण
 """)

@@ -31,6 +31,7 @@ MEMBER_NUMBER = re.compile(r"#? ?(\d{1,9})[.)]?")
 # A spreadsheet's error value, or letters that an encoding has replaced.
 DAMAGED_NAME = re.compile("^#|\\?\\?|\ufffd")
 NUMERIC_TEXT = re.compile(r"[\d.,]+")
+TOTAL_WORD = re.compile(r"\b(?:sub|grand)?totals?\b", re.IGNORECASE)
 NORMALIZED_TOTAL_LABELS = {normalize_title(label) for label in TOTAL_LABELS}
 AMOUNT_FIELDS: tuple[MemberField, ...] = ("savings", "arrears")
 
@@ -81,7 +82,10 @@ def _is_total(header: Header, row: Row) -> bool:
     """The label is in the name column, or in any column if there is no name."""
     name = header.get_cell(row, "name").text
     labels = [name] if any(character.isalpha() for character in name) else row.cells
-    return any(normalize_title(label.partition("(")[0]) in NORMALIZED_TOTAL_LABELS for label in labels)
+    return any(
+        TOTAL_WORD.search(label) or normalize_title(re.split(r"[(:\d]", label)[0]) in NORMALIZED_TOTAL_LABELS
+        for label in labels
+    )
 
 
 def _create_parsers(header: Header, rows: Sequence[Row], today: date) -> dict[MemberField, Callable[[Cell], Any]]:
