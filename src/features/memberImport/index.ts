@@ -1,3 +1,4 @@
 import type { Feature } from '../../sync';
+import { MemberImportScreen } from './screens/MemberImportScreen';
 
-export const memberImportFeature: Feature = { screens: {} };
+export const memberImportFeature: Feature = { screens: { admin: { MemberImport: MemberImportScreen } } };

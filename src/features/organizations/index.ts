@@ -10,6 +10,7 @@ export { getOrganizationQuery, membershipsQuery } from './api';
 export { GroupSwitcher } from './components/GroupSwitcher';
 export { MemberAvatar } from './components/MemberAvatar';
 export { MemberField } from './components/MemberField';
+export { MemberSearchList } from './components/MemberSearchList';
 export { getMembershipPill } from './describeMembership';
 export { MultiMemberField } from './components/MultiMemberField';
 export { useDirectory } from './useDirectory';

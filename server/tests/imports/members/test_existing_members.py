@@ -23,7 +23,9 @@ async def test_admin_in_the_register_gets_her_savings_and_number(admin):
 
 
 async def test_members_swap_numbers(admin, member):
-    await import_register(admin, build_register(f"2,Asha Jadhav,{admin.phone},,1,", f"1,Sunita Devi,{member.phone},,2,"))
+    await import_register(
+        admin, build_register(f"2,Asha Jadhav,{admin.phone},,1,", f"1,Sunita Devi,{member.phone},,2,")
+    )
 
     assert await list_accounts(admin) == {1: ("Sunita Devi", 2_00, 0), 2: ("Asha Jadhav", 1_00, 0)}
 
@@ -97,7 +99,9 @@ async def test_namesakes_and_a_shared_phone_are_separate_members(admin):
 
 
 async def test_relative_with_the_admins_phone_is_new_if_the_admin_has_a_row(admin):
-    await import_register(admin, build_register(f"2,Mina Jadhav,{admin.phone},,100,", f"1,Asha Jadhav,{admin.phone},,900,"))
+    await import_register(
+        admin, build_register(f"2,Mina Jadhav,{admin.phone},,100,", f"1,Asha Jadhav,{admin.phone},,900,")
+    )
 
     assert await list_accounts(admin) == {1: ("Asha Jadhav", 900_00, 0), 2: ("Mina Jadhav", 100_00, 0)}
 

@@ -19,7 +19,9 @@ ADMIN_ONLY = {1: ("Asha Jadhav", 0, 0)}
 
 
 def build_large_register(row_count, first_number=2):
-    return build_register(*(f"{number},Member {number},,,500,100" for number in range(first_number, first_number + row_count)))
+    return build_register(
+        *(f"{number},Member {number},,,500,100" for number in range(first_number, first_number + row_count))
+    )
 
 
 async def test_preview_has_the_totals_and_saves_nothing(admin):

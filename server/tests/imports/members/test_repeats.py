@@ -3,10 +3,10 @@ from uuid import UUID
 
 import pytest
 from sqlalchemy import select
-from mandali.core.database import open_transaction
-from mandali.ledger.cash_models import CashEntry
 
+from mandali.core.database import open_transaction
 from mandali.deletion.anonymization import anonymize_due_accounts
+from mandali.ledger.cash_models import CashEntry
 from tests.deletion.test_anonymization import list_tables_containing
 from tests.helpers.cashbook import post_entry_reversal
 from tests.helpers.clock import advance_clock

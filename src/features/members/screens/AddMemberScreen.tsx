@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { Notice, useToast } from '../../../ui';
+import { LinkButton, Notice, useToast } from '../../../ui';
 import { useAddMember } from '../api';
 import { MemberForm, type MemberFormValues } from '../components/MemberForm';
 
@@ -33,6 +33,7 @@ export function AddMemberScreen(): ReactElement {
         message={t('members.add.intro')}
         action={{ label: t('members.shareCode'), onPress: () => navigation.navigate('Invite') }}
       />
+      <LinkButton hasChevron label={t('memberImport.entry')} onPress={() => navigation.navigate('MemberImport')} />
     </MemberForm>
   );
 }

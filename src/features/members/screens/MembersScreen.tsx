@@ -137,7 +137,17 @@ export function MembersScreen({ route: { params } }: ScreenProps<'Members'>): Re
           action={{ label: t('members.review'), onPress: () => changeStatus('pending') }}
         />
       )}
-      {isUnfiltered && members.length === 1 && <EmptyState {...getEmptyState()} />}
+      {isUnfiltered && members.length === 1 && (
+        <>
+          <EmptyState {...getEmptyState()} />
+          <Notice
+            tone="info"
+            icon="file-table-outline"
+            message={t('memberImport.entryHint')}
+            action={{ label: t('memberImport.title'), onPress: () => navigation.navigate('MemberImport') }}
+          />
+        </>
+      )}
       {status === 'pending' && !selectedIds && members.length > 1 && (
         <Row $wrap $justify="space-between" $gap="md">
           <Text variant="label" color="secondaryText">

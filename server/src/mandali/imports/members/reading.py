@@ -113,7 +113,9 @@ def _read_member(
         try:
             values.append(parse_cell(header.get_cell(row, field)))
         except CellError as error:
-            register.errors.append(RowError.model_validate({**error.details, "code": error.code, "rowNumber": row.number}))
+            register.errors.append(
+                RowError.model_validate({**error.details, "code": error.code, "rowNumber": row.number})
+            )
     if len(values) == len(parsers):
         register.rows.append(MemberRow(row.number, header.get_cell(row, "name").text, RowValues(*values)))
 
@@ -123,12 +125,12 @@ def _parse_member_number(cell: Cell) -> int | None:
         return None
     if (match := MEMBER_NUMBER.fullmatch(text)) and int(match[1]):
         return int(match[1])
-    raise CellError("number_invalid", cell, "is not a positive integer of at most 9 digits")
+    raise CellError(code="number_invalid", cell=cell, reason="is not a positive integer of at most 9 digits")
 
 
 def _parse_name_key(cell: Cell) -> str:
     if len(cell.text) > MAX_NAME_LENGTH or DAMAGED_NAME.search(cell.text) or not any(map(str.isalpha, cell.text)):
-        raise CellError("name_invalid", cell, f"is not a name of at most {MAX_NAME_LENGTH} characters")
+        raise CellError(code="name_invalid", cell=cell, reason=f"is not a name of at most {MAX_NAME_LENGTH} characters")
     return get_name_key(cell.text)
 
 
@@ -136,20 +138,20 @@ def _parse_phone(cell: Cell) -> str | None:
     try:
         return normalize_phone(text) if (text := parse_identifier(cell)) else None
     except ValueError as error:
-        raise CellError("phone_invalid", cell, "is not a valid phone number") from error
+        raise CellError(code="phone_invalid", cell=cell, reason="is not a valid phone number") from error
 
 
 def _parse_joining_date(cell: Cell, is_month_first: bool, today: date) -> date | None:
     joined_on = parse_date(cell, is_month_first)
     if joined_on and joined_on > today:
-        raise CellError("date_out_of_range", cell, f"is after {today}")
+        raise CellError(code="date_out_of_range", cell=cell, reason=f"is after {today}")
     return joined_on
 
 
 def _parse_balance(cell: Cell) -> int | None:
     amount_paise = parse_amount(cell)
     if amount_paise and not 0 < amount_paise <= MAX_AMOUNT_PAISE:
-        raise CellError("amount_out_of_range", cell, f"is outside 0 to {MAX_AMOUNT_PAISE} paise")
+        raise CellError(code="amount_out_of_range", cell=cell, reason=f"is outside 0 to {MAX_AMOUNT_PAISE} paise")
     return amount_paise
 
 
@@ -173,7 +175,9 @@ def _check_other_rows(register: Register, header: Header, rows: Sequence[Row]) -
                 details = {"column": cell.column_title, "value": cell.text, "amount_paise": sums[field]}
                 register.warnings.append(RowWarning(code="total_differs", row_number=row.number, **details))
         elif any(amounts.values()) and (has_identity or has_number or (differing_fields and not has_cell_errors)):
-            register.errors.append(RowError(code="name_missing", row_number=row.number, column=register.headers["name"]))
+            register.errors.append(
+                RowError(code="name_missing", row_number=row.number, column=register.headers["name"])
+            )
         else:
             value = " ".join(filter(None, row.cells))[:MAX_VALUE_LENGTH]
             register.warnings.append(RowWarning(code="row_skipped", row_number=row.number, value=value))
@@ -187,7 +191,7 @@ def _find_amount(cell: Cell) -> int | None:
 
 
 def _remove_repeated_rows(register: Register) -> None:
-    """Rows with one name are different members only if their numbers or phones differ, and their phones are not equal."""
+    """Namesakes must differ in number or phone, and must not share a phone."""
     rows_by_number: dict[int, MemberRow] = {}
     rows_by_name: dict[str | None, MemberRow] = {}
     rows_by_phone: dict[tuple[str | None, str], MemberRow] = {}

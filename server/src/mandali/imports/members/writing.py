@@ -19,9 +19,7 @@ from mandali.organizations.placeholders import NewPlaceholder, insert_placeholde
 
 BATCH_SIZE = 500
 
-RELEASE_NUMBERS = text(
-    "UPDATE memberships SET member_number = NULL WHERE org_id = :org_id AND user_id = :user_id"
-)
+RELEASE_NUMBERS = text("UPDATE memberships SET member_number = NULL WHERE org_id = :org_id AND user_id = :user_id")
 UPDATE_MEMBERSHIP = text("""
     UPDATE memberships
     SET member_number = coalesce(:member_number, member_number), contact_phone = coalesce(:phone, contact_phone),
