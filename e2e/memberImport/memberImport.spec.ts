@@ -1,5 +1,5 @@
-import { callApi, createGroup, type Group } from '../support/api';
 import type { Phone } from '../support/Phone';
+import { callApi, createGroup, type Group } from '../support/api';
 import { expect, test } from '../support/test';
 import { buildRegister, IMPORT_URL, SAMPLE_REGISTER } from './support';
 

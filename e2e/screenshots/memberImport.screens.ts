@@ -1,7 +1,7 @@
 import { buildRegister, IMPORT_URL, SAMPLE_REGISTER } from '../memberImport/support';
 import { addMemberWithoutLogin } from '../members/support';
-import { createGroup } from '../support/api';
 import type { Phone } from '../support/Phone';
+import { createGroup } from '../support/api';
 import { LONG_NAME, test } from './support';
 
 const HEADER = 'Member No,Name,Phone,Savings,Arrears,Village';

@@ -19,6 +19,7 @@ const MENU = [
   { section: 'books', route: 'BankMatching', icon: 'bank-check', isAdminOnly: true },
   { section: 'group', route: 'GroupSettings', icon: 'cog-outline', isAdminOnly: true },
   { section: 'group', route: 'Invite', icon: 'account-plus-outline', isAdminOnly: true },
+  { section: 'group', route: 'MemberImport', icon: 'file-upload-outline', isAdminOnly: true },
   { section: 'group', route: 'Plans', icon: 'star-outline', isAdminOnly: true },
   { section: 'group', route: 'Activity', icon: 'timeline-text-outline', isAdminOnly: true },
   { section: 'group', route: 'SupportInbox', icon: 'inbox-outline', isAdminOnly: true },
