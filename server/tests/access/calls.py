@@ -69,6 +69,8 @@ class Call:
         options = {}
         if "multipart/form-data" in operation.definition.get("requestBody", {}).get("content", {}):
             options["files"] = {"file": self.file or ("proof.png", create_image(), "image/png")}
+            fields = self.inputs["body"] or {}
+            options["data"] = {name: value.encode(errors="surrogatepass") for name, value in fields.items()}
         elif self.inputs["body"] is not None:
             # The ASCII output of `json.dumps` can carry a lone surrogate.
             options["content"] = json.dumps(self.inputs["body"])

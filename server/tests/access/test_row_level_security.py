@@ -11,6 +11,7 @@ from mandali.core.database import TENANT_ROLE, enter_organization_scope, open_tr
 from mandali.core.models import Base
 from tests.access.records import create_records
 from tests.helpers import events, ledger, matching
+from tests.helpers.member_import import import_register
 from tests.helpers.responses import read_body
 from tests.helpers.support import build_reply, create_ticket
 
@@ -26,6 +27,7 @@ async def fill_tables(group):
     read_body(await ledger.post_waiver(group.admin, {"id": due_id}))
     read_body(await events.post_action(group.member, {"id": event_id}, "join"))
     read_body(await matching.post_recording(group.admin, group.member, [matching.build_credit()]))
+    await import_register(group.admin, "Name\nImported Member")
     return UUID(group.admin.org_id)
 
 

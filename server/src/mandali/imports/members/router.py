@@ -89,4 +89,5 @@ def _parse_answers(text: str) -> Answers:
     try:
         return Answers.model_validate_json(text)
     except ValidationError as error:
-        raise InvalidInputError("invalid_input", "answers must map row numbers to user ids or null.") from error
+        reason = "must be a JSON object that maps row numbers to user ids or null"
+        raise InvalidInputError("invalid_input", f"answers {reason}.", {"fields": {"answers": reason}}) from error

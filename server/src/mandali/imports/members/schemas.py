@@ -51,7 +51,7 @@ class ImportOptions(ApiModel):
 
     as_of_date: CalendarDate
     arrears_category: DueCategory = DueCategory.SAVINGS
-    fingerprint: Annotated[str, Field(max_length=64)] | None = None
+    fingerprint: Annotated[str, Field(max_length=64, pattern="^[0-9a-f]{64}$")] | None = None
 
 
 class RowIssue(ApiModel):
