@@ -614,6 +614,38 @@ export type BlockingOrganization = {
 };
 
 /**
+ * Body_import_members
+ */
+export type BodyImportMembers = {
+    /**
+     * File
+     */
+    file: Blob | File;
+    /**
+     * Answers
+     *
+     * JSON: by row number, a member's `userId`, or null for a new one.
+     */
+    answers?: string;
+};
+
+/**
+ * Body_preview_member_import
+ */
+export type BodyPreviewMemberImport = {
+    /**
+     * File
+     */
+    file: Blob | File;
+    /**
+     * Answers
+     *
+     * JSON: by row number, a member's `userId`, or null for a new one.
+     */
+    answers?: string;
+};
+
+/**
  * Body_upload_media
  */
 export type BodyUploadMedia = {
@@ -1876,6 +1908,28 @@ export type EventSummary = {
 };
 
 /**
+ * ExistingMember
+ */
+export type ExistingMember = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number;
+    /**
+     * Phone
+     */
+    phone: string | null;
+};
+
+/**
  * Frequency
  */
 export type Frequency = 'weekly' | 'monthly';
@@ -1914,6 +1968,50 @@ export type HeadAmount = {
      * Amountpaise
      */
     amountPaise: number;
+};
+
+/**
+ * ImportProgress
+ *
+ * Both counts are 0 while the organization has no import that is writing rows.
+ */
+export type ImportProgress = {
+    /**
+     * Savedcount
+     */
+    savedCount: number;
+    /**
+     * Rowcount
+     */
+    rowCount: number;
+};
+
+/**
+ * ImportTotals
+ *
+ * What the import adds.
+ */
+export type ImportTotals = {
+    /**
+     * Newcount
+     */
+    newCount: number;
+    /**
+     * Updatedcount
+     */
+    updatedCount: number;
+    /**
+     * Unchangedcount
+     */
+    unchangedCount: number;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Arrearspaise
+     */
+    arrearsPaise: number;
 };
 
 /**
@@ -2067,6 +2165,20 @@ export type MatchVerificationResult = {
      * Items
      */
     items: Array<MatchOutcome>;
+};
+
+/**
+ * MatchedColumn
+ */
+export type MatchedColumn = {
+    /**
+     * Field
+     */
+    field: 'member_number' | 'name' | 'phone' | 'joined_on' | 'savings' | 'arrears';
+    /**
+     * Header
+     */
+    header: string;
 };
 
 /**
@@ -2259,6 +2371,89 @@ export type MemberDetail = {
      * Linksuggestions
      */
     linkSuggestions: Array<DirectoryEntry>;
+};
+
+/**
+ * MemberImportPreview
+ *
+ * Each list has at most 200 items. An import needs `errorCount` and `undecidedCount` to be 0.
+ *
+ * `absentMembers` are active, were never imported and match no row. `memberLimit` is set if the import exceeds it.
+ */
+export type MemberImportPreview = {
+    /**
+     * Columns
+     */
+    columns: Array<MatchedColumn>;
+    /**
+     * Ignoredcolumns
+     */
+    ignoredColumns: Array<string>;
+    /**
+     * Ignoredsheetcount
+     */
+    ignoredSheetCount: number;
+    /**
+     * Rowcount
+     */
+    rowCount: number;
+    /**
+     * Filesavingspaise
+     */
+    fileSavingsPaise: number;
+    /**
+     * Filearrearspaise
+     */
+    fileArrearsPaise: number;
+    totals: ImportTotals;
+    /**
+     * Rows
+     */
+    rows: Array<PreviewRow>;
+    /**
+     * Undecidedrows
+     */
+    undecidedRows: Array<PreviewRow>;
+    /**
+     * Undecidedcount
+     */
+    undecidedCount: number;
+    /**
+     * Errors
+     */
+    errors: Array<RowError>;
+    /**
+     * Errorcount
+     */
+    errorCount: number;
+    /**
+     * Warnings
+     */
+    warnings: Array<RowWarning>;
+    /**
+     * Warningcount
+     */
+    warningCount: number;
+    /**
+     * Absentmembers
+     */
+    absentMembers: Array<ExistingMember>;
+    /**
+     * Absentcount
+     */
+    absentCount: number;
+    /**
+     * Memberlimit
+     */
+    memberLimit: number | null;
+    /**
+     * Availablecount
+     */
+    availableCount: number | null;
+    /**
+     * Fingerprint
+     */
+    fingerprint: string;
 };
 
 /**
@@ -3716,6 +3911,51 @@ export type PlanStatus = {
 };
 
 /**
+ * PreviewRow
+ *
+ * `member` is the existing member whom the row is matched with. The amounts are those that the import adds.
+ */
+export type PreviewRow = {
+    /**
+     * Rownumber
+     */
+    rowNumber: number;
+    /**
+     * Status
+     */
+    status: 'new' | 'updated' | 'unchanged' | 'undecided';
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    /**
+     * Phone
+     */
+    phone: string | null;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Arrearspaise
+     */
+    arrearsPaise: number;
+    member: ExistingMember | null;
+    /**
+     * Candidates
+     */
+    candidates: Array<ExistingMember>;
+    /**
+     * Canrematch
+     */
+    canRematch: boolean;
+};
+
+/**
  * Profile
  *
  * `deletionScheduledAt` is set while a request to delete the account is pending.
@@ -3900,6 +4140,82 @@ export type RecognizedTextOutput = {
  * Role
  */
 export type Role = 'admin' | 'member';
+
+/**
+ * RowError
+ */
+export type RowError = {
+    /**
+     * Rownumber
+     */
+    rowNumber: number;
+    /**
+     * Column
+     */
+    column: string | null;
+    /**
+     * Value
+     */
+    value: string | null;
+    /**
+     * Membername
+     */
+    memberName: string | null;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    /**
+     * Otherrownumber
+     */
+    otherRowNumber: number | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number | null;
+    /**
+     * Code
+     */
+    code: 'name_missing' | 'name_invalid' | 'number_invalid' | 'number_repeated' | 'phone_invalid' | 'cell_number_rounded' | 'cell_date_invalid' | 'cell_amount_invalid' | 'date_out_of_range' | 'amount_out_of_range' | 'extra_cells' | 'member_repeated' | 'savings_changed' | 'arrears_changed';
+};
+
+/**
+ * RowWarning
+ */
+export type RowWarning = {
+    /**
+     * Rownumber
+     */
+    rowNumber: number;
+    /**
+     * Column
+     */
+    column: string | null;
+    /**
+     * Value
+     */
+    value: string | null;
+    /**
+     * Membername
+     */
+    memberName: string | null;
+    /**
+     * Membernumber
+     */
+    memberNumber: number | null;
+    /**
+     * Otherrownumber
+     */
+    otherRowNumber: number | null;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number | null;
+    /**
+     * Code
+     */
+    code: 'row_skipped' | 'total_differs' | 'number_taken' | 'number_changed' | 'number_reassigned' | 'number_kept' | 'phone_kept' | 'joined_on_kept' | 'savings_corrected' | 'adds_to_savings' | 'adds_to_dues';
+};
 
 /**
  * ScheduleCreate
@@ -7999,6 +8315,141 @@ export type ExportAnnualStatementResponses = {
 };
 
 export type ExportAnnualStatementResponse = ExportAnnualStatementResponses[keyof ExportAnnualStatementResponses];
+
+export type PreviewMemberImportData = {
+    body: BodyPreviewMemberImport;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/member-imports/preview';
+};
+
+export type PreviewMemberImportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewMemberImportError = PreviewMemberImportErrors[keyof PreviewMemberImportErrors];
+
+export type PreviewMemberImportResponses = {
+    /**
+     * Successful Response
+     */
+    200: MemberImportPreview;
+};
+
+export type PreviewMemberImportResponse = PreviewMemberImportResponses[keyof PreviewMemberImportResponses];
+
+export type ImportMembersData = {
+    body: BodyImportMembers;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Asofdate
+         */
+        asOfDate: string;
+        arrearsCategory?: DueCategory;
+        /**
+         * Fingerprint
+         */
+        fingerprint?: string | null;
+    };
+    url: '/orgs/{orgId}/member-imports';
+};
+
+export type ImportMembersErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ImportMembersError = ImportMembersErrors[keyof ImportMembersErrors];
+
+export type ImportMembersResponses = {
+    /**
+     * Successful Response
+     */
+    200: ImportTotals;
+};
+
+export type ImportMembersResponse = ImportMembersResponses[keyof ImportMembersResponses];
+
+export type GetMemberImportProgressData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/member-imports/progress';
+};
+
+export type GetMemberImportProgressErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetMemberImportProgressError = GetMemberImportProgressErrors[keyof GetMemberImportProgressErrors];
+
+export type GetMemberImportProgressResponses = {
+    /**
+     * Successful Response
+     */
+    200: ImportProgress;
+};
+
+export type GetMemberImportProgressResponse = GetMemberImportProgressResponses[keyof GetMemberImportProgressResponses];
+
+export type DownloadMemberTemplateData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+    };
+    url: '/orgs/{orgId}/member-imports/template.csv';
+};
+
+export type DownloadMemberTemplateErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DownloadMemberTemplateError = DownloadMemberTemplateErrors[keyof DownloadMemberTemplateErrors];
+
+export type DownloadMemberTemplateResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type DownloadMemberTemplateResponse = DownloadMemberTemplateResponses[keyof DownloadMemberTemplateResponses];
 
 export type ParseStatementData = {
     body: {
