@@ -39,6 +39,8 @@ def _select_payments(*, is_reversal: bool) -> Select[*tuple[Any, ...]]:
             Payment.status == to_literal(PaymentStatus.VERIFIED),
             Payment.direction.in_([to_literal(Direction.TO_ORG), to_literal(Direction.FROM_ORG)]),
         ).label("is_posted"),
+        # Constant in each branch, so a condition on it skips the other table.
+        false().label("is_cash_entry"),
     )
 
 
@@ -68,6 +70,7 @@ def _select_entries(*, is_reversal: bool) -> Select[*tuple[Any, ...]]:
         cast(CashEntry.head, Text),
         CashEntry.note,
         CashEntry.account.is_not(None),
+        true().label("is_cash_entry"),
     )
 
 

@@ -130,6 +130,13 @@ class Payment(Base):
             postgresql_include=["amount_paise"],
             postgresql_where=IS_COLLECTED,
         ),
+        Index(
+            "ix_payments_journal",
+            "org_id",
+            "paid_at",
+            postgresql_include=["direction", "method", "amount_paise"],
+            postgresql_where=text("status = 'verified'"),
+        ),
         Index("ix_payments_advances", "org_id", "payer_user_id", postgresql_where=HAS_ADVANCE),
         Index("ix_payments_advances_by_time", "org_id", "paid_at", "id", postgresql_where=HAS_ADVANCE),
     )

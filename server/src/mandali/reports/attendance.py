@@ -25,7 +25,7 @@ IS_HELD_IN_PERIOD = and_(
 )
 IS_MARK = and_(IS_OF_EVENT, Attendance.attended.is_not(None))
 COUNTS = (
-    func.count().filter(Attendance.attended).label("attended_count"),
+    func.count().filter(Attendance.attended.is_(True)).label("attended_count"),
     func.count(Attendance.attended).label("marked_count"),
 )
 

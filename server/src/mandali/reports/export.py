@@ -32,12 +32,12 @@ FIGURE_KEYS = ("due", "settled", "waived", "open", "collected")
 
 async def export_collections(session: AsyncSession, organization: Organization, query: PeriodExportQuery) -> bytes:
     report, language = await get_collections(session, organization, query), query.language
-    by_category = [
+    by_category: Table = [
         _to_labels(language, "category", *FIGURE_KEYS),
         *([get_label(item.category, language), *_to_figures(item)] for item in report.categories),
         [get_label("total", language), *_to_figures(report.totals)],
     ]
-    by_bucket = [
+    by_bucket: Table = [
         _to_labels(language, "from", "to", *FIGURE_KEYS),
         *([item.start_date, item.end_date, *_to_figures(item)] for item in report.buckets),
     ]
@@ -51,7 +51,7 @@ async def export_arrears(session: AsyncSession, organization: Organization, quer
         for min_days, max_days in AGE_RANGES
     ]
     bucket_totals = [sum(item.bucket_paise[index] for item in members) for index in range(len(AGE_RANGES))]
-    table = [
+    table: Table = [
         [
             *_to_labels(language, "member_number", "member", "oldest_due_date"),
             *age_labels,
@@ -97,14 +97,14 @@ async def export_balance_sheet(session: AsyncSession, organization: Organization
 
 async def export_attendance(session: AsyncSession, organization: Organization, query: PeriodExportQuery) -> bytes:
     meetings, members = await list_all_attendance(session, organization, query)
-    by_meeting = [
+    by_meeting: Table = [
         _to_labels(query.language, "date", "meeting_title", "present", "absent"),
         *(
             [to_local_date(item.starts_at, organization.time_zone), escape_cell(item.title), *_to_counts(item)]
             for item in meetings
         ),
     ]
-    by_member = [
+    by_member: Table = [
         _to_labels(query.language, "member_number", "member", "present", "absent"),
         *([item.member_number, escape_cell(item.display_name), *_to_counts(item)] for item in members),
     ]

@@ -62,7 +62,7 @@ class EntryKind(enum.StrEnum):
     CASH_ENTRY = "cash_entry"
 
 
-# A due of another category is income when a member owes it, and an expense when the organization does.
+# A due of another category is income.
 ACCOUNTS_BY_CATEGORY: dict[str, Account] = {
     DueCategory.SAVINGS: Account.SAVINGS,
     DueCategory.SAVINGS_WITHDRAWAL: Account.SAVINGS,
@@ -121,13 +121,14 @@ def _select_entries(
 
 
 def _select_movements(kind: EntryKind, *conditions: ColumnElement[bool], **columns: Any) -> Entries:
+    is_of_source = MOVEMENTS.c.is_cash_entry if kind is EntryKind.CASH_ENTRY else ~MOVEMENTS.c.is_cash_entry
     return _select_entries(
         kind,
         occurred_at=MOVEMENTS.c.occurred_at,
         is_reversal=MOVEMENTS.c.is_reversal,
         member_user_id=MOVEMENTS.c.member_user_id,
         **columns,
-    ).where(MOVEMENTS.c.org_id == ORG_ID, IS_MOVEMENT, *conditions)
+    ).where(MOVEMENTS.c.org_id == ORG_ID, IS_MOVEMENT, is_of_source, *conditions)
 
 
 def _select_opening_savings(*, is_reversal: bool) -> Entries:
@@ -192,7 +193,7 @@ IS_FORFEITED_REFUND = and_(
     ),
 )
 
-JOURNAL = union_all(
+BRANCHES = (
     _select_movements(
         EntryKind.PAYMENT,
         MOVEMENTS.c.kind == to_literal("payment"),
@@ -269,4 +270,5 @@ JOURNAL = union_all(
     ),
     _select_opening_savings(is_reversal=False),
     _select_opening_savings(is_reversal=True),
-).subquery("journal")
+)
+JOURNAL = union_all(*BRANCHES).subquery("journal")

@@ -32,6 +32,13 @@ def upgrade() -> None:
     op.execute(SET_REOPENED_AT)
     op.execute(SET_EFFECTIVE_AT)
     op.alter_column("allocations", "effective_at", nullable=False)
+    op.create_index(
+        "ix_payments_journal",
+        "payments",
+        ["org_id", "paid_at"],
+        postgresql_include=["direction", "method", "amount_paise"],
+        postgresql_where=sa.text("status = 'verified'"),
+    )
     op.create_index("ix_dues_org_id_created_at", "dues", ["org_id", "created_at"])
     op.create_index(
         "ix_allocations_org_id_effective_at",
