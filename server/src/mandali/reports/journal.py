@@ -35,6 +35,7 @@ from mandali.ledger.cash_models import CashEntry, CashEntryKind
 from mandali.ledger.cash_movements import IS_MOVEMENT, MOVEMENTS
 from mandali.ledger.models import Allocation, Due, DueCategory, Payment, Waiver
 from mandali.ledger.parameters import ORG_ID
+from mandali.reports.periods import START
 from mandali.reports.schemas import Head
 
 Expression = SQLColumnExpression[Any]
@@ -272,3 +273,4 @@ BRANCHES = (
     _select_opening_savings(is_reversal=True),
 )
 JOURNAL = union_all(*BRANCHES).subquery("journal")
+IS_IN_PERIOD = JOURNAL.c.occurred_at >= START

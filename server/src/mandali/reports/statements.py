@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.ledger.aggregates import sum_paise
 from mandali.organizations.models import Organization
-from mandali.reports.journal import BRANCHES, JOURNAL, Account, EntryKind
+from mandali.reports.journal import BRANCHES, Account, EntryKind
 from mandali.reports.periods import END, START, force_custom_plans, get_cutoff_parameters, get_period_parameters
 from mandali.reports.schemas import (
     Assets,
@@ -54,7 +54,6 @@ def _select_totals(start: ColumnElement[datetime], earlier_kinds: Collection[Ent
     return union_all(*totals)
 
 
-IS_IN_PERIOD = JOURNAL.c.occurred_at >= START
 SELECT_ALL_TOTALS = _select_totals(END, list(EntryKind))
 SELECT_PERIOD_TOTALS = _select_totals(START)
 # One statement, so that the opening balance and the period's entries come from one snapshot.

@@ -29,10 +29,9 @@ from mandali.reports.documents.schemas import (
     PassbookSummary,
 )
 from mandali.reports.due_history import select_due_parts
-from mandali.reports.journal import JOURNAL, Account, EntryKind
+from mandali.reports.journal import IS_IN_PERIOD, JOURNAL, Account, EntryKind
 from mandali.reports.periods import END, START, get_period_parameters
 from mandali.reports.schemas import Head, Period
-from mandali.reports.statements import IS_IN_PERIOD
 
 MAX_FILE_LINE_COUNT = 5000
 # The lower bound of `CalendarDate`.
