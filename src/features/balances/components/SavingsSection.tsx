@@ -40,7 +40,7 @@ export function SavingsSection({ userId, balances }: { userId: string; balances:
         <ItemRow
           title={t('passbook.title')}
           subtitle={t('passbook.hint')}
-          leading={<IconTile name="book-open-outline" />}
+          leading={<IconTile name="book-account-outline" />}
           onPress={() => navigation.navigate('Passbook', { userId })}
         />
       </RowGroup>

@@ -33,7 +33,7 @@ export function MemberMenu({ member, onSelect, onClose }: MemberMenuProps): Reac
     onPress: () => navigation.navigate('MemberBalances', { userId: member.userId }),
   };
   const passbookAction: MenuAction = {
-    icon: 'book-open-outline',
+    icon: 'book-account-outline',
     label: t('passbook.title'),
     onPress: () => navigation.navigate('Passbook', { userId: member.userId }),
   };

@@ -26,7 +26,7 @@ export function PassbookScreen({ route }: ScreenProps<'Passbook'>): ReactElement
 
   const empty: EmptyStateProps =
     period.name === 'all'
-      ? { icon: 'book-open-outline', title: t('passbook.emptyTitle'), message: t('passbook.emptyMessage') }
+      ? { icon: 'book-account-outline', title: t('passbook.emptyTitle'), message: t('passbook.emptyMessage') }
       : {
           icon: 'filter-outline',
           title: t('passbook.emptyPeriodTitle'),
