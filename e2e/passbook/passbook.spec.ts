@@ -16,7 +16,7 @@ test('a passbook line opens its payment', async ({ openPhone }) => {
   const phone = await openPassbook(openPhone);
   await expect(phone.getHeading(/^Savings on .* ₹500$/)).toBeVisible();
 
-  await phone.tap(/Receipt\s1/);
+  await phone.tap(/No\.\s1/);
 
   await expect(phone.getText('Verified').first()).toBeVisible();
 });

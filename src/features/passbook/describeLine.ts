@@ -6,14 +6,8 @@ function getPurposeLabel(t: TFunction, head: PassbookPurpose['head']): string {
   return isDueCategory ? t(`dues.category.${head}`) : t(`passbook.purpose.${head}`);
 }
 
-/** Names what a line was for. A line with several purposes gives the amount of each. */
-export function getLineTitle(t: TFunction, line: PassbookLine, formatMoney: (paise: number) => string): string {
-  return line.purposes
-    .map(({ head, amountPaise }) => {
-      const label = getPurposeLabel(t, head);
-      return line.purposes.length > 1 ? `${label}\u00a0${formatMoney(Math.abs(amountPaise))}` : label;
-    })
-    .join(', ');
+export function getLineTitle(t: TFunction, line: PassbookLine): string {
+  return line.purposes.map(({ head }) => getPurposeLabel(t, head)).join(', ');
 }
 
 /** Signed for money that changed hands: positive when the member paid. */

@@ -17,14 +17,18 @@ const REVERSAL_TILE = { name: 'undo-variant', tone: 'danger' } as const;
 export function PassbookRow({ line }: { line: PassbookLine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay, formatMoney } = useFormat();
+  const { formatPattern, formatMoney } = useFormat();
   const { kind, isReversal, receiptNumber, recordId } = line;
   const source = kind === 'advance_use' ? t('passbook.fromAdvance') : null;
   const receipt = receiptNumber && t('history.receiptNumber', { number: receiptNumber });
-  const details = [formatDay(line.occurredAt), isReversal && t('payments.status.reversed'), source ?? receipt];
+  const details = [
+    formatPattern(line.occurredAt, 'd MMM'),
+    isReversal && t('payments.status.reversed'),
+    source ?? receipt,
+  ];
   return (
     <ItemRow
-      title={getLineTitle(t, line, formatMoney)}
+      title={getLineTitle(t, line)}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconTile {...(isReversal ? REVERSAL_TILE : KIND_TILES[kind])} />}
       amount={getLineAmount(line, formatMoney)}

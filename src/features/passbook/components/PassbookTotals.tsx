@@ -1,35 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PassbookSummary } from '../../../api';
-import { Card, FigureRow, SummaryCard, useFormat } from '../../../ui';
+import { SummaryCard, useFormat } from '../../../ui';
 
 export function PassbookTotals({ summary }: { summary: PassbookSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();
   const { fromDate, openingSavingsPaise, openDuesPaise } = summary;
   return (
-    <>
-      <SummaryCard
-        label={t('passbook.savingsOn', { date: formatDate(summary.toDate) })}
-        amount={formatMoney(summary.closingSavingsPaise)}
-        caption={
-          fromDate
-            ? t('passbook.openingSavings', { amount: formatMoney(openingSavingsPaise), date: formatDate(fromDate) })
-            : undefined
-        }
-        figures={[
-          { label: t('balances.advance'), value: formatMoney(summary.closingAdvancePaise) },
-          { label: t('passbook.openDues'), value: formatMoney(openDuesPaise) },
-        ]}
-      />
-      <Card>
-        <FigureRow
-          figures={[
-            { label: t('passbook.paidIn'), value: formatMoney(summary.paidInPaise) },
-            { label: t('passbook.paidOut'), value: formatMoney(summary.paidOutPaise) },
-          ]}
-        />
-      </Card>
-    </>
+    <SummaryCard
+      label={t('passbook.savingsOn', { date: formatDate(summary.toDate) })}
+      amount={formatMoney(summary.closingSavingsPaise)}
+      caption={
+        fromDate
+          ? t('passbook.openingSavings', { amount: formatMoney(openingSavingsPaise), date: formatDate(fromDate) })
+          : undefined
+      }
+      figures={[
+        { label: t('passbook.paidIn'), value: formatMoney(summary.paidInPaise) },
+        { label: t('passbook.paidOut'), value: formatMoney(summary.paidOutPaise) },
+        { label: t('balances.advance'), value: formatMoney(summary.closingAdvancePaise) },
+        { label: t('passbook.openDues'), value: formatMoney(openDuesPaise) },
+      ]}
+    />
   );
 }

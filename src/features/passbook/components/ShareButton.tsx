@@ -9,7 +9,7 @@ import { IconButton, MenuSheet, useToast } from '../../../ui';
 import type { PassbookFilter } from '../api';
 
 // The server's limit. It is checked here too, because a failed download carries no error code.
-const MAX_LINE_COUNT = 5000;
+const MAX_LINE_COUNT = 3000;
 const FORMATS = [
   { extension: 'pdf', mimeType: 'application/pdf', icon: 'file-pdf-box' },
   { extension: 'csv', mimeType: 'text/csv', icon: 'file-table-outline' },

@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { Period } from '../../../lib/periods';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { type EmptyStateProps, Header, PagedList, PeriodFilter, Screen, useFormat, usePageItems } from '../../../ui';
+import {
+  type EmptyStateProps,
+  Header,
+  PagedList,
+  PeriodFilter,
+  Screen,
+  Text,
+  useFormat,
+  usePageItems,
+} from '../../../ui';
 import { useDirectory } from '../../organizations';
 import { getPassbookQuery } from '../api';
 import { PassbookRow } from '../components/PassbookRow';
@@ -37,10 +46,7 @@ export function PassbookScreen({ route }: ScreenProps<'Passbook'>): ReactElement
   return (
     <Screen
       header={
-        <Header
-          title={name && memberUserId !== userId ? t('passbook.memberTitle', { name }) : t('passbook.title')}
-          trailing={summary && <ShareButton filter={filter} summary={summary} />}
-        />
+        <Header title={t('passbook.title')} trailing={summary && <ShareButton filter={filter} summary={summary} />} />
       }
     >
       <PagedList
@@ -51,6 +57,7 @@ export function PassbookScreen({ route }: ScreenProps<'Passbook'>): ReactElement
         renderItem={line => <PassbookRow line={line} />}
         header={
           <>
+            {memberUserId !== userId && <Text variant="section">{name}</Text>}
             <PeriodFilter period={period} onChange={setPeriod} />
             {summary && <PassbookTotals summary={summary} />}
           </>

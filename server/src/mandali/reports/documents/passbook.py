@@ -33,7 +33,8 @@ from mandali.reports.journal import IS_IN_PERIOD, JOURNAL, Account, EntryKind
 from mandali.reports.periods import END, START, get_period_parameters
 from mandali.reports.schemas import Head, Period
 
-MAX_FILE_LINE_COUNT = 5000
+# In Hindi this many lines render in about 6 s; the app abandons a download after 15 s.
+MAX_FILE_LINE_COUNT = 3000
 # The lower bound of `CalendarDate`.
 EARLIEST_DATE = date(1990, 1, 1)
 

@@ -30,8 +30,8 @@ JOINERS, DANDAS = "\u200c\u200d", "।॥"
 BREAKING_WHITESPACE = re.compile(r"[^\S\u00a0]+")
 # fpdf2 omits a character that no font has, so this is drawn instead.
 MISSING_GLYPH = "□"
-# `sanitize_text` replaces private-use characters, so users' text cannot contain this alias.
-PAGE_COUNT_ALIAS = "\ue000\ue000"
+# `sanitize_text` replaces private-use characters, so users' text cannot contain this 3-digit alias.
+PAGE_COUNT_ALIAS = "\ue000" * 3
 
 
 @dataclass(frozen=True)
