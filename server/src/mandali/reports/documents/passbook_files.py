@@ -12,7 +12,7 @@ from mandali.reports.documents.layout import Column, Document, Row, RowKind
 from mandali.reports.documents.letterhead import build_letterhead
 from mandali.reports.documents.schemas import PassbookLine, PassbookLineKind, PassbookSummary
 from mandali.reports.documents.texts import get_text
-from mandali.reports.schemas import Head, Language
+from mandali.reports.schemas import Language
 
 TEXT_COLUMN_WIDTHS = {"date": 24, "particulars": 48}
 NUMERIC_COLUMN_WIDTHS = {"receipt": 15, "paid_in": 23, "paid_out": 21, "advance_balance": 20, "savings_balance": 27}
@@ -30,7 +30,7 @@ class PassbookFile:
 
 def describe_line(line: PassbookLine, language: Language) -> str:
     purposes = ", ".join(
-        get_text("advance_balance" if purpose.head == Head.ADVANCE else purpose.head, language)
+        get_text("advance_balance" if purpose.head == "advance" else purpose.head, language)
         + (f"\u00a0{format_figure(abs(purpose.amount_paise)).removesuffix('.00')}" if _needs_amounts(line) else "")
         for purpose in line.purposes
     )
