@@ -47,7 +47,7 @@ TEXTS = LABELS | {
     "signature": ("Signature and date", "हस्ताक्षर और तारीख"),
     "statement_note": (
         "Prepared on a cash basis from verified payments and the cash book. A reversal counts on the day it was made.",
-        "यह हिसाब सत्यापित भुगतानों और कैश बुक से नकद आधार पर बना है। पलटी गई रकम पलटने के दिन गिनी गई है।",
+        "यह हिसाब सत्यापित भुगतानों और रोकड़ बही से नकद आधार पर बना है। पलटी गई रकम पलटने के दिन गिनी गई है।",
     ),
 }
 
