@@ -73,7 +73,7 @@ async def test_invalid_cursor_is_refused(group, sample):
     call, caller = await prepare_call(sample, group)
     first_values = [NUL_TEXT, HUGE_INTEGER]
     # Any text is a valid position in a list that is sorted by name.
-    if sample.operation_id not in {"list_members", "list_member_savings"}:
+    if sample.operation_id not in {"list_members", "list_member_savings", "list_member_attendance"}:
         first_values += [*EXTREME_INSTANTS, "9999-12-31"]
     cursors = [encode_cursor(value, last_value) for value in first_values for last_value in (str(uuid4()), 1)]
 
