@@ -23,7 +23,7 @@ test('importing a register', async ({ openPhone, capture, t }) => {
   await capture(phone, 'import-rows');
   await phone.tap(/Rekha Vitkar/);
   await capture(phone, 'import-match');
-  await phone.tap(t('common.close'));
+  await phone.tap(t('memberImport.question.addAsNew'));
   await phone.tap(t('memberImport.action', { count: 6 }));
   await capture(phone, 'import-confirm');
 

@@ -115,6 +115,12 @@ async def test_row_that_fits_two_members_needs_an_answer(admin):
     assert {member["memberNumber"] for member in row["candidates"]} == {2, 3}
 
 
+async def test_number_from_the_app_does_not_choose_between_namesakes(admin):
+    preview = await preview_register(admin, build_register("1,Asha Jadhav,,,100,", "2,Asha Jadhav,,,900,"))
+
+    assert preview["undecidedCount"] == 2
+
+
 async def test_opening_savings_of_the_cash_book_are_not_doubled(admin, member):
     await create_opening_savings(admin, member, 900_00)
 

@@ -1,6 +1,6 @@
 """Decides which existing member a row describes. One shared value is never proof: then the admin decides."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Hashable, Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import chain, islice
@@ -74,8 +74,12 @@ def _match_by_two_values(matches: Sequence[Match], members: Sequence[KnownMember
         found_members = index.find_members(*keys)
         if len(found_members) == 1 and not _has_other_phone(found_members[0], values):
             matches_by_member[found_members[0]].append(match)
+    name_counts = Counter(match.row.values.name_key for match in matches)
     for member, (match, *other_matches) in matches_by_member.items():
-        if not other_matches:
+        values = match.row.values
+        # Among namesakes, a number that the app gave can equal the register's by chance.
+        is_certain = name_counts[values.name_key] == 1 or member.imported_numbers or values.phone in member.phones
+        if is_certain and not other_matches:
             match.member = member
 
 
