@@ -8,9 +8,12 @@ export const LAST_DAY = 31;
 const STATUS_TONES: Record<ScheduleStatus, Tone> = { active: 'success', paused: 'warning', ended: 'neutral' };
 
 /** "Monday", or "15th". */
-export function formatScheduleDay({ formatPattern }: Format, frequency: Frequency, day: number): string {
+export function formatScheduleDay(t: TFunction, { formatPattern }: Format, frequency: Frequency, day: number): string {
   // January 2024 has 31 days and starts on a Monday.
-  return formatPattern(`2024-01-${String(day).padStart(2, '0')}`, frequency === 'weekly' ? 'EEEE' : 'do');
+  return formatPattern(
+    `2024-01-${String(day).padStart(2, '0')}`,
+    frequency === 'weekly' ? 'EEEE' : t('schedules.dayOfMonthPattern'),
+  );
 }
 
 export function getRecurrenceText(
@@ -18,8 +21,8 @@ export function getRecurrenceText(
   format: Format,
   { frequency, day }: Pick<ScheduleSummary, 'frequency' | 'day'>,
 ): string {
-  const dayName = formatScheduleDay(format, frequency, day);
-  return t(`schedules.recurrence.${day === LAST_DAY ? 'lastDay' : frequency}`, { day, dayName });
+  const dayName = formatScheduleDay(t, format, frequency, day);
+  return t(`schedules.recurrence.${day === LAST_DAY ? 'lastDay' : frequency}`, { dayName });
 }
 
 export function getStatusPill(t: TFunction, status: ScheduleStatus): PillProps {

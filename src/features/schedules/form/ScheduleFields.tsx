@@ -50,7 +50,7 @@ export function ScheduleFields({ control, isNew }: { control: ScheduleFormContro
         <Field label={t('schedules.form.day')}>
           <ChipGroup
             label={t('schedules.form.day')}
-            choices={WEEKDAYS.map(value => ({ value, label: formatScheduleDay(format, 'weekly', value) }))}
+            choices={WEEKDAYS.map(value => ({ value, label: formatScheduleDay(t, format, 'weekly', value) }))}
             value={weekday.value}
             onChange={weekday.onChange}
           />
