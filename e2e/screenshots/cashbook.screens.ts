@@ -72,6 +72,10 @@ test("members' savings", async ({ openPhone, capture, captureStates, t }) => {
   await phone.tap(/₹2,500/);
   await capture(phone, 'savings-payout-submitted');
   await captureStates(phone, 'savings', /\/(savings|cash-book)$/, openSavings);
+  await captureStates(phone, 'savings-of-member', /\/savings\/opening$/, async () => {
+    await openSavings();
+    await phone.tap(new RegExp(LONG_NAME));
+  });
 });
 
 test("the group's totals for a member", async ({ openSeededPhone, capture, captureStates, t }) => {

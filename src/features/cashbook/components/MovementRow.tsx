@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CashAccount } from '../../../api';
-import { IconTile, ItemRow, type PillProps, useFormat } from '../../../ui';
+import { IconTile, ItemRow, type PillProps, useFormat, useIsLargeText } from '../../../ui';
 import { KIND_ICONS } from '../entryKinds';
 import type { ListedMovement } from '../usePendingMovements';
 
@@ -17,6 +17,7 @@ export function MovementRow({ movement, account }: MovementRowProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay, formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   const { id, kind, reversedAt } = movement;
   const changePaise = account ? movement[`${account}Paise`] : movement.cashPaise + movement.bankPaise;
   const sign = changePaise === 0 ? '' : changePaise > 0 ? '+' : '−';
@@ -37,10 +38,12 @@ export function MovementRow({ movement, account }: MovementRowProps): ReactEleme
       title={title}
       subtitle={[formatDay(movement.occurredAt), detail, movement.note].filter(Boolean).join(' · ')}
       leading={
-        <IconTile
-          name={movement.isReversal ? 'undo-variant' : KIND_ICONS[kind].name}
-          tone={reversedAt ? 'neutral' : KIND_ICONS[kind].tone}
-        />
+        !isLargeText && (
+          <IconTile
+            name={movement.isReversal ? 'undo-variant' : KIND_ICONS[kind].name}
+            tone={reversedAt ? 'neutral' : KIND_ICONS[kind].tone}
+          />
+        )
       }
       amount={`${sign}${formatMoney(movement.amountPaise)}`}
       amountColor={changePaise > 0 && !reversedAt ? 'success' : 'text'}

@@ -5,8 +5,8 @@ import type { CashEntryKind } from '../../../api';
 import { AmountField, Chip, Field, FormDateField, FormTextField, Row, SegmentedControl, useFormat } from '../../../ui';
 import { MemberField } from '../../organizations';
 import { ACCOUNTS, HEADS_BY_KIND } from '../entryKinds';
-import { BalanceNotice, OpeningNotice } from './notices';
 import type { EntryFormControl } from './entryForm';
+import { BalanceNotice, OpeningNotice } from './notices';
 
 interface EntryFieldsProps {
   entryId: string;

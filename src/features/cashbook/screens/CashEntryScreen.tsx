@@ -97,11 +97,7 @@ function EntryTimeline({ entry }: { entry: CashEntryDetail }): ReactElement {
       tone: 'danger',
     });
   }
-  return (
-    <Card>
-      <Timeline steps={steps} />
-    </Card>
-  );
+  return <Timeline steps={steps} />;
 }
 
 function ReversalDialog({ entry, onClose }: { entry: CashEntryDetail; onClose(): void }): ReactElement {

@@ -9,6 +9,7 @@ import {
   Header,
   IconTile,
   ItemRow,
+  MissingData,
   QueryView,
   RowGroup,
   Screen,
@@ -95,12 +96,14 @@ function OpeningSavings({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormat();
-  const entries = useQuery(getOpeningSavingsQuery(useActiveMembership().orgId, userId)).data?.items ?? [];
+  const query = useQuery(getOpeningSavingsQuery(useActiveMembership().orgId, userId));
+  const entries = query.data?.items ?? [];
   const pendingEntries = usePendingMovements(entries).filter(
     item => item.outboxItem?.payload.body.memberUserId === userId,
   );
   return (
     <Section title={t('cashbook.kind.opening_savings')}>
+      {!query.data && <MissingData query={query} skeletonRowCount={1} />}
       <RowGroup>
         {pendingEntries.map(movement => (
           <MovementRow key={movement.id} movement={movement} />

@@ -13,6 +13,7 @@ import {
   SummaryCard,
   useDebouncedValue,
   useFormat,
+  useIsLargeText,
   usePageItems,
 } from '../../../ui';
 import { getSavingsQuery, getTotalsQuery } from '../api';
@@ -22,6 +23,7 @@ export function SavingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { orgId } = useActiveMembership();
   const { formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   const [searchText, setSearchText] = useState('');
   const query = useInfiniteQuery(getSavingsQuery(orgId, useDebouncedValue(searchText.trim()) || undefined));
   const { data: totals, refetch: refetchTotals } = useQuery(getTotalsQuery(orgId));
@@ -40,7 +42,7 @@ export function SavingsScreen(): ReactElement {
                 ? t('organizations.status.deactivated')
                 : t('cashbook.savings.memberNumber', { number: memberNumber })
             }
-            leading={<Avatar name={displayName} />}
+            leading={!isLargeText && <Avatar name={displayName} />}
             amount={formatMoney(savingsPaise)}
             amountColor={savingsPaise < 0 ? 'danger' : 'text'}
             onPress={() => navigation.navigate('MemberSavings', { userId })}

@@ -79,7 +79,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
                 title={t('home.savings')}
                 leading={<IconTile name="piggy-bank-outline" tone="success" />}
                 amount={formatAmount(savingsPaise)}
-                onPress={() => navigation.navigate('Dues', { category: 'savings' })}
+                onPress={() => navigation.navigate('Passbook')}
               />
             )}
             {advancePaise > 0 && (
