@@ -55,7 +55,7 @@ test('bank matching report', async ({ openPhone, capture, t }) => {
   await phone.tap(/BY CLEARING/);
   await capture(phone, 'bank-matching-credit');
   await phone.tap(t('bankMatching.samePaymentVerify', { amount: '₹2,000' }));
-  await phone.tap(/434677120945/);
+  await phone.tap(/4346 7712 0945/);
   await phone.tap(t('bankMatching.recordForMember'));
   await capture(phone, 'bank-matching-record');
   await phone.tap(new RegExp(`^${t('bankMatching.member').replace('?', '')}`));

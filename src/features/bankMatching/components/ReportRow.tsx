@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, type Format, IconTile, ItemRow, type PillProps, useFormat } from '../../../ui';
+import type { ParsedCredit } from '../../../api';
+import { type Format, ItemRow, type PillProps, useFormat } from '../../../ui';
 import { formatReference } from '../../payments';
 import type { ReportItem, UnmatchedCredit } from '../reportLists';
 
@@ -26,9 +27,8 @@ export function ReportRow({ item, onOpenCredit }: ReportRowProps): ReactElement 
       : formatReference(credit.referenceId);
     return (
       <ItemRow
-        title={credit.narration || t('bankMatching.credit')}
-        subtitle={[format.formatShortDate(credit.date), detail].filter(Boolean).join(' · ')}
-        leading={<IconTile name={likelyProof ? 'account-question-outline' : 'bank-outline'} tone="info" />}
+        title={summarizeNarration(credit) || t('bankMatching.credit')}
+        subtitle={[detail, format.formatShortDate(credit.date)].filter(Boolean).join(' · ')}
         amount={amount}
         onPress={() => onOpenCredit({ credit, creditIndex, likelyProof })}
       />
@@ -39,13 +39,20 @@ export function ReportRow({ item, onOpenCredit }: ReportRowProps): ReactElement 
   return (
     <ItemRow
       title={proof.memberName}
-      subtitle={`${format.formatShortDate(proof.paidOn)} · ${getFinding(t, format, item) ?? source}`}
-      leading={<Avatar name={proof.memberName} />}
+      subtitle={`${getFinding(t, format, item) ?? source} · ${format.formatShortDate(proof.paidOn)}`}
       amount={amount}
       status={getPill(t, item)}
       onPress={() => navigation.navigate('PaymentDetail', { paymentId: proof.id })}
     />
   );
+}
+
+/** Leaves out the reference, and turns the bank's separators into spaces so that lines break between words. */
+function summarizeNarration({ narration, referenceId }: ParsedCredit): string {
+  return narration
+    .replace(referenceId ?? '', '')
+    .replace(/[\s/*-]+/g, ' ')
+    .trim();
 }
 
 /** What the row says instead of the proof's reference. */
