@@ -81,7 +81,9 @@ async def verify_batch(
 async def find_obstacles(session: AsyncSession, actor: Actor, payment_ids: Sequence[UUID]) -> dict[UUID, str]:
     """Map the id of each payment that `verify_batch` would skip to its outcome. Changes nothing."""
     records = await load_records(session, actor.org_id, payment_ids)
-    state = await _load_state(session, actor, list(records.values()))
+    payouts = [record for record in records.values() if record.payment.due_id]
+    # The checks read the admins, and no due but a payout's.
+    state = await _load_state(session, actor, payouts)
     obstacles = {}
     for payment_id, record in records.items():
         try:
