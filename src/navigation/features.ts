@@ -3,11 +3,13 @@ import { authFeature } from '../features/auth';
 import { balancesFeature } from '../features/balances';
 import { bankMatchingFeature } from '../features/bankMatching';
 import { cashbookFeature } from '../features/cashbook';
+import { chitsFeature } from '../features/chits';
 import { collectionFeature } from '../features/collection';
 import { duesFeature } from '../features/dues';
 import { eventsFeature } from '../features/events';
 import { historyFeature } from '../features/history';
 import { homeFeature } from '../features/home';
+import { loansFeature } from '../features/loans';
 import { memberImportFeature } from '../features/memberImport';
 import { membersFeature } from '../features/members';
 import { moreFeature } from '../features/more';
@@ -28,11 +30,13 @@ export const features: Feature[] = [
   balancesFeature,
   bankMatchingFeature,
   cashbookFeature,
+  chitsFeature,
   collectionFeature,
   duesFeature,
   eventsFeature,
   historyFeature,
   homeFeature,
+  loansFeature,
   memberImportFeature,
   membersFeature,
   moreFeature,

@@ -3,7 +3,17 @@ import throttle from 'lodash/throttle';
 import { ApiError } from '../api';
 
 export type Resource =
-  'payment' | 'due' | 'membership' | 'organization' | 'event' | 'ticket' | 'schedule' | 'cash_entry' | 'profile';
+  | 'payment'
+  | 'due'
+  | 'membership'
+  | 'organization'
+  | 'event'
+  | 'ticket'
+  | 'loan'
+  | 'chit'
+  | 'schedule'
+  | 'cash_entry'
+  | 'profile';
 
 /** The first element of a query key is an organization id, or this for data that belongs to the user. */
 export const USER_SCOPE = 'me';

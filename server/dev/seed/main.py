@@ -3,10 +3,12 @@ from datetime import timedelta
 from sqlalchemy import exists, select
 
 from dev.seed.cashbook import seed_cashbook
+from dev.seed.chits import seed_chits
 from dev.seed.clock import travel_to
 from dev.seed.events import seed_jyoti_events, seed_sahyadri_events
 from dev.seed.groups import APPLICANT_NAMES, JYOTI_NAMES, SAHYADRI_NAMES, apply_to_group, create_group, create_users
 from dev.seed.ledger import seed_jyoti_ledger, seed_monthly_savings
+from dev.seed.loans import seed_loans
 from dev.seed.members import seed_members
 from dev.seed.schedules import seed_schedules
 from dev.seed.support import seed_support
@@ -47,3 +49,5 @@ async def _seed_database(resources: Resources) -> None:
     await seed_members(jyoti, sahyadri)
     await seed_cashbook(jyoti)
     await seed_schedules(jyoti, sahyadri)
+    await seed_loans(jyoti, sahyadri)
+    await seed_chits(jyoti, sahyadri)

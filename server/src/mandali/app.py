@@ -9,6 +9,7 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from mandali.accounts.router import router as accounts_router
 from mandali.cashbook.router import router as cashbook_router
+from mandali.chits.router import router as chits_router
 from mandali.core.error_handlers import ErrorResponse, add_error_handlers
 from mandali.core.gateways import Gateways
 from mandali.core.middleware import BodyLimitMiddleware, NoStoreMiddleware
@@ -20,6 +21,7 @@ from mandali.events.router import router as events_router
 from mandali.imports.matching.router import router as bank_matching_router
 from mandali.imports.members.router import router as member_import_router
 from mandali.ledger.router import router as ledger_router
+from mandali.loans.router import router as loans_router
 from mandali.media.router import router as media_router
 from mandali.members.router import router as members_router
 from mandali.organizations.router import router as organizations_router
@@ -49,6 +51,8 @@ ROUTERS = [
     documents_router,
     member_import_router,
     bank_matching_router,
+    loans_router,
+    chits_router,
     settings_router,
     support_router,
     deletion_router,

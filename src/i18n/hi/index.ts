@@ -3,6 +3,7 @@ import auth from './auth.json';
 import balances from './balances.json';
 import bankMatching from './bankMatching.json';
 import cashbook from './cashbook.json';
+import chits from './chits.json';
 import collection from './collection.json';
 import common from './common.json';
 import dues from './dues.json';
@@ -10,6 +11,7 @@ import events from './events.json';
 import files from './files.json';
 import history from './history.json';
 import home from './home.json';
+import loans from './loans.json';
 import memberImport from './memberImport.json';
 import members from './members.json';
 import more from './more.json';
@@ -29,6 +31,7 @@ export const hi = {
   balances,
   bankMatching,
   cashbook,
+  chits,
   collection,
   common,
   dues,
@@ -36,6 +39,7 @@ export const hi = {
   files,
   history,
   home,
+  loans,
   memberImport,
   members,
   more,

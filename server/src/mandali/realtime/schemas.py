@@ -3,7 +3,9 @@ from uuid import UUID
 
 from mandali.core.schemas import ApiModel
 
-Resource = Literal["payment", "due", "membership", "organization", "event", "ticket", "schedule", "cash_entry"]
+Resource = Literal[
+    "payment", "due", "membership", "organization", "event", "ticket", "loan", "chit", "schedule", "cash_entry"
+]
 
 
 class Handshake(ApiModel):

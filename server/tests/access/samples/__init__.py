@@ -6,9 +6,11 @@ from tests.access.samples import (
     accounts,
     bank_matching,
     cashbook,
+    chits,
     documents,
     dues,
     events,
+    loans,
     member_import,
     members,
     organizations,
@@ -32,6 +34,8 @@ MODULES = [
     documents,
     member_import,
     bank_matching,
+    loans,
+    chits,
 ]
 SAMPLES = [sample for module in MODULES for sample in module.SAMPLES]
 FIRST_SAMPLES = {sample.operation_id: sample for sample in reversed(SAMPLES)}

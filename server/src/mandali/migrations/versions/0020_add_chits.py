@@ -1,0 +1,8 @@
+"""Add chits"""
+
+revision = "0020"
+down_revision = "0019"
+
+
+def upgrade() -> None:
+    pass

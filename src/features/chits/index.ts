@@ -1,0 +1,3 @@
+import type { Feature } from '../../sync';
+
+export const chitsFeature: Feature = { screens: {} };
