@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Chits: undefined;
+    ChitDetail: { chitId: string };
+  }
+}
