@@ -1,0 +1,6 @@
+declare namespace ReactNavigation {
+  interface RootParamList {
+    Loans: undefined;
+    LoanDetail: { loanId: string };
+  }
+}
