@@ -15,22 +15,22 @@ from mandali.core.connectivity import check_redis, connect_to_database, exit_if_
 from mandali.migrations.runner import upgrade_database
 
 
-def prepare_database(settings: DevSettings) -> None:
+def prepare_database(settings: DevSettings, revision: str = "head") -> None:
     """Create the database if it is absent, and migrate it. Exit with one line if a service is unreachable."""
     with exit_if_unreachable():
         asyncio.run(check_redis(settings.redis_url))
         asyncio.run(_create_database(settings.database_url))
-    upgrade_database(settings.database_url)
+    upgrade_database(settings.database_url, revision)
 
 
 @contextmanager
-def open_disposable_settings(label: str) -> Iterator[DevSettings]:
+def open_disposable_settings(label: str, revision: str = "head") -> Iterator[DevSettings]:
     """Yield settings with a migrated database, Redis keys and a media directory of their own, then remove those."""
     name = f"mandali_{label}_{uuid4().hex[:8]}"
     database_url = make_url(DevSettings().database_url).set(database=name).render_as_string(hide_password=False)
     with TemporaryDirectory(prefix=name) as directory:
         settings = DevSettings(database_url=database_url, redis_key_prefix=f"{name}:", media_directory=Path(directory))
-        prepare_database(settings)
+        prepare_database(settings, revision)
         try:
             yield settings
         finally:
