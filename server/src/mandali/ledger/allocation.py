@@ -10,10 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_now
 from mandali.ledger.models import (
+    CHIT_CATEGORIES,
     HAS_ADVANCE,
     IS_COUNTED,
     IS_IN_EFFECT,
     IS_OPEN,
+    LOAN_CATEGORIES,
     REMAINING_PAISE,
     Allocation,
     Due,
@@ -22,7 +24,8 @@ from mandali.ledger.models import (
 )
 from mandali.ledger.parameters import IDS, ORG_ID
 
-CONTRACT_CATEGORIES = {DueCategory.LOAN_PRINCIPAL, DueCategory.LOAN_INTEREST, DueCategory.CHIT_INSTALLMENT}
+CONTRACT_CATEGORIES = LOAN_CATEGORIES | CHIT_CATEGORIES
+CATEGORY_VALUES = set(DueCategory)
 CATEGORY_RANK = case(
     (Due.category == DueCategory.FINE, 0),
     (Due.category == DueCategory.LOAN_INTEREST, 1),
@@ -63,13 +66,23 @@ async def load_payable_dues(
     }
 
 
+def list_contract_ids(targets: Iterable[str]) -> list[UUID]:
+    return [UUID(target) for target in targets if target not in CATEGORY_VALUES]
+
+
 def matches_targets(targets: Sequence[str], due: Due) -> bool:
-    return not targets or due.category in targets or str(due.contract_id) in targets
+    """Naming a contract excludes every other contract. A loan category then narrows the named loans to itself."""
+    if due.contract_id and (contract_ids := list_contract_ids(targets)):
+        is_narrowed = due.category in LOAN_CATEGORIES and not LOAN_CATEGORIES.isdisjoint(targets)
+        return due.contract_id in contract_ids and (due.category in targets or not is_narrowed)
+    return not targets or due.category in targets
 
 
 def accepts_advance(targets: Sequence[str], due: Due) -> bool:
     """A loan or chit due takes an advance only if the advance names that loan or chit ticket."""
-    return str(due.contract_id) in targets if due.category in CONTRACT_CATEGORIES else matches_targets(targets, due)
+    return matches_targets(targets, due) and (
+        due.category not in CONTRACT_CATEGORIES or str(due.contract_id) in targets
+    )
 
 
 def plan_allocations(payment: Payment, dues: Iterable[Due]) -> list[tuple[Due, int]]:
@@ -83,9 +96,10 @@ def plan_allocations(payment: Payment, dues: Iterable[Due]) -> list[tuple[Due, i
     return shares
 
 
-def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due], available_at: datetime) -> None:
-    """`available_at` is the instant from which the remainder of `payment` could settle `dues`."""
-    for due, share_paise in plan_allocations(payment, dues):
+def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due], available_at: datetime) -> list[Due]:
+    """Return the dues that got a share. From `available_at`, the remainder of `payment` could settle `dues`."""
+    shares = plan_allocations(payment, dues)
+    for due, share_paise in shares:
         due.settled_paise += share_paise
         if due.open_paise == 0:
             due.settled_at = payment.paid_at
@@ -100,15 +114,18 @@ def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due], av
                 effective_at=max(available_at, payment.paid_at, due.reopened_at or due.created_at),
             )
         )
+    return [due for due, _ in shares]
 
 
-async def allocate_advances(session: AsyncSession, org_id: UUID, member_user_ids: Collection[UUID]) -> None:
-    """Spend the members' advances, oldest first, on their open dues to the organization."""
+async def allocate_advances(session: AsyncSession, org_id: UUID, member_user_ids: Collection[UUID]) -> list[Due]:
+    """Spend the members' advances, oldest first, on their open dues to the organization; return those dues."""
     advances = (await session.scalars(SELECT_ADVANCES, {"org_id": org_id, "ids": list(member_user_ids)})).all()
     dues = await load_payable_dues(session, org_id, advances)
+    settled_dues = []
     for advance in advances:
-        targets = advance.allocation_targets
-        settle_dues(session, advance, [due for due in dues[advance.id] if accepts_advance(targets, due)], get_now())
+        accepting_dues = [due for due in dues[advance.id] if accepts_advance(advance.allocation_targets, due)]
+        settled_dues += settle_dues(session, advance, accepting_dues, get_now())
+    return settled_dues
 
 
 async def allocate_between_members(session: AsyncSession, org_id: UUID, payer_id: UUID, payee_id: UUID) -> None:
@@ -127,7 +144,9 @@ async def allocate_between_members(session: AsyncSession, org_id: UUID, payer_id
         settle_dues(session, payment, earlier_dues, get_now())
 
 
-async def release_allocations(session: AsyncSession, payment: Payment, reversed_at: datetime) -> None:
+async def release_allocations(session: AsyncSession, payment: Payment, reversed_at: datetime) -> list[Due]:
+    """Return the reopened dues."""
+    released_dues = []
     rows = await session.execute(
         select(Allocation, Due)
         .join(Due)
@@ -139,3 +158,5 @@ async def release_allocations(session: AsyncSession, payment: Payment, reversed_
         due.settled_paise -= allocation.amount_paise
         due.settled_at = None
         payment.allocated_paise -= allocation.amount_paise
+        released_dues.append(due)
+    return released_dues

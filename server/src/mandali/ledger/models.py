@@ -61,6 +61,10 @@ class DueCategory(enum.StrEnum):
     CHIT_PRIZE = "chit_prize"
 
 
+LOAN_CATEGORIES = {DueCategory.LOAN_PRINCIPAL, DueCategory.LOAN_INTEREST, DueCategory.LOAN_DISBURSEMENT}
+CHIT_CATEGORIES = {DueCategory.CHIT_INSTALLMENT, DueCategory.CHIT_PRIZE}
+CONTRACT_PAYOUT_CATEGORIES = {DueCategory.LOAN_DISBURSEMENT, DueCategory.CHIT_PRIZE}
+
 # Literal SQL, shared by queries and partial indexes: a prepared statement cannot match an index through a parameter.
 IS_COUNTED = text("payments.status = 'verified' AND payments.reversed_at IS NULL")
 IS_COLLECTED = text(f"{IS_COUNTED.text} AND payments.payee_user_id IS NULL")
@@ -225,6 +229,7 @@ class Due(Base):
         Index(None, "org_id", "creditor_user_id", "effective_date"),
         Index(None, "org_id", "created_by"),
         Index(None, "org_id", "created_at"),
+        Index(None, "org_id", "contract_id", postgresql_where=text("contract_id IS NOT NULL")),
         Index(None, "org_id", "batch_id", "debtor_user_id", unique=True, postgresql_where=text("batch_id IS NOT NULL")),
         Index(
             "ix_dues_savings",
@@ -318,3 +323,5 @@ class Waiver(Base):
     due_id: Mapped[UUID]
     amount_paise: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    # The due should not have existed, so closing it forgives nothing and is no expense.
+    is_cancellation: Mapped[bool] = mapped_column(default=False, server_default="false")

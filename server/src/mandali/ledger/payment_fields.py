@@ -29,6 +29,7 @@ async def resolve_fields(
         raise InvalidInputError("image_required", f"imageKey is required when method is {fields.method}.")
     values = fields.model_dump(by_alias=False, include=set(PaymentFields.model_fields))
     values |= await resolve_matched_fields(session, actor, fields, stored)
+    values["allocation_targets"] = [str(target) for target in fields.allocation_targets]
     if (fields.direction is Direction.FROM_ORG) != (fields.due_id is not None):
         raise InvalidInputError("payout_due_invalid", "dueId is required for direction from_org, and only for it.")
     if fields.due_id:

@@ -27,7 +27,9 @@ VerificationOutcome = Literal[
 ]
 # Python also counts U+001C to U+001F as whitespace, so a search for only those has no reference key.
 SearchText = Annotated[str, limit_text(100), AfterValidator(str.strip)]
-AllocationTargets = Annotated[list[DueCategory], Field(max_length=20)]
+# A due category, or the id of a loan or chit ticket.
+AllocationTarget = DueCategory | UUID
+AllocationTargets = Annotated[list[AllocationTarget], Field(max_length=20)]
 
 
 class RecognizedText(ApiModel):
@@ -184,7 +186,7 @@ class PaymentDetail(SubmittedPayment):
 
     image: SignedImage | None
     ocr_raw: RecognizedText | None
-    allocation_targets: list[DueCategory]
+    allocation_targets: list[AllocationTarget]
     allocations: list[DueShare]
     duplicates: list[DuplicatePayment]
     timeline: list[TimelineEntry]

@@ -10,6 +10,7 @@ from mandali.audit.service import record_action
 from mandali.core.clock import get_now
 from mandali.ledger.access import authorize_decision, publish_record
 from mandali.ledger.allocation import allocate_advances, allocate_between_members, release_allocations
+from mandali.ledger.due_listeners import DueChange, notify_due_listeners
 from mandali.ledger.dues import insert_due
 from mandali.ledger.models import IS_OPEN, Due, DueCategory, Payment, PaymentStatus
 from mandali.ledger.payment_queries import load_record
@@ -32,21 +33,23 @@ async def reverse_payment(
     await authorize_decision(session, actor, payment)
 
     refunded_paise = payment.refunded_paise
-    await _mark_reversed(session, actor, payment, request.reason)
+    released_dues = await _mark_reversed(session, actor, payment, request.reason)
     if payment.payee_user_id is None:
         await allocate_advances(session, actor.org_id, [payment.member_user_id])
         await _recover_refunds(session, actor, payment, refunded_paise, request.reason)
         await _recover_withdrawals(session, actor, payment, request.reason)
     elif payment.payer_user_id:
         await allocate_between_members(session, actor.org_id, payment.payer_user_id, payment.payee_user_id)
+    await notify_due_listeners(session, actor, DueChange.RELEASED, released_dues)
     await publish_record(session, payment)
     return record.to_summary()
 
 
-async def _mark_reversed(session: AsyncSession, actor: Actor, payment: Payment, reason: str) -> None:
+async def _mark_reversed(session: AsyncSession, actor: Actor, payment: Payment, reason: str) -> list[Due]:
+    """Return the dues that the payment had settled."""
     # `paid_at` can be minutes ahead of the server's clock, and the history lists a reversal after its payment.
     reversed_at = max(get_now(), payment.paid_at + timedelta(microseconds=1))
-    await release_allocations(session, payment, reversed_at)
+    released_dues = await release_allocations(session, payment, reversed_at)
     payment.refunded_paise = 0
     payment.reversed_at = reversed_at
     payment.reason = reason
@@ -60,6 +63,7 @@ async def _mark_reversed(session: AsyncSession, actor: Actor, payment: Payment, 
         new_values={"amountPaise": payment.amount_paise, "isSelfDecided": actor.user_id in payment.party_ids},
         reason=reason,
     )
+    return released_dues
 
 
 async def _recover_refunds(
@@ -69,7 +73,7 @@ async def _recover_refunds(
     for refund in await _list_open_payout_dues(session, payment, DueCategory.ADVANCE_REFUND):
         if refund.source_payment_id == payment.id:
             refunded_paise -= refund.open_paise
-            await add_waiver(session, actor, refund, refund.open_paise, reason)
+            await add_waiver(session, actor.user_id, refund, refund.open_paise, reason)
     await _bill_shortfall(session, actor, payment, DueCategory.OTHER, refunded_paise)
 
 
@@ -80,7 +84,7 @@ async def _recover_withdrawals(session: AsyncSession, actor: Actor, payment: Pay
     for withdrawal in await _list_open_payout_dues(session, payment, DueCategory.SAVINGS_WITHDRAWAL):
         if (cancelled_paise := min(excess_paise, withdrawal.open_paise)) > 0:
             excess_paise -= cancelled_paise
-            await add_waiver(session, actor, withdrawal, cancelled_paise, reason)
+            await add_waiver(session, actor.user_id, withdrawal, cancelled_paise, reason)
     # A `savings` due, because paying it is what brings the negative savings back to zero.
     shortfall_paise = -savings.savings_paise - savings.open_shortfall_paise
     await _bill_shortfall(session, actor, payment, DueCategory.SAVINGS, min(shortfall_paise, payment.amount_paise))

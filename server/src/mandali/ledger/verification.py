@@ -1,7 +1,7 @@
 """An admin's decision on submitted payments."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -12,6 +12,7 @@ from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError, DomainError, ForbiddenError
 from mandali.ledger.access import Recipients, has_impartial_admin, load_recipients, publish_record
 from mandali.ledger.allocation import load_payable_dues, settle_dues
+from mandali.ledger.due_listeners import DueChange, notify_due_listeners
 from mandali.ledger.models import Due, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID
 from mandali.ledger.payment_queries import PaymentRecord, load_record, load_records
@@ -37,6 +38,7 @@ class VerificationState:
     recipients: Recipients
     dues_by_payment_id: dict[UUID, list[Due]]
     last_receipt_number: int
+    settled_dues: list[Due] = field(default_factory=list)
 
 
 async def verify_payment(
@@ -46,6 +48,7 @@ async def verify_payment(
     record = await load_record(session, actor, payment_id)
     state = await _load_state(session, actor, [record])
     _verify_record(session, actor, state, record, request)
+    await notify_due_listeners(session, actor, DueChange.SETTLED, state.settled_dues)
     return record.to_summary()
 
 
@@ -75,6 +78,7 @@ async def verify_batch(
             except DomainError as error:
                 outcome = error.code
         items.append(BatchVerificationItem(id=item.id, outcome=outcome, receipt_number=receipt_number))
+    await notify_due_listeners(session, actor, DueChange.SETTLED, state.settled_dues)
     return items
 
 
@@ -150,7 +154,7 @@ def _verify_record(
     payment.verified_at = get_now()
     payment.is_self_verified = actor.user_id in payment.party_ids
     payment.increment_version()
-    settle_dues(session, payment, state.dues_by_payment_id[payment.id], payment.paid_at)
+    state.settled_dues += settle_dues(session, payment, state.dues_by_payment_id[payment.id], payment.paid_at)
     record_action(
         session,
         actor.org_id,
