@@ -183,7 +183,7 @@ export type Advance = {
     /**
      * Allocationtargets
      */
-    allocationTargets: Array<DueCategory>;
+    allocationTargets: Array<DueCategory | string>;
     method: PaymentMethod;
     /**
      * Paidat
@@ -222,7 +222,7 @@ export type AdvanceTargetsUpdate = {
     /**
      * Allocationtargets
      */
-    allocationTargets: Array<DueCategory>;
+    allocationTargets: Array<DueCategory | string>;
 };
 
 /**
@@ -1102,7 +1102,7 @@ export type CreditRecording = {
     /**
      * Allocationtargets
      */
-    allocationTargets?: Array<DueCategory>;
+    allocationTargets?: Array<DueCategory | string>;
     /**
      * Confirmduplicate
      */
@@ -3362,7 +3362,7 @@ export type PaymentCreate = {
     /**
      * Allocationtargets
      */
-    allocationTargets?: Array<DueCategory>;
+    allocationTargets?: Array<DueCategory | string>;
     /**
      * Id
      */
@@ -3475,7 +3475,7 @@ export type PaymentDetail = {
     /**
      * Allocationtargets
      */
-    allocationTargets: Array<DueCategory>;
+    allocationTargets: Array<DueCategory | string>;
     /**
      * Allocations
      */
@@ -3817,7 +3817,7 @@ export type PaymentUpdate = {
     /**
      * Allocationtargets
      */
-    allocationTargets?: Array<DueCategory>;
+    allocationTargets?: Array<DueCategory | string>;
     /**
      * Updatedat
      */
