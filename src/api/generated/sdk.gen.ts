@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, ConfirmCreditData, ConfirmCreditErrors, ConfirmCreditResponses, CreateCashEntryData, CreateCashEntryErrors, CreateCashEntryResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateScheduleData, CreateScheduleErrors, CreateScheduleResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, DownloadMemberTemplateData, DownloadMemberTemplateErrors, DownloadMemberTemplateResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, EndScheduleData, EndScheduleErrors, EndScheduleResponses, ExportAnnualStatementData, ExportAnnualStatementErrors, ExportAnnualStatementResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportPassbookCsvData, ExportPassbookCsvErrors, ExportPassbookCsvResponses, ExportPassbookPdfData, ExportPassbookPdfErrors, ExportPassbookPdfResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetCashBookTotalsData, GetCashBookTotalsErrors, GetCashBookTotalsResponses, GetCashEntryData, GetCashEntryErrors, GetCashEntryResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetMemberData, GetMemberErrors, GetMemberImportProgressData, GetMemberImportProgressErrors, GetMemberImportProgressResponses, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPassbookData, GetPassbookErrors, GetPassbookResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetScheduleData, GetScheduleErrors, GetScheduleResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, ImportMembersData, ImportMembersErrors, ImportMembersResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMemberSavingsData, ListMemberSavingsErrors, ListMemberSavingsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMovementsData, ListMovementsErrors, ListMovementsResponses, ListOpeningSavingsData, ListOpeningSavingsErrors, ListOpeningSavingsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSchedulePeriodsData, ListSchedulePeriodsErrors, ListSchedulePeriodsResponses, ListSchedulesData, ListSchedulesErrors, ListSchedulesResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, MatchStatementData, MatchStatementErrors, MatchStatementResponses, ParseStatementData, ParseStatementErrors, ParseStatementResponses, PauseScheduleData, PauseScheduleErrors, PauseScheduleResponses, PreviewMemberImportData, PreviewMemberImportErrors, PreviewMemberImportResponses, PreviewScheduleData, PreviewScheduleErrors, PreviewScheduleResponses, PreviewScheduleUpdateData, PreviewScheduleUpdateErrors, PreviewScheduleUpdateResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RecordCreditData, RecordCreditErrors, RecordCreditResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ResumeScheduleData, ResumeScheduleErrors, ResumeScheduleResponses, ReverseCashEntryData, ReverseCashEntryErrors, ReverseCashEntryResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateScheduleData, UpdateScheduleErrors, UpdateScheduleResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyMatchesData, VerifyMatchesErrors, VerifyMatchesResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses } from './types.gen';
+import type { AcceptLoanData, AcceptLoanErrors, AcceptLoanResponses, AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveLoanData, ApproveLoanErrors, ApproveLoanResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CancelLoanData, CancelLoanErrors, CancelLoanResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, ConfirmCreditData, ConfirmCreditErrors, ConfirmCreditResponses, CreateCashEntryData, CreateCashEntryErrors, CreateCashEntryResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateLoanData, CreateLoanErrors, CreateLoanResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateScheduleData, CreateScheduleErrors, CreateScheduleResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, DownloadMemberTemplateData, DownloadMemberTemplateErrors, DownloadMemberTemplateResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, EndScheduleData, EndScheduleErrors, EndScheduleResponses, ExportAnnualStatementData, ExportAnnualStatementErrors, ExportAnnualStatementResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportPassbookCsvData, ExportPassbookCsvErrors, ExportPassbookCsvResponses, ExportPassbookPdfData, ExportPassbookPdfErrors, ExportPassbookPdfResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetBorrowerStandingData, GetBorrowerStandingErrors, GetBorrowerStandingResponses, GetCashBookTotalsData, GetCashBookTotalsErrors, GetCashBookTotalsResponses, GetCashEntryData, GetCashEntryErrors, GetCashEntryResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetLoanData, GetLoanErrors, GetLoanResponses, GetLoanTotalsData, GetLoanTotalsErrors, GetLoanTotalsResponses, GetMemberData, GetMemberErrors, GetMemberImportProgressData, GetMemberImportProgressErrors, GetMemberImportProgressResponses, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPassbookData, GetPassbookErrors, GetPassbookResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetScheduleData, GetScheduleErrors, GetScheduleResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, ImportMembersData, ImportMembersErrors, ImportMembersResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListLoansData, ListLoansErrors, ListLoansResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMemberSavingsData, ListMemberSavingsErrors, ListMemberSavingsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMovementsData, ListMovementsErrors, ListMovementsResponses, ListOpeningSavingsData, ListOpeningSavingsErrors, ListOpeningSavingsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSchedulePeriodsData, ListSchedulePeriodsErrors, ListSchedulePeriodsResponses, ListSchedulesData, ListSchedulesErrors, ListSchedulesResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, MatchStatementData, MatchStatementErrors, MatchStatementResponses, ParseStatementData, ParseStatementErrors, ParseStatementResponses, PauseScheduleData, PauseScheduleErrors, PauseScheduleResponses, PrepayLoanData, PrepayLoanErrors, PrepayLoanResponses, PreviewLoanData, PreviewLoanErrors, PreviewLoanPrepaymentData, PreviewLoanPrepaymentErrors, PreviewLoanPrepaymentResponses, PreviewLoanResponses, PreviewMemberImportData, PreviewMemberImportErrors, PreviewMemberImportResponses, PreviewScheduleData, PreviewScheduleErrors, PreviewScheduleResponses, PreviewScheduleUpdateData, PreviewScheduleUpdateErrors, PreviewScheduleUpdateResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RecordCreditData, RecordCreditErrors, RecordCreditResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectLoanData, RejectLoanErrors, RejectLoanResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ResumeScheduleData, ResumeScheduleErrors, ResumeScheduleResponses, ReverseCashEntryData, ReverseCashEntryErrors, ReverseCashEntryResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateScheduleData, UpdateScheduleErrors, UpdateScheduleResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyMatchesData, VerifyMatchesErrors, VerifyMatchesResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses, WriteOffLoanData, WriteOffLoanErrors, WriteOffLoanResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -1191,6 +1191,172 @@ export const confirmCredit = <ThrowOnError extends boolean = true>(options: Opti
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/bank-statement/confirm',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Loans
+ */
+export const listLoans = <ThrowOnError extends boolean = true>(options: Options<ListLoansData, ThrowOnError>) => (options.client ?? client).get<ListLoansResponses, ListLoansErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans',
+    ...options
+});
+
+/**
+ * Create Loan
+ */
+export const createLoan = <ThrowOnError extends boolean = true>(options: Options<CreateLoanData, ThrowOnError>) => (options.client ?? client).post<CreateLoanResponses, CreateLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Preview Loan
+ */
+export const previewLoan = <ThrowOnError extends boolean = true>(options: Options<PreviewLoanData, ThrowOnError>) => (options.client ?? client).post<PreviewLoanResponses, PreviewLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Loan Totals
+ */
+export const getLoanTotals = <ThrowOnError extends boolean = true>(options: Options<GetLoanTotalsData, ThrowOnError>) => (options.client ?? client).get<GetLoanTotalsResponses, GetLoanTotalsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/totals',
+    ...options
+});
+
+/**
+ * Get Borrower Standing
+ */
+export const getBorrowerStanding = <ThrowOnError extends boolean = true>(options: Options<GetBorrowerStandingData, ThrowOnError>) => (options.client ?? client).get<GetBorrowerStandingResponses, GetBorrowerStandingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/borrowers/{id}',
+    ...options
+});
+
+/**
+ * Get Loan
+ */
+export const getLoan = <ThrowOnError extends boolean = true>(options: Options<GetLoanData, ThrowOnError>) => (options.client ?? client).get<GetLoanResponses, GetLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}',
+    ...options
+});
+
+/**
+ * Approve Loan
+ */
+export const approveLoan = <ThrowOnError extends boolean = true>(options: Options<ApproveLoanData, ThrowOnError>) => (options.client ?? client).post<ApproveLoanResponses, ApproveLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/approve',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Reject Loan
+ */
+export const rejectLoan = <ThrowOnError extends boolean = true>(options: Options<RejectLoanData, ThrowOnError>) => (options.client ?? client).post<RejectLoanResponses, RejectLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/reject',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Accept Loan
+ */
+export const acceptLoan = <ThrowOnError extends boolean = true>(options: Options<AcceptLoanData, ThrowOnError>) => (options.client ?? client).post<AcceptLoanResponses, AcceptLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/accept',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Cancel Loan
+ */
+export const cancelLoan = <ThrowOnError extends boolean = true>(options: Options<CancelLoanData, ThrowOnError>) => (options.client ?? client).post<CancelLoanResponses, CancelLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/cancel',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Preview Loan Prepayment
+ */
+export const previewLoanPrepayment = <ThrowOnError extends boolean = true>(options: Options<PreviewLoanPrepaymentData, ThrowOnError>) => (options.client ?? client).post<PreviewLoanPrepaymentResponses, PreviewLoanPrepaymentErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/prepayments/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Prepay Loan
+ */
+export const prepayLoan = <ThrowOnError extends boolean = true>(options: Options<PrepayLoanData, ThrowOnError>) => (options.client ?? client).post<PrepayLoanResponses, PrepayLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/prepayments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Write Off Loan
+ */
+export const writeOffLoan = <ThrowOnError extends boolean = true>(options: Options<WriteOffLoanData, ThrowOnError>) => (options.client ?? client).post<WriteOffLoanResponses, WriteOffLoanErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/loans/{id}/write-off',
     ...options,
     headers: {
         'Content-Type': 'application/json',

@@ -656,6 +656,46 @@ export type BodyUploadMedia = {
 };
 
 /**
+ * BorrowerStanding
+ *
+ * What an approver weighs. `promisedPaise` is what the group owes in open payout dues.
+ */
+export type BorrowerStanding = {
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Loansoutstandingpaise
+     */
+    loansOutstandingPaise: number;
+    /**
+     * Attendedcount
+     */
+    attendedCount: number;
+    /**
+     * Eventcount
+     */
+    eventCount: number;
+    /**
+     * Cashpaise
+     */
+    cashPaise: number;
+    /**
+     * Bankpaise
+     */
+    bankPaise: number;
+    /**
+     * Promisedpaise
+     */
+    promisedPaise: number;
+};
+
+/**
  * BulkApproval
  */
 export type BulkApproval = {
@@ -1243,6 +1283,28 @@ export type DirectoryEntry = {
      * Haslogin
      */
     hasLogin: boolean;
+};
+
+/**
+ * Disbursement
+ */
+export type Disbursement = {
+    /**
+     * Dueid
+     */
+    dueId: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Submittedpayoutid
+     */
+    submittedPayoutId: string | null;
 };
 
 /**
@@ -2040,6 +2102,11 @@ export type IncomeStatement = {
     surplusPaise: number;
 };
 
+/**
+ * InstallmentKind
+ */
+export type InstallmentKind = 'scheduled' | 'prepayment' | 'write_off';
+
 export type JsonValue = unknown;
 
 /**
@@ -2074,6 +2141,503 @@ export type Liabilities = {
      * Totalpaise
      */
     totalPaise: number;
+};
+
+/**
+ * LoanApproval
+ *
+ * Changed `terms` make the loan `offered`, unless `isAcceptedInPerson`.
+ */
+export type LoanApproval = {
+    /**
+     * Version
+     */
+    version: number;
+    terms?: LoanTerms | null;
+    /**
+     * Isacceptedinperson
+     */
+    isAcceptedInPerson?: boolean;
+};
+
+/**
+ * LoanCancellation
+ */
+export type LoanCancellation = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Reason
+     */
+    reason?: string | null;
+};
+
+/**
+ * LoanCreate
+ *
+ * With `isOpening` (admins), the loan is already running, and the principal and term are what remains.
+ *
+ * An admin's loan for another member is `offered`, or `approved` with `isAcceptedInPerson`.
+ */
+export type LoanCreate = {
+    method: LoanMethod;
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Annualratebasispoints
+     */
+    annualRateBasisPoints: number;
+    /**
+     * Termmonths
+     */
+    termMonths: number;
+    /**
+     * Feepaise
+     */
+    feePaise?: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate?: string | null;
+    /**
+     * Isopening
+     */
+    isOpening?: boolean;
+    /**
+     * Originalprincipalpaise
+     */
+    originalPrincipalPaise?: number | null;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Borroweruserid
+     */
+    borrowerUserId?: string | null;
+    /**
+     * Purpose
+     */
+    purpose?: string | null;
+    /**
+     * Isacceptedinperson
+     */
+    isAcceptedInPerson?: boolean;
+};
+
+/**
+ * LoanDecision
+ */
+export type LoanDecision = {
+    /**
+     * Version
+     */
+    version: number;
+};
+
+/**
+ * LoanDetail
+ *
+ * `actions` are what the caller may do now. `overchargedPaise` is paid excess interest that awaits a credit.
+ */
+export type LoanDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Borroweruserid
+     */
+    borrowerUserId: string;
+    /**
+     * Borrowername
+     */
+    borrowerName: string;
+    state: LoanState;
+    /**
+     * Isopening
+     */
+    isOpening: boolean;
+    method: LoanMethod;
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Annualratebasispoints
+     */
+    annualRateBasisPoints: number;
+    /**
+     * Termmonths
+     */
+    termMonths: number;
+    /**
+     * Feepaise
+     */
+    feePaise: number;
+    /**
+     * Purpose
+     */
+    purpose: string | null;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+    /**
+     * Repaidpaise
+     */
+    repaidPaise: number;
+    /**
+     * Writtenoffpaise
+     */
+    writtenOffPaise: number;
+    /**
+     * Interestpaidpaise
+     */
+    interestPaidPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Oldestopendate
+     */
+    oldestOpenDate: string | null;
+    /**
+     * Startdate
+     */
+    startDate: string | null;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Originalprincipalpaise
+     */
+    originalPrincipalPaise: number | null;
+    /**
+     * Firstduedate
+     */
+    firstDueDate: string | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Decidedbyname
+     */
+    decidedByName: string | null;
+    /**
+     * Decidedat
+     */
+    decidedAt: string | null;
+    /**
+     * Isselfapproved
+     */
+    isSelfApproved: boolean;
+    /**
+     * Isacceptedinperson
+     */
+    isAcceptedInPerson: boolean;
+    /**
+     * Needsotheradmin
+     */
+    needsOtherAdmin: boolean;
+    disbursement: Disbursement | null;
+    /**
+     * Unbilledpaise
+     */
+    unbilledPaise: number;
+    /**
+     * Overchargedpaise
+     */
+    overchargedPaise: number;
+    /**
+     * Totalinterestpaise
+     */
+    totalInterestPaise: number;
+    /**
+     * Aprbasispoints
+     */
+    aprBasisPoints: number;
+    /**
+     * Schedule
+     */
+    schedule: Array<ScheduleRow>;
+    /**
+     * Actions
+     */
+    actions: Array<'approve' | 'reject' | 'accept' | 'cancel' | 'disburse' | 'repay' | 'prepay' | 'write_off'>;
+};
+
+/**
+ * LoanDraft
+ *
+ * `originalPrincipalPaise` is the interest base of a `flat` loan that is already running.
+ */
+export type LoanDraft = {
+    method: LoanMethod;
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Annualratebasispoints
+     */
+    annualRateBasisPoints: number;
+    /**
+     * Termmonths
+     */
+    termMonths: number;
+    /**
+     * Feepaise
+     */
+    feePaise?: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate?: string | null;
+    /**
+     * Isopening
+     */
+    isOpening?: boolean;
+    /**
+     * Originalprincipalpaise
+     */
+    originalPrincipalPaise?: number | null;
+};
+
+/**
+ * LoanMethod
+ */
+export type LoanMethod = 'reducing_balance' | 'emi' | 'flat';
+
+/**
+ * LoanPreview
+ */
+export type LoanPreview = {
+    /**
+     * Installments
+     */
+    installments: Array<PlannedInstallment>;
+    /**
+     * Disbursementpaise
+     */
+    disbursementPaise: number;
+    /**
+     * Totalinterestpaise
+     */
+    totalInterestPaise: number;
+    /**
+     * Totalpayablepaise
+     */
+    totalPayablePaise: number;
+    /**
+     * Aprbasispoints
+     */
+    aprBasisPoints: number;
+};
+
+/**
+ * LoanRejection
+ */
+export type LoanRejection = {
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * LoanState
+ *
+ * `requested` awaits an admin, `offered` the borrower, and `approved` the disbursement.
+ */
+export type LoanState = 'requested' | 'offered' | 'approved' | 'active' | 'closed' | 'written_off' | 'rejected' | 'cancelled';
+
+/**
+ * LoanSummary
+ *
+ * `outstandingPaise`, `repaidPaise` and `writtenOffPaise` are principal. `openPaise` is billed and unpaid.
+ */
+export type LoanSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Borroweruserid
+     */
+    borrowerUserId: string;
+    /**
+     * Borrowername
+     */
+    borrowerName: string;
+    state: LoanState;
+    /**
+     * Isopening
+     */
+    isOpening: boolean;
+    method: LoanMethod;
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Annualratebasispoints
+     */
+    annualRateBasisPoints: number;
+    /**
+     * Termmonths
+     */
+    termMonths: number;
+    /**
+     * Feepaise
+     */
+    feePaise: number;
+    /**
+     * Purpose
+     */
+    purpose: string | null;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+    /**
+     * Repaidpaise
+     */
+    repaidPaise: number;
+    /**
+     * Writtenoffpaise
+     */
+    writtenOffPaise: number;
+    /**
+     * Interestpaidpaise
+     */
+    interestPaidPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Oldestopendate
+     */
+    oldestOpenDate: string | null;
+    /**
+     * Startdate
+     */
+    startDate: string | null;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * LoanTerms
+ *
+ * Without `firstDueDate`, the first installment is due a month after the disbursement.
+ */
+export type LoanTerms = {
+    method: LoanMethod;
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Annualratebasispoints
+     */
+    annualRateBasisPoints: number;
+    /**
+     * Termmonths
+     */
+    termMonths: number;
+    /**
+     * Feepaise
+     */
+    feePaise?: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate?: string | null;
+};
+
+/**
+ * LoanTotals
+ */
+export type LoanTotals = {
+    /**
+     * Pendingcount
+     */
+    pendingCount: number;
+    /**
+     * Requestedcount
+     */
+    requestedCount: number;
+    /**
+     * Activecount
+     */
+    activeCount: number;
+    /**
+     * Overduecount
+     */
+    overdueCount: number;
+    /**
+     * Endedcount
+     */
+    endedCount: number;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Interestpaidpaise
+     */
+    interestPaidPaise: number;
+};
+
+/**
+ * LoanWriteOff
+ *
+ * `outstandingPaise` is the principal that the admin saw.
+ */
+export type LoanWriteOff = {
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
 };
 
 /**
@@ -2959,6 +3523,20 @@ export type PageEventSummary = {
      * Items
      */
     items: Array<EventSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[LoanSummary]
+ */
+export type PageLoanSummary = {
+    /**
+     * Items
+     */
+    items: Array<LoanSummary>;
     /**
      * Nextcursor
      */
@@ -3911,6 +4489,92 @@ export type PlanStatus = {
 };
 
 /**
+ * PlannedInstallment
+ *
+ * `balancePaise` is the principal that remains after this installment.
+ */
+export type PlannedInstallment = {
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Duedate
+     */
+    dueDate: string;
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Interestpaise
+     */
+    interestPaise: number;
+    /**
+     * Balancepaise
+     */
+    balancePaise: number;
+};
+
+/**
+ * PrepaymentCreate
+ */
+export type PrepaymentCreate = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+};
+
+/**
+ * PrepaymentDraft
+ *
+ * Without `amountPaise`, all unbilled principal is prepaid, which closes the loan early.
+ */
+export type PrepaymentDraft = {
+    /**
+     * Amountpaise
+     */
+    amountPaise?: number | null;
+};
+
+/**
+ * PrepaymentPreview
+ *
+ * `payablePaise` is `amountPaise` plus the loan's open dues, `openPaise`. `installments` remain afterwards.
+ */
+export type PrepaymentPreview = {
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Payablepaise
+     */
+    payablePaise: number;
+    /**
+     * Interestsavedpaise
+     */
+    interestSavedPaise: number;
+    /**
+     * Removedinstallmentcount
+     */
+    removedInstallmentCount: number;
+    /**
+     * Installments
+     */
+    installments: Array<PlannedInstallment>;
+};
+
+/**
  * PreviewRow
  *
  * `member` is the existing member whom the row is matched with. The amounts are those that the import adds.
@@ -4344,6 +5008,59 @@ export type SchedulePreview = {
      * Upcomingperiods
      */
     upcomingPeriods: Array<UpcomingPeriod>;
+};
+
+/**
+ * ScheduleRow
+ *
+ * An `upcoming` row is a projection and has no due. Only a `scheduled` row has a `number`.
+ */
+export type ScheduleRow = {
+    kind: InstallmentKind;
+    /**
+     * Number
+     */
+    number: number | null;
+    /**
+     * Duedate
+     */
+    dueDate: string;
+    /**
+     * State
+     */
+    state: 'upcoming' | 'due' | 'late' | 'paid' | 'waived';
+    /**
+     * Principalpaise
+     */
+    principalPaise: number;
+    /**
+     * Interestpaise
+     */
+    interestPaise: number;
+    /**
+     * Paidpaise
+     */
+    paidPaise: number;
+    /**
+     * Waivedpaise
+     */
+    waivedPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Paidat
+     */
+    paidAt: string | null;
+    /**
+     * Principaldueid
+     */
+    principalDueId: string | null;
+    /**
+     * Interestdueid
+     */
+    interestDueId: string | null;
 };
 
 /**
@@ -8602,6 +9319,454 @@ export type ConfirmCreditResponses = {
 };
 
 export type ConfirmCreditResponse = ConfirmCreditResponses[keyof ConfirmCreditResponses];
+
+export type ListLoansData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * State
+         */
+        state?: 'pending' | 'active' | 'overdue' | 'ended' | null;
+    };
+    url: '/orgs/{orgId}/loans';
+};
+
+export type ListLoansErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListLoansError = ListLoansErrors[keyof ListLoansErrors];
+
+export type ListLoansResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageLoanSummary;
+};
+
+export type ListLoansResponse = ListLoansResponses[keyof ListLoansResponses];
+
+export type CreateLoanData = {
+    body: LoanCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans';
+};
+
+export type CreateLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateLoanError = CreateLoanErrors[keyof CreateLoanErrors];
+
+export type CreateLoanResponses = {
+    /**
+     * Successful Response
+     */
+    201: LoanDetail;
+};
+
+export type CreateLoanResponse = CreateLoanResponses[keyof CreateLoanResponses];
+
+export type PreviewLoanData = {
+    body: LoanDraft;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/preview';
+};
+
+export type PreviewLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewLoanError = PreviewLoanErrors[keyof PreviewLoanErrors];
+
+export type PreviewLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanPreview;
+};
+
+export type PreviewLoanResponse = PreviewLoanResponses[keyof PreviewLoanResponses];
+
+export type GetLoanTotalsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Memberuserid
+         */
+        memberUserId?: string | null;
+    };
+    url: '/orgs/{orgId}/loans/totals';
+};
+
+export type GetLoanTotalsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetLoanTotalsError = GetLoanTotalsErrors[keyof GetLoanTotalsErrors];
+
+export type GetLoanTotalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanTotals;
+};
+
+export type GetLoanTotalsResponse = GetLoanTotalsResponses[keyof GetLoanTotalsResponses];
+
+export type GetBorrowerStandingData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/borrowers/{id}';
+};
+
+export type GetBorrowerStandingErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetBorrowerStandingError = GetBorrowerStandingErrors[keyof GetBorrowerStandingErrors];
+
+export type GetBorrowerStandingResponses = {
+    /**
+     * Successful Response
+     */
+    200: BorrowerStanding;
+};
+
+export type GetBorrowerStandingResponse = GetBorrowerStandingResponses[keyof GetBorrowerStandingResponses];
+
+export type GetLoanData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}';
+};
+
+export type GetLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetLoanError = GetLoanErrors[keyof GetLoanErrors];
+
+export type GetLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type GetLoanResponse = GetLoanResponses[keyof GetLoanResponses];
+
+export type ApproveLoanData = {
+    body: LoanApproval;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/approve';
+};
+
+export type ApproveLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ApproveLoanError = ApproveLoanErrors[keyof ApproveLoanErrors];
+
+export type ApproveLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type ApproveLoanResponse = ApproveLoanResponses[keyof ApproveLoanResponses];
+
+export type RejectLoanData = {
+    body: LoanRejection;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/reject';
+};
+
+export type RejectLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RejectLoanError = RejectLoanErrors[keyof RejectLoanErrors];
+
+export type RejectLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type RejectLoanResponse = RejectLoanResponses[keyof RejectLoanResponses];
+
+export type AcceptLoanData = {
+    body: LoanDecision;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/accept';
+};
+
+export type AcceptLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type AcceptLoanError = AcceptLoanErrors[keyof AcceptLoanErrors];
+
+export type AcceptLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type AcceptLoanResponse = AcceptLoanResponses[keyof AcceptLoanResponses];
+
+export type CancelLoanData = {
+    body: LoanCancellation;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/cancel';
+};
+
+export type CancelLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelLoanError = CancelLoanErrors[keyof CancelLoanErrors];
+
+export type CancelLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type CancelLoanResponse = CancelLoanResponses[keyof CancelLoanResponses];
+
+export type PreviewLoanPrepaymentData = {
+    body: PrepaymentDraft;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/prepayments/preview';
+};
+
+export type PreviewLoanPrepaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewLoanPrepaymentError = PreviewLoanPrepaymentErrors[keyof PreviewLoanPrepaymentErrors];
+
+export type PreviewLoanPrepaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: PrepaymentPreview;
+};
+
+export type PreviewLoanPrepaymentResponse = PreviewLoanPrepaymentResponses[keyof PreviewLoanPrepaymentResponses];
+
+export type PrepayLoanData = {
+    body: PrepaymentCreate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/prepayments';
+};
+
+export type PrepayLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PrepayLoanError = PrepayLoanErrors[keyof PrepayLoanErrors];
+
+export type PrepayLoanResponses = {
+    /**
+     * Successful Response
+     */
+    201: LoanDetail;
+};
+
+export type PrepayLoanResponse = PrepayLoanResponses[keyof PrepayLoanResponses];
+
+export type WriteOffLoanData = {
+    body: LoanWriteOff;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/write-off';
+};
+
+export type WriteOffLoanErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type WriteOffLoanError = WriteOffLoanErrors[keyof WriteOffLoanErrors];
+
+export type WriteOffLoanResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type WriteOffLoanResponse = WriteOffLoanResponses[keyof WriteOffLoanResponses];
 
 export type GetOrganizationSettingsData = {
     body?: never;
