@@ -20,3 +20,8 @@ export function formatFigure(paise: number): string {
 export function formatMoney(paise: number, currency = 'INR'): string {
   return `${paise < 0 ? '−' : ''}${getCurrencySymbol(currency)}${formatFigure(paise)}`;
 }
+
+/** "24%", or "1.5%". */
+export function formatPercent(basisPoints: number): string {
+  return `${basisPoints / 100}%`;
+}

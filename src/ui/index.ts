@@ -49,3 +49,4 @@ export * from './useImagePicker';
 export * from './useTableFile';
 export * from './useIsLargeText';
 export * from './useSubmission';
+export * from './ValueList';
