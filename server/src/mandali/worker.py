@@ -4,7 +4,6 @@ from celery import Celery
 
 import mandali.app  # noqa: F401  Imports every domain, which registers the tables that reference uploads.
 from mandali.accounts import tasks as accounts_tasks
-from mandali.chits import tasks as chits_tasks
 from mandali.core.gateways import Gateways
 from mandali.core.resources import create_celery
 from mandali.core.settings import Settings
@@ -14,7 +13,7 @@ from mandali.media import tasks as media_tasks
 from mandali.schedules import tasks as schedules_tasks
 from mandali.support import tasks as support_tasks
 
-TASK_MODULES = [accounts_tasks, deletion_tasks, media_tasks, chits_tasks, loans_tasks, schedules_tasks, support_tasks]
+TASK_MODULES = [accounts_tasks, deletion_tasks, media_tasks, loans_tasks, schedules_tasks, support_tasks]
 
 
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
