@@ -50,4 +50,4 @@ async def _seed_database(resources: Resources) -> None:
     await seed_cashbook(jyoti)
     await seed_schedules(jyoti, sahyadri)
     await seed_loans(jyoti, sahyadri)
-    await seed_chits(jyoti, sahyadri)
+    await seed_chits(sahyadri)

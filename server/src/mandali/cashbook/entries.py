@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
-from mandali.cashbook.entry_time import get_entry_time
 from mandali.cashbook.queries import get_entry
 from mandali.cashbook.schemas import CashEntryCreate, CashEntryDetail, CashEntryReversal
 from mandali.core.clock import get_now
@@ -14,6 +13,7 @@ from mandali.core.errors import ConflictError, ForbiddenError, NotFoundError
 from mandali.core.schemas import hash_request
 from mandali.ledger.access import needs_other_admin
 from mandali.ledger.cash_models import CashEntry
+from mandali.ledger.entry_time import get_entry_time
 from mandali.ledger.savings import get_savings
 from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.directory import list_reader_ids, require_members

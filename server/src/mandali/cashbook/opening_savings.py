@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.cashbook.entry_time import get_entry_time
 from mandali.ledger.cash_models import CashEntry, CashEntryKind
+from mandali.ledger.entry_time import get_entry_time
 from mandali.organizations.access import Actor
 
 

@@ -29,7 +29,9 @@ async def is_settled_against(session: AsyncSession, auction: ChitAuction) -> boo
     return await session.scalar(links.where(or_(is_paid, is_waived)).limit(1)) is not None
 
 
-async def undo_auction(session: AsyncSession, actor: Actor, auction: ChitAuction, corrected_at: datetime, reason: str) -> set[UUID]:
+async def undo_auction(
+    session: AsyncSession, actor: Actor, auction: ChitAuction, corrected_at: datetime, reason: str
+) -> set[UUID]:
     """Cancel the dues of `auction`, and return the members whose advances were released from them."""
     if await is_settled_against(session, auction):
         raise ConflictError("chit_auction_settled", f"A due of auction {auction.id} has a payment or a waiver.")

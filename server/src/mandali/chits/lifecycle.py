@@ -7,7 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.chits.billing import Charge, bill_charges
 from mandali.chits.models import ChitStatus
 from mandali.chits.queries import get_chit, sum_open_dues
-from mandali.chits.records import list_auctions, list_tickets, lock_chit, record_change, require_active_holders, require_running
+from mandali.chits.records import (
+    list_auctions,
+    list_tickets,
+    lock_chit,
+    record_change,
+    require_active_holders,
+    require_running,
+)
 from mandali.chits.schemas import ChitDetail, ChitStart
 from mandali.core.errors import ConflictError
 from mandali.organizations.access import Actor

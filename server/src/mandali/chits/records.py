@@ -92,7 +92,14 @@ async def record_change(
     """Write the audit entry, whose amount defaults to the gross amount, and notify the chit's readers."""
     new_values = {"amountPaise": chit.terms.gross_paise, **(new_values or {})}
     record_action(
-        session, chit.org_id, actor.user_id, action, chit.id, old_values=old_values, new_values=new_values, reason=reason
+        session,
+        chit.org_id,
+        actor.user_id,
+        action,
+        chit.id,
+        old_values=old_values,
+        new_values=new_values,
+        reason=reason,
     )
     tickets = [] if chit.status is ChitStatus.DRAFT else await list_tickets(session, chit)
     holder_ids = {ticket.holder_user_id for ticket in tickets}.union(former_holder_ids)

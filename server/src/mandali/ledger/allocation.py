@@ -153,10 +153,14 @@ async def release_allocations(session: AsyncSession, payment: Payment, reversed_
         .where(Allocation.org_id == payment.org_id, Allocation.payment_id == payment.id, IS_IN_EFFECT)
     )
     for allocation, due in rows:
-        allocation.released_at = max(reversed_at, allocation.effective_at)
-        due.reopened_at = max(allocation.released_at, due.reopened_at or due.created_at)
-        due.settled_paise -= allocation.amount_paise
-        due.settled_at = None
-        payment.allocated_paise -= allocation.amount_paise
+        release_allocation(payment, allocation, due, reversed_at)
         released_dues.append(due)
     return released_dues
+
+
+def release_allocation(payment: Payment, allocation: Allocation, due: Due, released_at: datetime) -> None:
+    allocation.released_at = max(released_at, allocation.effective_at)
+    due.reopened_at = max(allocation.released_at, due.reopened_at or due.created_at)
+    due.settled_paise -= allocation.amount_paise
+    due.settled_at = None
+    payment.allocated_paise -= allocation.amount_paise

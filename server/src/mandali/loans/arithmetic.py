@@ -3,13 +3,13 @@
 import enum
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from fractions import Fraction
 from functools import cached_property
 from math import floor
 from typing import NamedTuple
 
-from mandali.core.clock import get_month_start
+from mandali.core.clock import add_months
 
 # Divides an annual rate in basis points into a monthly fraction.
 RATE_DIVISOR = 12 * 10_000
@@ -91,12 +91,6 @@ def compute_apr(received_paise: int, installments: Sequence[Amounts]) -> int:
             present_value = (present_value + payment_paise) / (1 + rate)
         low_rate, high_rate = (rate, high_rate) if present_value > received_paise else (low_rate, rate)
     return round(low_rate * RATE_DIVISOR)
-
-
-def add_months(day: date, month_count: int) -> date:
-    """A day of the month that the target month lacks becomes its last day."""
-    last_day = get_month_start(day, month_count + 1) - timedelta(days=1)
-    return last_day.replace(day=min(day.day, last_day.day))
 
 
 def compute_due_date(first_due_date: date | None, disbursement_date: date | None, number: int) -> date:

@@ -8,6 +8,7 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
+from mandali.chits.models import Chit
 from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError
 from mandali.ledger.cash_models import CashEntry
@@ -20,7 +21,7 @@ from mandali.schedules.models import Schedule
 from mandali.settings.schemas import OrganizationSettings, SettingsUpdate
 
 CLEARABLE_FIELDS = {"branch", "upi_id"}
-MODELS_WITH_AMOUNTS = (Due, Payment, CashEntry, Schedule)
+MODELS_WITH_AMOUNTS = (Chit, Due, Payment, CashEntry, Schedule)
 
 
 async def get_settings(session: AsyncSession, actor: Actor) -> OrganizationSettings:

@@ -3,7 +3,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
-from mandali.cashbook.entry_time import get_entry_time
 from mandali.core.errors import ConflictError, InvalidInputError
 from mandali.core.schemas import MAX_AMOUNT_PAISE
 from mandali.imports.matching.queries import insert_links, load_assignment
@@ -17,6 +16,7 @@ from mandali.imports.matching.schemas import (
     Proof,
 )
 from mandali.ledger.access import authorize_decision, publish_record
+from mandali.ledger.entry_time import get_entry_time
 from mandali.ledger.models import Direction, Payment, PaymentMethod, PaymentStatus
 from mandali.ledger.payment_queries import load_payment
 from mandali.ledger.payment_schemas import PaymentCreate, PaymentVersion

@@ -91,5 +91,8 @@ def upgrade() -> None:
     )
     op.create_index("ix_chit_dues_org_id_ticket_id", "chit_dues", ["org_id", "ticket_id"])
     op.create_index("ix_chit_dues_org_id_auction_id", "chit_dues", ["org_id", "auction_id"])
-    for table_name in ("chits", "chit_tickets", "chit_auctions", "chit_dues"):
-        isolate_table(table_name)
+    # A draft and its tickets can be deleted.
+    isolate_table("chits", "SELECT, INSERT, UPDATE, DELETE")
+    isolate_table("chit_tickets", "SELECT, INSERT, UPDATE, DELETE")
+    isolate_table("chit_auctions")
+    isolate_table("chit_dues", "SELECT, INSERT")
