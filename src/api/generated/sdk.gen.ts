@@ -2,7 +2,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptLoanData, AcceptLoanErrors, AcceptLoanResponses, AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveLoanData, ApproveLoanErrors, ApproveLoanResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CancelLoanData, CancelLoanErrors, CancelLoanResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, ConfirmCreditData, ConfirmCreditErrors, ConfirmCreditResponses, CreateCashEntryData, CreateCashEntryErrors, CreateCashEntryResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateLoanData, CreateLoanErrors, CreateLoanResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateScheduleData, CreateScheduleErrors, CreateScheduleResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, DownloadMemberTemplateData, DownloadMemberTemplateErrors, DownloadMemberTemplateResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, EndScheduleData, EndScheduleErrors, EndScheduleResponses, ExportAnnualStatementData, ExportAnnualStatementErrors, ExportAnnualStatementResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportPassbookCsvData, ExportPassbookCsvErrors, ExportPassbookCsvResponses, ExportPassbookPdfData, ExportPassbookPdfErrors, ExportPassbookPdfResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetBorrowerStandingData, GetBorrowerStandingErrors, GetBorrowerStandingResponses, GetCashBookTotalsData, GetCashBookTotalsErrors, GetCashBookTotalsResponses, GetCashEntryData, GetCashEntryErrors, GetCashEntryResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetLoanData, GetLoanErrors, GetLoanResponses, GetLoanTotalsData, GetLoanTotalsErrors, GetLoanTotalsResponses, GetMemberData, GetMemberErrors, GetMemberImportProgressData, GetMemberImportProgressErrors, GetMemberImportProgressResponses, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPassbookData, GetPassbookErrors, GetPassbookResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetScheduleData, GetScheduleErrors, GetScheduleResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, ImportMembersData, ImportMembersErrors, ImportMembersResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListLoansData, ListLoansErrors, ListLoansResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMemberSavingsData, ListMemberSavingsErrors, ListMemberSavingsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMovementsData, ListMovementsErrors, ListMovementsResponses, ListOpeningSavingsData, ListOpeningSavingsErrors, ListOpeningSavingsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSchedulePeriodsData, ListSchedulePeriodsErrors, ListSchedulePeriodsResponses, ListSchedulesData, ListSchedulesErrors, ListSchedulesResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, MatchStatementData, MatchStatementErrors, MatchStatementResponses, ParseStatementData, ParseStatementErrors, ParseStatementResponses, PauseScheduleData, PauseScheduleErrors, PauseScheduleResponses, PrepayLoanData, PrepayLoanErrors, PrepayLoanResponses, PreviewLoanData, PreviewLoanErrors, PreviewLoanPrepaymentData, PreviewLoanPrepaymentErrors, PreviewLoanPrepaymentResponses, PreviewLoanResponses, PreviewMemberImportData, PreviewMemberImportErrors, PreviewMemberImportResponses, PreviewScheduleData, PreviewScheduleErrors, PreviewScheduleResponses, PreviewScheduleUpdateData, PreviewScheduleUpdateErrors, PreviewScheduleUpdateResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RecordCreditData, RecordCreditErrors, RecordCreditResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectLoanData, RejectLoanErrors, RejectLoanResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ResumeScheduleData, ResumeScheduleErrors, ResumeScheduleResponses, ReverseCashEntryData, ReverseCashEntryErrors, ReverseCashEntryResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateScheduleData, UpdateScheduleErrors, UpdateScheduleResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyMatchesData, VerifyMatchesErrors, VerifyMatchesResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses, WriteOffLoanData, WriteOffLoanErrors, WriteOffLoanResponses } from './types.gen';
+import type { AcceptLoanData, AcceptLoanErrors, AcceptLoanResponses, AddMemberData, AddMemberErrors, AddMemberResponses, ApproveEventData, ApproveEventErrors, ApproveEventResponses, ApproveLoanData, ApproveLoanErrors, ApproveLoanResponses, ApproveMemberData, ApproveMemberErrors, ApproveMemberResponses, ApproveMembersData, ApproveMembersErrors, ApproveMembersResponses, AssignChitTicketsData, AssignChitTicketsErrors, AssignChitTicketsResponses, CancelAccountDeletionData, CancelAccountDeletionErrors, CancelAccountDeletionResponses, CancelEventData, CancelEventErrors, CancelEventResponses, CancelLoanData, CancelLoanErrors, CancelLoanResponses, CheckDuplicatePaymentData, CheckDuplicatePaymentErrors, CheckDuplicatePaymentResponses, CloseInboxTicketData, CloseInboxTicketErrors, CloseInboxTicketResponses, CloseOwnTicketData, CloseOwnTicketErrors, CloseOwnTicketResponses, ConfirmCreditData, ConfirmCreditErrors, ConfirmCreditResponses, CorrectChitAuctionData, CorrectChitAuctionErrors, CorrectChitAuctionResponses, CreateCashEntryData, CreateCashEntryErrors, CreateCashEntryResponses, CreateChitData, CreateChitErrors, CreateChitResponses, CreateDueBatchData, CreateDueBatchErrors, CreateDueBatchResponses, CreateDueData, CreateDueErrors, CreateDueResponses, CreateEventData, CreateEventErrors, CreateEventResponses, CreateLoanData, CreateLoanErrors, CreateLoanResponses, CreateOrganizationData, CreateOrganizationErrors, CreateOrganizationResponses, CreatePaymentData, CreatePaymentErrors, CreatePaymentResponses, CreateScheduleData, CreateScheduleErrors, CreateScheduleResponses, CreateTicketData, CreateTicketErrors, CreateTicketResponses, CreateWithdrawalData, CreateWithdrawalErrors, CreateWithdrawalResponses, DeactivateMemberData, DeactivateMemberErrors, DeactivateMemberResponses, DemoteMemberData, DemoteMemberErrors, DemoteMemberResponses, DiscardChitData, DiscardChitErrors, DiscardChitResponses, DownloadMediaData, DownloadMediaErrors, DownloadMediaResponses, DownloadMemberTemplateData, DownloadMemberTemplateErrors, DownloadMemberTemplateResponses, EditEventData, EditEventErrors, EditEventResponses, EditProfileData, EditProfileErrors, EditProfileResponses, EndScheduleData, EndScheduleErrors, EndScheduleResponses, ExportAnnualStatementData, ExportAnnualStatementErrors, ExportAnnualStatementResponses, ExportArrearsReportData, ExportArrearsReportErrors, ExportArrearsReportResponses, ExportAttendanceReportData, ExportAttendanceReportErrors, ExportAttendanceReportResponses, ExportBalanceSheetData, ExportBalanceSheetErrors, ExportBalanceSheetResponses, ExportCollectionsReportData, ExportCollectionsReportErrors, ExportCollectionsReportResponses, ExportPassbookCsvData, ExportPassbookCsvErrors, ExportPassbookCsvResponses, ExportPassbookPdfData, ExportPassbookPdfErrors, ExportPassbookPdfResponses, ExportReceiptsAndPaymentsReportData, ExportReceiptsAndPaymentsReportErrors, ExportReceiptsAndPaymentsReportResponses, ExportTransactionsData, ExportTransactionsErrors, ExportTransactionsResponses, FinishChitData, FinishChitErrors, FinishChitResponses, GetAccountDeletionData, GetAccountDeletionErrors, GetAccountDeletionResponses, GetArrearsReportData, GetArrearsReportErrors, GetArrearsReportResponses, GetAttendanceReportData, GetAttendanceReportErrors, GetAttendanceReportResponses, GetBalancesData, GetBalancesErrors, GetBalanceSheetData, GetBalanceSheetErrors, GetBalanceSheetResponses, GetBalancesResponses, GetBorrowerStandingData, GetBorrowerStandingErrors, GetBorrowerStandingResponses, GetCashBookTotalsData, GetCashBookTotalsErrors, GetCashBookTotalsResponses, GetCashEntryData, GetCashEntryErrors, GetCashEntryResponses, GetChitData, GetChitErrors, GetChitResponses, GetChitTicketData, GetChitTicketErrors, GetChitTicketResponses, GetCollectionSheetData, GetCollectionSheetErrors, GetCollectionSheetResponses, GetCollectionsReportData, GetCollectionsReportErrors, GetCollectionsReportResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetDirectoryData, GetDirectoryErrors, GetDirectoryResponses, GetDueData, GetDueErrors, GetDueResponses, GetEventData, GetEventErrors, GetEventResponses, GetInboxTicketData, GetInboxTicketErrors, GetInboxTicketResponses, GetLoanData, GetLoanErrors, GetLoanResponses, GetLoanTotalsData, GetLoanTotalsErrors, GetLoanTotalsResponses, GetMemberData, GetMemberErrors, GetMemberImportProgressData, GetMemberImportProgressErrors, GetMemberImportProgressResponses, GetMemberResponses, GetOrganizationData, GetOrganizationErrors, GetOrganizationResponses, GetOrganizationSettingsData, GetOrganizationSettingsErrors, GetOrganizationSettingsResponses, GetOwnTicketData, GetOwnTicketErrors, GetOwnTicketResponses, GetParticipationData, GetParticipationErrors, GetParticipationResponses, GetPassbookData, GetPassbookErrors, GetPassbookResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetPlanData, GetPlanErrors, GetPlanResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetReceiptsAndPaymentsReportData, GetReceiptsAndPaymentsReportErrors, GetReceiptsAndPaymentsReportResponses, GetScheduleData, GetScheduleErrors, GetScheduleResponses, GetTransactionTotalsData, GetTransactionTotalsErrors, GetTransactionTotalsResponses, ImportMembersData, ImportMembersErrors, ImportMembersResponses, JoinEventData, JoinEventErrors, JoinEventResponses, JoinOrganizationData, JoinOrganizationErrors, JoinOrganizationResponses, LeaveEventData, LeaveEventErrors, LeaveEventResponses, ListActivityData, ListActivityErrors, ListActivityResponses, ListAdvancesData, ListAdvancesErrors, ListAdvancesResponses, ListChitsData, ListChitsErrors, ListChitsResponses, ListDebtorsData, ListDebtorsErrors, ListDebtorsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListEventsData, ListEventsErrors, ListEventsResponses, ListInboxTicketsData, ListInboxTicketsErrors, ListInboxTicketsResponses, ListLoansData, ListLoansErrors, ListLoansResponses, ListMemberAttendanceData, ListMemberAttendanceErrors, ListMemberAttendanceResponses, ListMemberSavingsData, ListMemberSavingsErrors, ListMemberSavingsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMovementsData, ListMovementsErrors, ListMovementsResponses, ListOpeningSavingsData, ListOpeningSavingsErrors, ListOpeningSavingsResponses, ListOwnMembershipsData, ListOwnMembershipsErrors, ListOwnMembershipsResponses, ListOwnTicketsData, ListOwnTicketsErrors, ListOwnTicketsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSchedulePeriodsData, ListSchedulePeriodsErrors, ListSchedulePeriodsResponses, ListSchedulesData, ListSchedulesErrors, ListSchedulesResponses, ListTransactionsData, ListTransactionsErrors, ListTransactionsResponses, LogOutData, LogOutErrors, LogOutResponses, MarkAttendanceData, MarkAttendanceErrors, MarkAttendanceResponses, MatchStatementData, MatchStatementErrors, MatchStatementResponses, ParseStatementData, ParseStatementErrors, ParseStatementResponses, PauseScheduleData, PauseScheduleErrors, PauseScheduleResponses, PrepayLoanData, PrepayLoanErrors, PrepayLoanResponses, PreviewChitAuctionData, PreviewChitAuctionErrors, PreviewChitAuctionResponses, PreviewChitData, PreviewChitErrors, PreviewChitResponses, PreviewLoanData, PreviewLoanErrors, PreviewLoanPrepaymentData, PreviewLoanPrepaymentErrors, PreviewLoanPrepaymentResponses, PreviewLoanResponses, PreviewMemberImportData, PreviewMemberImportErrors, PreviewMemberImportResponses, PreviewScheduleData, PreviewScheduleErrors, PreviewScheduleResponses, PreviewScheduleUpdateData, PreviewScheduleUpdateErrors, PreviewScheduleUpdateResponses, PromoteMemberData, PromoteMemberErrors, PromoteMemberResponses, ReactivateMemberData, ReactivateMemberErrors, ReactivateMemberResponses, RecordChitAuctionData, RecordChitAuctionErrors, RecordChitAuctionResponses, RecordCreditData, RecordCreditErrors, RecordCreditResponses, RedeemPlanReceiptData, RedeemPlanReceiptErrors, RedeemPlanReceiptResponses, RefundAdvanceData, RefundAdvanceErrors, RefundAdvanceResponses, RegenerateJoinCodeData, RegenerateJoinCodeErrors, RegenerateJoinCodeResponses, RejectEventData, RejectEventErrors, RejectEventResponses, RejectLoanData, RejectLoanErrors, RejectLoanResponses, RejectMemberData, RejectMemberErrors, RejectMemberResponses, RejectPaymentData, RejectPaymentErrors, RejectPaymentResponses, ReplyToInboxTicketData, ReplyToInboxTicketErrors, ReplyToInboxTicketResponses, ReplyToOwnTicketData, ReplyToOwnTicketErrors, ReplyToOwnTicketResponses, RequestAccountDeletionData, RequestAccountDeletionErrors, RequestAccountDeletionResponses, RequestCodeData, RequestCodeErrors, RequestCodeResponses, ResumeScheduleData, ResumeScheduleErrors, ResumeScheduleResponses, ReverseCashEntryData, ReverseCashEntryErrors, ReverseCashEntryResponses, ReversePaymentData, ReversePaymentErrors, ReversePaymentResponses, StartChitData, StartChitErrors, StartChitResponses, TransferChitTicketData, TransferChitTicketErrors, TransferChitTicketResponses, UnlinkMemberData, UnlinkMemberErrors, UnlinkMemberResponses, UpdateAdvanceTargetsData, UpdateAdvanceTargetsErrors, UpdateAdvanceTargetsResponses, UpdateChitData, UpdateChitErrors, UpdateChitResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateOrganizationSettingsData, UpdateOrganizationSettingsErrors, UpdateOrganizationSettingsResponses, UpdatePasswordData, UpdatePasswordErrors, UpdatePasswordResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateScheduleData, UpdateScheduleErrors, UpdateScheduleResponses, UploadMediaData, UploadMediaErrors, UploadMediaResponses, VerifyCodeData, VerifyCodeErrors, VerifyCodeResponses, VerifyMatchesData, VerifyMatchesErrors, VerifyMatchesResponses, VerifyPaymentData, VerifyPaymentErrors, VerifyPaymentResponses, VerifyPaymentsData, VerifyPaymentsErrors, VerifyPaymentsResponses, WaiveDueData, WaiveDueErrors, WaiveDueResponses, WriteOffLoanData, WriteOffLoanErrors, WriteOffLoanResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -1357,6 +1357,181 @@ export const writeOffLoan = <ThrowOnError extends boolean = true>(options: Optio
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/orgs/{orgId}/loans/{id}/write-off',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Chits
+ */
+export const listChits = <ThrowOnError extends boolean = true>(options: Options<ListChitsData, ThrowOnError>) => (options.client ?? client).get<ListChitsResponses, ListChitsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits',
+    ...options
+});
+
+/**
+ * Create Chit
+ */
+export const createChit = <ThrowOnError extends boolean = true>(options: Options<CreateChitData, ThrowOnError>) => (options.client ?? client).post<CreateChitResponses, CreateChitErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Preview Chit
+ */
+export const previewChit = <ThrowOnError extends boolean = true>(options: Options<PreviewChitData, ThrowOnError>) => (options.client ?? client).post<PreviewChitResponses, PreviewChitErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Discard Chit
+ */
+export const discardChit = <ThrowOnError extends boolean = true>(options: Options<DiscardChitData, ThrowOnError>) => (options.client ?? client).delete<DiscardChitResponses, DiscardChitErrors, ThrowOnError>({
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}',
+    ...options
+});
+
+/**
+ * Get Chit
+ */
+export const getChit = <ThrowOnError extends boolean = true>(options: Options<GetChitData, ThrowOnError>) => (options.client ?? client).get<GetChitResponses, GetChitErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}',
+    ...options
+});
+
+/**
+ * Update Chit
+ */
+export const updateChit = <ThrowOnError extends boolean = true>(options: Options<UpdateChitData, ThrowOnError>) => (options.client ?? client).put<UpdateChitResponses, UpdateChitErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Assign Chit Tickets
+ */
+export const assignChitTickets = <ThrowOnError extends boolean = true>(options: Options<AssignChitTicketsData, ThrowOnError>) => (options.client ?? client).put<AssignChitTicketsResponses, AssignChitTicketsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}/tickets',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Start Chit
+ */
+export const startChit = <ThrowOnError extends boolean = true>(options: Options<StartChitData, ThrowOnError>) => (options.client ?? client).post<StartChitResponses, StartChitErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}/start',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Finish Chit
+ */
+export const finishChit = <ThrowOnError extends boolean = true>(options: Options<FinishChitData, ThrowOnError>) => (options.client ?? client).post<FinishChitResponses, FinishChitErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}/finish',
+    ...options
+});
+
+/**
+ * Preview Chit Auction
+ */
+export const previewChitAuction = <ThrowOnError extends boolean = true>(options: Options<PreviewChitAuctionData, ThrowOnError>) => (options.client ?? client).post<PreviewChitAuctionResponses, PreviewChitAuctionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}/auctions/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Record Chit Auction
+ */
+export const recordChitAuction = <ThrowOnError extends boolean = true>(options: Options<RecordChitAuctionData, ThrowOnError>) => (options.client ?? client).post<RecordChitAuctionResponses, RecordChitAuctionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chits/{id}/auctions',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Correct Chit Auction
+ */
+export const correctChitAuction = <ThrowOnError extends boolean = true>(options: Options<CorrectChitAuctionData, ThrowOnError>) => (options.client ?? client).post<CorrectChitAuctionResponses, CorrectChitAuctionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chit-auctions/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Chit Ticket
+ */
+export const getChitTicket = <ThrowOnError extends boolean = true>(options: Options<GetChitTicketData, ThrowOnError>) => (options.client ?? client).get<GetChitTicketResponses, GetChitTicketErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chit-tickets/{id}',
+    ...options
+});
+
+/**
+ * Transfer Chit Ticket
+ */
+export const transferChitTicket = <ThrowOnError extends boolean = true>(options: Options<TransferChitTicketData, ThrowOnError>) => (options.client ?? client).post<TransferChitTicketResponses, TransferChitTicketErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orgs/{orgId}/chit-tickets/{id}/transfer',
     ...options,
     headers: {
         'Content-Type': 'application/json',

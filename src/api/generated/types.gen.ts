@@ -870,6 +870,681 @@ export type CategoryCollection = {
 };
 
 /**
+ * ChitAssignment
+ *
+ * The holders of ticket 1, 2 and so on. A member appears once per ticket; a draft can have fewer than its term.
+ */
+export type ChitAssignment = {
+    /**
+     * Holderuserids
+     */
+    holderUserIds: Array<string>;
+};
+
+/**
+ * ChitAuctionCorrection
+ *
+ * `id` becomes the id of the auction that replaces the corrected one.
+ */
+export type ChitAuctionCorrection = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Ticketid
+     */
+    ticketId: string;
+    /**
+     * Discountpaise
+     */
+    discountPaise: number;
+    /**
+     * Auctiondate
+     */
+    auctionDate: string;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * ChitAuctionCreate
+ */
+export type ChitAuctionCreate = {
+    /**
+     * Monthnumber
+     */
+    monthNumber: number;
+    /**
+     * Discountpaise
+     */
+    discountPaise: number;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Ticketid
+     */
+    ticketId: string;
+    /**
+     * Auctiondate
+     */
+    auctionDate: string;
+};
+
+/**
+ * ChitAuctionPreview
+ *
+ * `dividendPaise` is per ticket. `remainderPaise` goes to the next auction; the last has no next installment.
+ */
+export type ChitAuctionPreview = {
+    /**
+     * Monthnumber
+     */
+    monthNumber: number;
+    /**
+     * Discountpaise
+     */
+    discountPaise: number;
+    /**
+     * Prizepaise
+     */
+    prizePaise: number;
+    /**
+     * Commissionpaise
+     */
+    commissionPaise: number;
+    /**
+     * Dividendpaise
+     */
+    dividendPaise: number;
+    /**
+     * Remainderpaise
+     */
+    remainderPaise: number;
+    /**
+     * Nextinstallmentpaise
+     */
+    nextInstallmentPaise: number | null;
+};
+
+/**
+ * ChitAuctionSummary
+ *
+ * `prize` is null unless the caller is an admin or the winner.
+ */
+export type ChitAuctionSummary = {
+    /**
+     * Monthnumber
+     */
+    monthNumber: number;
+    /**
+     * Discountpaise
+     */
+    discountPaise: number;
+    /**
+     * Prizepaise
+     */
+    prizePaise: number;
+    /**
+     * Commissionpaise
+     */
+    commissionPaise: number;
+    /**
+     * Dividendpaise
+     */
+    dividendPaise: number;
+    /**
+     * Remainderpaise
+     */
+    remainderPaise: number;
+    /**
+     * Nextinstallmentpaise
+     */
+    nextInstallmentPaise: number | null;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Auctiondate
+     */
+    auctionDate: string;
+    /**
+     * Ticketid
+     */
+    ticketId: string;
+    /**
+     * Ticketnumber
+     */
+    ticketNumber: number;
+    /**
+     * Winneruserid
+     */
+    winnerUserId: string;
+    /**
+     * Winnerdisplayname
+     */
+    winnerDisplayName: string;
+    prize: ChitPrize | null;
+};
+
+/**
+ * ChitBid
+ *
+ * `monthNumber` is the next auction's, or the latest auction's for a correction.
+ */
+export type ChitBid = {
+    /**
+     * Monthnumber
+     */
+    monthNumber: number;
+    /**
+     * Discountpaise
+     */
+    discountPaise: number;
+};
+
+/**
+ * ChitCreate
+ */
+export type ChitCreate = {
+    /**
+     * Baseinstallmentpaise
+     */
+    baseInstallmentPaise: number;
+    /**
+     * Ticketcount
+     */
+    ticketCount: number;
+    /**
+     * Commissionbasispoints
+     */
+    commissionBasisPoints: number;
+    /**
+     * Ceilingbasispoints
+     */
+    ceilingBasisPoints?: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Id
+     */
+    id: string;
+};
+
+/**
+ * ChitDetail
+ *
+ * A subscriber gets only their own `tickets`; the totals are theirs. `auctions` has the latest first.
+ *
+ * `installmentDueDate` belongs to `installmentPaise`. `canCorrect` concerns the latest auction.
+ */
+export type ChitDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    status: ChitStatus;
+    /**
+     * Baseinstallmentpaise
+     */
+    baseInstallmentPaise: number;
+    /**
+     * Ticketcount
+     */
+    ticketCount: number;
+    /**
+     * Grosspaise
+     */
+    grossPaise: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate: string;
+    /**
+     * Assignedticketcount
+     */
+    assignedTicketCount: number;
+    /**
+     * Ownticketcount
+     */
+    ownTicketCount: number;
+    /**
+     * Auctioncount
+     */
+    auctionCount: number;
+    /**
+     * Installmentpaise
+     */
+    installmentPaise: number;
+    /**
+     * Dividendpaise
+     */
+    dividendPaise: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Version
+     */
+    version: number;
+    /**
+     * Commissionbasispoints
+     */
+    commissionBasisPoints: number;
+    /**
+     * Ceilingbasispoints
+     */
+    ceilingBasisPoints: number;
+    preview: ChitPreview;
+    /**
+     * Installmentduedate
+     */
+    installmentDueDate: string;
+    /**
+     * Paidpaise
+     */
+    paidPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Tickets
+     */
+    tickets: Array<ChitTicketSummary>;
+    /**
+     * Auctions
+     */
+    auctions: Array<ChitAuctionSummary>;
+    /**
+     * Cancorrect
+     */
+    canCorrect: boolean;
+    /**
+     * Canfinish
+     */
+    canFinish: boolean;
+};
+
+/**
+ * ChitInstallment
+ *
+ * `amountPaise` excludes a part that a transfer moved to the next holder's due.
+ */
+export type ChitInstallment = {
+    /**
+     * Dueid
+     */
+    dueId: string;
+    /**
+     * Monthnumber
+     */
+    monthNumber: number;
+    /**
+     * Debtoruserid
+     */
+    debtorUserId: string;
+    /**
+     * Debtordisplayname
+     */
+    debtorDisplayName: string;
+    /**
+     * Duedate
+     */
+    dueDate: string;
+    /**
+     * Amountpaise
+     */
+    amountPaise: number;
+    /**
+     * Settledpaise
+     */
+    settledPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+};
+
+/**
+ * ChitPreview
+ *
+ * `commissionPaise` is charged at each auction and is the lowest discount; `ceilingPaise` is the highest.
+ */
+export type ChitPreview = {
+    /**
+     * Grosspaise
+     */
+    grossPaise: number;
+    /**
+     * Commissionpaise
+     */
+    commissionPaise: number;
+    /**
+     * Totalcommissionpaise
+     */
+    totalCommissionPaise: number;
+    /**
+     * Ceilingpaise
+     */
+    ceilingPaise: number;
+    /**
+     * Minprizepaise
+     */
+    minPrizePaise: number;
+    /**
+     * Maxprizepaise
+     */
+    maxPrizePaise: number;
+    /**
+     * Mininstallmentpaise
+     */
+    minInstallmentPaise: number;
+    /**
+     * Lastduedate
+     */
+    lastDueDate: string;
+};
+
+/**
+ * ChitPrize
+ *
+ * Pay it with a `from_org` payment that names `dueId`.
+ */
+export type ChitPrize = {
+    /**
+     * Dueid
+     */
+    dueId: string;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Submittedpayoutid
+     */
+    submittedPayoutId: string | null;
+};
+
+/**
+ * ChitStart
+ *
+ * `version` is that of the draft that the admin saw.
+ */
+export type ChitStart = {
+    /**
+     * Version
+     */
+    version: number;
+};
+
+/**
+ * ChitStatus
+ */
+export type ChitStatus = 'draft' | 'running' | 'finished';
+
+/**
+ * ChitSummary
+ *
+ * `installmentPaise` is the latest one billed, and `dividendPaise` the dividends of one ticket so far.
+ */
+export type ChitSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    status: ChitStatus;
+    /**
+     * Baseinstallmentpaise
+     */
+    baseInstallmentPaise: number;
+    /**
+     * Ticketcount
+     */
+    ticketCount: number;
+    /**
+     * Grosspaise
+     */
+    grossPaise: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate: string;
+    /**
+     * Assignedticketcount
+     */
+    assignedTicketCount: number;
+    /**
+     * Ownticketcount
+     */
+    ownTicketCount: number;
+    /**
+     * Auctioncount
+     */
+    auctionCount: number;
+    /**
+     * Installmentpaise
+     */
+    installmentPaise: number;
+    /**
+     * Dividendpaise
+     */
+    dividendPaise: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ChitTerms
+ *
+ * `ticketCount` is also the term in months. The rates are shares of the gross amount: 500 is 5%.
+ */
+export type ChitTerms = {
+    /**
+     * Baseinstallmentpaise
+     */
+    baseInstallmentPaise: number;
+    /**
+     * Ticketcount
+     */
+    ticketCount: number;
+    /**
+     * Commissionbasispoints
+     */
+    commissionBasisPoints: number;
+    /**
+     * Ceilingbasispoints
+     */
+    ceilingBasisPoints?: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate: string;
+};
+
+/**
+ * ChitTicketDetail
+ *
+ * A transfer moves `transferablePaise` to the new holder. `advancePaise` and an unpaid prize do not move.
+ */
+export type ChitTicketDetail = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Holderuserid
+     */
+    holderUserId: string;
+    /**
+     * Holderdisplayname
+     */
+    holderDisplayName: string;
+    /**
+     * Wonmonthnumber
+     */
+    wonMonthNumber: number | null;
+    /**
+     * Paidpaise
+     */
+    paidPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Chitid
+     */
+    chitId: string;
+    /**
+     * Chitname
+     */
+    chitName: string;
+    chitStatus: ChitStatus;
+    /**
+     * Dividendpaise
+     */
+    dividendPaise: number;
+    /**
+     * Advancepaise
+     */
+    advancePaise: number;
+    /**
+     * Transferablepaise
+     */
+    transferablePaise: number;
+    auction: ChitAuctionSummary | null;
+    /**
+     * Installments
+     */
+    installments: Array<ChitInstallment>;
+};
+
+/**
+ * ChitTicketSummary
+ *
+ * The amounts are of installments: every holder's for an admin, and their own for a subscriber.
+ */
+export type ChitTicketSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Holderuserid
+     */
+    holderUserId: string;
+    /**
+     * Holderdisplayname
+     */
+    holderDisplayName: string;
+    /**
+     * Wonmonthnumber
+     */
+    wonMonthNumber: number | null;
+    /**
+     * Paidpaise
+     */
+    paidPaise: number;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+};
+
+/**
+ * ChitTransfer
+ *
+ * `fromUserId` is the holder that the admin saw.
+ */
+export type ChitTransfer = {
+    /**
+     * Fromuserid
+     */
+    fromUserId: string;
+    /**
+     * Touserid
+     */
+    toUserId: string;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * ChitUpdate
+ */
+export type ChitUpdate = {
+    /**
+     * Baseinstallmentpaise
+     */
+    baseInstallmentPaise: number;
+    /**
+     * Ticketcount
+     */
+    ticketCount: number;
+    /**
+     * Commissionbasispoints
+     */
+    commissionBasisPoints: number;
+    /**
+     * Ceilingbasispoints
+     */
+    ceilingBasisPoints?: number;
+    /**
+     * Firstduedate
+     */
+    firstDueDate: string;
+    /**
+     * Name
+     */
+    name: string;
+};
+
+/**
  * CodeRequest
  */
 export type CodeRequest = {
@@ -3481,6 +4156,20 @@ export type PageCashEntryDetail = {
      * Items
      */
     items: Array<CashEntryDetail>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ChitSummary]
+ */
+export type PageChitSummary = {
+    /**
+     * Items
+     */
+    items: Array<ChitSummary>;
     /**
      * Nextcursor
      */
@@ -9767,6 +10456,483 @@ export type WriteOffLoanResponses = {
 };
 
 export type WriteOffLoanResponse = WriteOffLoanResponses[keyof WriteOffLoanResponses];
+
+export type ListChitsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Status
+         */
+        status?: ChitStatus | null;
+    };
+    url: '/orgs/{orgId}/chits';
+};
+
+export type ListChitsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListChitsError = ListChitsErrors[keyof ListChitsErrors];
+
+export type ListChitsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageChitSummary;
+};
+
+export type ListChitsResponse = ListChitsResponses[keyof ListChitsResponses];
+
+export type CreateChitData = {
+    body: ChitCreate;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits';
+};
+
+export type CreateChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateChitError = CreateChitErrors[keyof CreateChitErrors];
+
+export type CreateChitResponses = {
+    /**
+     * Successful Response
+     */
+    201: ChitDetail;
+};
+
+export type CreateChitResponse = CreateChitResponses[keyof CreateChitResponses];
+
+export type PreviewChitData = {
+    body: ChitTerms;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/preview';
+};
+
+export type PreviewChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewChitError = PreviewChitErrors[keyof PreviewChitErrors];
+
+export type PreviewChitResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitPreview;
+};
+
+export type PreviewChitResponse = PreviewChitResponses[keyof PreviewChitResponses];
+
+export type DiscardChitData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}';
+};
+
+export type DiscardChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DiscardChitError = DiscardChitErrors[keyof DiscardChitErrors];
+
+export type DiscardChitResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DiscardChitResponse = DiscardChitResponses[keyof DiscardChitResponses];
+
+export type GetChitData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}';
+};
+
+export type GetChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetChitError = GetChitErrors[keyof GetChitErrors];
+
+export type GetChitResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitDetail;
+};
+
+export type GetChitResponse = GetChitResponses[keyof GetChitResponses];
+
+export type UpdateChitData = {
+    body: ChitUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}';
+};
+
+export type UpdateChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateChitError = UpdateChitErrors[keyof UpdateChitErrors];
+
+export type UpdateChitResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitDetail;
+};
+
+export type UpdateChitResponse = UpdateChitResponses[keyof UpdateChitResponses];
+
+export type AssignChitTicketsData = {
+    body: ChitAssignment;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}/tickets';
+};
+
+export type AssignChitTicketsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type AssignChitTicketsError = AssignChitTicketsErrors[keyof AssignChitTicketsErrors];
+
+export type AssignChitTicketsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitDetail;
+};
+
+export type AssignChitTicketsResponse = AssignChitTicketsResponses[keyof AssignChitTicketsResponses];
+
+export type StartChitData = {
+    body: ChitStart;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}/start';
+};
+
+export type StartChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type StartChitError = StartChitErrors[keyof StartChitErrors];
+
+export type StartChitResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitDetail;
+};
+
+export type StartChitResponse = StartChitResponses[keyof StartChitResponses];
+
+export type FinishChitData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}/finish';
+};
+
+export type FinishChitErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type FinishChitError = FinishChitErrors[keyof FinishChitErrors];
+
+export type FinishChitResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitDetail;
+};
+
+export type FinishChitResponse = FinishChitResponses[keyof FinishChitResponses];
+
+export type PreviewChitAuctionData = {
+    body: ChitBid;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}/auctions/preview';
+};
+
+export type PreviewChitAuctionErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewChitAuctionError = PreviewChitAuctionErrors[keyof PreviewChitAuctionErrors];
+
+export type PreviewChitAuctionResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitAuctionPreview;
+};
+
+export type PreviewChitAuctionResponse = PreviewChitAuctionResponses[keyof PreviewChitAuctionResponses];
+
+export type RecordChitAuctionData = {
+    body: ChitAuctionCreate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chits/{id}/auctions';
+};
+
+export type RecordChitAuctionErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RecordChitAuctionError = RecordChitAuctionErrors[keyof RecordChitAuctionErrors];
+
+export type RecordChitAuctionResponses = {
+    /**
+     * Successful Response
+     */
+    201: ChitDetail;
+};
+
+export type RecordChitAuctionResponse = RecordChitAuctionResponses[keyof RecordChitAuctionResponses];
+
+export type CorrectChitAuctionData = {
+    body: ChitAuctionCorrection;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chit-auctions/{id}/correct';
+};
+
+export type CorrectChitAuctionErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectChitAuctionError = CorrectChitAuctionErrors[keyof CorrectChitAuctionErrors];
+
+export type CorrectChitAuctionResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitDetail;
+};
+
+export type CorrectChitAuctionResponse = CorrectChitAuctionResponses[keyof CorrectChitAuctionResponses];
+
+export type GetChitTicketData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chit-tickets/{id}';
+};
+
+export type GetChitTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetChitTicketError = GetChitTicketErrors[keyof GetChitTicketErrors];
+
+export type GetChitTicketResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitTicketDetail;
+};
+
+export type GetChitTicketResponse = GetChitTicketResponses[keyof GetChitTicketResponses];
+
+export type TransferChitTicketData = {
+    body: ChitTransfer;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/chit-tickets/{id}/transfer';
+};
+
+export type TransferChitTicketErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type TransferChitTicketError = TransferChitTicketErrors[keyof TransferChitTicketErrors];
+
+export type TransferChitTicketResponses = {
+    /**
+     * Successful Response
+     */
+    200: ChitTicketDetail;
+};
+
+export type TransferChitTicketResponse = TransferChitTicketResponses[keyof TransferChitTicketResponses];
 
 export type GetOrganizationSettingsData = {
     body?: never;
