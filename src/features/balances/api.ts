@@ -3,7 +3,6 @@ import {
   type Advance,
   type AdvanceRefund,
   createWithdrawal,
-  type DueCategory,
   type DueSummary,
   getBalances,
   listDebtors,
@@ -13,7 +12,7 @@ import {
   type WithdrawalCreate,
 } from '../../api';
 import { cursorPaging, useOnlineAction } from '../../sync';
-import { LEDGER_RESOURCES, SAVINGS_RESOURCES } from '../dues';
+import { type AllocationTarget, LEDGER_RESOURCES, SAVINGS_RESOURCES } from '../dues';
 
 export const DEBTOR_SORTS = ['amount', 'overdue', 'name'] as const;
 
@@ -34,8 +33,8 @@ export const getDebtorsQuery = (orgId: string, sort: DebtorSort) =>
     meta: { resources: LEDGER_RESOURCES },
   });
 
-export function useUpdateAdvanceTargets(orgId: string, id: string): UseMutationResult<Advance, Error, DueCategory[]> {
-  return useOnlineAction(['due', 'payment'], (allocationTargets: DueCategory[]) =>
+export function useUpdateAdvanceTargets(orgId: string, id: string): UseMutationResult<Advance, Error, AllocationTarget[]> {
+  return useOnlineAction(['due', 'payment'], (allocationTargets: AllocationTarget[]) =>
     readData(updateAdvanceTargets({ path: { orgId, id }, body: { allocationTargets } })),
   );
 }

@@ -76,6 +76,25 @@ export function getPayablePaise(member: CollectionSheetRow): number {
   return Math.max(0, member.openPaise - member.submittedPaise);
 }
 
+interface DebtPart {
+  kind: 'savings' | 'loan' | 'chit' | 'other';
+  amountPaise: number;
+}
+
+/** What `openPaise` consists of. Empty if it is one ordinary kind of due, or nothing is left to collect. */
+export function listDebtParts(member: CollectionSheetRow): DebtPart[] {
+  // A sheet that an earlier version of the app cached has only `openPaise`.
+  const { openPaise, savingsPaise = 0, loanPaise = 0, chitPaise = 0 } = member;
+  const allParts: DebtPart[] = [
+    { kind: 'savings', amountPaise: savingsPaise },
+    { kind: 'loan', amountPaise: loanPaise },
+    { kind: 'chit', amountPaise: chitPaise },
+    { kind: 'other', amountPaise: openPaise - savingsPaise - loanPaise - chitPaise },
+  ];
+  const parts = allParts.filter(part => part.amountPaise > 0);
+  return getPayablePaise(member) > 0 && (parts.length > 1 || loanPaise + chitPaise > 0) ? parts : [];
+}
+
 /** Whether the sheet is filled in on a later day than its meeting, which then dates the payments. */
 export function isBackdated({ meeting, startedAt }: Omit<Sheet, 'entries'>, now: string, timeZone: string): boolean {
   return meeting !== null && toCalendarDate(meeting.endsAt, timeZone) < toCalendarDate(startedAt ?? now, timeZone);

@@ -10,6 +10,7 @@ import {
   type DueWaiver,
   getDue,
   listAdvances,
+  listContracts,
   listDues,
   type ListDuesData,
   type PageAdvance,
@@ -26,6 +27,9 @@ export const LEDGER_RESOURCES: Resource[] = ['payment', 'due', 'membership'];
 
 /** Opening savings are cash entries. */
 export const SAVINGS_RESOURCES: Resource[] = [...LEDGER_RESOURCES, 'cash_entry'];
+
+/** A loan or chit can start or end without a change to any due. */
+export const CONTRACT_RESOURCES: Resource[] = ['loan', 'chit'];
 
 export type DueFilter = Omit<NonNullable<ListDuesData['query']>, 'cursor'>;
 
@@ -61,6 +65,14 @@ export const getAdvancesQuery = (orgId: string) =>
       return advances;
     },
     meta: { resources: LEDGER_RESOURCES },
+  });
+
+/** The running loans and chit tickets that the user may read, all at once, because the payment form works offline. */
+export const getContractsQuery = (orgId: string) =>
+  queryOptions({
+    queryKey: [orgId, 'contracts'],
+    queryFn: async () => (await readData(listContracts({ path: { orgId } }))).items,
+    meta: { resources: [...LEDGER_RESOURCES, ...CONTRACT_RESOURCES] },
   });
 
 export function useWaiveDue(orgId: string, id: string): UseMutationResult<DueSummary, Error, DueWaiver> {

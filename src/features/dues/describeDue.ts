@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import type { DueCategory, DueSummary } from '../../api';
+import type { ContractLabel, DueCategory, DueSummary } from '../../api';
 import type { CalendarDate } from '../../lib/dates';
 import type { OutboxItem } from '../../sync';
 import type { Tone } from '../../theme';
@@ -41,8 +41,18 @@ export const CATEGORY_ICONS: Record<DueCategory, IconName> = {
   chit_prize: 'trophy-outline',
 };
 
-export function getDueTitle(t: TFunction, due: Partial<Pick<DueSummary, 'note' | 'category'>>): string {
-  return due.note || t(`dues.category.${due.category ?? 'other'}`);
+export function getContractName(t: TFunction, { kind, name, number }: ContractLabel): string {
+  return t(`dues.contract.name.${kind}`, { name, number });
+}
+
+export function getDueTitle(t: TFunction, due: Partial<Pick<DueSummary, 'note' | 'category' | 'contract'>>): string {
+  const title = due.note || t(`dues.category.${due.category ?? 'other'}`);
+  return due.contract ? `${title} · ${getContractName(t, due.contract)}` : title;
+}
+
+/** Waiving a refund or a withdrawal also cancels it: the money stays the member's. */
+export function getWaivedState(due: DueSummary): 'waived' | 'cancelled' {
+  return due.debtorUserId && !due.isCancelled ? 'waived' : 'cancelled';
 }
 
 /** "due 15 Jan", or the day on which it was created. */
@@ -68,8 +78,7 @@ export function getDueState(due: DueSummary, today: CalendarDate): DueState {
     return due.settledPaise > 0 ? 'partly_paid' : 'open';
   }
   if (due.waivedPaise > 0) {
-    // Waiving a refund or a withdrawal leaves the money the member's.
-    return due.debtorUserId ? 'waived' : 'cancelled';
+    return getWaivedState(due);
   }
   return 'paid';
 }

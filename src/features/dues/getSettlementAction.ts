@@ -14,6 +14,7 @@ export function getSettlementAction(
 ): SettlementAction | null {
   const { debtorUserId, openPaise: amountPaise, submittedPayoutId: paymentId } = due;
   const creditorUserId = due.creditorUserId ?? undefined;
+  const targetId = due.contractId ?? undefined;
   if (amountPaise === 0) {
     return null;
   }
@@ -26,11 +27,11 @@ export function getSettlementAction(
   if (debtorUserId === userId) {
     return creditorUserId
       ? createFormAction('upload', { counterpartyUserId: creditorUserId, amountPaise })
-      : { kind: 'pay', openScreen: navigation => navigation.navigate('PayNow', { amountPaise }) };
+      : { kind: 'pay', openScreen: navigation => navigation.navigate('PayNow', { amountPaise, targetId }) };
   }
   return creditorUserId === userId
     ? createFormAction('receive', { counterpartyUserId: debtorUserId, direction: 'from_member', amountPaise })
-    : createFormAction('record', { memberUserId: debtorUserId, counterpartyUserId: creditorUserId, amountPaise });
+    : createFormAction('record', { memberUserId: debtorUserId, counterpartyUserId: creditorUserId, amountPaise, targetId });
 }
 
 function createFormAction(

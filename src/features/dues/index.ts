@@ -1,10 +1,12 @@
 import type { Feature } from '../../sync';
-import { createDueBatchOperation, createDueOperation, getAdvancesQuery, getDuesQuery } from './api';
+import { createDueBatchOperation, createDueOperation, getAdvancesQuery, getContractsQuery, getDuesQuery } from './api';
 import { DueDetailScreen } from './screens/DueDetailScreen';
 import { DueFormScreen } from './screens/DueFormScreen';
 import { DuesScreen } from './screens/DuesScreen';
 
+export { type AllocationTarget, isCategory, matchesTargets } from './allocationTargets';
 export {
+  CONTRACT_RESOURCES,
   createDueBatchOperation,
   getAdvancesQuery,
   getDueQuery,
@@ -12,8 +14,13 @@ export {
   LEDGER_RESOURCES,
   SAVINGS_RESOURCES,
 } from './api';
+export { ContractRow } from './components/ContractRow';
+export { ContractsSection } from './components/ContractsSection';
 export { DueRow } from './components/DueRow';
-export { CATEGORY_ICONS, getDueDateText, getDueTitle, MANUAL_CATEGORIES } from './describeDue';
+export { TargetChips } from './components/TargetChips';
+export { CATEGORY_ICONS, getContractName, getDueDateText, getDueTitle, MANUAL_CATEGORIES } from './describeDue';
+export { describeTargets } from './describeTargets';
+export { useContracts } from './useContracts';
 export { useDues } from './useDues';
 export { useReminder } from './useReminder';
 
@@ -24,5 +31,6 @@ export const duesFeature: Feature = {
     Promise.all([
       queryClient.infiniteQuery(getDuesQuery(orgId, { state: 'open' })),
       queryClient.query(getAdvancesQuery(orgId)),
+      queryClient.query(getContractsQuery(orgId)),
     ]),
 };

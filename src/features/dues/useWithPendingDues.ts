@@ -39,6 +39,8 @@ function toListedDue(
     settledPaise: 0,
     waivedPaise: 0,
     settledAt: null,
+    isCancelled: false,
+    contractId: null,
     openPaise: amountPaise,
     note,
     dueDate,

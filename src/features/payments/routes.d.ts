@@ -10,6 +10,8 @@ declare namespace ReactNavigation {
           direction?: 'to_org' | 'to_member' | 'from_member';
           method?: 'upi' | 'bank_transfer' | 'cheque' | 'cash';
           amountPaise?: number;
+          /** The loan or chit ticket that the payment is for. */
+          targetId?: string;
           /** A picked screenshot, which the form reads when it opens. */
           image?: { uri: string; mimeType: string };
           /** Admins only: the due, owed by the group, to pay out. The member and the amount come from the due. */
@@ -22,8 +24,8 @@ declare namespace ReactNavigation {
           draftId?: string;
         }
       | undefined;
-    /** `amountPaise` defaults to what the member owes the group. */
-    PayNow: { amountPaise?: number } | undefined;
+    /** `amountPaise` defaults to what the member owes the group, or with `targetId`, for that loan or chit ticket. */
+    PayNow: { amountPaise?: number; targetId?: string } | undefined;
   }
 
   interface TabParamList {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Advance } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { IconTile, ItemRow, MenuSheet, Notice, PagedList, useFormat } from '../../../ui';
-import { getAdvancesQuery } from '../../dues';
+import { describeTargets, getAdvancesQuery } from '../../dues';
 import { useRefundAdvance } from '../api';
 import { AdvanceTargetsDialog } from './AdvanceTargetsDialog';
 import { PayoutDueDialog } from './PayoutDueDialog';
@@ -26,7 +26,7 @@ export function AdvanceList({ userId }: { userId?: string }): ReactElement {
   const [selection, setSelection] = useState<Selection | null>(null);
 
   function renderAdvance(advance: Advance): ReactElement {
-    const targets = advance.allocationTargets.map(category => t(`dues.category.${category}`)).join(', ');
+    const targets = describeTargets(t, advance.allocationTargets, advance.targetContracts);
     const targetsText = targets ? t('balances.onlyFor', { targets }) : t('balances.forAnyDue');
     return (
       <ItemRow

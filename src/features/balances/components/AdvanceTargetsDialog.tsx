@@ -1,10 +1,10 @@
-import xor from 'lodash/xor';
+import unionBy from 'lodash/unionBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Advance } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Chip, Dialog, Row, useFormat, useToast } from '../../../ui';
-import { MANUAL_CATEGORIES } from '../../dues';
+import { MANUAL_CATEGORIES, TargetChips, useContracts } from '../../dues';
 import { useUpdateAdvanceTargets } from '../api';
 
 export function AdvanceTargetsDialog({ advance, onClose }: { advance: Advance; onClose(): void }): ReactElement {
@@ -13,7 +13,7 @@ export function AdvanceTargetsDialog({ advance, onClose }: { advance: Advance; o
   const { formatMoney } = useFormat();
   const updateTargets = useUpdateAdvanceTargets(useActiveMembership().orgId, advance.id);
   const [targets, setTargets] = useState(advance.allocationTargets);
-  const categories = [...new Set([...MANUAL_CATEGORIES, ...advance.allocationTargets])];
+  const contracts = unionBy(useContracts(advance.memberUserId), advance.targetContracts, 'id');
   return (
     <Dialog
       title={t('balances.targets.title')}
@@ -39,15 +39,7 @@ export function AdvanceTargetsDialog({ advance, onClose }: { advance: Advance; o
           isSelected={targets.length === 0}
           onPress={() => setTargets([])}
         />
-        {categories.map(category => (
-          <Chip
-            key={category}
-            role="checkbox"
-            label={t(`dues.category.${category}`)}
-            isSelected={targets.includes(category)}
-            onPress={() => setTargets(xor(targets, [category]))}
-          />
-        ))}
+<TargetChips categories={MANUAL_CATEGORIES} contracts={contracts} targets={targets} onChange={setTargets} />
       </Row>
     </Dialog>
   );

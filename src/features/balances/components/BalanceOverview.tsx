@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Balances } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Button, ItemRow, IconTile, Notice, QueryView, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
+import { ContractsSection, useContracts } from '../../dues';
 import { getBalancesQuery } from '../api';
 import { getCounterpartyBalance } from '../describeBalance';
 import { usePerspective } from '../usePerspective';
@@ -23,6 +24,7 @@ function BalanceSections({ userId, balances }: { userId: string; balances: Balan
   const { isAdmin } = useActiveMembership();
   const { formatMoney } = useFormat();
   const perspective = usePerspective(userId);
+  const contracts = useContracts(userId);
   const organizationBalance = getCounterpartyBalance(balances, null);
   const counterparties = [
     organizationBalance,
@@ -70,6 +72,7 @@ function BalanceSections({ userId, balances }: { userId: string; balances: Balan
           />
         </RowGroup>
       </Section>
+      <ContractsSection contracts={contracts} formatAmount={formatMoney} />
       <SavingsSection userId={userId} balances={balances} />
     </>
   );

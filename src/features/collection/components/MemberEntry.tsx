@@ -8,7 +8,7 @@ import type { CollectionSheetRow } from '../../../api';
 import { sizes, spacing } from '../../../theme';
 import { Button, Checkbox, CheckMark, Column, type Format, Row, Text, toAmountText, useFormat } from '../../../ui';
 import { type CollectionStore, selectSheet } from '../collectionStore';
-import { EMPTY_ENTRY, type Entry, getPayablePaise, parseCash } from '../sheet';
+import { EMPTY_ENTRY, type Entry, getPayablePaise, listDebtParts, parseCash } from '../sheet';
 import { CashInput } from './CashInput';
 
 // In dp at a font scale of 1. The cash control wraps below the name when both do not fit.
@@ -32,6 +32,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
   const amountError = parseCash(cashText).error;
   const [wasFieldHidden] = useState(cashText === null);
   const description = describeDebt(t, format, member);
+  const breakdown = describeBreakdown(t, format, member);
   const identity = (
     <Column $fill>
       <Text variant="strong" numberOfLines={2}>
@@ -80,6 +81,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
           />
         )}
       </Row>
+{breakdown !== '' && <Text variant="secondary" color="secondaryText">{breakdown}</Text>}
       {amountError && (
         <Text variant="secondary" color="danger" role="alert" align="right">
           {t(`common.amountError.${amountError}`)}
@@ -99,6 +101,12 @@ function describeDebt(t: TFunction, { formatMoney }: Format, member: CollectionS
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+function describeBreakdown(t: TFunction, { formatMoney }: Format, member: CollectionSheetRow): string {
+  return listDebtParts(member)
+    .map(({ kind, amountPaise }) => t(`collection.part.${kind}`, { amount: formatMoney(amountPaise) }))
+    .join(' + ');
 }
 
 const Body = styled.View`

@@ -16,7 +16,7 @@ import {
   Text,
   useFormat,
 } from '../../../ui';
-import { getDueIcon, getDuePill, getDueState, getDueTimingText, getHeadlinePaise } from '../describeDue';
+import { getDueIcon, getDuePill, getDueState, getDueTimingText, getHeadlinePaise, getWaivedState } from '../describeDue';
 
 export function DueOverview({ due }: { due: DueSummary }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function DueOverview({ due }: { due: DueSummary }): ReactElement {
     ...(due.waivedPaise > 0
       ? [
           {
-            label: t(due.debtorUserId ? 'dues.state.waived' : 'dues.state.cancelled'),
+            label: t(`dues.state.${getWaivedState(due)}`),
             value: formatMoney(due.waivedPaise),
           },
         ]

@@ -25,9 +25,10 @@ export function DueTimeline({ due, entries }: { due: LoadedDue; entries: Timelin
       : [settlement];
   }
 
-  function toWaiverStep({ actorName, reason, isSelfDecided, createdAt }: TimelineEntry): Step {
+  function toWaiverStep({ action, actorName, reason, isSelfDecided, createdAt }: TimelineEntry): Step {
+    const isWaiver = due.debtorUserId && action === 'due.waived';
     return {
-      title: t(due.debtorUserId ? 'dues.step.waived' : 'dues.step.cancelled', { name: actorName ?? t('common.group') }),
+      title: t(isWaiver ? 'dues.step.waived' : 'dues.step.cancelled', { name: actorName ?? t('common.group') }),
       tone: 'neutral',
       occurredAt: createdAt,
       details: [reason, isSelfDecided ? t('dues.step.selfDecided') : null],
@@ -35,12 +36,13 @@ export function DueTimeline({ due, entries }: { due: LoadedDue; entries: Timelin
   }
 
   const changes = [
-    ...entries.filter(entry => entry.action === 'due.waived').map(toWaiverStep),
+    ...entries.filter(entry => ['due.waived', 'due.cancelled'].includes(entry.action)).map(toWaiverStep),
     ...(due.allocations ?? []).flatMap(toAllocationSteps),
   ];
   const creatorName = entries.find(entry => entry.action === 'due.created')?.actorName;
   const creation: Step = {
-    title: t('dues.step.created', { name: creatorName ?? t('common.group') }),
+    title: due.contract
+ ? t(`dues.contract.created.${due.contract.kind}`) : t('dues.step.created', { name: creatorName ?? t('common.group') }),
     tone: 'warning',
     occurredAt: due.createdAt,
   };

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
-import { Button, Header, Notice, QueryView, Screen, Text, useFormat } from '../../../ui';
+import { Button, Header, Notice, QueryView, RowGroup, Screen, Text, useFormat } from '../../../ui';
+import { ContractRow } from '../components/ContractRow';
 import { DueActions } from '../components/DueActions';
 import { DueAllocations } from '../components/DueAllocations';
 import { DueOverview } from '../components/DueOverview';
@@ -22,7 +23,7 @@ export function DueDetailScreen({ route }: ScreenProps<'DueDetail'>): ReactEleme
     <>
       {query.data.debtorUserId !== null && (
         <Text variant="secondary" color="secondaryText" align="center">
-          {t('dues.detail.oldestFirst')}
+          {t(query.data.contract ? `dues.contract.oldestFirst.${query.data.contract.kind}` : 'dues.detail.oldestFirst')}
         </Text>
       )}
       <Button
@@ -37,6 +38,7 @@ export function DueDetailScreen({ route }: ScreenProps<'DueDetail'>): ReactEleme
         {due => (
           <>
             <DueOverview due={due} />
+{due.contract && <RowGroup><ContractRow contract={due.contract} /></RowGroup>}
             {due.openPaise > 0 && !action && <Notice tone="info" message={t('dues.detail.awaitingPayout')} />}
             {action?.kind === 'verifyPayout' && <Notice tone="info" message={t('dues.detail.payoutSubmitted')} />}
             <SourcePaymentNotice due={due} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Button, IconTile, ItemRow, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
-import { getDueDateText, getDueTitle } from '../../dues';
+import { ContractsSection, getDueDateText, getDueTitle } from '../../dues';
 import { isDebtCovered } from '../isDebtCovered';
 import { ActionTiles } from './ActionTiles';
 import { RecentPayments } from './RecentPayments';
@@ -70,6 +70,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
         ]}
       />
       <TodaySection serverEvents={dashboard.todayEvents} />
+      <ContractsSection contracts={dashboard.contracts} formatAmount={formatAmount} />
       <RecentPayments payments={dashboard.recentPayments} />
       {(savingsPaise > 0 || advancePaise > 0) && (
         <Section title={t('balances.heldByGroup')}>

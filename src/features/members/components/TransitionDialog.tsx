@@ -41,12 +41,15 @@ export function TransitionDialog({ member, transition, onClose }: TransitionDial
   );
 }
 
-function BalanceCard({ member: { owedPaise, totals } }: { member: Member }): ReactElement {
+function BalanceCard({ member: { owedPaise, totals, unbilledPrincipalPaise } }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const figures: Figure[] = [
     { label: t('members.owes'), value: formatMoney(owedPaise), color: owedPaise > 0 ? 'danger' : 'text' },
   ];
+  if (unbilledPrincipalPaise) {
+    figures.push({ label: t('members.unbilledPrincipal'), value: formatMoney(unbilledPrincipalPaise), color: 'danger' });
+  }
   for (const key of ['savingsPaise', 'owedToMePaise', 'advancePaise'] as const) {
     if (totals?.[key]) {
       figures.push({ label: t(`members.totals.${key}`), value: formatMoney(totals[key]) });

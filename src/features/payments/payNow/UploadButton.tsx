@@ -3,8 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, useImagePicker } from '../../../ui';
 
+interface UploadButtonProps {
+  hasUpiId: boolean;
+  targetId?: string;
+}
+
 /** Opens the payment form with a picked screenshot, or empty if there is no UPI id, since the member may pay cash. */
-export function UploadButton({ hasUpiId }: { hasUpiId: boolean }): ReactElement {
+export function UploadButton({ hasUpiId, targetId }: UploadButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickImage, notice } = useImagePicker();
@@ -12,7 +17,7 @@ export function UploadButton({ hasUpiId }: { hasUpiId: boolean }): ReactElement 
   async function pickScreenshot(): Promise<void> {
     const image = await pickImage();
     if (image) {
-      navigation.dispatch(StackActions.replace('UploadPayment', { image }));
+      navigation.dispatch(StackActions.replace('UploadPayment', { image, targetId }));
     }
   }
 
@@ -24,7 +29,7 @@ export function UploadButton({ hasUpiId }: { hasUpiId: boolean }): ReactElement 
   ) : (
     <Button
       label={t('payments.payNow.paid')}
-      onPress={() => navigation.dispatch(StackActions.replace('UploadPayment'))}
+      onPress={() => navigation.dispatch(StackActions.replace('UploadPayment', { targetId }))}
     />
   );
 }

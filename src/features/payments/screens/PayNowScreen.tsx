@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
 import { EmptyState, Header, Notice, QueryView, Screen, SummaryCard, useFormat } from '../../../ui';
+import { getContractName, useContracts } from '../../dues';
 import { getOrganizationQuery } from '../../organizations';
 import { UnverifiedNotice } from '../components/UnverifiedNotice';
 import { useOpenDues } from '../openDues';
@@ -20,11 +21,14 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
   // Money must not go to a replaced UPI id, so the cached one is checked on every visit.
   const query = useQuery({ ...getOrganizationQuery(orgId), refetchOnMount: 'always' });
   const dues = useOpenDues(userId, { payerUserId: userId, payeeUserId: null });
-  const amountPaise = params?.amountPaise ?? (dues && sumBy(dues, due => due.openPaise));
+  const targetId = params?.targetId;
+  const contract = useContracts(userId).find(({ id }) => id === targetId);
+  const payableDues = dues?.filter(due => !targetId || due.contractId === targetId);
+  const amountPaise = params?.amountPaise ?? (payableDues && sumBy(payableDues, due => due.openPaise));
   return (
     <Screen
       header={<Header title={t('payments.payNow.title')} />}
-      footer={query.data && <UploadButton hasUpiId={Boolean(query.data.upiId)} />}
+      footer={query.data && <UploadButton hasUpiId={Boolean(query.data.upiId)} targetId={targetId} />}
     >
       <QueryView query={query}>
         {({ name, upiId, upiIdChangedAt }) => (
@@ -33,7 +37,7 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
               <SummaryCard
                 label={t('payments.payNow.payTo', { name })}
                 amount={formatMoney(amountPaise)}
-                caption={amountPaise === 0 ? t('payments.payNow.nothingOwed') : undefined}
+                caption={amountPaise === 0 ? t('payments.payNow.nothingOwed') : contract && getContractName(t, contract)}
               />
             )}
             <UnverifiedNotice direction="to_org" memberUserId={userId} />

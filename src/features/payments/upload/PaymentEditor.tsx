@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
+import unionBy from 'lodash/unionBy';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
 import { getItemError } from '../../../sync';
 import { DiscardGuard, ErrorNotice, Header, Notice, Screen, ScrollContent } from '../../../ui';
-import { getDueQuery } from '../../dues';
+import { getDueQuery, useContracts } from '../../dues';
 import { UnverifiedNotice } from '../components/UnverifiedNotice';
 import { DeleteDraftButton } from '../drafts/DeleteDraftButton';
 import { SaveDraftGuard } from '../drafts/SaveDraftGuard';
@@ -45,6 +46,8 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
     name: ['direction', 'memberUserId', 'counterpartyUserId', 'method'],
   });
   const dues = useOpenDues(memberUserId, getParties({ direction, memberUserId, counterpartyUserId }));
+  // A finished chit or a transferred ticket can still have open dues.
+  const contracts = unionBy(useContracts(memberUserId), dues?.flatMap(due => due.contract ?? []), 'id');
 
   function fillFields(receipt: Receipt, previousReceipt: Receipt | null): void {
     for (const name of RECOGNIZED_FIELDS) {
@@ -97,8 +100,8 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
         <AmountFields control={control} screenshot={screenshot} dues={dues ?? []} />
         {!isPayout && <PartyFields control={control} />}
         <TransferFields form={form} receipt={screenshot.receipt} />
-        {!isPayout && dues && <SettlementNotice control={control} dues={dues} />}
-        <OptionalFields control={control} dues={dues ?? []} />
+        {!isPayout && dues && <SettlementNotice control={control} dues={dues} contracts={contracts} />}
+        <OptionalFields control={control} dues={dues ?? []} contracts={contracts} />
       </ScrollContent>
       <DiscardGuard isDirty={isDirty && !canSaveDraft} isSaved={isFinished && !opensDetail} />
       <SaveDraftGuard

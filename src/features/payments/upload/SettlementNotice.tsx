@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { DueSummary } from '../../../api';
+import type { ContractLabel, DueSummary } from '../../../api';
 import { parseAmount } from '../../../lib/typedAmount';
 import { Notice, useFormat } from '../../../ui';
-import { getDueTitle } from '../../dues';
+import { describeTargets, getDueTitle, isCategory } from '../../dues';
 import type { PaymentControl } from './paymentForm';
 import { previewSettlement } from './settlement';
 
 interface SettlementNoticeProps {
   control: PaymentControl;
   dues: DueSummary[];
+  contracts: ContractLabel[];
 }
 
-export function SettlementNotice({ control, dues: openDues }: SettlementNoticeProps): ReactElement | null {
+export function SettlementNotice({ control, dues: openDues, contracts }: SettlementNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const [amount, direction, targets] = useWatch({ control, name: ['amount', 'direction', 'allocationTargets'] });
@@ -30,7 +31,12 @@ export function SettlementNotice({ control, dues: openDues }: SettlementNoticePr
     sentences.push(t(shortfallPaise > 0 ? 'payments.settlement.partial' : 'payments.settlement.full', values));
   }
   if (isToGroup && excessPaise > 0) {
-    sentences.push(t('payments.settlement.advance', { amount: formatMoney(excessPaise) }));
+    const values = { amount: formatMoney(excessPaise), targets: describeTargets(t, targets, contracts) };
+    const namesContract = !targets.every(isCategory);
+    sentences.push(t(namesContract ? 'payments.settlement.contractAdvance' : 'payments.settlement.advance', values));
+    if (!namesContract && contracts.length > 0) {
+      sentences.push(t('payments.settlement.chooseContract'));
+    }
   }
   return sentences.length > 0 ? <Notice tone="primary" message={sentences.join(' ')} /> : null;
 }

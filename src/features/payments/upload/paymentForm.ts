@@ -3,7 +3,7 @@ import { min } from 'date-fns/min';
 import type { TFunction } from 'i18next';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod/mini';
-import type { DueCategory, PaymentCreate } from '../../../api';
+import type { PaymentCreate } from '../../../api';
 import { type CalendarDate, toCalendarDate, toInstant, toWallTime } from '../../../lib/dates';
 import { getNow } from '../../../lib/serverClock';
 import { createAmountRule, createRequiredTextRule, optionalTextRule, toAmountText } from '../../../ui';
@@ -29,7 +29,7 @@ export const createPaymentSchema = (t: TFunction, maxAmountPaise = Infinity) =>
       payerName: optionalTextRule,
       payeeName: optionalTextRule,
       note: optionalTextRule,
-      allocationTargets: z.array(z.custom<DueCategory>()),
+      allocationTargets: z.array(z.string()),
     })
     .check(
       z.refine(

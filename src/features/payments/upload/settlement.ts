@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import type { DueCategory, DueSummary } from '../../../api';
+import type { DueSummary } from '../../../api';
+import { type AllocationTarget, matchesTargets } from '../../dues';
 
-type OpenDue = Pick<DueSummary, 'category' | 'openPaise'>;
+type OpenDue = Pick<DueSummary, 'category' | 'contractId' | 'openPaise'>;
 
 export interface SettlementPreview<Due> {
   /** The dues that the payment may go towards. It clears all of them unless `shortfallPaise` is positive. */
@@ -15,9 +16,9 @@ export interface SettlementPreview<Due> {
 export function previewSettlement<Due extends OpenDue>(
   amountPaise: number,
   openDues: Due[],
-  targets: DueCategory[],
+  targets: AllocationTarget[],
 ): SettlementPreview<Due> {
-  const dues = openDues.filter(due => targets.length === 0 || targets.includes(due.category));
+  const dues = openDues.filter(due => matchesTargets(targets, due));
   const differencePaise = amountPaise - sumBy(dues, due => due.openPaise);
   return { dues, shortfallPaise: Math.max(0, -differencePaise), excessPaise: Math.max(0, differencePaise) };
 }

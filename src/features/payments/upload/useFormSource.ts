@@ -108,5 +108,6 @@ function createNewValues(
     dueId: due?.id ?? '',
     method,
     paidOn: method === 'cash' ? today : '',
+    allocationTargets: params.targetId ? [params.targetId] : [],
   };
 }

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
+import unionBy from 'lodash/unionBy';
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '../../../api';
 import { Icon, IconTile, ItemRow, RowGroup, Section, useFormat } from '../../../ui';
-import { CATEGORY_ICONS, getDueDateText, getDueTitle } from '../../dues';
+import { CATEGORY_ICONS, ContractRow, describeTargets, getDueDateText, getDueTitle } from '../../dues';
 
-/** The dues that a payment settled or will settle, and what remains as an advance. */
+/** The dues that a payment settled or will settle, what remains as an advance, and their loans and chits. */
 export function Settlement({ payment }: { payment: PaymentDetail }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +18,8 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
   if (status === 'rejected' || reversedAt || (allocations.length === 0 && advancePaise + refundedPaise === 0)) {
     return null;
   }
+  const targets = describeTargets(t, payment.allocationTargets, payment.targetContracts);
+  const contracts = unionBy(allocations.flatMap(share => share.contract ?? []), payment.targetContracts, 'id');
   return (
     <Section title={t(status === 'verified' ? 'verification.settled' : 'verification.willSettle')}>
       <RowGroup>
@@ -34,7 +37,7 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
         {advancePaise > 0 && (
           <ItemRow
             title={t('verification.advance')}
-            subtitle={t('verification.advanceHint')}
+            subtitle={targets ? t('balances.onlyFor', { targets }) : t('verification.advanceHint')}
             leading={<IconTile name="wallet-plus-outline" tone="info" />}
             amount={format.formatMoney(advancePaise)}
           />
@@ -46,6 +49,7 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
             amount={format.formatMoney(refundedPaise)}
           />
         )}
+{contracts.map(contract => <ContractRow key={contract.id} contract={contract} />)}
       </RowGroup>
     </Section>
   );
