@@ -10,6 +10,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from mandali.accounts.router import router as accounts_router
 from mandali.cashbook.router import router as cashbook_router
 from mandali.chits.router import router as chits_router
+from mandali.contracts.router import router as contracts_router
 from mandali.core.error_handlers import ErrorResponse, add_error_handlers
 from mandali.core.gateways import Gateways
 from mandali.core.middleware import BodyLimitMiddleware, NoStoreMiddleware
@@ -53,6 +54,7 @@ ROUTERS = [
     bank_matching_router,
     loans_router,
     chits_router,
+    contracts_router,
     settings_router,
     support_router,
     deletion_router,

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
+import truncate from 'lodash/truncate';
 import type { ContractLabel, DueCategory, DueSummary } from '../../api';
 import type { CalendarDate } from '../../lib/dates';
 import type { OutboxItem } from '../../sync';
@@ -14,6 +15,8 @@ export interface ListedDue extends DueSummary {
 }
 
 export type DueState = 'open' | 'partly_paid' | 'overdue' | 'paid' | 'waived' | 'cancelled';
+
+const MAX_CONTRACT_NAME_LENGTH = 40;
 
 const STATE_TONES: Record<DueState, Tone> = {
   open: 'warning',
@@ -42,7 +45,9 @@ export const CATEGORY_ICONS: Record<DueCategory, IconName> = {
 };
 
 export function getContractName(t: TFunction, { kind, name, number }: ContractLabel): string {
-  return t(`dues.contract.name.${kind}`, { name, number });
+  // A loan's purpose can be a paragraph.
+  const values = { name: truncate(name ?? '', { length: MAX_CONTRACT_NAME_LENGTH, omission: '…' }), number };
+  return t(name ? `dues.contract.name.${kind}` : 'dues.contract.name.numberedLoan', values);
 }
 
 export function getDueTitle(t: TFunction, due: Partial<Pick<DueSummary, 'note' | 'category' | 'contract'>>): string {

@@ -14,6 +14,26 @@ const ACTION_TONES = {
   'due.created': 'primary',
   'due.waived': 'warning',
   'due_batch.created': 'primary',
+  'due.cancelled': 'neutral',
+  'contract.billed': 'primary',
+  'loan.requested': 'warning',
+  'loan.offered': 'warning',
+  'loan.approved': 'success',
+  'loan.accepted': 'success',
+  'loan.rejected': 'danger',
+  'loan.cancelled': 'danger',
+  'loan.entered': 'primary',
+  'loan.prepaid': 'primary',
+  'loan.written_off': 'danger',
+  'chit.created': 'primary',
+  'chit.edited': 'info',
+  'chit.discarded': 'neutral',
+  'chit.tickets_assigned': 'info',
+  'chit.started': 'success',
+  'chit.auction_recorded': 'primary',
+  'chit.auction_corrected': 'warning',
+  'chit.ticket_transferred': 'info',
+  'chit.finished': 'success',
   'schedule.created': 'primary',
   'schedule.edited': 'info',
   'schedule.paused': 'warning',
@@ -53,6 +73,9 @@ const RESOURCE_ICONS: Record<string, IconName> = {
   payment: 'receipt-text-outline',
   due: 'clipboard-text-outline',
   due_batch: 'clipboard-text-multiple-outline',
+  contract: 'clipboard-text-multiple-outline',
+  loan: 'hand-coin-outline',
+  chit: 'ticket-outline',
   schedule: 'calendar-sync-outline',
   cash_entry: 'book-open-outline',
   import: 'file-import-outline',
@@ -66,7 +89,7 @@ const COMPARED_FIELDS = ['amountPaise', 'referenceId', 'name', 'branch', 'upiId'
 
 export interface ActivityDescription {
   sentence: string;
-  /** One line each for the event title, the changed values, the reason and the warnings. */
+  /** One line each for the event title, the chit name, the changed values, the reason and the warnings. */
   details: string[];
   icon: IconName;
   tone: Tone;
@@ -90,6 +113,7 @@ export function describeActivity(t: TFunction, format: Format, entry: ActivityEn
     sentence: isKnownAction(action) ? t(`history.action.${action}`, values) : t('history.otherAction', values),
     details: [
       ...(entry.eventTitle ? [entry.eventTitle] : []),
+      ...(entry.chitName ? [entry.chitName] : []),
       ...listChanges(t, format, entry),
       ...(reason ? [`${t('common.reason')}: ${reason}`] : []),
       ...(entry.isSelfDecided ? [t('history.selfDecided')] : []),

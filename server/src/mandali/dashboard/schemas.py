@@ -1,3 +1,4 @@
+from mandali.contracts.schemas import Contract
 from mandali.events.schemas import EventSummary
 from mandali.ledger.due_schemas import DueSummary
 from mandali.ledger.group_totals import GroupTotals
@@ -9,6 +10,7 @@ class AdminDashboard(GroupTotals):
     active_member_count: int
     pending_registration_count: int
     event_request_count: int
+    loan_request_count: int
     has_dues: bool
     has_events: bool
 
@@ -17,4 +19,5 @@ class Dashboard(MemberTotals):
     next_due: DueSummary | None
     recent_payments: list[PaymentSummary]
     today_events: list[EventSummary]
+    contracts: list[Contract]
     admin: AdminDashboard | None

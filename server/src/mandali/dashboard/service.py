@@ -1,6 +1,8 @@
 from sqlalchemy import exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.contracts.labels import label_dues
+from mandali.contracts.queries import list_running_contracts
 from mandali.core.queries import parse_rows, to_constant
 from mandali.dashboard.schemas import AdminDashboard, Dashboard
 from mandali.events.models import Event, EventStatus
@@ -15,6 +17,7 @@ from mandali.ledger.models import IS_OPEN, Due
 from mandali.ledger.parameters import ORG_ID, USER_ID
 from mandali.ledger.payment_queries import list_payments
 from mandali.ledger.payment_schemas import PaymentQuery
+from mandali.loans.models import Loan, LoanStatus
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import IS_ACTIVE
 from mandali.organizations.models import Membership, MembershipStatus
@@ -34,6 +37,7 @@ SELECT_ADMIN_COUNTS = select(
     select(func.count())
     .where(Event.org_id == ORG_ID, Event.status == EventStatus.REQUESTED)
     .label("event_request_count"),
+    select(func.count()).where(Loan.org_id == ORG_ID, Loan.status == LoanStatus.REQUESTED).label("loan_request_count"),
     or_(exists().where(Due.org_id == ORG_ID), exists().where(Schedule.org_id == ORG_ID)).label("has_dues"),
     exists().where(Event.org_id == ORG_ID, IS_PUBLIC).label("has_events"),
 ).where(Membership.org_id == ORG_ID)
@@ -41,14 +45,17 @@ SELECT_ADMIN_COUNTS = select(
 
 async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:
     totals = await get_member_totals(session, actor.org_id, actor.user_id)
-    next_due = await session.execute(SELECT_NEXT_DUE, {"org_id": actor.org_id, "user_id": actor.user_id})
+    parameters = {"org_id": actor.org_id, "user_id": actor.user_id}
+    next_dues = parse_rows(await session.execute(SELECT_NEXT_DUE, parameters), DueSummary)
+    await label_dues(session, actor.org_id, next_dues)
     recent_payments = await list_payments(session, actor, PaymentQuery(limit=RECENT_PAYMENT_COUNT))
     today_events = await list_events(session, actor, EventQuery(view="today", limit=TODAY_EVENT_COUNT))
     return Dashboard(
         **dict(totals),
-        next_due=next(iter(parse_rows(next_due, DueSummary)), None),
+        next_due=next(iter(next_dues), None),
         recent_payments=recent_payments.items,
         today_events=today_events.items,
+        contracts=await list_running_contracts(session, actor.org_id, actor.user_id),
         admin=await _get_admin_dashboard(session, actor) if actor.is_admin else None,
     )
 

@@ -16,6 +16,7 @@ from mandali.core.resources import Resources
 from mandali.deletion.service import is_deletion_due, list_blocking_organizations, lock_account
 from mandali.ledger.models import Payment, PaymentStatus
 from mandali.ledger.payment_queries import is_party
+from mandali.loans.models import Loan
 from mandali.media.models import Media
 from mandali.organizations.changes import publish_membership_change
 from mandali.organizations.models import ImportedRow, Membership, MembershipStatus, Role
@@ -50,6 +51,10 @@ async def anonymize_account(session: AsyncSession, user_id: UUID) -> None:
     for membership in await session.scalars(select(Membership).where(Membership.user_id == user_id)):
         await _anonymize_membership(session, membership)
         await _anonymize_payments(session, membership.org_id, user_id)
+        # A purpose can tell of an illness or a family, and the books do not need it.
+        await session.execute(
+            update(Loan).where(Loan.org_id == membership.org_id, Loan.borrower_user_id == user_id).values(purpose=None)
+        )
     await _delete_tickets(session, user_id)
     await end_user_sessions(session, user_id)
     await session.execute(delete(VerificationCode).where(VerificationCode.phone == user.phone))

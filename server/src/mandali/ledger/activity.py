@@ -36,6 +36,7 @@ class ActivityEntry(ApiModel):
     actor_name: str | None
     subject_name: str | None
     event_title: str | None = None
+    chit_name: str | None = None
     amount_paise: int | None
     old_values: dict[str, JsonValue] | None
     new_values: dict[str, JsonValue] | None

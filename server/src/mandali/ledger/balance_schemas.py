@@ -52,13 +52,19 @@ class Debtor(ApiModel):
 
 
 class CollectionSheetRow(ApiModel):
-    """`submittedPaise` is what the member has paid to the organization that still awaits verification."""
+    """`submittedPaise` is what the member has paid to the organization that still awaits verification.
+
+    `savingsPaise`, `loanPaise` and `chitPaise` are parts of `openPaise`.
+    """
 
     user_id: UUID
     display_name: str
     member_number: int | None
     open_paise: int
     overdue_paise: int
+    savings_paise: int
+    loan_paise: int
+    chit_paise: int
     advance_paise: int
     submitted_paise: int
 

@@ -19,7 +19,17 @@ from mandali.ledger.aggregates import (
 )
 from mandali.ledger.balance_schemas import Balances, BalancesQuery, CollectionSheet, Debtor, DebtorQuery
 from mandali.ledger.member_totals import get_member_totals
-from mandali.ledger.models import HAS_ADVANCE, IS_OPEN, IS_SUBMITTED, OPEN_PAISE, REMAINING_PAISE, Due, Payment
+from mandali.ledger.models import (
+    HAS_ADVANCE,
+    IS_OPEN,
+    IS_SUBMITTED,
+    LOAN_CATEGORIES,
+    OPEN_PAISE,
+    REMAINING_PAISE,
+    Due,
+    DueCategory,
+    Payment,
+)
 from mandali.ledger.parameters import ORG_ID
 from mandali.ledger.savings import get_savings
 from mandali.organizations.access import Actor
@@ -51,6 +61,9 @@ DEBTS = (
         Due.debtor_user_id.label("user_id"),
         sum_paise(OPEN_PAISE).label("open_paise"),
         sum_paise(OPEN_PAISE, IS_PAST_DUE).label("overdue_paise"),
+        sum_paise(OPEN_PAISE, Due.category == DueCategory.SAVINGS).label("savings_paise"),
+        sum_paise(OPEN_PAISE, Due.category.in_(LOAN_CATEGORIES)).label("loan_paise"),
+        sum_paise(OPEN_PAISE, Due.category == DueCategory.CHIT_INSTALLMENT).label("chit_paise"),
         func.min(Due.effective_date).label("oldest_date"),
     )
     .where(IS_OWED_TO_ORGANIZATION, IS_OPEN)
@@ -86,6 +99,9 @@ SELECT_COLLECTION_SHEET = (
     SELECT_MEMBERS.add_columns(
         func.coalesce(DEBTS.c.open_paise, 0).label("open_paise"),
         func.coalesce(DEBTS.c.overdue_paise, 0).label("overdue_paise"),
+        func.coalesce(DEBTS.c.savings_paise, 0).label("savings_paise"),
+        func.coalesce(DEBTS.c.loan_paise, 0).label("loan_paise"),
+        func.coalesce(DEBTS.c.chit_paise, 0).label("chit_paise"),
         func.coalesce(ADVANCES.c.amount_paise, 0).label("advance_paise"),
         func.coalesce(SUBMISSIONS.c.amount_paise, 0).label("submitted_paise"),
     )

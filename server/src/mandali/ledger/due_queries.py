@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, case, exists, false, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_today
@@ -12,14 +12,16 @@ from mandali.core.queries import list_field_columns
 from mandali.core.schemas import CalendarDate
 from mandali.ledger.access import can_read
 from mandali.ledger.due_schemas import Counterparty, DueQuery, DueSummary
-from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due
+from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due, Waiver
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.ledger.parties import matches_party, select_party_name
 from mandali.organizations.access import Actor
 
+HAS_CANCELLATION = exists().where(Waiver.org_id == Due.org_id, Waiver.due_id == Due.id, Waiver.is_cancellation)
 SELECT_DUE_SUMMARIES = select(
     *list_field_columns(Due.__table__, DueSummary),
     OPEN_PAISE.label("open_paise"),
+    case((Due.waived_paise > 0, HAS_CANCELLATION), else_=false()).label("is_cancelled"),
     select_party_name(Due.org_id, Due.debtor_user_id).label("debtor_display_name"),
     select_party_name(Due.org_id, Due.creditor_user_id).label("creditor_display_name"),
 )

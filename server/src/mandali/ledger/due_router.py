@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from mandali.contracts.labels import label_dues
 from mandali.core.dependencies import Session
 from mandali.core.pagination import Page
 from mandali.ledger import due_batches, due_detail, due_queries, dues, savings, waivers
@@ -23,7 +24,9 @@ router = APIRouter()
 
 @router.get("/dues")
 async def list_dues(session: Session, actor: ActiveMember, query: Annotated[DueQuery, Query()]) -> Page[DueSummary]:
-    return await due_queries.list_dues(session, actor, query)
+    page = await due_queries.list_dues(session, actor, query)
+    await label_dues(session, actor.org_id, page.items)
+    return page
 
 
 @router.post("/dues", status_code=201)
@@ -38,12 +41,16 @@ async def create_due_batch(session: Session, actor: Admin, body: DueBatchCreate)
 
 @router.get("/dues/{id}")
 async def get_due(session: Session, actor: ActiveMember, id: UUID) -> DueDetail:
-    return await due_detail.get_due_detail(session, actor, id)
+    due = await due_detail.get_due_detail(session, actor, id)
+    await label_dues(session, actor.org_id, [due])
+    return due
 
 
 @router.post("/dues/{id}/waive")
 async def waive_due(session: Session, actor: ActiveMember, id: UUID, body: DueWaiver) -> DueSummary:
-    return await waivers.waive_due(session, actor, id, body)
+    due = await waivers.waive_due(session, actor, id, body)
+    await label_dues(session, actor.org_id, [due])
+    return due
 
 
 @router.post("/withdrawals", status_code=201)

@@ -87,4 +87,5 @@ def _to_due_share(due: Due, share_paise: int) -> DueShare:
         due_date=due.due_date,
         effective_date=due.effective_date,
         amount_paise=share_paise,
+        contract_id=due.contract_id,
     )

@@ -3,6 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from mandali.contracts.labels import label_dues, label_targets
+from mandali.contracts.targets import check_targets
 from mandali.core.dependencies import AppSettings, Session
 from mandali.core.pagination import Page
 from mandali.ledger import advances, editing, payment_detail, payment_queries, reversal, submission, verification
@@ -38,7 +40,9 @@ async def list_payments(
 
 @router.post("/payments", status_code=201)
 async def create_payment(session: Session, actor: ActiveMember, body: PaymentCreate) -> SubmittedPayment:
-    return await submission.submit_payment(session, actor, body)
+    payment = await submission.submit_payment(session, actor, body)
+    await check_targets(session, actor.org_id, body.id, body.allocation_targets)
+    return payment
 
 
 @router.post("/payments/duplicate-check")
@@ -53,12 +57,17 @@ async def verify_payments(session: Session, actor: Admin, body: BatchVerificatio
 
 @router.get("/payments/{id}")
 async def get_payment(session: Session, settings: AppSettings, actor: ActiveMember, id: UUID) -> PaymentDetail:
-    return await payment_detail.get_payment_detail(session, settings, actor, id)
+    payment = await payment_detail.get_payment_detail(session, settings, actor, id)
+    await label_dues(session, actor.org_id, payment.allocations)
+    await label_targets(session, actor.org_id, [payment])
+    return payment
 
 
 @router.put("/payments/{id}")
 async def update_payment(session: Session, actor: ActiveMember, id: UUID, body: PaymentUpdate) -> SubmittedPayment:
-    return await editing.update_payment(session, actor, id, body)
+    payment = await editing.update_payment(session, actor, id, body)
+    await check_targets(session, actor.org_id, id, body.allocation_targets)
+    return payment
 
 
 @router.post("/payments/{id}/verify")
@@ -80,12 +89,17 @@ async def reverse_payment(session: Session, actor: Admin, id: UUID, body: Paymen
 async def list_advances(
     session: Session, actor: ActiveMember, query: Annotated[AdvanceQuery, Query()]
 ) -> Page[Advance]:
-    return await advances.list_advances(session, actor, query)
+    page = await advances.list_advances(session, actor, query)
+    await label_targets(session, actor.org_id, page.items)
+    return page
 
 
 @router.put("/advances/{id}/targets")
 async def update_advance_targets(session: Session, actor: Admin, id: UUID, body: AdvanceTargetsUpdate) -> Advance:
-    return await advances.update_advance_targets(session, actor, id, body)
+    advance = await advances.update_advance_targets(session, actor, id, body)
+    await check_targets(session, actor.org_id, id, body.allocation_targets)
+    await label_targets(session, actor.org_id, [advance])
+    return advance
 
 
 @router.post("/advances/{id}/refund", status_code=201)

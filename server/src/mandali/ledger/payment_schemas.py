@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from mandali.core.pagination import PageQuery
 from mandali.core.schemas import AmountPaise, ApiModel, Instant, Note, Reason, Version, limit_text
+from mandali.ledger.contract_schemas import ContractLabel
 from mandali.ledger.due_schemas import Counterparty, DueShare
 from mandali.ledger.models import Direction, DueCategory, PaymentMethod, PaymentStatus
 from mandali.ledger.timeline import TimelineEntry
@@ -187,6 +188,7 @@ class PaymentDetail(SubmittedPayment):
     image: SignedImage | None
     ocr_raw: RecognizedText | None
     allocation_targets: list[AllocationTarget]
+    target_contracts: list[ContractLabel] = Field(default_factory=list)
     allocations: list[DueShare]
     duplicates: list[DuplicatePayment]
     timeline: list[TimelineEntry]

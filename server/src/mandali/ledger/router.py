@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from mandali.contracts.labels import label_activity
 from mandali.core.dependencies import Session
 from mandali.core.pagination import Page
 from mandali.events.titles import load_event_titles
@@ -25,4 +26,5 @@ async def list_activity(
     titles = await load_event_titles(session, actor.org_id, {entry.record_id for entry in event_entries})
     for entry in event_entries:
         entry.event_title = titles.get(entry.record_id)
+    await label_activity(session, actor.org_id, page.items)
     return page

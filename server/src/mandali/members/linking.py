@@ -87,5 +87,5 @@ async def _record_user_change(
     await publish_member_changes(session, actor.org_id, [old_user_id, new_user_id], is_in_directory=True)
     # Any member can have cached a record that names `old_user_id`. These messages carry no record's id.
     active_ids = await list_active_ids(session, actor.org_id)
-    for resource in ("payment", "due", "event"):
+    for resource in ("payment", "due", "event", "loan", "chit"):
         publish_change(session, actor.org_id, resource, new_user_id, active_ids)

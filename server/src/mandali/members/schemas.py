@@ -38,6 +38,7 @@ class MemberDetail(MemberSummary):
     reject_reason: str | None
     can_unlink: bool
     totals: MemberTotals
+    unbilled_principal_paise: int
     link_suggestions: list[DirectoryEntry]
 
 

@@ -13,6 +13,7 @@ from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError
 from mandali.ledger.cash_models import CashEntry
 from mandali.ledger.models import Due, Payment
+from mandali.loans.models import Loan
 from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.changes import publish_organization_change
 from mandali.organizations.joining import generate_join_code
@@ -21,7 +22,7 @@ from mandali.schedules.models import Schedule
 from mandali.settings.schemas import OrganizationSettings, SettingsUpdate
 
 CLEARABLE_FIELDS = {"branch", "upi_id"}
-MODELS_WITH_AMOUNTS = (Chit, Due, Payment, CashEntry, Schedule)
+MODELS_WITH_AMOUNTS = (Due, Payment, CashEntry, Schedule, Loan, Chit)
 
 
 async def get_settings(session: AsyncSession, actor: Actor) -> OrganizationSettings:

@@ -24,6 +24,7 @@ SAMPLES = [
     Sample("waive_due", MEMBER, REASON, build_id_path("due")),
     Sample("create_withdrawal", ADMIN, AMOUNT | {"memberUserId": Ref("saver")}),
     Sample("get_balances", MEMBER, query=OF_OWNER),
+    Sample("list_contracts", MEMBER),
     Sample("list_debtors", ADMIN),
     Sample("get_collection_sheet", ADMIN),
     Sample("list_transactions", MEMBER, query=OF_OWNER),

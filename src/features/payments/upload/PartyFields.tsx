@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
 import { Field, SegmentedControl } from '../../../ui';
+import { isCategory } from '../../dues';
 import { MemberField } from '../../organizations';
 import { type PaymentControl, SELECTABLE_DIRECTIONS } from './paymentForm';
 
@@ -13,6 +14,7 @@ export function PartyFields({ control }: { control: PaymentControl }): ReactElem
   const { field: member } = useController({ control, name: 'memberUserId' });
   const { field: direction } = useController({ control, name: 'direction' });
   const { field: counterparty, fieldState } = useController({ control, name: 'counterpartyUserId' });
+  const { field: targets } = useController({ control, name: 'allocationTargets' });
   const owner = member.value === userId ? 'own' : 'other';
   return (
     <>
@@ -21,7 +23,10 @@ export function PartyFields({ control }: { control: PaymentControl }): ReactElem
           label={t('payments.member')}
           value={member.value}
           isEligible={() => true}
-          onChange={member.onChange}
+          onChange={memberUserId => {
+ // The loans and chit tickets that were chosen are the previous member's.
+ if (memberUserId !== member.value) { targets.onChange(targets.value.filter(isCategory)); }
+ member.onChange(memberUserId); }}
         />
       )}
       <Field label={t('payments.directionLabel')}>

@@ -3,6 +3,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
+from mandali.contracts.targets import check_targets
 from mandali.core.errors import ConflictError, InvalidInputError
 from mandali.core.schemas import MAX_AMOUNT_PAISE
 from mandali.imports.matching.queries import insert_links, load_assignment
@@ -141,6 +142,7 @@ async def _create_payment(
     )
     if (await submit_payment(session, actor, fields)).has_duplicate and not request.confirm_duplicate:
         raise ConflictError("similar_payment_exists", f"Payment {request.id} has a duplicate; set confirmDuplicate.")
+    await check_targets(session, actor.org_id, request.id, request.allocation_targets)
 
 
 async def _verify_owner(
