@@ -55,6 +55,10 @@ export type ActivityEntry = {
      */
     eventTitle: string | null;
     /**
+     * Chitname
+     */
+    chitName: string | null;
+    /**
      * Amountpaise
      */
     amountPaise: number | null;
@@ -145,6 +149,10 @@ export type AdminDashboard = {
      */
     eventRequestCount: number;
     /**
+     * Loanrequestcount
+     */
+    loanRequestCount: number;
+    /**
      * Hasdues
      */
     hasDues: boolean;
@@ -184,6 +192,10 @@ export type Advance = {
      * Allocationtargets
      */
     allocationTargets: Array<DueCategory | string>;
+    /**
+     * Targetcontracts
+     */
+    targetContracts: Array<ContractLabel>;
     method: PaymentMethod;
     /**
      * Paidat
@@ -1684,6 +1696,8 @@ export type CollectionSheet = {
  * CollectionSheetRow
  *
  * `submittedPaise` is what the member has paid to the organization that still awaits verification.
+ *
+ * `savingsPaise`, `loanPaise` and `chitPaise` are parts of `openPaise`.
  */
 export type CollectionSheetRow = {
     /**
@@ -1706,6 +1720,18 @@ export type CollectionSheetRow = {
      * Overduepaise
      */
     overduePaise: number;
+    /**
+     * Savingspaise
+     */
+    savingsPaise: number;
+    /**
+     * Loanpaise
+     */
+    loanPaise: number;
+    /**
+     * Chitpaise
+     */
+    chitPaise: number;
     /**
      * Advancepaise
      */
@@ -1735,6 +1761,86 @@ export type CollectionsReport = {
      * Buckets
      */
     buckets: Array<CollectionBucket>;
+};
+
+/**
+ * Contract
+ *
+ * `openPaise` is what the member owes on it now. `outstandingPaise` is a loan's unpaid principal, billed or not.
+ */
+export type Contract = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Kind
+     */
+    kind: 'loan' | 'chit';
+    /**
+     * Chitid
+     */
+    chitId: string | null;
+    /**
+     * Name
+     */
+    name: string | null;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Memberuserid
+     */
+    memberUserId: string;
+    /**
+     * Openpaise
+     */
+    openPaise: number;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+};
+
+/**
+ * ContractLabel
+ *
+ * A loan or a chit ticket.
+ *
+ * `name` is the loan's purpose or the chit's name. `number` counts the borrower's loans, or is the ticket's.
+ */
+export type ContractLabel = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Kind
+     */
+    kind: 'loan' | 'chit';
+    /**
+     * Chitid
+     */
+    chitId: string | null;
+    /**
+     * Name
+     */
+    name: string | null;
+    /**
+     * Number
+     */
+    number: number;
+};
+
+/**
+ * ContractList
+ */
+export type ContractList = {
+    /**
+     * Items
+     */
+    items: Array<Contract>;
 };
 
 /**
@@ -1878,6 +1984,10 @@ export type Dashboard = {
      * Todayevents
      */
     todayEvents: Array<EventSummary>;
+    /**
+     * Contracts
+     */
+    contracts: Array<Contract>;
     admin: AdminDashboard | null;
 };
 
@@ -2170,6 +2280,15 @@ export type DueDetail = {
      */
     effectiveDate: string;
     /**
+     * Iscancelled
+     */
+    isCancelled: boolean;
+    /**
+     * Contractid
+     */
+    contractId: string | null;
+    contract: ContractLabel | null;
+    /**
      * Createdat
      */
     createdAt: string;
@@ -2230,6 +2349,11 @@ export type DueShare = {
      * Amountpaise
      */
     amountPaise: number;
+    /**
+     * Contractid
+     */
+    contractId: string | null;
+    contract: ContractLabel | null;
 };
 
 /**
@@ -2291,6 +2415,15 @@ export type DueSummary = {
      * Effectivedate
      */
     effectiveDate: string;
+    /**
+     * Iscancelled
+     */
+    isCancelled: boolean;
+    /**
+     * Contractid
+     */
+    contractId: string | null;
+    contract: ContractLabel | null;
     /**
      * Createdat
      */
@@ -3607,6 +3740,10 @@ export type MemberDetail = {
     canUnlink: boolean;
     totals: MemberTotals;
     /**
+     * Unbilledprincipalpaise
+     */
+    unbilledPrincipalPaise: number;
+    /**
      * Linksuggestions
      */
     linkSuggestions: Array<DirectoryEntry>;
@@ -4743,6 +4880,10 @@ export type PaymentDetail = {
      * Allocationtargets
      */
     allocationTargets: Array<DueCategory | string>;
+    /**
+     * Targetcontracts
+     */
+    targetContracts: Array<ContractLabel>;
     /**
      * Allocations
      */
@@ -10933,6 +11074,36 @@ export type TransferChitTicketResponses = {
 };
 
 export type TransferChitTicketResponse = TransferChitTicketResponses[keyof TransferChitTicketResponses];
+
+export type ListContractsData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/contracts';
+};
+
+export type ListContractsErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListContractsError = ListContractsErrors[keyof ListContractsErrors];
+
+export type ListContractsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ContractList;
+};
+
+export type ListContractsResponse = ListContractsResponses[keyof ListContractsResponses];
 
 export type GetOrganizationSettingsData = {
     body?: never;

@@ -33,7 +33,10 @@ export const getDebtorsQuery = (orgId: string, sort: DebtorSort) =>
     meta: { resources: LEDGER_RESOURCES },
   });
 
-export function useUpdateAdvanceTargets(orgId: string, id: string): UseMutationResult<Advance, Error, AllocationTarget[]> {
+export function useUpdateAdvanceTargets(
+  orgId: string,
+  id: string,
+): UseMutationResult<Advance, Error, AllocationTarget[]> {
   return useOnlineAction(['due', 'payment'], (allocationTargets: AllocationTarget[]) =>
     readData(updateAdvanceTargets({ path: { orgId, id }, body: { allocationTargets } })),
   );

@@ -31,7 +31,12 @@ export function getSettlementAction(
   }
   return creditorUserId === userId
     ? createFormAction('receive', { counterpartyUserId: debtorUserId, direction: 'from_member', amountPaise })
-    : createFormAction('record', { memberUserId: debtorUserId, counterpartyUserId: creditorUserId, amountPaise, targetId });
+    : createFormAction('record', {
+        memberUserId: debtorUserId,
+        counterpartyUserId: creditorUserId,
+        amountPaise,
+        targetId,
+      });
 }
 
 function createFormAction(

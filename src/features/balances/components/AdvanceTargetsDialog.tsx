@@ -39,7 +39,7 @@ export function AdvanceTargetsDialog({ advance, onClose }: { advance: Advance; o
           isSelected={targets.length === 0}
           onPress={() => setTargets([])}
         />
-<TargetChips categories={MANUAL_CATEGORIES} contracts={contracts} targets={targets} onChange={setTargets} />
+        <TargetChips categories={MANUAL_CATEGORIES} contracts={contracts} targets={targets} onChange={setTargets} />
       </Row>
     </Dialog>
   );

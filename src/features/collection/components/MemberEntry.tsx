@@ -81,7 +81,11 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
           />
         )}
       </Row>
-{breakdown !== '' && <Text variant="secondary" color="secondaryText">{breakdown}</Text>}
+      {breakdown !== '' && (
+        <Text variant="secondary" color="secondaryText">
+          {breakdown}
+        </Text>
+      )}
       {amountError && (
         <Text variant="secondary" color="danger" role="alert" align="right">
           {t(`common.amountError.${amountError}`)}

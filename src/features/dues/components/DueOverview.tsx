@@ -16,7 +16,14 @@ import {
   Text,
   useFormat,
 } from '../../../ui';
-import { getDueIcon, getDuePill, getDueState, getDueTimingText, getHeadlinePaise, getWaivedState } from '../describeDue';
+import {
+  getDueIcon,
+  getDuePill,
+  getDueState,
+  getDueTimingText,
+  getHeadlinePaise,
+  getWaivedState,
+} from '../describeDue';
 
 export function DueOverview({ due }: { due: DueSummary }): ReactElement {
   const { t } = useTranslation();

@@ -42,7 +42,8 @@ export function DueTimeline({ due, entries }: { due: LoadedDue; entries: Timelin
   const creatorName = entries.find(entry => entry.action === 'due.created')?.actorName;
   const creation: Step = {
     title: due.contract
- ? t(`dues.contract.created.${due.contract.kind}`) : t('dues.step.created', { name: creatorName ?? t('common.group') }),
+      ? t(`dues.contract.created.${due.contract.kind}`)
+      : t('dues.step.created', { name: creatorName ?? t('common.group') }),
     tone: 'warning',
     occurredAt: due.createdAt,
   };

@@ -38,7 +38,11 @@ export function DueDetailScreen({ route }: ScreenProps<'DueDetail'>): ReactEleme
         {due => (
           <>
             <DueOverview due={due} />
-{due.contract && <RowGroup><ContractRow contract={due.contract} /></RowGroup>}
+            {due.contract && (
+              <RowGroup>
+                <ContractRow contract={due.contract} />
+              </RowGroup>
+            )}
             {due.openPaise > 0 && !action && <Notice tone="info" message={t('dues.detail.awaitingPayout')} />}
             {action?.kind === 'verifyPayout' && <Notice tone="info" message={t('dues.detail.payoutSubmitted')} />}
             <SourcePaymentNotice due={due} />

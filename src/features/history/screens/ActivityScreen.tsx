@@ -6,7 +6,17 @@ import { ChipGroup, Header, PagedList, Screen, useFormat, usePageItems } from '.
 import { getActivityQuery } from '../api';
 import { ActivityRow } from '../components/ActivityRow';
 
-const RESOURCES = ['payment', 'due', 'schedule', 'cash_entry', 'loan', 'chit', 'membership', 'event', 'organization'] as const;
+const RESOURCES = [
+  'payment',
+  'due',
+  'schedule',
+  'cash_entry',
+  'loan',
+  'chit',
+  'membership',
+  'event',
+  'organization',
+] as const;
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();

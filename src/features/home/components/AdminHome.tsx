@@ -2,7 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminDashboard, Dashboard } from '../../../api';
-import { type Action, Card, FigureRow, IconTile, ItemRow, ProgressBar, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
+import {
+  type Action,
+  Card,
+  FigureRow,
+  IconTile,
+  ItemRow,
+  ProgressBar,
+  RowGroup,
+  Section,
+  SummaryCard,
+  useFormat,
+} from '../../../ui';
 import { ContractsSection } from '../../dues';
 import { ActionTiles } from './ActionTiles';
 import { CollectionsChart } from './CollectionsChart';
@@ -49,9 +60,16 @@ export function AdminHome({ dashboard, group }: { dashboard: Dashboard; group: A
           { icon: 'cash-multiple', label: t('home.action.collect'), onPress: () => navigation.navigate('Collection') },
         ]}
       />
-{group.loanRequestCount > 0 && (
-<RowGroup><ItemRow title={t('home.loanRequests', { count: group.loanRequestCount })} subtitle={t('home.loanRequestsHint')} leading={<IconTile name="hand-coin-outline" tone="warning" />} onPress={() => navigation.navigate('Loans')} /></RowGroup>
-)}
+      {group.loanRequestCount > 0 && (
+        <RowGroup>
+          <ItemRow
+            title={t('home.loanRequests', { count: group.loanRequestCount })}
+            subtitle={t('home.loanRequestsHint')}
+            leading={<IconTile name="hand-coin-outline" tone="warning" />}
+            onPress={() => navigation.navigate('Loans')}
+          />
+        </RowGroup>
+      )}
       <FirstSteps group={group} />
       <TodaySection serverEvents={dashboard.todayEvents} />
       <GroupBooks group={group} />

@@ -48,7 +48,11 @@ function BalanceCard({ member: { owedPaise, totals, unbilledPrincipalPaise } }: 
     { label: t('members.owes'), value: formatMoney(owedPaise), color: owedPaise > 0 ? 'danger' : 'text' },
   ];
   if (unbilledPrincipalPaise) {
-    figures.push({ label: t('members.unbilledPrincipal'), value: formatMoney(unbilledPrincipalPaise), color: 'danger' });
+    figures.push({
+      label: t('members.unbilledPrincipal'),
+      value: formatMoney(unbilledPrincipalPaise),
+      color: 'danger',
+    });
   }
   for (const key of ['savingsPaise', 'owedToMePaise', 'advancePaise'] as const) {
     if (totals?.[key]) {

@@ -37,7 +37,9 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
               <SummaryCard
                 label={t('payments.payNow.payTo', { name })}
                 amount={formatMoney(amountPaise)}
-                caption={amountPaise === 0 ? t('payments.payNow.nothingOwed') : contract && getContractName(t, contract)}
+                caption={
+                  amountPaise === 0 ? t('payments.payNow.nothingOwed') : contract && getContractName(t, contract)
+                }
               />
             )}
             <UnverifiedNotice direction="to_org" memberUserId={userId} />

@@ -33,7 +33,12 @@ export function OptionalFields({ control, dues, contracts }: OptionalFieldsProps
       {hasTargets && (
         <Field label={t('payments.targets')} hint={t('payments.targetsHint')}>
           <Row $wrap $gap="sm" role="group" aria-label={t('payments.targets')}>
-<TargetChips categories={union(COMMON_TARGETS, dueCategories)} contracts={contracts} targets={targets.value} onChange={targets.onChange} />
+            <TargetChips
+              categories={union(COMMON_TARGETS, dueCategories)}
+              contracts={contracts}
+              targets={targets.value}
+              onChange={targets.onChange}
+            />
           </Row>
         </Field>
       )}

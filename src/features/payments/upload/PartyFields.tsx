@@ -24,9 +24,12 @@ export function PartyFields({ control }: { control: PaymentControl }): ReactElem
           value={member.value}
           isEligible={() => true}
           onChange={memberUserId => {
- // The loans and chit tickets that were chosen are the previous member's.
- if (memberUserId !== member.value) { targets.onChange(targets.value.filter(isCategory)); }
- member.onChange(memberUserId); }}
+            // The loans and chit tickets that were chosen are the previous member's.
+            if (memberUserId !== member.value) {
+              targets.onChange(targets.value.filter(isCategory));
+            }
+            member.onChange(memberUserId);
+          }}
         />
       )}
       <Field label={t('payments.directionLabel')}>

@@ -47,7 +47,11 @@ export function PaymentEditor({ source }: { source: FormSource }): ReactElement 
   });
   const dues = useOpenDues(memberUserId, getParties({ direction, memberUserId, counterpartyUserId }));
   // A finished chit or a transferred ticket can still have open dues.
-  const contracts = unionBy(useContracts(memberUserId), dues?.flatMap(due => due.contract ?? []), 'id');
+  const contracts = unionBy(
+    useContracts(memberUserId),
+    dues?.flatMap(due => due.contract ?? []),
+    'id',
+  );
 
   function fillFields(receipt: Receipt, previousReceipt: Receipt | null): void {
     for (const name of RECOGNIZED_FIELDS) {

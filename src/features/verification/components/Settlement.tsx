@@ -19,7 +19,11 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
     return null;
   }
   const targets = describeTargets(t, payment.allocationTargets, payment.targetContracts);
-  const contracts = unionBy(allocations.flatMap(share => share.contract ?? []), payment.targetContracts, 'id');
+  const contracts = unionBy(
+    allocations.flatMap(share => share.contract ?? []),
+    payment.targetContracts,
+    'id',
+  );
   return (
     <Section title={t(status === 'verified' ? 'verification.settled' : 'verification.willSettle')}>
       <RowGroup>
@@ -49,7 +53,9 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
             amount={format.formatMoney(refundedPaise)}
           />
         )}
-{contracts.map(contract => <ContractRow key={contract.id} contract={contract} />)}
+        {contracts.map(contract => (
+          <ContractRow key={contract.id} contract={contract} />
+        ))}
       </RowGroup>
     </Section>
   );
