@@ -41,6 +41,7 @@ function toListedDue(
     settledAt: null,
     isCancelled: false,
     contractId: null,
+    contract: null,
     openPaise: amountPaise,
     note,
     dueDate,
