@@ -72,18 +72,30 @@ interface LinkButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
   hasChevron?: boolean;
 }
 
-interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress'> {
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'isDisabled'> {
   icon: IconName;
   color?: ColorName;
   /** Omits the bordered square. */
   isPlain?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isPlain = false }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+  isPlain = false,
+}: IconButtonProps): ReactElement {
   const Body = isPlain ? PlainIconBody : BorderedIconBody;
   return (
-    <Body aria-label={label} hitSlop={(sizes.touchTarget - ICON_BUTTON_SIZE) / 2} onPress={() => onPress()}>
-      <Icon name={icon} color={color} />
+    <Body
+      aria-label={label}
+      disabled={isDisabled}
+      hitSlop={(sizes.touchTarget - ICON_BUTTON_SIZE) / 2}
+      onPress={() => onPress()}
+    >
+      <Icon name={icon} color={isDisabled ? 'outline' : color} />
     </Body>
   );
 }

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { parsePhone } from '../lib/phone';
-import { parseAmount } from '../lib/typedAmount';
+import { parseAmount, toAsciiDigits } from '../lib/typedAmount';
 import { DateField, type DateFieldProps } from './DateField';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -66,6 +66,22 @@ export function createAmountRule(t: TFunction): TextRule<number> {
   return createParsingRule(
     text => parseAmount(text).paise ?? null,
     text => t(`common.amountError.${parseAmount(text).error ?? 'malformed'}`),
+  );
+}
+
+/** A number with up to two decimals, zero included, to hundredths: a percentage to basis points, or rupees to paise. */
+export function createDecimalRule(message: string): TextRule<number> {
+  return createParsingRule(
+    text => (parseAmount(text).error === 'zero' ? 0 : (parseAmount(text).paise ?? null)),
+    () => message,
+  );
+}
+
+/** A whole number, zero included. */
+export function createCountRule(message: string): TextRule<number> {
+  return createParsingRule(
+    text => (/^\d{1,9}$/.test(toAsciiDigits(text).trim()) ? Number(toAsciiDigits(text)) : null),
+    () => message,
   );
 }
 
