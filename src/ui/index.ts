@@ -25,6 +25,7 @@ export * from './Overlay';
 export * from './PagedList';
 export * from './PeriodFilter';
 export * from './Pill';
+export * from './PreviewView';
 export * from './QrCode';
 export * from './QueryView';
 export * from './Screen';

@@ -23,8 +23,11 @@ export function useErrorText(): (error: unknown) => string {
   );
 }
 
-/** A `...Paise` detail becomes money, and a `...BasisPoints` detail a percentage. */
-function formatDetail({ formatMoney }: Format, key: string, value: unknown): unknown {
+/** A `...Paise` detail becomes money, a `...BasisPoints` detail a percentage, and a `...Date` detail a date. */
+function formatDetail({ formatMoney, formatDate }: Format, key: string, value: unknown): unknown {
+  if (typeof value === 'string' && key.endsWith('Date')) {
+    return formatDate(value);
+  }
   if (typeof value === 'number' && key.endsWith('Paise')) {
     return formatMoney(value);
   }

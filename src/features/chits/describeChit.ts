@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ChitStatus, ChitSummary, ChitTicketSummary } from '../../api';
-import { formatFigure } from '../../lib/money';
 import type { Tone } from '../../theme';
 import type { PillProps } from '../../ui';
 
@@ -31,8 +30,4 @@ export function getProgress(t: TFunction, chit: ChitSummary): { text: string; fr
     text: t(isDraft ? 'chits.assignedProgress' : 'chits.auctionProgress', { done, total: chit.ticketCount }),
     fraction: done / chit.ticketCount,
   };
-}
-
-export function formatPercent(basisPoints: number): string {
-  return `${formatFigure(basisPoints)}%`;
 }

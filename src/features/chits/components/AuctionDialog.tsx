@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
-import { Dialog, useFormat } from '../../../ui';
+import { Dialog, PreviewView, useFormat } from '../../../ui';
 import { getAuctionPreviewQuery } from '../api';
 import { type AuctionContext, getMonthNumber, type ValidAuctionForm } from '../form/auctionForm';
-import { PreviewCard } from './PreviewCard';
 
 interface AuctionDialogProps {
   context: AuctionContext;
@@ -31,7 +30,7 @@ export function AuctionDialog({ context, form, ...props }: AuctionDialogProps): 
         title={t('chits.auction.header', { month: bid.monthNumber })}
         confirmLabel={confirmLabel}
       >
-        <PreviewCard query={query}>{() => null}</PreviewCard>
+        <PreviewView query={query}>{() => null}</PreviewView>
       </Dialog>
     );
   }

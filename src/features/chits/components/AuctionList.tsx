@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChitDetail } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Avatar, BottomSheet, Button, EmptyState, ItemRow, RowGroup, Text, useFormat } from '../../../ui';
-import { AuctionFigures } from './figures';
+import { OutcomeCard } from './figures';
 
 export function AuctionList({ chit }: { chit: ChitDetail }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function AuctionList({ chit }: { chit: ChitDetail }): ReactElement {
               date: formatDate(selected.auctionDate),
             })}
           </Text>
-          <AuctionFigures outcome={selected} />
+          <OutcomeCard outcome={selected} />
           {isCorrectable && chit.canCorrect && (
             <Button
               variant="tonal"

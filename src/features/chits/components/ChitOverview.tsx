@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ChitDetail } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Card, FigureRow, Notice, ProgressBar, RowGroup, Section, SummaryCard, Text, useFormat } from '../../../ui';
-import { formatPercent, getProgress } from '../describeChit';
-import { FigureLine, TermsFigures } from './figures';
+import { getProgress } from '../describeChit';
+import { TermsCard } from './figures';
 import { PrizeCard } from './PrizeCard';
 import { TicketRow } from './TicketRow';
 
@@ -31,7 +31,6 @@ export function ChitHeadline({ chit }: { chit: ChitDetail }): ReactElement {
 
 export function ChitOverview({ chit }: { chit: ChitDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const { isAdmin } = useActiveMembership();
   const isAwaitingPayments = chit.status === 'running' && chit.auctionCount === chit.ticketCount && !chit.canFinish;
   return (
@@ -52,13 +51,7 @@ export function ChitOverview({ chit }: { chit: ChitDetail }): ReactElement {
         </Section>
       )}
       <Section title={t('chits.terms.title')}>
-        <Card $gap="md">
-          <FigureLine label={t('chits.terms.baseInstallment')} value={formatMoney(chit.baseInstallmentPaise)} />
-          <FigureLine label={t('chits.form.ticketCount')} value={String(chit.ticketCount)} />
-          <FigureLine label={t('chits.terms.ceiling')} value={formatPercent(chit.ceilingBasisPoints)} />
-          <FigureLine label={t('chits.auction.commission')} value={formatPercent(chit.commissionBasisPoints)} />
-          <TermsFigures preview={chit.preview} firstDueDate={chit.firstDueDate} />
-        </Card>
+        <TermsCard preview={chit.preview} chit={chit} />
       </Section>
     </>
   );

@@ -14,6 +14,7 @@ import {
   FormTextField,
   Header,
   Notice,
+  PreviewView,
   Screen,
   ScrollContent,
   SubmitFooter,
@@ -25,8 +26,7 @@ import {
 } from '../../../ui';
 import { getAuctionPreviewQuery, useCorrectAuction, useRecordAuction } from '../api';
 import { AuctionDialog } from '../components/AuctionDialog';
-import { AuctionFigures } from '../components/figures';
-import { PreviewCard } from '../components/PreviewCard';
+import { OutcomeCard } from '../components/figures';
 import {
   createAuctionSchema,
   getInitialValues,
@@ -106,8 +106,8 @@ export function AuctionFormScreen({ route: { params } }: ScreenProps<'ChitAuctio
             {...(isDiscountRefused && { error: getErrorText(previewQuery.error) })}
           />
         )}
-        {!isDiscountRefused && (
-          <PreviewCard query={previewQuery}>{outcome => <AuctionFigures outcome={outcome} />}</PreviewCard>
+        {bid && !isDiscountRefused && (
+          <PreviewView query={previewQuery}>{outcome => <OutcomeCard outcome={outcome} />}</PreviewView>
         )}
         <FormDateField
           control={control}

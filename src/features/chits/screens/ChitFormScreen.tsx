@@ -12,12 +12,12 @@ import { useActiveMembership } from '../../../session';
 import {
   AmountField,
   DiscardGuard,
-  Divider,
   FieldPair,
   FormDateField,
   FormTextField,
   Header,
   Notice,
+  PreviewView,
   Screen,
   ScrollContent,
   SubmitFooter,
@@ -28,8 +28,7 @@ import {
   useToast,
 } from '../../../ui';
 import { getTermsPreviewQuery, useSaveChit } from '../api';
-import { HeadlineFigure, TermsFigures } from '../components/figures';
-import { PreviewCard } from '../components/PreviewCard';
+import { TermsCard } from '../components/figures';
 import { createChitSchema, createTermsSchema, FIELD_NAMES_BY_ERROR_CODE, getInitialValues } from '../form/chitForm';
 
 export function ChitFormScreen({ route: { params } }: ScreenProps<'ChitForm'>): ReactElement {
@@ -93,16 +92,8 @@ export function ChitFormScreen({ route: { params } }: ScreenProps<'ChitForm'>): 
           <FormTextField {...getFieldProps('ceilingBasisPoints')} keyboardType="decimal-pad" maxLength={5} />
         </FieldPair>
         <FormDateField {...getFieldProps('firstDueDate')} />
-        {!refusedFieldName && (
-          <PreviewCard query={previewQuery}>
-            {preview => (
-              <>
-                <HeadlineFigure label={t('chits.gross')} paise={preview.grossPaise} />
-                <Divider />
-                <TermsFigures preview={preview} />
-              </>
-            )}
-          </PreviewCard>
+        {terms && !refusedFieldName && (
+          <PreviewView query={previewQuery}>{preview => <TermsCard preview={preview} />}</PreviewView>
         )}
         {isNew && <Notice tone="neutral" icon="scale-balance" message={t('chits.form.disclaimer')} />}
       </ScrollContent>
