@@ -1,7 +1,7 @@
 """A loan stores its terms and decisions. Its money is in the dues whose `contract_id` is the loan's id."""
 
 import enum
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, text
@@ -11,6 +11,8 @@ from mandali.core.clock import get_now
 from mandali.core.models import Base, reference_member, restrict_to_enum
 from mandali.core.schemas import MAX_AMOUNT_PAISE
 from mandali.loans.arithmetic import LoanMethod, Terms, compute_due_date
+
+LEAD_TIME = timedelta(days=7)
 
 
 class LoanStatus(enum.StrEnum):
@@ -25,11 +27,6 @@ class InstallmentKind(enum.StrEnum):
     SCHEDULED = "scheduled"
     PREPAYMENT = "prepayment"
     WRITE_OFF = "write_off"
-
-
-class LoanEntryKind(enum.StrEnum):
-    FEE = "fee"
-    OPENING = "opening"
 
 
 class Loan(Base):
@@ -122,22 +119,3 @@ class LoanInstallment(Base):
     # The overcharged interest of this installment that has been waived, on any due of the loan.
     corrected_paise: Mapped[int] = mapped_column(default=0)
     is_cancelled: Mapped[bool] = mapped_column(default=False)
-
-
-class LoanEntry(Base):
-    """A change of loans outstanding that no payment or waiver records. A negative amount undoes an earlier entry."""
-
-    __tablename__ = "loan_entries"
-    __table_args__ = (
-        ForeignKeyConstraint(["org_id", "loan_id"], ["loans.org_id", "loans.id"]),
-        restrict_to_enum("kind", LoanEntryKind),
-        CheckConstraint("amount_paise <> 0", name="amount"),
-        Index(None, "org_id", "occurred_at"),
-    )
-
-    org_id: Mapped[UUID] = mapped_column(primary_key=True)
-    id: Mapped[UUID] = mapped_column(primary_key=True)
-    loan_id: Mapped[UUID]
-    kind: Mapped[LoanEntryKind]
-    amount_paise: Mapped[int]
-    occurred_at: Mapped[datetime]

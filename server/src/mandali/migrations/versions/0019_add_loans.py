@@ -82,18 +82,5 @@ def upgrade() -> None:
             postgresql_where=sa.text("NOT is_cancelled"),
         ),
     )
-    op.create_table(
-        "loan_entries",
-        sa.Column("org_id", sa.Uuid(), primary_key=True),
-        sa.Column("id", sa.Uuid(), primary_key=True),
-        sa.Column("loan_id", sa.Uuid(), nullable=False),
-        sa.Column("kind", sa.String(32), nullable=False),
-        sa.Column("amount_paise", sa.BigInteger(), nullable=False),
-        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["org_id", "loan_id"], ["loans.org_id", "loans.id"]),
-        sa.CheckConstraint("kind IN ('fee', 'opening')", name="kind"),
-        sa.CheckConstraint("amount_paise <> 0", name="amount"),
-        sa.Index("ix_loan_entries_org_id_occurred_at", "org_id", "occurred_at"),
-    )
-    for table_name in ("loans", "loan_installments", "loan_entries"):
-        isolate_table(table_name)
+    isolate_table("loans")
+    isolate_table("loan_installments")
