@@ -3120,6 +3120,10 @@ export type LoanDetail = {
      */
     oldestOpenDate: string | null;
     /**
+     * Nextduedate
+     */
+    nextDueDate: string | null;
+    /**
      * Startdate
      */
     startDate: string | null;
@@ -3351,6 +3355,10 @@ export type LoanSummary = {
      * Oldestopendate
      */
     oldestOpenDate: string | null;
+    /**
+     * Nextduedate
+     */
+    nextDueDate: string | null;
     /**
      * Startdate
      */
@@ -5843,7 +5851,7 @@ export type SchedulePreview = {
 /**
  * ScheduleRow
  *
- * An `upcoming` row is a projection and has no due. Only a `scheduled` row has a `number`.
+ * An `upcoming` row is a projection and has no due. `balancePaise` is the principal left to bill after it.
  */
 export type ScheduleRow = {
     kind: InstallmentKind;
@@ -5867,6 +5875,10 @@ export type ScheduleRow = {
      * Interestpaise
      */
     interestPaise: number;
+    /**
+     * Balancepaise
+     */
+    balancePaise: number;
     /**
      * Paidpaise
      */
