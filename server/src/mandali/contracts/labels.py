@@ -1,9 +1,10 @@
 """Names the loans and chit tickets in the ledger's responses. A response that has none costs no statement."""
 
 from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, cast, func, null, select, union_all
+from sqlalchemy import CompoundSelect, Uuid, any_, cast, func, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -38,10 +39,10 @@ SELECT_TICKET_LABELS = (
     .join_from(ChitTicket, Chit)
     .where(ChitTicket.org_id == ORG_ID)
 )
-SELECT_LABELS = union_all(
+SELECT_LABELS: CompoundSelect[*tuple[Any, ...]] = union_all(
     SELECT_LOAN_LABELS.where(Loan.id == any_(IDS)), SELECT_TICKET_LABELS.where(ChitTicket.id == any_(IDS))
 )
-SELECT_ACTIVITY_NAMES = union_all(
+SELECT_ACTIVITY_NAMES: CompoundSelect[*tuple[Any, ...]] = union_all(
     select(Loan.id, select_member_name(Loan.org_id, Loan.borrower_user_id), null()).where(
         Loan.org_id == ORG_ID, Loan.id == any_(IDS)
     ),
@@ -68,7 +69,7 @@ async def label_targets(session: AsyncSession, org_id: UUID, payments: Sequence[
     targets = {target for payment in payments for target in payment.allocation_targets}
     labels = await _load_labels(session, org_id, [target for target in targets if isinstance(target, UUID)])
     for payment in payments:
-        payment.target_contracts = [labels[target] for target in payment.allocation_targets if target in labels]
+        payment.target_contracts = [label for label in labels.values() if label.id in payment.allocation_targets]
 
 
 async def _load_labels(session: AsyncSession, org_id: UUID, ids: Collection[UUID]) -> dict[UUID, ContractLabel]:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, select, union
+from sqlalchemy import CompoundSelect, any_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.chits.models import ChitTicket
@@ -15,7 +15,7 @@ from mandali.ledger.parameters import IDS, ORG_ID, USER_ID
 from mandali.ledger.payment_schemas import AllocationTarget
 from mandali.loans.models import Loan
 
-SELECT_OWN_IDS = union(
+SELECT_OWN_IDS: CompoundSelect[UUID] = union(
     select(Loan.id).where(Loan.org_id == ORG_ID, Loan.id == any_(IDS), Loan.borrower_user_id == USER_ID),
     select(ChitTicket.id).where(
         ChitTicket.org_id == ORG_ID, ChitTicket.id == any_(IDS), ChitTicket.holder_user_id == USER_ID
