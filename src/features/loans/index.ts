@@ -1,3 +1,18 @@
 import type { Feature } from '../../sync';
+import { getLoansQuery } from './api';
+import { LoanCalculatorScreen } from './screens/LoanCalculatorScreen';
+import { LoanDetailScreen } from './screens/LoanDetailScreen';
+import { LoanFormScreen } from './screens/LoanFormScreen';
+import { LoansScreen } from './screens/LoansScreen';
 
-export const loansFeature: Feature = { screens: {} };
+export const loansFeature: Feature = {
+  screens: {
+    member: {
+      Loans: LoansScreen,
+      LoanDetail: LoanDetailScreen,
+      LoanCalculator: LoanCalculatorScreen,
+      LoanForm: LoanFormScreen,
+    },
+  },
+  prefetch: (queryClient, { orgId }) => queryClient.infiniteQuery(getLoansQuery(orgId)),
+};

@@ -13,6 +13,7 @@ const MENU = [
   { section: 'money', route: 'Transactions', icon: 'history', isAdminOnly: false },
   { section: 'money', route: 'Dues', icon: 'clipboard-text-outline', isAdminOnly: false },
   { section: 'money', route: 'Schedules', icon: 'calendar-sync-outline', isAdminOnly: false },
+  { section: 'money', route: 'Loans', icon: 'hand-coin-outline', isAdminOnly: false },
   { section: 'money', route: 'Chits', icon: 'gavel', isAdminOnly: false },
   { section: 'books', route: 'CashBook', icon: 'book-open-outline', isAdminOnly: false },
   { section: 'books', route: 'Savings', icon: 'piggy-bank-outline', isAdminOnly: true },

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PlannedInstallment, ScheduleRow } from '../../../api';
+import type { Tone } from '../../../theme';
+import {
+  BottomSheet,
+  Button,
+  Column,
+  IconTile,
+  ItemRow,
+  LinkButton,
+  RowGroup,
+  Section,
+  useFormat,
+  ValueList,
+} from '../../../ui';
+
+const INITIAL_ROW_COUNT = 6;
+const ROW_COUNT_STEP = 24;
+const MIN_COLLAPSED_ROW_COUNT = 2;
+const STATE_TONES: Record<ScheduleRow['state'], Tone> = {
+  upcoming: 'neutral',
+  due: 'warning',
+  late: 'danger',
+  paid: 'success',
+  waived: 'neutral',
+};
+
+type Installment = PlannedInstallment | ScheduleRow;
+
+function isBilled(row: Installment): row is ScheduleRow {
+  return 'state' in row && row.state !== 'upcoming';
+}
+
+function getTitle(t: TFunction, row: Installment): string {
+  return t(`loans.schedule.kind.${'kind' in row ? row.kind : 'scheduled'}`, { number: row.number });
+}
+
+/** The leading paid rows collapse into one, so that the first unpaid row is in view. */
+export function InstallmentList({ rows }: { rows: Installment[] }): ReactElement {
+  const { t } = useTranslation();
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const [isPaidShown, setIsPaidShown] = useState(false);
+  const paidCount = rows.findIndex(row => !isBilled(row) || row.state !== 'paid');
+  const collapsedCount = paidCount >= MIN_COLLAPSED_ROW_COUNT ? paidCount : 0;
+  const startIndex = isPaidShown ? 0 : collapsedCount;
+  const endIndex = collapsedCount + rowLimit;
+  return (
+    <Section title={t('loans.schedule.title')}>
+      <RowGroup>
+        {startIndex > 0 && (
+          <ItemRow
+            title={t('loans.schedule.paid', { count: collapsedCount })}
+            leading={<IconTile name="check-all" tone="success" />}
+            onPress={() => setIsPaidShown(true)}
+          />
+        )}
+        {rows.slice(startIndex, endIndex).map((row, index) => (
+          <InstallmentRow key={startIndex + index} row={row} />
+        ))}
+      </RowGroup>
+      {endIndex < rows.length && (
+        <Column $align="center">
+          <LinkButton
+            label={t('loans.schedule.showMore', { count: Math.min(ROW_COUNT_STEP, rows.length - endIndex) })}
+            onPress={() => setRowLimit(rowLimit + ROW_COUNT_STEP)}
+          />
+        </Column>
+      )}
+    </Section>
+  );
+}
+
+function InstallmentRow({ row }: { row: Installment }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatShortDate } = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const { principalPaise, interestPaise } = row;
+  const isPartlyPaid = isBilled(row) && row.openPaise > 0 && row.paidPaise > 0;
+  return (
+    <>
+      <ItemRow
+        title={`${getTitle(t, row)} · ${formatShortDate(row.dueDate)}`}
+        subtitle={
+          isPartlyPaid
+            ? t('loans.schedule.remaining', { amount: formatMoney(row.openPaise) })
+            : t('loans.schedule.split', {
+                principal: formatMoney(principalPaise),
+                interest: formatMoney(interestPaise),
+              })
+        }
+        amount={formatMoney(principalPaise + interestPaise)}
+        status={isBilled(row) ? { label: t(`loans.schedule.state.${row.state}`), tone: STATE_TONES[row.state] } : null}
+        onPress={isBilled(row) ? () => setIsOpen(true) : undefined}
+      />
+      {isOpen && isBilled(row) && <InstallmentSheet row={row} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function InstallmentSheet({ row, onClose }: { row: ScheduleRow; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatDate } = useFormat();
+  const { waivedPaise, openPaise, paidAt } = row;
+  const dueLinks = [
+    { label: t('loans.schedule.openPrincipal'), dueId: row.principalDueId },
+    { label: t('loans.schedule.openInterest'), dueId: row.interestDueId },
+  ];
+  return (
+    <BottomSheet title={getTitle(t, row)} onClose={onClose}>
+      <ValueList
+        figures={[
+          { label: t('loans.schedule.dueDate'), value: formatDate(row.dueDate) },
+          { label: t('loans.principal'), value: formatMoney(row.principalPaise) },
+          { label: t('loans.interest'), value: formatMoney(row.interestPaise) },
+          { label: t('loans.schedule.state.paid'), value: formatMoney(row.paidPaise) },
+          paidAt !== null && { label: t('loans.schedule.paidAt'), value: formatDate(paidAt) },
+          waivedPaise > 0 && { label: t('loans.schedule.state.waived'), value: formatMoney(waivedPaise) },
+          openPaise > 0 && { label: t('loans.schedule.state.due'), value: formatMoney(openPaise), color: 'danger' },
+        ]}
+      />
+      {dueLinks.map(
+        ({ label, dueId }) =>
+          dueId && (
+            <Button
+              key={dueId}
+              variant="tonal"
+              label={label}
+              onPress={() => {
+                onClose();
+                navigation.navigate('DueDetail', { dueId });
+              }}
+            />
+          ),
+      )}
+    </BottomSheet>
+  );
+}
