@@ -1,5 +1,5 @@
-import { addMember, createGroup } from '../support/api';
 import type { Phone } from '../support/Phone';
+import { addMember, createGroup } from '../support/api';
 import { expect, test } from '../support/test';
 
 async function openLoans(phone: Phone): Promise<void> {

@@ -7,8 +7,8 @@ import { Button, type IconName, IconTile, ItemRow, RowGroup, useFormat } from '.
 import type { ReasonAction } from '../api';
 import { getConsentKind } from '../describeLoan';
 import { useOpenRepayment } from '../useOpenRepayment';
-import { ConsentDialog, EndLoanDialog, type LoanDialogProps } from './decisionDialogs';
 import { PrepaymentDialog } from './PrepaymentDialog';
+import { ConsentDialog, EndLoanDialog, type LoanDialogProps } from './decisionDialogs';
 
 export type DialogAction = ReasonAction | 'approve' | 'accept' | 'prepay' | 'close';
 

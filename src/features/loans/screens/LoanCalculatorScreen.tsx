@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Header, Screen, ScrollContent } from '../../../ui';
 import { LivePreview } from '../form/LivePreview';
-import { createLoanSchema, getInitialValues, toTerms } from '../form/loanForm';
 import { TermFields } from '../form/TermFields';
+import { createLoanSchema, getInitialValues, toTerms } from '../form/loanForm';
 
 const EXAMPLE_TERMS = {
   method: 'reducing_balance',

@@ -30,6 +30,7 @@ import { StandingSection } from '../components/StandingSection';
 import { getTermsText } from '../describeLoan';
 import { BorrowerFields } from '../form/BorrowerFields';
 import { LivePreview } from '../form/LivePreview';
+import { TermFields } from '../form/TermFields';
 import {
   createLoanSchema,
   getInitialValues,
@@ -38,7 +39,6 @@ import {
   toTerms,
   type ValidLoanForm,
 } from '../form/loanForm';
-import { TermFields } from '../form/TermFields';
 
 export function LoanFormScreen({ route: { params } }: ScreenProps<'LoanForm'>): ReactElement {
   const { t } = useTranslation();
