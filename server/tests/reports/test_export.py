@@ -19,6 +19,7 @@ QUERIES = {
     "arrears": YEAR_END,
     "receipts-and-payments": MARCH,
     "balance-sheet": YEAR_END,
+    "loans": YEAR_END,
     "attendance": MARCH,
 }
 

@@ -13,5 +13,5 @@ export const getPassbookQuery = (orgId: string, filter: PassbookFilter) =>
     ...cursorPaging,
     queryKey: [orgId, 'passbook', filter],
     queryFn: ({ pageParam }) => readData(getPassbook({ path: { orgId }, query: { ...filter, cursor: pageParam } })),
-    meta: { resources: [...LEDGER_RESOURCES, 'cash_entry'] },
+    meta: { resources: [...LEDGER_RESOURCES, 'cash_entry', 'loan'] },
   });

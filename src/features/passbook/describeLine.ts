@@ -1,9 +1,20 @@
 import type { TFunction } from 'i18next';
 import type { PassbookLine, PassbookPurpose } from '../../api';
 
+export const isLoanLine = ({ purposes, loanChangePaise }: PassbookLine): boolean =>
+  Boolean(loanChangePaise) || purposes.some(({ head }) => head === 'loan_interest');
+
 function getPurposeLabel(t: TFunction, head: PassbookPurpose['head']): string {
-  const isDueCategory = head !== 'advance' && head !== 'opening_balance' && head !== 'write_off';
-  return isDueCategory ? t(`dues.category.${head}`) : t(`passbook.purpose.${head}`);
+  switch (head) {
+    case 'advance':
+    case 'opening_balance':
+    case 'opening_loan':
+    case 'loan_fee':
+    case 'write_off':
+      return t(`passbook.purpose.${head}`);
+    default:
+      return t(`dues.category.${head}`);
+  }
 }
 
 export function getLineTitle(t: TFunction, line: PassbookLine): string {

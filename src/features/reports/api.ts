@@ -4,6 +4,7 @@ import {
   getAttendanceReport,
   getBalanceSheet,
   getCollectionsReport,
+  getLoansReport,
   getReceiptsAndPaymentsReport,
   listMemberAttendance,
   readData,
@@ -14,7 +15,7 @@ import { SAVINGS_RESOURCES } from '../dues';
 import type { ReportRange } from './reportDates';
 
 // A change of the organization's time zone moves entries between days.
-const BOOK_RESOURCES: Resource[] = [...SAVINGS_RESOURCES, 'organization'];
+const BOOK_RESOURCES: Resource[] = [...SAVINGS_RESOURCES, 'loan', 'chit', 'organization'];
 const ATTENDANCE_RESOURCES: Resource[] = ['event', 'membership', 'organization'];
 
 export const getCollectionsQuery = (orgId: string, range: ReportRange) =>
@@ -29,6 +30,14 @@ export const getArrearsQuery = (orgId: string, date: CalendarDate) =>
     ...cursorPaging,
     queryKey: [orgId, 'arrearsReport', date],
     queryFn: ({ pageParam }) => readData(getArrearsReport({ path: { orgId }, query: { date, cursor: pageParam } })),
+    meta: { resources: BOOK_RESOURCES },
+  });
+
+export const getLoansReportQuery = (orgId: string, date: CalendarDate) =>
+  infiniteQueryOptions({
+    ...cursorPaging,
+    queryKey: [orgId, 'loansReport', date],
+    queryFn: ({ pageParam }) => readData(getLoansReport({ path: { orgId }, query: { date, cursor: pageParam } })),
     meta: { resources: BOOK_RESOURCES },
   });
 

@@ -4,8 +4,9 @@ declare namespace ReactNavigation {
     CollectionsReport: { period: import('../../lib/periods').Period };
     ReceiptsReport: { period: import('../../lib/periods').Period };
     AttendanceReport: { period: import('../../lib/periods').Period };
-    /** These two show the last day of `period`. */
+    /** These three show the last day of `period`. */
     ArrearsReport: { period: import('../../lib/periods').Period };
+    LoansReport: { period: import('../../lib/periods').Period };
     BalanceSheet: { period: import('../../lib/periods').Period };
   }
 }

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, Integer, bindparam, func, select, type_coerce
+from sqlalchemy import ColumnElement, Date, Integer, Subquery, bindparam, func, select, type_coerce
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,14 +20,21 @@ from mandali.reports.schemas import AgeBucket, ArrearsReport, CutoffPageQuery, M
 AGE_RANGES = ((1, 30), (31, 60), (61, 90), (91, None))
 
 TO_DATE = bindparam("to_date", type_=Date())
-# `effective_date` equals `due_date` where that is set, and is indexed.
-DUE_PARTS = select_due_parts(Due.due_date.is_not(None), Due.effective_date < TO_DATE, is_open_only=True)
-OVERDUE = (
-    select(DUE_PARTS.c.debtor_user_id, DUE_PARTS.c.due_date, sum_paise(DUE_PARTS.c.open_paise).label("open_paise"))
-    .group_by(DUE_PARTS.c.debtor_user_id, DUE_PARTS.c.due_date)
-    .having(func.sum(DUE_PARTS.c.open_paise) > 0)
-    .subquery()
-)
+
+
+def select_overdue(key_name: str, *conditions: ColumnElement[bool]) -> Subquery:
+    """Select the overdue `open_paise` for each `due_date` and each value of the due's column `key_name`."""
+    # `effective_date` equals `due_date` where that is set, and is indexed.
+    parts = select_due_parts(Due.due_date.is_not(None), Due.effective_date < TO_DATE, *conditions, is_open_only=True).c
+    return (
+        select(parts[key_name], parts.due_date, sum_paise(parts.open_paise).label("open_paise"))
+        .group_by(parts[key_name], parts.due_date)
+        .having(func.sum(parts.open_paise) > 0)
+        .subquery()
+    )
+
+
+OVERDUE = select_overdue("debtor_user_id")
 AGE_DAYS = type_coerce(TO_DATE - OVERDUE.c.due_date, Integer)
 DEBTS = (
     select(

@@ -14,6 +14,7 @@ from mandali.reports.arrears import AGE_RANGES, list_all_arrears
 from mandali.reports.attendance import list_all_attendance
 from mandali.reports.collections import get_collections
 from mandali.reports.labels import get_label
+from mandali.reports.loans import list_all_loans
 from mandali.reports.schemas import (
     CollectionFigures,
     CutoffExportQuery,
@@ -64,6 +65,21 @@ async def export_arrears(session: AsyncSession, organization: Organization, quer
         [get_label("total", language), None, None, *_append_sum(bucket_totals)],
     ]
     return _encode_report(organization, query, "arrears", table)
+
+
+async def export_loans(session: AsyncSession, organization: Organization, query: CutoffExportQuery) -> bytes:
+    loans, language = await list_all_loans(session, organization, query.date), query.language
+    amounts = [(loan.outstanding_paise, loan.outstanding_paise * loan.is_at_risk, loan.overdue_paise) for loan in loans]
+    totals = (sum(row[index] for row in amounts) for index in range(3))
+    table: Table = [
+        _to_labels(language, "member_number", "member", "overdue_days", "principal", "at_risk", "overdue"),
+        *(
+            [loan.member_number, escape_cell(loan.display_name), loan.overdue_days, *map(format_amount, loan_amounts)]
+            for loan, loan_amounts in zip(loans, amounts, strict=True)
+        ),
+        [get_label("total", language), None, None, *map(format_amount, totals)],
+    ]
+    return _encode_report(organization, query, "loans", table)
 
 
 async def export_receipts_and_payments(

@@ -1,4 +1,4 @@
-"""The organization's double-entry journal, derived on read from payments, allocations, waivers and cash entries.
+"""The organization's double-entry journal, derived on read from the ledger, the cash book, loans and auctions.
 
 A row of `JOURNAL` debits one account and credits another with `amount_paise`. A reversal repeats the accounts of
 the row that it undoes, with the opposite sign. Every statement takes the parameter `org_id`.
@@ -19,6 +19,7 @@ from sqlalchemy import (
     exists,
     false,
     func,
+    literal_column,
     null,
     or_,
     select,
@@ -29,12 +30,14 @@ from sqlalchemy import (
 from sqlalchemy import Enum as EnumType
 from sqlalchemy.sql.expression import SQLColumnExpression
 
+from mandali.chits.models import ChitAuction
 from mandali.core.queries import to_literal
 from mandali.ledger.aggregates import IS_OWED_TO_ORGANIZATION
 from mandali.ledger.cash_models import CashEntry, CashEntryKind
 from mandali.ledger.cash_movements import IS_MOVEMENT, MOVEMENTS
 from mandali.ledger.models import Allocation, Due, DueCategory, Payment, Waiver
 from mandali.ledger.parameters import ORG_ID
+from mandali.loans.models import Loan
 from mandali.reports.periods import START
 from mandali.reports.schemas import Head
 
@@ -61,6 +64,8 @@ class EntryKind(enum.StrEnum):
     ALLOCATION = "allocation"
     WAIVER = "waiver"
     CASH_ENTRY = "cash_entry"
+    LOAN = "loan"
+    AUCTION = "auction"
 
 
 # A due of another category is income.
@@ -116,7 +121,7 @@ def _select_entries(
         amount_paise.label("amount_paise"),
         *(
             ids.get(name, cast(null(), Uuid)).label(name)
-            for name in ("member_user_id", "payment_id", "due_id", "cash_entry_id")
+            for name in ("member_user_id", "payment_id", "due_id", "cash_entry_id", "contract_id")
         ),
     )
 
@@ -165,10 +170,58 @@ def _select_waivers(*conditions: ColumnElement[bool], **columns: Any) -> Entries
         is_reversal=false(),
         amount_paise=Waiver.amount_paise,
         due_id=Waiver.due_id,
+        contract_id=Due.contract_id,
         **columns,
     ).where(Waiver.org_id == ORG_ID, is_of_due(Waiver), *conditions)
 
 
+def _select_loan_fees() -> Entries:
+    """The payout that completes a disbursement posts the fee, and the reversal that reopens it posts the opposite."""
+    occurred_at = case((SETTLEMENTS.c.is_reversal, Payment.reversed_at), else_=Payment.paid_at)
+    disbursed_paise = func.sum(SETTLEMENTS.c.amount_paise).over(
+        partition_by=(Due.creditor_user_id, Due.id), order_by=(occurred_at, Payment.receipt_number)
+    )
+    fee_after, fee_before = (
+        case((total_paise >= Due.amount_paise, Loan.fee_paise), else_=ZERO)
+        for total_paise in (disbursed_paise, disbursed_paise - SETTLEMENTS.c.amount_paise)
+    )
+    changes = (
+        _select_entries(
+            EntryKind.LOAN,
+            occurred_at=occurred_at,
+            is_reversal=SETTLEMENTS.c.is_reversal,
+            head=Head.LOAN_FEE,
+            debit=Account.LOANS,
+            credit=Account.INCOME,
+            amount_paise=fee_after - fee_before,
+            member_user_id=Due.creditor_user_id,
+            payment_id=Payment.id,
+            due_id=Due.id,
+            contract_id=Loan.id,
+        )
+        .where(Loan.org_id == ORG_ID, Loan.fee_paise > 0)
+        .where(Due.org_id == Loan.org_id, Due.contract_id == Loan.id, Due.category == DueCategory.LOAN_DISBURSEMENT)
+        .where(is_of_due(SETTLEMENTS.c), SETTLEMENTS.c.occurred_at.is_not(None))
+        .where(Payment.org_id == ORG_ID, Payment.id == SETTLEMENTS.c.payment_id)
+        .subquery("fee_changes")
+    )
+    return select(changes).where(changes.c.amount_paise != 0)
+
+
+def _select_commissions(*, is_reversal: bool) -> Entries:
+    occurred_at = ChitAuction.corrected_at if is_reversal else ChitAuction.occurred_at
+    return _select_entries(
+        EntryKind.AUCTION,
+        occurred_at=occurred_at,
+        is_reversal=true() if is_reversal else false(),
+        head=Head.CHIT_COMMISSION,
+        debit=Account.CHIT_FUNDS,
+        credit=Account.INCOME,
+        amount_paise=-ChitAuction.commission_paise if is_reversal else ChitAuction.commission_paise,
+    ).where(ChitAuction.org_id == ORG_ID, occurred_at.is_not(None))
+
+
+ZERO: ColumnElement[int] = literal_column("0::bigint")
 # A row for each allocation and for its release. `occurred_at` is null for a release that has not happened.
 SETTLEMENTS = union_all(_select_settlements(is_reversal=False), _select_settlements(is_reversal=True)).subquery(
     "settlements"
@@ -215,6 +268,7 @@ BRANCHES = (
         amount_paise=-INFLOW_PAISE,
         payment_id=MOVEMENTS.c.id,
         due_id=Due.id,
+        contract_id=Due.contract_id,
     ),
     _select_entries(
         EntryKind.ALLOCATION,
@@ -227,9 +281,11 @@ BRANCHES = (
         member_user_id=Due.debtor_user_id,
         payment_id=SETTLEMENTS.c.payment_id,
         due_id=SETTLEMENTS.c.due_id,
+        contract_id=Due.contract_id,
     ).where(IS_OWED_TO_ORGANIZATION, is_of_due(SETTLEMENTS.c), SETTLEMENTS.c.occurred_at.is_not(None)),
     _select_waivers(
         or_(IS_REFUND_SHORTFALL, Due.category.in_([DueCategory.LOAN_PRINCIPAL, DueCategory.CHIT_INSTALLMENT])),
+        ~Waiver.is_cancellation,
         head=Head.WRITE_OFF,
         debit=Account.EXPENSES,
         credit=OWED_ACCOUNT,
@@ -271,6 +327,20 @@ BRANCHES = (
     ),
     _select_opening_savings(is_reversal=False),
     _select_opening_savings(is_reversal=True),
+    _select_entries(
+        EntryKind.LOAN,
+        occurred_at=Loan.created_at,
+        is_reversal=false(),
+        head=Head.OPENING_LOAN,
+        debit=Account.LOANS,
+        credit=Account.OPENING_RESERVE,
+        amount_paise=Loan.principal_paise,
+        member_user_id=Loan.borrower_user_id,
+        contract_id=Loan.id,
+    ).where(Loan.org_id == ORG_ID, Loan.is_opening),
+    _select_loan_fees(),
+    _select_commissions(is_reversal=False),
+    _select_commissions(is_reversal=True),
 )
 JOURNAL = union_all(*BRANCHES).subquery("journal")
 IS_IN_PERIOD = JOURNAL.c.occurred_at >= START

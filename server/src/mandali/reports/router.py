@@ -6,7 +6,7 @@ from mandali.core.dependencies import Session
 from mandali.core.pagination import Page
 from mandali.ledger.history_router import CSV_ROUTE_OPTIONS, CsvResponse
 from mandali.organizations.dependencies import ActiveMember, Admin
-from mandali.reports import arrears, attendance, collections, export, statements
+from mandali.reports import arrears, attendance, collections, export, loans, statements
 from mandali.reports.schemas import (
     ArrearsReport,
     AttendanceReport,
@@ -15,6 +15,7 @@ from mandali.reports.schemas import (
     Cutoff,
     CutoffExportQuery,
     CutoffPageQuery,
+    LoansReport,
     MemberAttendance,
     Period,
     PeriodExportQuery,
@@ -40,6 +41,11 @@ async def get_arrears_report(
     session: Session, actor: Admin, query: Annotated[CutoffPageQuery, Query()]
 ) -> ArrearsReport:
     return await arrears.get_arrears(session, actor.organization, query)
+
+
+@router.get("/loans")
+async def get_loans_report(session: Session, actor: Admin, query: Annotated[CutoffPageQuery, Query()]) -> LoansReport:
+    return await loans.get_loans_report(session, actor.organization, query)
 
 
 @router.get("/receipts-and-payments")
@@ -76,6 +82,11 @@ async def export_collections_report(session: Session, actor: Admin, query: Perio
 @router.get("/arrears.csv", **CSV_ROUTE_OPTIONS)
 async def export_arrears_report(session: Session, actor: Admin, query: CutoffExport) -> CsvResponse:
     return _to_attachment("arrears", await export.export_arrears(session, actor.organization, query))
+
+
+@router.get("/loans.csv", **CSV_ROUTE_OPTIONS)
+async def export_loans_report(session: Session, actor: Admin, query: CutoffExport) -> CsvResponse:
+    return _to_attachment("loans", await export.export_loans(session, actor.organization, query))
 
 
 @router.get("/receipts-and-payments.csv", **CSV_ROUTE_OPTIONS)

@@ -110,16 +110,47 @@ class ArrearsReport(Page[MemberArrears]):
     buckets: list[AgeBucket]
 
 
+class OutstandingLoan(ApiModel):
+    """`outstandingPaise` is principal. `overduePaise` includes interest; `overdueDays` is the age of its oldest due."""
+
+    loan_id: UUID
+    user_id: UUID
+    display_name: str
+    member_number: int
+    outstanding_paise: int
+    overdue_paise: int
+    overdue_days: int
+    is_at_risk: bool
+
+
+class LoansReport(Page[OutstandingLoan]):
+    """`items` are the loans with principal outstanding, longest overdue first.
+
+    `latePaise` is the principal of the loans that are 1 to 30 days overdue, and `atRiskPaise` of those over 30.
+    `hasLoans` is whether the organization has any loan, of any date or state.
+    """
+
+    has_loans: bool
+    loan_count: int
+    outstanding_paise: int
+    overdue_paise: int
+    late_paise: int
+    at_risk_paise: int
+
+
 class Head(enum.StrEnum):
     """Includes every `DueCategory` and `CashHead`. `income` and `expense` are cash entries without a head."""
 
     OPENING_BALANCE = "opening_balance"
+    OPENING_LOAN = "opening_loan"
     SAVINGS = "savings"
     FEE = "fee"
     FINE = "fine"
     LOAN_PRINCIPAL = "loan_principal"
     LOAN_INTEREST = "loan_interest"
+    LOAN_FEE = "loan_fee"
     CHIT_INSTALLMENT = "chit_installment"
+    CHIT_COMMISSION = "chit_commission"
     OTHER = "other"
     ADVANCE = "advance"
     BANK_INTEREST = "bank_interest"

@@ -6,7 +6,8 @@ import { SummaryCard, useFormat } from '../../../ui';
 export function PassbookTotals({ summary }: { summary: PassbookSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();
-  const { fromDate, openingSavingsPaise, openDuesPaise } = summary;
+  const { fromDate, openingSavingsPaise, openDuesPaise, closingLoanPaise } = summary;
+  const loanFigure = { label: t('passbook.loanBalance'), value: formatMoney(closingLoanPaise) };
   return (
     <SummaryCard
       label={t('passbook.savingsOn', { date: formatDate(summary.toDate) })}
@@ -21,6 +22,7 @@ export function PassbookTotals({ summary }: { summary: PassbookSummary }): React
         { label: t('passbook.paidOut'), value: formatMoney(summary.paidOutPaise) },
         { label: t('balances.advance'), value: formatMoney(summary.closingAdvancePaise) },
         { label: t('passbook.openDues'), value: formatMoney(openDuesPaise) },
+        ...(closingLoanPaise > 0 ? [loanFigure] : []),
       ]}
     />
   );

@@ -8,13 +8,14 @@ import { useActiveMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import { AmountText, Card, type Figure, Row, Text, Touchable, useFormat, useIsLargeText } from '../../../ui';
 import { getArrearsQuery, getBalanceSheetQuery, getCollectionsQuery } from '../api';
-import { formatPercent, getPayablePaise, getSurplusTerm, MISSING_FIGURE } from '../figures';
+import { formatPercent, formatRiskPercent, getPayablePaise, getSurplusTerm, MISSING_FIGURE } from '../figures';
 import { getCutoff, type ReportRange } from '../reportDates';
+import { useLoanPortfolio } from '../useLoanPortfolio';
 
 const MAX_HALF_WIDTH_VALUE_LENGTH = 10;
 
 interface Tile extends Figure {
-  route: 'CollectionsReport' | 'ArrearsReport' | 'BalanceSheet';
+  route: 'CollectionsReport' | 'ArrearsReport' | 'LoansReport' | 'BalanceSheet';
 }
 
 /** Each tile opens the report that its figure comes from. */
@@ -28,6 +29,7 @@ export function HeadlineTiles({ period, range }: { period: Period; range: Report
   const liabilities = useQuery(getBalanceSheetQuery(orgId, date)).data?.liabilities;
   const totals = useQuery({ ...getCollectionsQuery(orgId, range), enabled: isAdmin }).data?.totals;
   const arrears = useInfiniteQuery({ ...getArrearsQuery(orgId, date), enabled: isAdmin }).data?.pages[0];
+  const portfolio = useLoanPortfolio(period);
   const formatAmount = (paise?: number): string => (paise === undefined ? MISSING_FIGURE : formatMoney(paise));
 
   const adminTiles: Tile[] = [
@@ -52,6 +54,17 @@ export function HeadlineTiles({ period, range }: { period: Period; range: Report
     },
     ...(isAdmin ? adminTiles : []),
   ];
+  if (portfolio) {
+    tiles.push(
+      { label: t('reports.term.loans'), value: formatMoney(portfolio.outstandingPaise), route: 'LoansReport' },
+      {
+        label: t('reports.term.atRisk'),
+        value: formatRiskPercent(portfolio),
+        color: portfolio.atRiskPaise > 0 ? 'danger' : 'text',
+        route: 'LoansReport',
+      },
+    );
+  }
   const isFullWidth = isLargeText || tiles.some(({ value }) => value.length > MAX_HALF_WIDTH_VALUE_LENGTH);
   return (
     <Row $wrap $align="stretch" $gap="sm">

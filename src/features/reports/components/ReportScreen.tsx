@@ -6,7 +6,7 @@ import { useShareReport } from '../useShareReport';
 
 interface ReportScreenProps {
   /** The last segment of the report's API path. */
-  name: 'collections' | 'arrears' | 'receipts-and-payments' | 'balance-sheet' | 'attendance';
+  name: 'collections' | 'arrears' | 'loans' | 'receipts-and-payments' | 'balance-sheet' | 'attendance';
   dates: ReportDates;
   canExport: boolean;
   children: ReactNode;

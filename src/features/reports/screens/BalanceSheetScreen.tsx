@@ -75,7 +75,7 @@ function Balances({ sheet, date }: { sheet: BalanceSheet; date: string }): React
         totalLabel={surplusLabel}
         totalPaise={incomeStatement.surplusPaise}
       />
-      <Glossary terms={[surplusTerm, ...LIABILITIES.filter(isShown)]} />
+      <Glossary terms={[surplusTerm, ...(['loans', ...LIABILITIES] as const).filter(isShown)]} />
     </>
   );
 }

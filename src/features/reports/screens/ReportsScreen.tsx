@@ -21,11 +21,13 @@ import { getReceiptsQuery } from '../api';
 import { AnnualStatementRow } from '../components/AnnualStatementRow';
 import { Glossary } from '../components/Glossary';
 import { HeadlineTiles } from '../components/HeadlineTiles';
+import { useLoanPortfolio } from '../useLoanPortfolio';
 import { usePeriod } from '../usePeriod';
 
 const REPORTS = [
   { name: 'collections', route: 'CollectionsReport', icon: 'chart-bar', isAdminOnly: true },
   { name: 'arrears', route: 'ArrearsReport', icon: 'clock-alert-outline', isAdminOnly: true },
+  { name: 'loans', route: 'LoansReport', icon: 'hand-coin-outline', isAdminOnly: true },
   { name: 'receipts-and-payments', route: 'ReceiptsReport', icon: 'swap-vertical', isAdminOnly: false },
   { name: 'balance-sheet', route: 'BalanceSheet', icon: 'scale-balance', isAdminOnly: false },
   { name: 'attendance', route: 'AttendanceReport', icon: 'account-check-outline', isAdminOnly: true },
@@ -45,6 +47,8 @@ export function ReportsScreen(): ReactElement {
   const refetch = (): Promise<void> => queryClient.refetchQueries({ queryKey: [orgId], type: 'active' });
   const query = { ...useQuery(getReceiptsQuery(orgId, range)), refetch };
   const report = query.data;
+  const hasLoans = useLoanPortfolio(period) !== undefined;
+  const reports = REPORTS.filter(({ name, isAdminOnly }) => (name === 'loans' ? hasLoans : isAdmin || !isAdminOnly));
   return (
     <Screen header={<Header title={t('reports.title')} />}>
       <ScrollContent onRefresh={refetch}>
@@ -66,7 +70,7 @@ export function ReportsScreen(): ReactElement {
         <HeadlineTiles period={period} range={range} />
         <Section title={t('reports.details')}>
           <RowGroup>
-            {REPORTS.filter(({ isAdminOnly }) => isAdmin || !isAdminOnly).map(({ name, route, icon }) => (
+            {reports.map(({ name, route, icon }) => (
               <ItemRow
                 key={name}
                 title={t(`reports.${name}.title`)}

@@ -14,7 +14,7 @@ from mandali.organizations.models import Membership, Organization
 from mandali.reports import statements
 from mandali.reports.arrears import DEBTS
 from mandali.reports.documents.letterhead import limit_to_today
-from mandali.reports.documents.member_accounts import sum_credit_balance
+from mandali.reports.member_accounts import sum_credit_balance, sum_debit_balance
 from mandali.reports.journal import JOURNAL, Account
 from mandali.reports.periods import END, get_cutoff_parameters
 from mandali.reports.schemas import BalanceSheet, IncomeStatement, Period, ReceiptsAndPaymentsReport
@@ -25,6 +25,7 @@ class MemberBalances(ApiModel):
     display_name: str
     savings_paise: int
     advance_paise: int
+    loan_paise: int
     arrears_paise: int
 
 
@@ -45,6 +46,7 @@ ACCOUNTS = (
         JOURNAL.c.member_user_id,
         sum_credit_balance(Account.SAVINGS).label("savings_paise"),
         sum_credit_balance(Account.ADVANCES).label("advance_paise"),
+        sum_debit_balance(Account.LOANS).label("loan_paise"),
     )
     .where(JOURNAL.c.occurred_at < END)
     .group_by(JOURNAL.c.member_user_id)
@@ -53,6 +55,7 @@ ACCOUNTS = (
 AMOUNTS = (
     func.coalesce(ACCOUNTS.c.savings_paise, 0).label("savings_paise"),
     func.coalesce(ACCOUNTS.c.advance_paise, 0).label("advance_paise"),
+    func.coalesce(ACCOUNTS.c.loan_paise, 0).label("loan_paise"),
     func.coalesce(DEBTS.c.amount_paise, 0).label("arrears_paise"),
 )
 SELECT_MEMBER_BALANCES = (

@@ -59,6 +59,7 @@ class _StatementWriter:
             "members_savings": sheet.liabilities.savings_paise,
             "cash": sheet.assets.cash_paise,
             "bank": sheet.assets.bank_paise,
+            **({"loans": sheet.assets.loans_paise} if sheet.assets.loans_paise else {}),
             self._get_surplus_key(): abs(self.statement.income.surplus_paise),
         }
         tiles = [(self._get_text(key), format_figure(paise, self.symbol)) for key, paise in figures.items()]
@@ -80,17 +81,24 @@ class _StatementWriter:
     def _draw_schedule(self, members: Sequence[MemberBalances]) -> None:
         self.document.add_page()
         self.document.draw_heading(self._get_text("schedule"), self.cutoff_caption)
+        amounts = {
+            "savings": [member.savings_paise for member in members],
+            "advance_balance": [member.advance_paise for member in members],
+            "loan_balance": [member.loan_paise for member in members],
+            "overdue": [member.arrears_paise for member in members],
+        }
+        if not any(amounts["loan_balance"]):
+            del amounts["loan_balance"]
         columns = [
             Column(self._get_text("number"), 14, is_numeric=True),
-            Column(self._get_text("member"), 74),
-            *(self._build_amount_column(key, 30) for key in ("savings", "advance_balance", "overdue")),
+            Column(self._get_text("member"), 164 - 28 * len(amounts)),
+            *(self._build_amount_column(key, 28) for key in amounts),
         ]
-        amounts = [(member.savings_paise, member.advance_paise, member.arrears_paise) for member in members]
         rows = [
             Row([str(member.member_number), member.display_name, *map(format_figure, member_amounts)])
-            for member, member_amounts in zip(members, amounts, strict=True)
+            for member, *member_amounts in zip(members, *amounts.values(), strict=True)
         ]
-        totals = (format_figure(sum(row[index] for row in amounts)) for index in range(3))
+        totals = (format_figure(sum(column)) for column in amounts.values())
         self.document.draw_table(columns, [*rows, Row(["", self._get_text("total"), *totals], RowKind.TOTAL)])
 
     def _build_amount_column(self, key: str, width: float) -> Column:

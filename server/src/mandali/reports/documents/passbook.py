@@ -19,7 +19,7 @@ from mandali.ledger.parameters import ORG_ID, USER_ID
 from mandali.organizations.access import Actor
 from mandali.organizations.models import Membership
 from mandali.reports.documents.letterhead import limit_to_today
-from mandali.reports.documents.member_accounts import IS_PAID_IN, IS_PAID_OUT, sum_credit_balance, sum_entries
+from mandali.reports.member_accounts import IS_PAID_IN, IS_PAID_OUT, sum_credit_balance, sum_debit_balance, sum_entries
 from mandali.reports.documents.schemas import (
     Passbook,
     PassbookFilter,
@@ -39,7 +39,7 @@ MAX_FILE_LINE_COUNT = 3000
 EARLIEST_DATE = date(1990, 1, 1)
 
 IS_OF_MEMBER = and_(JOURNAL.c.member_user_id == USER_ID, JOURNAL.c.occurred_at < END)
-RECORD_ID = func.coalesce(JOURNAL.c.payment_id, JOURNAL.c.cash_entry_id, JOURNAL.c.due_id).label("record_id")
+RECORD_ID = func.coalesce(JOURNAL.c.payment_id, JOURNAL.c.cash_entry_id, JOURNAL.c.due_id, JOURNAL.c.contract_id).label("record_id")
 LINE_KEYS = (JOURNAL.c.occurred_at, RECORD_ID, JOURNAL.c.is_reversal)
 # A payment is credited to advances in full. What it settled at the same instant is not an advance.
 ALLOCATED_PAISE = func.sum(sum_entries(JOURNAL.c.kind == EntryKind.ALLOCATION)).over(partition_by=LINE_KEYS)
@@ -52,6 +52,7 @@ PURPOSES = (
         sum_entries(IS_PAID_OUT).label("paid_out_paise"),
         sum_credit_balance(Account.SAVINGS).label("savings_change_paise"),
         sum_credit_balance(Account.ADVANCES).label("advance_change_paise"),
+        sum_debit_balance(Account.LOANS).label("loan_change_paise"),
         func.bool_or(JOURNAL.c.kind == EntryKind.WAIVER).label("is_waiver"),
         func.bool_or(JOURNAL.c.cash_entry_id.is_not(None)).label("is_cash_entry"),
     )
@@ -74,6 +75,7 @@ LINES = (
             (PAID_IN_PAISE != 0, PassbookLineKind.PAYMENT.value),
             (PAID_OUT_PAISE != 0, PassbookLineKind.PAYOUT.value),
             (func.bool_or(PURPOSES.c.is_cash_entry), PassbookLineKind.OPENING_SAVINGS.value),
+            (func.bool_or(PURPOSES.c.head == Head.OPENING_LOAN), PassbookLineKind.OPENING_LOAN.value),
             (func.bool_or(PURPOSES.c.is_waiver), PassbookLineKind.WRITE_OFF.value),
             else_=PassbookLineKind.ADVANCE_USE.value,
         ).label("kind"),
@@ -90,11 +92,12 @@ LINES = (
         .label("purposes"),
         PAID_IN_PAISE.label("paid_in_paise"),
         PAID_OUT_PAISE.label("paid_out_paise"),
+        sum_paise(PURPOSES.c.loan_change_paise).label("loan_change_paise"),
         *(
             cast(func.sum(func.sum(PURPOSES.c[f"{name}_change_paise"])).over(order_by=LINE_ORDER), BigInteger).label(
                 f"{name}_paise"
             )
-            for name in ("savings", "advance")
+            for name in ("savings", "advance", "loan")
         ),
     )
     .group_by(PURPOSES.c.occurred_at, PURPOSES.c.record_id, PURPOSES.c.is_reversal)
@@ -116,10 +119,12 @@ SELECT_SUMMARY = join_single_rows(
         func.count(tuple_(*LINE_KEYS).distinct()).filter(IS_IN_PERIOD).label("line_count"),
         sum_credit_balance(Account.SAVINGS, ~IS_IN_PERIOD).label("opening_savings_paise"),
         sum_credit_balance(Account.ADVANCES, ~IS_IN_PERIOD).label("opening_advance_paise"),
+        sum_debit_balance(Account.LOANS, ~IS_IN_PERIOD).label("opening_loan_paise"),
         sum_entries(IS_PAID_IN, IS_IN_PERIOD).label("paid_in_paise"),
         sum_entries(IS_PAID_OUT, IS_IN_PERIOD).label("paid_out_paise"),
         sum_credit_balance(Account.SAVINGS).label("closing_savings_paise"),
         sum_credit_balance(Account.ADVANCES).label("closing_advance_paise"),
+        sum_debit_balance(Account.LOANS).label("closing_loan_paise"),
     ).where(IS_OF_MEMBER),
     select(sum_paise(DUE_PARTS.c.open_paise).label("open_dues_paise")),
 )

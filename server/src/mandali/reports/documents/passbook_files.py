@@ -14,8 +14,10 @@ from mandali.reports.documents.schemas import PassbookLine, PassbookLineKind, Pa
 from mandali.reports.documents.texts import get_text
 from mandali.reports.schemas import Language
 
-TEXT_COLUMN_WIDTHS = {"date": 24, "particulars": 48}
-NUMERIC_COLUMN_WIDTHS = {"receipt": 15, "paid_in": 23, "paid_out": 21, "advance_balance": 20, "savings_balance": 27}
+TEXT_COLUMNS = ("date", "particulars")
+COLUMNS = (*TEXT_COLUMNS, "receipt", "paid_in", "paid_out", "advance_balance", "savings_balance", "loan_balance")
+WIDTHS_WITH_LOAN = (23, 38, 14, 21, 21, 17, 22, 22)
+WIDTHS_WITHOUT_LOAN = (24, 48, 15, 23, 21, 20, 27)
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,15 @@ class PassbookFile:
     summary: PassbookSummary
     lines: list[PassbookLine]
     language: Language
+
+    @property
+    def has_loan(self) -> bool:
+        return bool(self.summary.opening_loan_paise) or any(line.loan_paise for line in self.lines)
+
+    @property
+    def column_widths(self) -> dict[str, int]:
+        """The last of `COLUMNS` is left out unless the member had a loan in the period."""
+        return dict(zip(COLUMNS, WIDTHS_WITH_LOAN if self.has_loan else WIDTHS_WITHOUT_LOAN, strict=False))
 
 
 def describe_line(line: PassbookLine, language: Language) -> str:
@@ -54,14 +65,15 @@ def render_passbook_pdf(passbook: PassbookFile) -> bytes:
     figures = {
         "opening_savings": summary.opening_savings_paise,
         "closing_savings": summary.closing_savings_paise,
+        **({"loan_balance": summary.closing_loan_paise} if passbook.has_loan else {}),
         "advance_balance": summary.closing_advance_paise,
         "open_dues": summary.open_dues_paise,
     }
     tiles = [(get_text(key, language), format_figure(paise, symbol)) for key, paise in figures.items()]
     document.draw_figures(tiles, highlighted_index=1)
     columns = [
-        Column(get_text(key, language), width, is_numeric=key in NUMERIC_COLUMN_WIDTHS)
-        for key, width in (TEXT_COLUMN_WIDTHS | NUMERIC_COLUMN_WIDTHS).items()
+        Column(get_text(key, language), width, is_numeric=key not in TEXT_COLUMNS)
+        for key, width in passbook.column_widths.items()
     ]
     document.draw_table(columns, _list_rows(passbook, "%d/%m/%Y", format_figure))
     document.draw_note(get_text("passbook_note", language))
@@ -81,7 +93,7 @@ def render_passbook_csv(passbook: PassbookFile) -> bytes:
         [get_text("passbook", language)],
         *([get_text(key, language), details[key]] for key in details),
     ]
-    header = [get_text(key, language) for key in TEXT_COLUMN_WIDTHS | NUMERIC_COLUMN_WIDTHS]
+    header = [get_text(key, language) for key in passbook.column_widths]
     rows = [row.cells for row in _list_rows(passbook, "%Y-%m-%d", format_amount)]
     return codecs.BOM_UTF8 + encode_rows([*title_block, [], header, *rows])
 
@@ -89,7 +101,7 @@ def render_passbook_csv(passbook: PassbookFile) -> bytes:
 def _list_rows(passbook: PassbookFile, date_format: str, format_paise: Callable[[int], str]) -> list[Row]:
     summary, language = passbook.summary, passbook.language
     opening_date = summary.from_date.strftime(date_format) if summary.from_date else ""
-    opening_balances = map(format_paise, (summary.opening_advance_paise, summary.opening_savings_paise))
+    opening_balances = map(format_paise, (summary.opening_advance_paise, summary.opening_savings_paise, summary.opening_loan_paise))
     rows = [Row([opening_date, get_text("opening", language), "", "", "", *opening_balances], RowKind.SUBHEADING)]
     for line in passbook.lines:
         cells = [
@@ -97,9 +109,11 @@ def _list_rows(passbook: PassbookFile, date_format: str, format_paise: Callable[
             describe_line(line, language),
             str(line.receipt_number or ""),
             *(format_paise(paise) if paise else "" for paise in (line.paid_in_paise, line.paid_out_paise)),
-            *map(format_paise, (line.advance_paise, line.savings_paise)),
+            *map(format_paise, (line.advance_paise, line.savings_paise, line.loan_paise)),
         ]
         rows.append(Row(cells))
-    totals = summary.paid_in_paise, summary.paid_out_paise, summary.closing_advance_paise, summary.closing_savings_paise
-    closing_cells = [summary.to_date.strftime(date_format), get_text("closing", language), ""]
-    return [*rows, Row([*closing_cells, *map(format_paise, totals)], RowKind.TOTAL)]
+    closing_balances = (summary.closing_advance_paise, summary.closing_savings_paise, summary.closing_loan_paise)
+    totals = map(format_paise, (summary.paid_in_paise, summary.paid_out_paise, *closing_balances))
+    rows.append(Row([summary.to_date.strftime(date_format), get_text("closing", language), "", *totals], RowKind.TOTAL))
+    column_count = len(passbook.column_widths)
+    return [replace(row, cells=row.cells[:column_count]) for row in rows]

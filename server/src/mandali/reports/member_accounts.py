@@ -18,3 +18,7 @@ def sum_entries(*conditions: ColumnExpressionArgument[bool]) -> ColumnElement[in
 def sum_credit_balance(account: Account, *conditions: ColumnExpressionArgument[bool]) -> ColumnElement[int]:
     credit_paise = sum_entries(JOURNAL.c.credit_account == account, *conditions)
     return credit_paise - sum_entries(JOURNAL.c.debit_account == account, *conditions)
+
+
+def sum_debit_balance(account: Account, *conditions: ColumnExpressionArgument[bool]) -> ColumnElement[int]:
+    return -sum_credit_balance(account, *conditions)
