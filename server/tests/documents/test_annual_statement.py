@@ -6,6 +6,7 @@ from mandali.core.clock import get_today
 from mandali.reports import statements
 from mandali.reports.documents.annual_statement_pdf import get_title
 from tests.helpers import ledger
+from tests.helpers.contract_books import create_disbursed_loan
 
 PATH = "reports/annual-statement.pdf"
 PERIOD = {"from": "2024-04-01", "to": "2099-03-31"}
@@ -38,6 +39,16 @@ async def test_admin_gets_each_members_savings_and_arrears(admin, drawn_lines):
     await admin.get(PATH, **PERIOD)
 
     assert get_cells_after(drawn_lines, "Sunita Devi", 3) == ["1,500.00", "0.00", "200.00"]
+
+
+@pytest.mark.usefixtures("books")
+async def test_loan_is_an_asset_and_in_its_borrowers_row(admin, member, drawn_lines):
+    await create_disbursed_loan(admin, member, 1000_00)
+
+    await admin.get(PATH, **PERIOD)
+
+    assert get_cells_after(drawn_lines, "Loans outstanding") == ["1,000.00"]
+    assert get_cells_after(drawn_lines, "Sunita Devi", 4) == ["1,500.00", "0.00", "1,000.00", "200.00"]
 
 
 @pytest.mark.usefixtures("books")

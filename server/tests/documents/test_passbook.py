@@ -11,6 +11,7 @@ from mandali.reports.documents import passbook as passbook_service
 from mandali.reports.documents import service
 from tests.helpers import ledger
 from tests.helpers.clock import advance_clock
+from tests.helpers.contract_books import create_disbursed_loan
 from tests.helpers.responses import read_body
 
 MARCH_END, APRIL_START = "2024-03-31T23:59:00+05:30", "2024-04-01T00:00:00+05:30"
@@ -155,6 +156,14 @@ async def test_csv_has_opening_row_lines_and_totals(admin, member):
         ["2024-04-01", "Advance", "1", "100.50", "", "100.50", "0.00"],
         ["2024-04-30", "Closing balance", "", "100.50", "0.00", "100.50", "0.00"],
     ]
+
+
+async def test_csv_of_a_borrower_has_the_loan_balance(admin, member):
+    await create_disbursed_loan(admin, member, 1000_00)
+
+    rows = list(csv.reader(io.StringIO((await member.get("passbook.csv")).text)))
+
+    assert [row[-1] for row in rows[-4:]] == ["Loan balance", "0.00", "1000.00", "1000.00"]
 
 
 async def test_csv_escapes_a_name_that_is_a_formula(factory, admin):

@@ -24,6 +24,7 @@ async def read_money_reports(admin, period):
     return {
         "collections": await admin.read("reports/collections", **period),
         "arrears": await admin.read("reports/arrears", date=period["to"]),
+        "loans": await admin.read("reports/loans", date=period["to"]),
         "receipts": await admin.read("reports/receipts-and-payments", **period),
         "balances": await read_balances(admin, period["to"]),
     }
