@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { TFunction } from 'i18next';
 import type { Phone } from '../support/Phone';
-import { addMember, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
+import { addMember, callApi, createDue, createGroup, submitPayment, verifyPayment } from '../support/api';
 import { LONG_NAME, test } from './support';
 
 const REPORT_NAMES = ['collections', 'arrears', 'receipts-and-payments', 'balance-sheet', 'attendance'];
@@ -77,6 +78,53 @@ test('reports with the largest amount and a long name', async ({ openPhone, capt
   await capture(phone, 'report-arrears-date');
   await scrollDown(phone);
   await capture(phone, 'report-arrears-largest');
+});
+
+test('loans report', async ({ openSeededPhone, capture, t }) => {
+  const phone = await openSeededPhone('admin');
+  await openReports(phone, t);
+  await capture(phone, 'reports-lending');
+  await openReport(phone, t, 'loans');
+  await capture(phone, 'report-loans');
+  await scrollDown(phone);
+  await capture(phone, 'report-loans-scrolled');
+  await phone.choose(t('reports.cutoff.lastYear'));
+  await capture(phone, 'report-loans-empty');
+});
+
+test('loans report and passbook with the largest loan and a long name', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  const member = await addMember(group, LONG_NAME);
+  const loan = await callApi(group.admin, 'POST', `/orgs/${group.id}/loans`, {
+    id: randomUUID(),
+    borrowerUserId: member.id,
+    isAcceptedInPerson: true,
+    method: 'reducing_balance',
+    principalPaise: MAX_AMOUNT_PAISE,
+    feePaise: 500_00,
+    annualRateBasisPoints: 2400,
+    termMonths: 10,
+  });
+  const payout = { direction: 'from_org', memberUserId: member.id, dueId: loan.disbursement.dueId };
+  await verifyPayment(group, await submitPayment(group, group.admin, loan.disbursement.amountPaise, payout));
+  await callApi(group.admin, 'POST', `/orgs/${group.id}/loans/${loan.id}/prepayments`, {
+    id: randomUUID(),
+    amountPaise: 1000_00,
+  });
+  await createDue(group, member, 200_00);
+  await verifyPayment(group, await submitPayment(group, member, 1200_00));
+  const adminPhone = await openPhone(group.admin, group.id);
+  await openReports(adminPhone, t);
+  await openReport(adminPhone, t, 'loans');
+  await capture(adminPhone, 'report-loans-largest');
+  await scrollDown(adminPhone);
+  await capture(adminPhone, 'report-loans-largest-scrolled');
+  const memberPhone = await openPhone(member, group.id);
+  await openReports(memberPhone, t);
+  await memberPhone.tap(new RegExp(t('reports.passbook.subtitle')));
+  await capture(memberPhone, 'passbook-loan');
+  await scrollDown(memberPhone);
+  await capture(memberPhone, 'passbook-loan-scrolled');
 });
 
 test('report states', async ({ openSeededPhone, captureStates, t }) => {

@@ -130,7 +130,9 @@ class ContractBooksMachine(RuleBasedStateMachine):
         self.chit = self.run(self.admin.read(f"chits/{self.chit['id']}"))
         auctions = self.chit["auctions"]
         billed_paise = 3 * (1000_00 + sum(auction["nextInstallmentPaise"] or 0 for auction in auctions))
-        taken_paise = sum(item["commissionPaise"] + item["prizePaise"] - item["prize"]["openPaise"] for item in auctions)
+        taken_paise = sum(
+            item["commissionPaise"] + item["prizePaise"] - item["prize"]["openPaise"] for item in auctions
+        )
         return billed_paise - self.chit["openPaise"] - taken_paise
 
     def teardown(self):

@@ -10,6 +10,11 @@ import { ReportsScreen } from './screens/ReportsScreen';
 export const reportsFeature: Feature = {
   screens: {
     member: { Reports: ReportsScreen, ReceiptsReport: ReceiptsScreen, BalanceSheet: BalanceSheetScreen },
-    admin: { CollectionsReport: CollectionsScreen, ArrearsReport: ArrearsScreen, LoansReport: LoansReportScreen, AttendanceReport: AttendanceScreen },
+    admin: {
+      CollectionsReport: CollectionsScreen,
+      ArrearsReport: ArrearsScreen,
+      LoansReport: LoansReportScreen,
+      AttendanceReport: AttendanceScreen,
+    },
   },
 };

@@ -10,7 +10,15 @@ from mandali.ledger.models import IS_OPEN, Due, Waiver
 from mandali.reports.journal import SETTLEMENTS, ZERO, is_of_due
 from mandali.reports.periods import END
 
-DUE_COLUMNS = (Due.id, Due.debtor_user_id, Due.contract_id, Due.category, Due.due_date, Due.effective_date, Due.created_at)
+DUE_COLUMNS = (
+    Due.id,
+    Due.debtor_user_id,
+    Due.contract_id,
+    Due.category,
+    Due.due_date,
+    Due.effective_date,
+    Due.created_at,
+)
 
 
 def select_due_parts(*conditions: ColumnExpressionArgument[bool], is_open_only: bool = False) -> Subquery:

@@ -19,7 +19,6 @@ from mandali.ledger.parameters import ORG_ID, USER_ID
 from mandali.organizations.access import Actor
 from mandali.organizations.models import Membership
 from mandali.reports.documents.letterhead import limit_to_today
-from mandali.reports.member_accounts import IS_PAID_IN, IS_PAID_OUT, sum_credit_balance, sum_debit_balance, sum_entries
 from mandali.reports.documents.schemas import (
     Passbook,
     PassbookFilter,
@@ -30,6 +29,7 @@ from mandali.reports.documents.schemas import (
 )
 from mandali.reports.due_history import select_due_parts
 from mandali.reports.journal import IS_IN_PERIOD, JOURNAL, Account, EntryKind
+from mandali.reports.member_accounts import IS_PAID_IN, IS_PAID_OUT, sum_credit_balance, sum_debit_balance, sum_entries
 from mandali.reports.periods import END, START, get_period_parameters
 from mandali.reports.schemas import Head, Period
 
@@ -39,7 +39,9 @@ MAX_FILE_LINE_COUNT = 3000
 EARLIEST_DATE = date(1990, 1, 1)
 
 IS_OF_MEMBER = and_(JOURNAL.c.member_user_id == USER_ID, JOURNAL.c.occurred_at < END)
-RECORD_ID = func.coalesce(JOURNAL.c.payment_id, JOURNAL.c.cash_entry_id, JOURNAL.c.due_id, JOURNAL.c.contract_id).label("record_id")
+RECORD_ID = func.coalesce(JOURNAL.c.payment_id, JOURNAL.c.cash_entry_id, JOURNAL.c.due_id, JOURNAL.c.contract_id).label(
+    "record_id"
+)
 LINE_KEYS = (JOURNAL.c.occurred_at, RECORD_ID, JOURNAL.c.is_reversal)
 # A payment is credited to advances in full. What it settled at the same instant is not an advance.
 ALLOCATED_PAISE = func.sum(sum_entries(JOURNAL.c.kind == EntryKind.ALLOCATION)).over(partition_by=LINE_KEYS)

@@ -101,7 +101,9 @@ def render_passbook_csv(passbook: PassbookFile) -> bytes:
 def _list_rows(passbook: PassbookFile, date_format: str, format_paise: Callable[[int], str]) -> list[Row]:
     summary, language = passbook.summary, passbook.language
     opening_date = summary.from_date.strftime(date_format) if summary.from_date else ""
-    opening_balances = map(format_paise, (summary.opening_advance_paise, summary.opening_savings_paise, summary.opening_loan_paise))
+    opening_balances = map(
+        format_paise, (summary.opening_advance_paise, summary.opening_savings_paise, summary.opening_loan_paise)
+    )
     rows = [Row([opening_date, get_text("opening", language), "", "", "", *opening_balances], RowKind.SUBHEADING)]
     for line in passbook.lines:
         cells = [
