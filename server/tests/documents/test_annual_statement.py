@@ -6,7 +6,7 @@ from mandali.core.clock import get_today
 from mandali.reports import statements
 from mandali.reports.documents.annual_statement_pdf import get_title
 from tests.helpers import ledger
-from tests.helpers.contract_books import create_disbursed_loan
+from tests.helpers.loans import create_active_loan
 
 PATH = "reports/annual-statement.pdf"
 PERIOD = {"from": "2024-04-01", "to": "2099-03-31"}
@@ -43,7 +43,7 @@ async def test_admin_gets_each_members_savings_and_arrears(admin, drawn_lines):
 
 @pytest.mark.usefixtures("books")
 async def test_loan_is_an_asset_and_in_its_borrowers_row(admin, member, drawn_lines):
-    await create_disbursed_loan(admin, member, 1000_00)
+    await create_active_loan(admin, member, principalPaise=1000_00)
 
     await admin.get(PATH, **PERIOD)
 

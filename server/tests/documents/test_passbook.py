@@ -11,7 +11,7 @@ from mandali.reports.documents import passbook as passbook_service
 from mandali.reports.documents import service
 from tests.helpers import ledger
 from tests.helpers.clock import advance_clock
-from tests.helpers.contract_books import create_disbursed_loan
+from tests.helpers.loans import create_active_loan
 from tests.helpers.responses import read_body
 
 MARCH_END, APRIL_START = "2024-03-31T23:59:00+05:30", "2024-04-01T00:00:00+05:30"
@@ -159,7 +159,7 @@ async def test_csv_has_opening_row_lines_and_totals(admin, member):
 
 
 async def test_csv_of_a_borrower_has_the_loan_balance(admin, member):
-    await create_disbursed_loan(admin, member, 1000_00)
+    await create_active_loan(admin, member, principalPaise=1000_00)
 
     rows = list(csv.reader(io.StringIO((await member.get("passbook.csv")).text)))
 

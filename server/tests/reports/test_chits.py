@@ -2,39 +2,32 @@
 
 import pytest
 
-from tests.helpers.contract_books import create_running_chit, pay_contract, pay_prize, post_auction, post_correction
+from tests.helpers.chits import create_running_chit, pay_ticket, post_correction, post_transfer, read_prize_due, record_auction, settle_chit
+from tests.helpers.ledger import create_verified_payout
 from tests.helpers.reports import APRIL, MARCH, read_balances, read_money_reports, to_amounts
 from tests.helpers.responses import read_body
 
 
 @pytest.fixture
-def holders(member, other_member):
-    return [member, other_member, member]
+async def chit(admin, member, other_member, set_date):
+    return await create_running_chit(admin, [member, other_member, member])
 
 
-@pytest.fixture
-async def chit(admin, holders, set_date):
-    return await create_running_chit(admin, holders)
-
-
-async def test_no_funds_are_held_after_a_whole_chit(admin, holders, chit, set_date):
+async def test_no_funds_are_held_after_a_whole_chit(admin, chit, set_date):
     for month, discount_paise in [(3, 700_01), (4, 333_33), (5, 150_00)]:
         set_date(f"2026-0{month}-06")
-        for holder, ticket in zip(holders, chit["tickets"], strict=True):
-            await pay_contract(admin, holder, ticket, ticket["openPaise"])
-        chit = read_body(await post_auction(admin, chit, chit["tickets"][month - 3], discount_paise))
-        await pay_prize(admin, chit["auctions"][0])
+        chit = await settle_chit(admin, await record_auction(admin, chit, month - 2, discount_paise))
 
     assert await read_balances(admin, "2026-05-06") == {"cash": 450_00, "surplus": 450_00}
-    assert (await read_balances(admin, "2026-03-31"))["chitFunds"] == 550_01
+    assert (await read_balances(admin, "2026-03-31"))["chitFunds"] == 3000_02
 
 
 async def test_corrected_auction_earns_one_commission_and_leaves_march_alone(admin, chit, set_date):
-    chit = read_body(await post_auction(admin, chit, chit["tickets"][0], 450_00))
+    chit = await record_auction(admin, chit, 1, 450_00)
     march = await read_money_reports(admin, MARCH)
     set_date("2026-04-02")
 
-    read_body(await post_correction(admin, chit, chit["tickets"][1], 750_00))
+    read_body(await post_correction(admin, chit, 2, 750_00))
 
     april = await read_money_reports(admin, APRIL)
     assert await read_money_reports(admin, MARCH) == march
@@ -42,11 +35,10 @@ async def test_corrected_auction_earns_one_commission_and_leaves_march_alone(adm
     assert (april["collections"]["totals"]["duePaise"], april["collections"]["totals"]["waivedPaise"]) == (2400_00, 0)
 
 
-async def test_transfer_moves_the_arrears_without_an_expense(admin, member, other_member, chit, set_date):
+async def test_transfer_moves_the_arrears_without_an_expense(admin, member, chit, set_date):
     set_date("2026-03-20")
-    transfer = {"fromUserId": other_member.user_id, "toUserId": member.user_id, "reason": "Moved away"}
 
-    read_body(await admin.post(f"chit-tickets/{chit['tickets'][1]['id']}/transfer", transfer))
+    read_body(await post_transfer(admin, chit["tickets"][1], member))
 
     march = await read_money_reports(admin, MARCH)
     assert (march["balances"], march["collections"]["totals"]["duePaise"]) == ({}, 3000_00)
@@ -54,8 +46,9 @@ async def test_transfer_moves_the_arrears_without_an_expense(admin, member, othe
 
 
 async def test_passbook_has_the_installment_and_the_prize(admin, member, chit):
-    await pay_contract(admin, member, chit["tickets"][0], 1000_00)
-    await pay_prize(admin, read_body(await post_auction(admin, chit, chit["tickets"][0], 450_00))["auctions"][0])
+    await pay_ticket(admin, chit["tickets"][0], 1000_00)
+    [auction] = (await record_auction(admin, chit, 1, 450_00))["auctions"]
+    await create_verified_payout(admin, await read_prize_due(admin, auction))
 
     lines = (await member.read("passbook"))["items"]
 

@@ -17,15 +17,17 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 
-from tests.helpers import contract_books as api
-from tests.helpers.ledger import post_reversal, post_waiver
+from tests.helpers import chits
+from tests.helpers.loan_books import post_write_off, repay_loan
+from tests.helpers.loans import create_approved_loan, disburse_loan
+from tests.helpers.ledger import create_verified_payout, post_reversal, post_waiver
 from tests.helpers.reports import read_balances
 from tests.ledger import test_state_machine as ledger_machine
 
 SETTINGS = settings(ledger_machine.SETTINGS, max_examples=4, stateful_step_count=25, phases=[Phase.generate])
 AMOUNTS = st.sampled_from([1, 333_33, 1000_00, 4000_00])
 METHODS = st.sampled_from(["reducing_balance", "emi", "flat"])
-TICKET_INDEXES = st.integers(0, 2)
+TICKET_NUMBERS = st.integers(1, 3)
 STEP_DAYS = 4
 
 
@@ -36,7 +38,7 @@ class ContractBooksMachine(RuleBasedStateMachine):
         self.run(bill_loans(self.today))
         self.admin = self.run(factory.create_admin())
         self.member = self.run(factory.create_member(self.admin))
-        self.chit = self.run(api.create_running_chit(self.admin, [self.member] * 3))
+        self.chit = self.run(chits.create_running_chit(self.admin, [self.member] * 3))
         self.loans, self.payments, self.reports_by_date = [], [], {}
 
     def run(self, coroutine):
@@ -57,26 +59,26 @@ class ContractBooksMachine(RuleBasedStateMachine):
     @initialize(method=METHODS)
     def start_with_a_disbursed_loan(self, method):
         self.create_loan(method, 50_00)
-        self.payments.append(self.run(api.pay_disbursement(self.admin, self.loans[0])))
+        self.payments.append(self.run(disburse_loan(self.admin, self.loans[0])))
 
     @rule(method=METHODS, fee_paise=st.sampled_from([0, 50_00]))
     def create_loan(self, method, fee_paise):
-        request = api.create_approved_loan(self.admin, self.member, 3000_00, method=method, feePaise=fee_paise)
+        request = create_approved_loan(self.admin, self.member, principalPaise=3000_00, method=method, feePaise=fee_paise)
         self.loans.append(self.run(request))
 
     @rule()
     def enter_running_loan(self):
         terms = {"isOpening": True, "termMonths": 2, "firstDueDate": str(self.today + timedelta(days=3))}
-        self.loans.append(self.run(api.create_approved_loan(self.admin, self.member, 700_00, **terms)))
+        self.loans.append(self.run(create_approved_loan(self.admin, self.member, principalPaise=700_00, **terms)))
 
     @rule(data=st.data(), amount=AMOUNTS)
     def pay_loan(self, data, amount):
         """Disburse an approved loan, and repay any other."""
         loan = self.draw_loan(data)
         if loan["state"] == "approved":
-            request = api.pay_disbursement(self.admin, loan, min(amount, loan["disbursement"]["openPaise"]))
+            request = disburse_loan(self.admin, loan, min(amount, loan["disbursement"]["openPaise"]))
         else:
-            request = api.pay_contract(self.admin, self.member, loan, amount)
+            request = repay_loan(self.admin, self.member, loan, amount)
         self.payments.append(self.run(request))
 
     @rule(data=st.data(), request_id=st.uuids(), amount=AMOUNTS)
@@ -86,7 +88,7 @@ class ContractBooksMachine(RuleBasedStateMachine):
 
     @rule(data=st.data())
     def write_off_loan(self, data):
-        self.send_request(api.post_write_off(self.admin, self.draw_loan(data)))
+        self.send_request(post_write_off(self.admin, self.draw_loan(data)))
 
     @precondition(lambda self: self.payments)
     @rule(data=st.data())
@@ -100,19 +102,20 @@ class ContractBooksMachine(RuleBasedStateMachine):
         for due in self.run(self.admin.read("dues", state="open", category=category, limit=1))["items"]:
             self.send_request(post_waiver(self.admin, due))
 
-    @rule(index=TICKET_INDEXES, amount=AMOUNTS)
-    def pay_installment(self, index, amount):
-        self.payments.append(self.run(api.pay_contract(self.admin, self.member, self.chit["tickets"][index], amount)))
+    @rule(number=TICKET_NUMBERS, amount=AMOUNTS)
+    def pay_installment(self, number, amount):
+        self.payments.append(self.run(chits.pay_ticket(self.admin, self.chit["tickets"][number - 1], amount)))
 
-    @rule(index=TICKET_INDEXES, discount_paise=st.sampled_from([150_00, 500_02]), is_correction=st.booleans())
-    def record_auction(self, index, discount_paise, is_correction):
-        post_bid = api.post_correction if is_correction and self.chit["auctions"] else api.post_auction
-        self.send_request(post_bid(self.admin, self.chit, self.chit["tickets"][index], discount_paise))
+    @rule(number=TICKET_NUMBERS, discount_paise=st.sampled_from([150_00, 500_02]), is_correction=st.booleans())
+    def record_auction(self, number, discount_paise, is_correction):
+        post_bid = chits.post_correction if is_correction and self.chit["auctions"] else chits.post_auction
+        self.send_request(post_bid(self.admin, self.chit, number, discount_paise))
 
     @precondition(lambda self: self.chit["auctions"] and self.chit["auctions"][0]["prize"]["openPaise"])
     @rule()
     def pay_prize(self):
-        self.payments.append(self.run(api.pay_prize(self.admin, self.chit["auctions"][0])))
+        due = self.run(chits.read_prize_due(self.admin, self.chit["auctions"][0]))
+        self.payments.append(self.run(create_verified_payout(self.admin, due)))
 
     @invariant()
     def check_today_and_advance_date(self):
@@ -127,7 +130,7 @@ class ContractBooksMachine(RuleBasedStateMachine):
 
     def compute_chit_funds(self):
         """What the chit has billed and no longer awaits, less what its auctions have taken."""
-        self.chit = self.run(self.admin.read(f"chits/{self.chit['id']}"))
+        self.chit = self.run(chits.read_chit(self.admin, self.chit))
         auctions = self.chit["auctions"]
         billed_paise = 3 * (1000_00 + sum(auction["nextInstallmentPaise"] or 0 for auction in auctions))
         taken_paise = sum(

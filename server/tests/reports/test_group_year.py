@@ -5,7 +5,8 @@ from uuid import uuid4
 
 from mandali.core.clock import get_month_start
 from tests.helpers.cashbook import create_entry
-from tests.helpers.contract_books import create_disbursed_loan, pay_contract
+from tests.helpers.loan_books import repay_loan
+from tests.helpers.loans import create_active_loan
 from tests.helpers.ledger import create_due, create_verified_payment, submit_payment
 from tests.helpers.reports import read_balances, to_amounts
 from tests.helpers.responses import read_body
@@ -36,9 +37,9 @@ async def test_year_ends_at_the_worked_figures(factory, admin, member, bill_loan
         await collect_savings(admin, members, day)
         if day == LOAN_DATE:
             await create_entry(admin, "grant", 15_000_00, account="bank")
-            loan = await create_disbursed_loan(admin, member, 10_000_00)
+            loan = await create_active_loan(admin, member, principalPaise=10_000_00, termMonths=10)
         elif day > LOAN_DATE:
-            await pay_contract(admin, member, loan, (await admin.read(f"loans/{loan['id']}"))["openPaise"])
+            await repay_loan(admin, member, loan, (await admin.read(f"loans/{loan['id']}"))["openPaise"])
     await create_verified_payment(admin, member, 60_00)
     await create_entry(admin, "income", 310_00, account="bank", head="bank_interest")
     await create_entry(admin, "expense", 450_00)
