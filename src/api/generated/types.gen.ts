@@ -2827,7 +2827,7 @@ export type Funds = {
  *
  * Includes every `DueCategory` and `CashHead`. `income` and `expense` are cash entries without a head.
  */
-export type Head = 'opening_balance' | 'savings' | 'fee' | 'fine' | 'loan_principal' | 'loan_interest' | 'chit_installment' | 'other' | 'advance' | 'bank_interest' | 'sales' | 'donation' | 'income' | 'grant' | 'savings_withdrawal' | 'advance_refund' | 'loan_disbursement' | 'chit_prize' | 'stationery' | 'travel' | 'meeting' | 'bank_charges' | 'honorarium' | 'expense' | 'write_off';
+export type Head = 'opening_balance' | 'opening_loan' | 'savings' | 'fee' | 'fine' | 'loan_principal' | 'loan_interest' | 'loan_fee' | 'chit_installment' | 'chit_commission' | 'other' | 'advance' | 'bank_interest' | 'sales' | 'donation' | 'income' | 'grant' | 'savings_withdrawal' | 'advance_refund' | 'loan_disbursement' | 'chit_prize' | 'stationery' | 'travel' | 'meeting' | 'bank_charges' | 'honorarium' | 'expense' | 'write_off';
 
 /**
  * HeadAmount
@@ -3454,6 +3454,49 @@ export type LoanWriteOff = {
      * Outstandingpaise
      */
     outstandingPaise: number;
+};
+
+/**
+ * LoansReport
+ *
+ * `items` are the loans with principal outstanding, longest overdue first.
+ *
+ * `latePaise` is the principal of the loans that are 1 to 30 days overdue, and `atRiskPaise` of those over 30.
+ * `hasLoans` is whether the organization has any loan, of any date or state.
+ */
+export type LoansReport = {
+    /**
+     * Items
+     */
+    items: Array<OutstandingLoan>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+    /**
+     * Hasloans
+     */
+    hasLoans: boolean;
+    /**
+     * Loancount
+     */
+    loanCount: number;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Latepaise
+     */
+    latePaise: number;
+    /**
+     * Atriskpaise
+     */
+    atRiskPaise: number;
 };
 
 /**
@@ -4213,6 +4256,46 @@ export type OrganizationSummary = {
 };
 
 /**
+ * OutstandingLoan
+ *
+ * `outstandingPaise` is principal. `overduePaise` includes interest; `overdueDays` is the age of its oldest due.
+ */
+export type OutstandingLoan = {
+    /**
+     * Loanid
+     */
+    loanId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Membernumber
+     */
+    memberNumber: number;
+    /**
+     * Outstandingpaise
+     */
+    outstandingPaise: number;
+    /**
+     * Overduepaise
+     */
+    overduePaise: number;
+    /**
+     * Overduedays
+     */
+    overdueDays: number;
+    /**
+     * Isatrisk
+     */
+    isAtRisk: boolean;
+};
+
+/**
  * OwnMembership
  */
 export type OwnMembership = {
@@ -4591,7 +4674,9 @@ export type Passbook = {
 /**
  * PassbookLine
  *
- * A reversal has the opposite amounts of the original. `savingsPaise` and `advancePaise` are running balances.
+ * A reversal has the opposite amounts of the original.
+ *
+ * `savingsPaise`, `advancePaise` and `loanPaise` (principal outstanding) are running balances.
  */
 export type PassbookLine = {
     /**
@@ -4624,6 +4709,10 @@ export type PassbookLine = {
      */
     paidOutPaise: number;
     /**
+     * Loanchangepaise
+     */
+    loanChangePaise: number;
+    /**
      * Savingspaise
      */
     savingsPaise: number;
@@ -4631,12 +4720,16 @@ export type PassbookLine = {
      * Advancepaise
      */
     advancePaise: number;
+    /**
+     * Loanpaise
+     */
+    loanPaise: number;
 };
 
 /**
  * PassbookLineKind
  */
-export type PassbookLineKind = 'payment' | 'payout' | 'advance_use' | 'opening_savings' | 'write_off';
+export type PassbookLineKind = 'payment' | 'payout' | 'advance_use' | 'opening_savings' | 'opening_loan' | 'write_off';
 
 /**
  * PassbookPurpose
@@ -4645,7 +4738,7 @@ export type PassbookPurpose = {
     /**
      * Head
      */
-    head: DueCategory | 'advance' | 'opening_balance' | 'write_off';
+    head: DueCategory | 'advance' | 'opening_balance' | 'opening_loan' | 'loan_fee' | 'write_off';
     /**
      * Amountpaise
      */
@@ -4687,6 +4780,10 @@ export type PassbookSummary = {
      */
     openingAdvancePaise: number;
     /**
+     * Openingloanpaise
+     */
+    openingLoanPaise: number;
+    /**
      * Paidinpaise
      */
     paidInPaise: number;
@@ -4702,6 +4799,10 @@ export type PassbookSummary = {
      * Closingadvancepaise
      */
     closingAdvancePaise: number;
+    /**
+     * Closingloanpaise
+     */
+    closingLoanPaise: number;
     /**
      * Openduespaise
      */
@@ -9312,6 +9413,49 @@ export type GetArrearsReportResponses = {
 
 export type GetArrearsReportResponse = GetArrearsReportResponses[keyof GetArrearsReportResponses];
 
+export type GetLoansReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Date
+         */
+        date: string;
+    };
+    url: '/orgs/{orgId}/reports/loans';
+};
+
+export type GetLoansReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetLoansReportError = GetLoansReportErrors[keyof GetLoansReportErrors];
+
+export type GetLoansReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoansReport;
+};
+
+export type GetLoansReportResponse = GetLoansReportResponses[keyof GetLoansReportResponses];
+
 export type GetReceiptsAndPaymentsReportData = {
     body?: never;
     path: {
@@ -9561,6 +9705,45 @@ export type ExportArrearsReportResponses = {
 };
 
 export type ExportArrearsReportResponse = ExportArrearsReportResponses[keyof ExportArrearsReportResponses];
+
+export type ExportLoansReportData = {
+    body?: never;
+    path: {
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query: {
+        /**
+         * Language
+         */
+        language?: 'en' | 'hi';
+        /**
+         * Date
+         */
+        date: string;
+    };
+    url: '/orgs/{orgId}/reports/loans.csv';
+};
+
+export type ExportLoansReportErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ExportLoansReportError = ExportLoansReportErrors[keyof ExportLoansReportErrors];
+
+export type ExportLoansReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: string;
+};
+
+export type ExportLoansReportResponse = ExportLoansReportResponses[keyof ExportLoansReportResponses];
 
 export type ExportReceiptsAndPaymentsReportData = {
     body?: never;
