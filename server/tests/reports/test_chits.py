@@ -2,7 +2,15 @@
 
 import pytest
 
-from tests.helpers.chits import create_running_chit, pay_ticket, post_correction, post_transfer, read_prize_due, record_auction, settle_chit
+from tests.helpers.chits import (
+    create_running_chit,
+    pay_ticket,
+    post_correction,
+    post_transfer,
+    read_prize_due,
+    record_auction,
+    settle_chit,
+)
 from tests.helpers.ledger import create_verified_payout
 from tests.helpers.reports import APRIL, MARCH, read_balances, read_money_reports, to_amounts
 from tests.helpers.responses import read_body

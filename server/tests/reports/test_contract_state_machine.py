@@ -18,9 +18,9 @@ from hypothesis.stateful import (
 )
 
 from tests.helpers import chits
+from tests.helpers.ledger import create_verified_payout, post_reversal, post_waiver
 from tests.helpers.loan_books import post_write_off, repay_loan
 from tests.helpers.loans import create_approved_loan, disburse_loan
-from tests.helpers.ledger import create_verified_payout, post_reversal, post_waiver
 from tests.helpers.reports import read_balances
 from tests.ledger import test_state_machine as ledger_machine
 
@@ -63,7 +63,9 @@ class ContractBooksMachine(RuleBasedStateMachine):
 
     @rule(method=METHODS, fee_paise=st.sampled_from([0, 50_00]))
     def create_loan(self, method, fee_paise):
-        request = create_approved_loan(self.admin, self.member, principalPaise=3000_00, method=method, feePaise=fee_paise)
+        request = create_approved_loan(
+            self.admin, self.member, principalPaise=3000_00, method=method, feePaise=fee_paise
+        )
         self.loans.append(self.run(request))
 
     @rule()

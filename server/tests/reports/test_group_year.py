@@ -5,9 +5,9 @@ from uuid import uuid4
 
 from mandali.core.clock import get_month_start
 from tests.helpers.cashbook import create_entry
+from tests.helpers.ledger import create_due, create_verified_payment, submit_payment
 from tests.helpers.loan_books import repay_loan
 from tests.helpers.loans import create_active_loan
-from tests.helpers.ledger import create_due, create_verified_payment, submit_payment
 from tests.helpers.reports import read_balances, to_amounts
 from tests.helpers.responses import read_body
 

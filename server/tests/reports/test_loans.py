@@ -2,9 +2,9 @@
 
 import pytest
 
+from tests.helpers.ledger import create_due, create_verified_payment, reverse_payment
 from tests.helpers.loan_books import post_write_off, repay_loan
 from tests.helpers.loans import create_active_loan, create_approved_loan, disburse_loan
-from tests.helpers.ledger import create_due, create_verified_payment, reverse_payment
 from tests.helpers.reports import APRIL, MARCH, read_balances, read_csv_rows, read_money_reports, to_amounts
 from tests.helpers.responses import read_body
 

@@ -11,12 +11,12 @@ from mandali.reports.documents.formatting import format_figure, get_currency_sym
 from mandali.reports.documents.layout import Column, Document, Row, RowKind
 from mandali.reports.documents.letterhead import build_letterhead
 from mandali.reports.documents.schemas import PassbookLine, PassbookLineKind, PassbookSummary
-from mandali.reports.documents.texts import get_text
+from mandali.reports.documents.texts import TEXTS, get_text
 from mandali.reports.schemas import Language
 
 TEXT_COLUMNS = ("date", "particulars")
 COLUMNS = (*TEXT_COLUMNS, "receipt", "paid_in", "paid_out", "advance_balance", "savings_balance", "loan_balance")
-WIDTHS_WITH_LOAN = (23, 38, 14, 21, 21, 17, 22, 22)
+WIDTHS_WITH_LOAN = (23, 37, 14, 20, 20, 17, 25, 22)
 WIDTHS_WITHOUT_LOAN = (24, 48, 15, 23, 21, 20, 27)
 
 
@@ -41,7 +41,7 @@ class PassbookFile:
 
 def describe_line(line: PassbookLine, language: Language) -> str:
     purposes = ", ".join(
-        get_text("advance_balance" if purpose.head == "advance" else purpose.head, language)
+        _get_purpose_label(purpose.head, language)
         + (f"\u00a0{format_figure(abs(purpose.amount_paise)).removesuffix('.00')}" if _needs_amounts(line) else "")
         for purpose in line.purposes
     )
@@ -49,6 +49,11 @@ def describe_line(line: PassbookLine, language: Language) -> str:
     if line.kind in (PassbookLineKind.ADVANCE_USE, PassbookLineKind.OPENING_SAVINGS):
         description = get_text(f"line.{line.kind}", language, purposes=purposes)
     return get_text("line.reversal", language, description=description) if line.is_reversal else description
+
+
+def _get_purpose_label(head: str, language: Language) -> str:
+    """Some heads are worded differently for the member than in the group's reports."""
+    return get_text(f"purpose.{head}" if f"purpose.{head}" in TEXTS else head, language)
 
 
 def _needs_amounts(line: PassbookLine) -> bool:
