@@ -11,7 +11,7 @@ from sqlalchemy.orm import aliased
 from mandali.ledger.models import IS_IN_EFFECT, Allocation, Due, Payment, Waiver
 from mandali.ledger.parameters import ORG_ID, RECORD_ID
 from mandali.loans.arithmetic import LoanMethod
-from mandali.loans.models import Loan, LoanInstallment
+from mandali.loans.models import InstallmentKind, Loan, LoanInstallment
 
 PrincipalDue, InterestDue = aliased(Due), aliased(Due)
 IS_OF_LOAN = and_(LoanInstallment.org_id == ORG_ID, LoanInstallment.loan_id == RECORD_ID, ~LoanInstallment.is_cancelled)
@@ -42,6 +42,11 @@ class BilledInstallment(NamedTuple):
     @property
     def dues(self) -> list[Due]:
         return [due for due in (self.interest_due, self.principal_due) if due]
+
+    @property
+    def is_cancellable(self) -> bool:
+        is_unpaid = all(due.open_paise == due.amount_paise for due in self.dues)
+        return self.record.kind is InstallmentKind.PREPAYMENT and is_unpaid
 
 
 class Reduction(NamedTuple):

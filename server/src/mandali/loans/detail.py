@@ -87,6 +87,7 @@ def _build_schedule(account: LoanAccount, today: date) -> list[ScheduleRow]:
                 paid_at=max(paid_times, default=None),
                 principal_due_id=record.principal_due_id,
                 interest_due_id=record.interest_due_id,
+                cancellable_prepayment_id=record.id if installment.is_cancellable else None,
             )
         )
     planned = plan_schedule(account.loan, account.next_number, balance_paise, today)

@@ -23,6 +23,7 @@ from mandali.loans.schemas import (
     LoanSummary,
     LoanTotals,
     LoanWriteOff,
+    PrepaymentCancellation,
     PrepaymentCreate,
     PrepaymentDraft,
     PrepaymentPreview,
@@ -92,6 +93,11 @@ async def preview_loan_prepayment(
 @router.post("/loans/{id}/prepayments", status_code=201)
 async def prepay_loan(session: Session, actor: Admin, id: UUID, body: PrepaymentCreate) -> LoanDetail:
     return await settlement.prepay_loan(session, actor, id, body)
+
+
+@router.post("/loans/{id}/prepayments/cancel")
+async def cancel_loan_prepayment(session: Session, actor: Admin, id: UUID, body: PrepaymentCancellation) -> LoanDetail:
+    return await settlement.cancel_prepayment(session, actor, id, body)
 
 
 @router.post("/loans/{id}/write-off")

@@ -94,6 +94,10 @@ class PrepaymentCreate(ApiModel):
     amount_paise: AmountPaise
 
 
+class PrepaymentCancellation(ApiModel):
+    prepayment_id: UUID
+
+
 class PlannedInstallment(ApiModel):
     """`balancePaise` is the principal that remains after this installment."""
 
@@ -189,6 +193,7 @@ class ScheduleRow(ApiModel):
     paid_at: datetime | None = None
     principal_due_id: UUID | None = None
     interest_due_id: UUID | None = None
+    cancellable_prepayment_id: UUID | None = None
 
 
 class Disbursement(ApiModel):

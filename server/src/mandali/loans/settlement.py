@@ -5,8 +5,10 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_now, get_today
-from mandali.core.errors import ConflictError
+from mandali.core.errors import ConflictError, NotFoundError
+from mandali.ledger.contract_dues import cancel_dues
 from mandali.ledger.models import Due
+from mandali.loans.account import load_account
 from mandali.loans.arithmetic import Amounts
 from mandali.loans.billing import bill_loan, insert_installment
 from mandali.loans.changes import authorize_decision, lock_loan, record_change
@@ -14,7 +16,7 @@ from mandali.loans.detail import describe_loan
 from mandali.loans.lifecycle import waive_open_dues
 from mandali.loans.models import InstallmentKind, Loan, LoanInstallment
 from mandali.loans.previews import check_prepayment, require_active
-from mandali.loans.schemas import LoanDetail, LoanWriteOff, PrepaymentCreate
+from mandali.loans.schemas import LoanDetail, LoanWriteOff, PrepaymentCancellation, PrepaymentCreate
 from mandali.organizations.access import Actor
 
 
@@ -29,6 +31,24 @@ async def prepay_loan(session: AsyncSession, actor: Actor, loan_id: UUID, reques
         await _bill_principal(session, actor, loan, request.id, InstallmentKind.PREPAYMENT, request.amount_paise)
         await record_change(session, actor, loan, "loan.prepaid", request.amount_paise)
         await bill_loan(session, actor.organization, loan)
+    return await describe_loan(session, actor, loan)
+
+
+async def cancel_prepayment(
+    session: AsyncSession, actor: Actor, loan_id: UUID, request: PrepaymentCancellation
+) -> LoanDetail:
+    """Idempotent. The principal of an unpaid prepayment returns to the schedule."""
+    loan = await lock_loan(session, actor, loan_id)
+    record = await session.get(LoanInstallment, (actor.org_id, request.prepayment_id))
+    if record is None or record.loan_id != loan.id:
+        raise NotFoundError("Prepayment", request.prepayment_id)
+    for installment in (await load_account(session, loan)).installments:
+        if installment.record is record:
+            if not installment.is_cancellable:
+                raise ConflictError("loan_changed", f"Installment {record.id} is not an unpaid prepayment.")
+            await cancel_dues(session, installment.dues, actor_user_id=actor.user_id, reason=None)
+            record.is_cancelled = True
+            await bill_loan(session, actor.organization, loan)
     return await describe_loan(session, actor, loan)
 
 

@@ -1,7 +1,10 @@
-from tests.access.calls import Sample
+from uuid import uuid4
+
+from tests.access.calls import Ref, Sample
 from tests.access.records import register_record
 from tests.access.samples.values import ADMIN, AMOUNT, MEMBER, NEW_ID, OF_OWNER, OWNER, REASON, build_id_path
 from tests.helpers import loans
+from tests.helpers.responses import read_body
 
 VERSION = {"version": 1}
 REQUESTED, OFFERED, ACTIVE = (build_id_path(f"{state}_loan") for state in ("requested", "offered", "active"))
@@ -19,6 +22,7 @@ SAMPLES = [
     Sample("cancel_loan", MEMBER, VERSION, OFFERED),
     Sample("preview_loan_prepayment", MEMBER, {"amountPaise": 100_00}, ACTIVE),
     Sample("prepay_loan", ADMIN, AMOUNT, ACTIVE),
+    Sample("cancel_loan_prepayment", ADMIN, {"prepaymentId": Ref("loan_prepayment")}, ACTIVE),
     Sample("write_off_loan", ADMIN, REASON | {"outstandingPaise": loans.TERMS["principalPaise"]}, ACTIVE),
 ]
 
@@ -36,3 +40,10 @@ async def create_offered_loan(records):
 @register_record
 async def create_active_loan(records):
     return (await loans.create_active_loan(records.admin, records.owner))["id"]
+
+
+@register_record
+async def create_loan_prepayment(records):
+    body = {"id": str(uuid4()), "amountPaise": 1_00}
+    read_body(await records.admin.post(f"loans/{await records.get_value('active_loan')}/prepayments", body))
+    return body["id"]
