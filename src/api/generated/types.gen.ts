@@ -5456,6 +5456,16 @@ export type PlannedInstallment = {
 };
 
 /**
+ * PrepaymentCancellation
+ */
+export type PrepaymentCancellation = {
+    /**
+     * Prepaymentid
+     */
+    prepaymentId: string;
+};
+
+/**
  * PrepaymentCreate
  */
 export type PrepaymentCreate = {
@@ -6004,6 +6014,10 @@ export type ScheduleRow = {
      * Interestdueid
      */
     interestDueId: string | null;
+    /**
+     * Cancellableprepaymentid
+     */
+    cancellablePrepaymentId: string | null;
 };
 
 /**
@@ -10758,6 +10772,40 @@ export type PrepayLoanResponses = {
 };
 
 export type PrepayLoanResponse = PrepayLoanResponses[keyof PrepayLoanResponses];
+
+export type CancelLoanPrepaymentData = {
+    body: PrepaymentCancellation;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+        /**
+         * Orgid
+         */
+        orgId: string;
+    };
+    query?: never;
+    url: '/orgs/{orgId}/loans/{id}/prepayments/cancel';
+};
+
+export type CancelLoanPrepaymentErrors = {
+    /**
+     * Refusal
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelLoanPrepaymentError = CancelLoanPrepaymentErrors[keyof CancelLoanPrepaymentErrors];
+
+export type CancelLoanPrepaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: LoanDetail;
+};
+
+export type CancelLoanPrepaymentResponse = CancelLoanPrepaymentResponses[keyof CancelLoanPrepaymentResponses];
 
 export type WriteOffLoanData = {
     body: LoanWriteOff;
