@@ -12,4 +12,4 @@ router = APIRouter(prefix="/orgs/{orgId}", tags=["contracts"])
 async def list_contracts(session: Session, actor: ActiveMember) -> ContractList:
     """The running loans and chit tickets: a member's own, or all for an admin. The app keeps them for offline use."""
     member_user_id = None if actor.is_admin else actor.user_id
-    return ContractList(items=await queries.list_running_contracts(session, actor.org_id, member_user_id))
+    return ContractList(items=await queries.list_running_contracts(session, actor, member_user_id))

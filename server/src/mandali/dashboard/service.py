@@ -55,7 +55,7 @@ async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:
         next_due=next(iter(next_dues), None),
         recent_payments=recent_payments.items,
         today_events=today_events.items,
-        contracts=await list_running_contracts(session, actor.org_id, actor.user_id),
+        contracts=await list_running_contracts(session, actor, actor.user_id),
         admin=await _get_admin_dashboard(session, actor) if actor.is_admin else None,
     )
 

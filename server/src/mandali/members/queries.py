@@ -62,7 +62,7 @@ async def get_member_detail(session: AsyncSession, settings: Settings, actor: Ac
     detail = MemberDetail(
         **row,
         totals=await get_member_totals(session, actor.org_id, user_id),
-        unbilled_principal_paise=await get_unbilled_principal(session, actor.org_id, user_id),
+        unbilled_principal_paise=await get_unbilled_principal(session, actor, user_id),
         link_suggestions=await _list_placeholders(session, actor.org_id, row["login_phone"]) if is_applicant else [],
     )
     sign_photos(settings, [detail])
