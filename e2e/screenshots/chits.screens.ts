@@ -42,9 +42,6 @@ test('a draft of the largest amount', async ({ openPhone, capture, t }) => {
   await phone.tap(t('chits.create.submit'));
   await phone.tap(t('chits.detail.menu'));
   await capture(phone, 'chit-draft-menu');
-  await phone.tap(t('chits.discard.confirm'));
-  await capture(phone, 'chit-discard');
-  await phone.tap(t('common.cancel'));
   await phone.tap(t('chits.assign.open'));
   await phone.tap(t('chits.assign.oneEach'));
   await capture(phone, 'chit-assign');
@@ -53,6 +50,18 @@ test('a draft of the largest amount', async ({ openPhone, capture, t }) => {
   await capture(phone, 'chit-draft');
   await phone.tap(t('chits.start.open'));
   await capture(phone, 'chit-start');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('chits.detail.menu'));
+  await phone.tap(t('chits.edit.header'));
+  await phone.getField(t('chits.form.commissionBasisPoints')).fill('2.5');
+  await capture(phone, 'chit-edit');
+  await phone.tap(t('chits.edit.submit'));
+  await phone.getText('2.5%').waitFor();
+  await phone.tap(t('chits.detail.menu'));
+  await phone.tap(t('chits.discard.confirm'));
+  await capture(phone, 'chit-discard');
+  await phone.tap(t('chits.discard.confirm'));
+  await phone.getText(t('chits.emptyTitle')).waitFor();
 });
 
 test("an admin's running chit", async ({ openPhone, capture, t }) => {
@@ -108,7 +117,7 @@ test("an admin's running chit", async ({ openPhone, capture, t }) => {
 test('the last auction and finishing', async ({ openPhone, capture, t }) => {
   const group = await createGroup();
   const member = await addMember(group);
-  const chit = await createRunningChit(group, [member.id, member.id], 5000_00);
+  const chit = await createRunningChit(group, [member.id, group.admin.id], 5000_00);
   const phone = await openPhone(group.admin, group.id);
   await openChits(phone, t);
   await phone.tap(CHIT_PATTERN);
@@ -119,11 +128,14 @@ test('the last auction and finishing', async ({ openPhone, capture, t }) => {
   await phone.getText(t('chits.finish.blocked')).waitFor();
   await capture(phone, 'chit-finish-blocked');
   const { tickets, auctions } = await callApi(group.admin, 'GET', `/orgs/${group.id}/chits/${chit.id}`);
-  for (const { id, openPaise } of tickets) {
-    await verifyPayment(group, await submitPayment(group, member, openPaise, { allocationTargets: [id] }));
+  for (const { id, openPaise, holderUserId } of tickets) {
+    await verifyPayment(
+      group,
+      await submitPayment(group, group.admin, openPaise, { memberUserId: holderUserId, allocationTargets: [id] }),
+    );
   }
-  for (const { prize } of auctions) {
-    const payout = { direction: 'from_org', memberUserId: member.id, dueId: prize.dueId };
+  for (const { prize, winnerUserId } of auctions) {
+    const payout = { direction: 'from_org', memberUserId: winnerUserId, dueId: prize.dueId };
     await verifyPayment(group, await submitPayment(group, group.admin, prize.openPaise, payout));
   }
   await phone.tap(t('chits.finish.open'));
@@ -148,6 +160,7 @@ test("a subscriber's view", async ({ openPhone, capture, captureStates, t }) => 
   await phone.tap(ticketPattern);
   await capture(phone, 'chit-ticket-member');
   await phone.tap(t('dues.detail.action.pay', { amount: '₹18,500' }));
+  await phone.tap(t('payments.payNow.paid'));
   await capture(phone, 'chit-pay');
   await captureStates(phone, 'chits', /\/chits$/, () => openChits(phone, t));
   await captureStates(phone, 'chit', /\/chits\/.+/, openChit);

@@ -4,8 +4,8 @@ import { AssignmentScreen } from './screens/AssignmentScreen';
 import { AuctionFormScreen } from './screens/AuctionFormScreen';
 import { ChitDetailScreen } from './screens/ChitDetailScreen';
 import { ChitFormScreen } from './screens/ChitFormScreen';
-import { ChitsScreen } from './screens/ChitsScreen';
 import { ChitTicketScreen } from './screens/ChitTicketScreen';
+import { ChitsScreen } from './screens/ChitsScreen';
 import { TransferScreen } from './screens/TransferScreen';
 
 export const chitsFeature: Feature = {

@@ -4,9 +4,9 @@ import type { ChitDetail } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Card, FigureRow, Notice, ProgressBar, RowGroup, Section, SummaryCard, Text, useFormat } from '../../../ui';
 import { getProgress } from '../describeChit';
-import { TermsCard } from './figures';
 import { PrizeCard } from './PrizeCard';
 import { TicketRow } from './TicketRow';
+import { TermsCard } from './figures';
 
 export function ChitHeadline({ chit }: { chit: ChitDetail }): ReactElement {
   const { t } = useTranslation();
@@ -32,10 +32,13 @@ export function ChitHeadline({ chit }: { chit: ChitDetail }): ReactElement {
 export function ChitOverview({ chit }: { chit: ChitDetail }): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useActiveMembership();
+  const isAssigned = chit.assignedTicketCount === chit.ticketCount;
   const isAwaitingPayments = chit.status === 'running' && chit.auctionCount === chit.ticketCount && !chit.canFinish;
   return (
     <>
-      {chit.status === 'draft' && <Notice tone="info" message={t('chits.detail.draftMessage')} />}
+      {chit.status === 'draft' && (
+        <Notice tone="info" message={t(isAssigned ? 'chits.detail.readyMessage' : 'chits.detail.draftMessage')} />
+      )}
       {isAdmin && isAwaitingPayments && <Notice tone="info" message={t('chits.finish.blocked')} />}
       {chit.auctions.map(auction => (
         <PrizeCard key={auction.id} auction={auction} />
@@ -69,7 +72,7 @@ function MonthCollection({ chit }: { chit: ChitDetail }): ReactElement {
         <FigureRow
           figures={[
             { label: t('chits.detail.perTicket'), value: formatMoney(chit.installmentPaise) },
-            { label: t(isAdmin ? 'chits.detail.toCollect' : 'chits.payment.open'), value: formatMoney(openPaise) },
+            { label: t(isAdmin ? 'chits.detail.toCollect' : 'chits.detail.toPay'), value: formatMoney(openPaise) },
             {
               label: t('chits.payment.overdue'),
               value: formatMoney(overduePaise),

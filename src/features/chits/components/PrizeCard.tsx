@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChitAuctionSummary } from '../../../api';
 import { useActiveMembership } from '../../../session';
-import { Button, Card, Column, IconTile, Row, Text, useFormat } from '../../../ui';
+import { Button, Card, Column, IconTile, Row, Text, useFormat, useIsLargeText } from '../../../ui';
 
 /** The unpaid part of an auction's prize. Renders nothing once it is paid, or if the viewer may not see it. */
 export function PrizeCard({ auction }: { auction: ChitAuctionSummary }): ReactElement | null {
@@ -11,6 +11,7 @@ export function PrizeCard({ auction }: { auction: ChitAuctionSummary }): ReactEl
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
   const { isAdmin } = useActiveMembership();
+  const isLargeText = useIsLargeText();
   if (!auction.prize?.openPaise) {
     return null;
   }
@@ -28,7 +29,7 @@ export function PrizeCard({ auction }: { auction: ChitAuctionSummary }): ReactEl
   return (
     <Card $gap="md">
       <Row $gap="md">
-        <IconTile name="trophy-outline" tone="warning" />
+        {!isLargeText && <IconTile name="trophy-outline" tone="warning" />}
         <Column $fill>
           <Text variant="strong">{t(isAdmin ? 'chits.prize.owed' : 'chits.prize.owedToYou', values)}</Text>
           <Text variant="secondary" color="secondaryText">

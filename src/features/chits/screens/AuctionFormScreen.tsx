@@ -27,6 +27,7 @@ import {
 import { getAuctionPreviewQuery, useCorrectAuction, useRecordAuction } from '../api';
 import { AuctionDialog } from '../components/AuctionDialog';
 import { OutcomeCard } from '../components/figures';
+import { TicketField } from '../form/TicketField';
 import {
   createAuctionSchema,
   getInitialValues,
@@ -34,7 +35,6 @@ import {
   listEligibleTickets,
   type ValidAuctionForm,
 } from '../form/auctionForm';
-import { TicketField } from '../form/TicketField';
 
 const DISCOUNT_ERROR_CODES = ['chit_discount_too_low', 'chit_discount_too_high'];
 

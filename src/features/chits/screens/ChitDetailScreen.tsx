@@ -10,8 +10,8 @@ import { getChitQuery } from '../api';
 import { AuctionList } from '../components/AuctionList';
 import { ChitHeadline, ChitOverview } from '../components/ChitOverview';
 import { DraftMenu } from '../components/DraftMenu';
-import { FinishDialog, StartDialog } from '../components/lifecycleDialogs';
 import { TicketList } from '../components/TicketList';
+import { FinishDialog, StartDialog } from '../components/lifecycleDialogs';
 import { usePayTicket } from '../usePayTicket';
 
 const TAB_COMPONENTS = { overview: ChitOverview, tickets: TicketList, auctions: AuctionList };

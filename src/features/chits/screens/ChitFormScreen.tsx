@@ -70,7 +70,14 @@ export function ChitFormScreen({ route: { params } }: ScreenProps<'ChitForm'>): 
   return (
     <Screen
       header={<Header title={t(`chits.${mode}.header`)} />}
-      footer={<SubmitFooter submission={submission} label={t(`chits.${mode}.submit`)} onPress={handleSubmit(submit)} />}
+      footer={
+        <SubmitFooter
+          submission={submission}
+          label={t(`chits.${mode}.submit`)}
+          isDisabled={Boolean(refusedFieldName)}
+          onPress={handleSubmit(submit)}
+        />
+      }
     >
       <ScrollContent>
         <FormTextField
