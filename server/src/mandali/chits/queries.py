@@ -1,6 +1,5 @@
 """An admin reads everything. A subscriber reads the terms, the auctions, and their own tickets and dues."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -23,10 +22,11 @@ from mandali.chits.schemas import (
 )
 from mandali.core.pagination import Page, SortKey, fetch_page
 from mandali.core.queries import parse_rows
+from mandali.core.schemas import Instant
 from mandali.ledger.models import HAS_ADVANCE, IS_OPEN, OPEN_PAISE, REMAINING_PAISE, Due, Payment
 from mandali.organizations.access import Actor
 
-BY_CREATION = SortKey(tuple[datetime, UUID], Chit.created_at, Chit.id)
+BY_CREATION = SortKey(tuple[Instant, UUID], Chit.created_at, Chit.id)
 
 
 async def list_chits(session: AsyncSession, actor: Actor, query: ChitQuery) -> Page[ChitSummary]:

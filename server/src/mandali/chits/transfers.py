@@ -12,6 +12,7 @@ from mandali.ledger.access import needs_other_admin
 from mandali.ledger.contract_dues import cancel_dues
 from mandali.ledger.models import IS_OPEN, Due
 from mandali.organizations.access import Actor, lock_organization
+from mandali.organizations.directory import require_members
 
 
 async def transfer_ticket(
@@ -24,6 +25,7 @@ async def transfer_ticket(
         raise InvalidInputError("chit_same_holder", f"fromUserId and toUserId are both {request.to_user_id}.")
     if ticket.holder_user_id != request.to_user_id:
         require_running(chit)
+        await require_members(session, chit.org_id, [request.from_user_id])
         await require_active_holders(session, chit.org_id, {ticket.number: request.to_user_id})
         if ticket.holder_user_id != request.from_user_id:
             raise ConflictError("chit_changed", f"Ticket {ticket_id} is not held by {request.from_user_id}.")
