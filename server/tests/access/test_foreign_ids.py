@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.access.calls import Access, prepare_call
+from tests.access.calls import Access, Ref, prepare_call
 from tests.access.document import OPERATIONS
 from tests.access.records import create_records
 from tests.access.samples import SAMPLES, parametrize_samples
@@ -82,7 +82,8 @@ async def read_unfiltered_lists(user, *accesses):
     for sample in SAMPLES:
         operation = OPERATIONS[sample.operation_id]
         if operation.method == "GET" and sample.access in accesses and not sample.path:
-            response = await user.get(operation.path.format(orgId=user.org_id))
+            query = {name: value for name, value in sample.query.items() if not isinstance(value, Ref)}
+            response = await user.get(operation.path.format(orgId=user.org_id), **query)
             assert response.is_success, response.text
             texts.append(response.text)
     return "".join(texts)

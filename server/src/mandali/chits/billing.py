@@ -55,7 +55,6 @@ async def bill_charges(session: AsyncSession, actor: Actor, chit: Chit, charges:
             amount_paise=charge.amount_paise,
             category=charge.category,
             due_date=charge.due_date,
-            note=f"{chit.name} #{charge.ticket.number} · {charge.month_number}/{chit.ticket_count}",
         )
         for charge in charges
     ]
