@@ -21,7 +21,9 @@ ORGANIZATION_TABLE_NAMES = sorted(set(TABLES) - set(PRIVILEGED_TABLE_NAMES))
 
 
 async def fill_tables(group):
-    records = await create_records(group, ["cash_entry", "chit_auction", "payment", "saver", "schedule"])
+    records = await create_records(
+        group, ["cash_entry", "chit_auction", "loan_prepayment", "payment", "saver", "schedule"]
+    )
     ticket_id, due_id, event_id = [await records.get_value(kind) for kind in ("ticket", "due", "event")]
     read_body(await group.admin.post(f"tickets/{ticket_id}/replies", build_reply()))
     read_body(await ledger.post_waiver(group.admin, {"id": due_id}))

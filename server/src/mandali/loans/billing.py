@@ -1,6 +1,5 @@
 """Creates the dues of installments, and waives overcharged interest. Writes require the organization lock."""
 
-import logging
 from datetime import timedelta
 from uuid import uuid4
 
@@ -8,7 +7,6 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_day_start, get_now, get_today
-from mandali.core.database import enter_organization_scope, open_transaction
 from mandali.core.resources import Resources
 from mandali.ledger.access import publish_record
 from mandali.ledger.contract_dues import ContractDue, insert_contract_dues
@@ -17,25 +15,15 @@ from mandali.ledger.waivers import add_waiver
 from mandali.loans.account import LoanAccount, load_account
 from mandali.loans.arithmetic import Amounts, plan_installment
 from mandali.loans.models import LEAD_TIME, InstallmentKind, Loan, LoanInstallment
-from mandali.organizations.access import Actor, lock_organization
+from mandali.organizations.access import Actor
+from mandali.organizations.jobs import run_per_organization
 from mandali.organizations.models import Organization
-
-logger = logging.getLogger(__name__)
 
 
 async def bill_organizations(resources: Resources) -> None:
-    """Each organization has its own transaction, so a failure delays only that one, until the next run."""
     # A local date is at most one day ahead of the UTC date.
     statement = select(Loan.org_id).where(Loan.next_billing_date <= get_now().date() + timedelta(days=1)).distinct()
-    async with open_transaction(resources) as session:
-        org_ids = list(await session.scalars(statement))
-    for org_id in org_ids:
-        try:
-            async with open_transaction(resources) as session:
-                await enter_organization_scope(session, org_id)
-                await bill_organization(session, await lock_organization(session, org_id))
-        except Exception:
-            logger.exception("Billing the loans of organization %s failed.", org_id)
+    await run_per_organization(resources, statement, bill_organization)
 
 
 async def bill_organization(session: AsyncSession, organization: Organization) -> None:

@@ -1,6 +1,5 @@
 """Derives the state and the figures of loans from their dues. A member reads only their own loans."""
 
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +10,7 @@ from mandali.core.clock import get_today
 from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, SortKey, fetch_page
 from mandali.core.queries import list_field_columns, to_literal
+from mandali.core.schemas import Instant
 from mandali.ledger.access import resolve_member_id
 from mandali.ledger.aggregates import IS_PAST_DUE, sum_paise
 from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due, DueCategory, Waiver
@@ -64,7 +64,7 @@ STATE_FILTERS = {
     "overdue": DUE_TOTALS.c.overdue_paise > 0,
     "ended": and_(~IS_PENDING, ~IS_RUNNING),
 }
-BY_CREATION_TIME = SortKey(tuple[datetime, UUID], Loan.created_at, Loan.id)
+BY_CREATION_TIME = SortKey(tuple[Instant, UUID], Loan.created_at, Loan.id)
 
 
 def select_from_loans(*columns: Any) -> Select[*tuple[Any, ...]]:

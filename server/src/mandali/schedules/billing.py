@@ -4,7 +4,6 @@ Billing reads the current terms and member statuses. Whatever changes one of the
 periods that the job missed are billed as they stood before the change.
 """
 
-import logging
 from datetime import date, timedelta
 from uuid import UUID, uuid4
 
@@ -13,38 +12,26 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
 from mandali.core.clock import get_day_start, get_now, get_today
-from mandali.core.database import enter_organization_scope, open_transaction
 from mandali.core.resources import Resources
 from mandali.ledger.due_batches import SELECT_ACTIVE_IDS, NewDue, insert_dues
 from mandali.ledger.models import Due
-from mandali.organizations.access import lock_organization
 from mandali.organizations.directory import list_active_ids
+from mandali.organizations.jobs import run_per_organization
 from mandali.organizations.models import Membership, Organization
 from mandali.realtime.service import publish_change
 from mandali.schedules.models import IS_RUNNING, Schedule, SchedulePeriod
 from mandali.schedules.recurrence import LEAD_TIMES
-
-logger = logging.getLogger(__name__)
 
 # A local date is at most one day ahead of the UTC date.
 LOOKAHEAD = max(LEAD_TIMES.values()) + timedelta(days=1)
 
 
 async def bill_organizations(resources: Resources) -> None:
-    """Each organization has its own transaction, so a failure delays only that one, until the next run."""
     statement = union(
         select(Schedule.org_id).where(IS_RUNNING, Schedule.next_due_date <= get_now().date() + LOOKAHEAD),
         select(SchedulePeriod.org_id).where(SchedulePeriod.is_open),
     )
-    async with open_transaction(resources) as session:
-        org_ids = list(await session.scalars(statement))
-    for org_id in org_ids:
-        try:
-            async with open_transaction(resources) as session:
-                await enter_organization_scope(session, org_id)
-                await bill_organization(session, await lock_organization(session, org_id))
-        except Exception:
-            logger.exception("Billing the schedules of organization %s failed.", org_id)
+    await run_per_organization(resources, statement, bill_organization)
 
 
 async def bill_organization(session: AsyncSession, organization: Organization) -> None:

@@ -27,6 +27,11 @@ SAMPLES = [
 ]
 
 
+def get_borrower(records):
+    """An admin cannot offer a loan to themselves."""
+    return records.group.peer if records.owner is records.admin else records.owner
+
+
 @register_record
 async def create_requested_loan(records):
     return (await loans.create_loan(records.owner))["id"]
@@ -34,12 +39,12 @@ async def create_requested_loan(records):
 
 @register_record
 async def create_offered_loan(records):
-    return (await loans.create_loan(records.admin, borrowerUserId=records.owner.user_id))["id"]
+    return (await loans.create_loan(records.admin, borrowerUserId=get_borrower(records).user_id))["id"]
 
 
 @register_record
 async def create_active_loan(records):
-    return (await loans.create_active_loan(records.admin, records.owner))["id"]
+    return (await loans.create_active_loan(records.admin, get_borrower(records)))["id"]
 
 
 @register_record
