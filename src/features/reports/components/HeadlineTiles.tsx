@@ -7,10 +7,10 @@ import type { Period } from '../../../lib/periods';
 import { useActiveMembership } from '../../../session';
 import { spacing } from '../../../theme';
 import { AmountText, Card, type Figure, Row, Text, Touchable, useFormat, useIsLargeText } from '../../../ui';
-import { getArrearsQuery, getBalanceSheetQuery, getCollectionsQuery } from '../api';
+import { getArrearsQuery, getBalanceSheetQuery, getCollectionsQuery, getLoansReportQuery } from '../api';
 import { formatPercent, formatRiskPercent, getPayablePaise, getSurplusTerm, MISSING_FIGURE } from '../figures';
 import { getCutoff, type ReportRange } from '../reportDates';
-import { useLoanPortfolio } from '../useLoanPortfolio';
+import { useHasLoans } from '../useHasLoans';
 
 const MAX_HALF_WIDTH_VALUE_LENGTH = 10;
 
@@ -29,7 +29,8 @@ export function HeadlineTiles({ period, range }: { period: Period; range: Report
   const liabilities = useQuery(getBalanceSheetQuery(orgId, date)).data?.liabilities;
   const totals = useQuery({ ...getCollectionsQuery(orgId, range), enabled: isAdmin }).data?.totals;
   const arrears = useInfiniteQuery({ ...getArrearsQuery(orgId, date), enabled: isAdmin }).data?.pages[0];
-  const portfolio = useLoanPortfolio(period);
+  const hasLoans = useHasLoans();
+  const portfolio = useInfiniteQuery({ ...getLoansReportQuery(orgId, date), enabled: hasLoans }).data?.pages[0];
   const formatAmount = (paise?: number): string => (paise === undefined ? MISSING_FIGURE : formatMoney(paise));
 
   const adminTiles: Tile[] = [
@@ -54,13 +55,13 @@ export function HeadlineTiles({ period, range }: { period: Period; range: Report
     },
     ...(isAdmin ? adminTiles : []),
   ];
-  if (portfolio) {
+  if (hasLoans) {
     tiles.push(
-      { label: t('reports.term.loans'), value: formatMoney(portfolio.outstandingPaise), route: 'LoansReport' },
+      { label: t('reports.term.loans'), value: formatAmount(portfolio?.outstandingPaise), route: 'LoansReport' },
       {
         label: t('reports.term.atRisk'),
-        value: formatRiskPercent(portfolio),
-        color: portfolio.atRiskPaise > 0 ? 'danger' : 'text',
+        value: portfolio ? formatRiskPercent(portfolio) : MISSING_FIGURE,
+        color: portfolio?.atRiskPaise ? 'danger' : 'text',
         route: 'LoansReport',
       },
     );

@@ -21,7 +21,7 @@ import { getReceiptsQuery } from '../api';
 import { AnnualStatementRow } from '../components/AnnualStatementRow';
 import { Glossary } from '../components/Glossary';
 import { HeadlineTiles } from '../components/HeadlineTiles';
-import { useLoanPortfolio } from '../useLoanPortfolio';
+import { useHasLoans } from '../useHasLoans';
 import { usePeriod } from '../usePeriod';
 
 const REPORTS = [
@@ -47,7 +47,7 @@ export function ReportsScreen(): ReactElement {
   const refetch = (): Promise<void> => queryClient.refetchQueries({ queryKey: [orgId], type: 'active' });
   const query = { ...useQuery(getReceiptsQuery(orgId, range)), refetch };
   const report = query.data;
-  const hasLoans = useLoanPortfolio(period) !== undefined;
+  const hasLoans = useHasLoans();
   const reports = REPORTS.filter(({ name, isAdminOnly }) => (name === 'loans' ? hasLoans : isAdmin || !isAdminOnly));
   return (
     <Screen header={<Header title={t('reports.title')} />}>
