@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.chits import statements
 from mandali.chits.billing import get_installment_due_date
 from mandali.chits.corrections import is_settled_against
-from mandali.chits.models import Chit, ChitAuction, ChitDue, ChitStatus, ChitTicket
+from mandali.chits.models import Chit, ChitAuction, ChitStatus, ChitTicket
 from mandali.chits.previews import preview_terms
 from mandali.chits.records import load_chit, load_ticket
 from mandali.chits.schemas import (
@@ -64,7 +64,7 @@ async def get_ticket(session: AsyncSession, actor: Actor, ticket_id: UUID) -> Ch
     chit, ticket = await load_ticket(session, actor, ticket_id)
     summary = await session.execute(statements.select_tickets(actor).where(ChitTicket.id == ticket_id))
     auctions = await session.execute(statements.select_auctions(actor).where(ChitAuction.ticket_id == ticket_id))
-    installments = await session.execute(statements.select_installments(actor).where(ChitDue.ticket_id == ticket_id))
+    installments = await session.execute(statements.select_installments(actor, ticket_id))
     advance = select(statements.sum_paise(REMAINING_PAISE)).where(
         Payment.org_id == chit.org_id,
         Payment.payer_user_id == ticket.holder_user_id,

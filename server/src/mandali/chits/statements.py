@@ -1,6 +1,7 @@
 """The SELECT statements of a chit's summaries. Their column names are the schemas' field names."""
 
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, func, select, true
 
@@ -98,7 +99,7 @@ def select_auctions(actor: Actor) -> Select[*tuple[Any, ...]]:
     )
 
 
-def select_installments(actor: Actor) -> Select[*tuple[Any, ...]]:
+def select_installments(actor: Actor, ticket_id: UUID) -> Select[*tuple[Any, ...]]:
     """Omits a due that was cancelled in full."""
     cancelled_paise = select(sum_paise(Waiver.amount_paise)).where(
         Waiver.org_id == Due.org_id, Waiver.due_id == Due.id, Waiver.is_cancellation
@@ -112,7 +113,8 @@ def select_installments(actor: Actor) -> Select[*tuple[Any, ...]]:
             select_member_name(Due.org_id, Due.debtor_user_id).label("debtor_display_name"),
         )
         .join_from(ChitDue, Due, IS_DUE_OF_LINK)
-        .where(ChitDue.org_id == actor.org_id, IS_INSTALLMENT, amount_paise > 0)
+        .where(ChitDue.org_id == actor.org_id, ChitDue.ticket_id == ticket_id, Due.contract_id == ticket_id)
+        .where(IS_INSTALLMENT, amount_paise > 0)
         .where(_is_readable(actor, Due.debtor_user_id))
         .order_by(ChitDue.month_number.desc(), Due.created_at.desc())
     )

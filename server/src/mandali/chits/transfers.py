@@ -40,7 +40,7 @@ async def _change_holder(
 ) -> None:
     statement = (
         SELECT_CHIT_DUES.add_columns(ChitDue)
-        .where(ChitDue.org_id == chit.org_id, ChitDue.ticket_id == ticket.id)
+        .where(ChitDue.org_id == chit.org_id, ChitDue.ticket_id == ticket.id, Due.contract_id == ticket.id)
         .where(IS_INSTALLMENT, IS_OPEN, Due.debtor_user_id == ticket.holder_user_id)
     )
     rows = (await session.execute(statement)).all()
