@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.helpers.ledger import create_verified_payment, list_ids
+from tests.helpers.member_import import import_register, list_accounts
 from tests.helpers.responses import read_body, read_error
 from tests.helpers.schedules import build_schedule
 
@@ -69,6 +70,27 @@ async def test_resuming_does_not_repeat_a_billed_period(group):
     resumed = await group.post_action(schedule, "resume")
 
     assert (await group.list_due_values(), resumed["nextDueDate"]) == (["2027-01-05"], "2027-02-05")
+
+
+async def test_member_who_joins_after_a_resumption_is_billed_for_the_current_period(group, factory):
+    schedule = await group.create_schedule(day=5)
+    await group.post_action(schedule, "pause")
+    await group.post_action(schedule, "resume")
+    member = await factory.create_member(group.admin)
+
+    await group.run_job("2027-01-02")
+
+    assert await group.list_due_values(debtor_id=member.user_id) == ["2027-01-05"]
+
+
+async def test_imported_member_is_not_billed_for_a_period_that_the_job_missed(group):
+    await group.create_schedule()
+    await group.set_clock("2027-01-12")
+
+    await import_register(group.admin, "Member No,Name,Joined On,Arrears\n7,Tara,01/01/2025,200")
+    await group.run_job("2027-01-13")
+
+    assert (await list_accounts(group.admin))[7] == ("Tara", 0, 200_00)
 
 
 async def test_ended_schedule_bills_nothing_more(group):

@@ -70,13 +70,14 @@ async def set_status(session: AsyncSession, actor: Actor, schedule_id: UUID, sta
     schedule = await _lock_schedule(session, actor, schedule_id)
     if schedule.status is not status:
         refuse_ended_schedule(schedule)
-        schedule.next_due_date = plan_next_due_date(schedule, schedule.day, get_today(actor.organization.time_zone))
+        today = get_today(actor.organization.time_zone)
+        schedule.next_due_date = plan_next_due_date(schedule, schedule.day, today)
         schedule.status = status
         await session.execute(
             update(SchedulePeriod)
             .where(SchedulePeriod.org_id == actor.org_id, SchedulePeriod.schedule_id == schedule_id)
-            .where(SchedulePeriod.is_open)
-            .values(is_open=False)
+            .where(SchedulePeriod.due_date >= today)
+            .values(is_open=status is ScheduleStatus.ACTIVE)
         )
         await _apply_change(session, actor, schedule, STATUS_ACTIONS[status])
     return describe_schedule(schedule)

@@ -29,6 +29,7 @@ from mandali.organizations.access import Actor, lock_organization
 from mandali.organizations.directory import list_active_ids
 from mandali.organizations.roster import get_member_capacity, require_member_capacity
 from mandali.realtime.service import publish_change
+from mandali.schedules.billing import bill_organization
 
 
 async def preview_import(
@@ -61,6 +62,8 @@ async def commit_import(
     if options.fingerprint and options.fingerprint != await asyncio.to_thread(plan.compute_fingerprint):
         raise ConflictError("import_changed", "The file or the members have changed since the preview.")
     await require_member_capacity(session, actor.organization, totals.new_count)
+    # Periods that the job missed are not billed to the new members, whose arrears already cover them.
+    await bill_organization(session, actor.organization)
 
     import_id, report_progress = uuid4(), partial(store_progress, resources, actor.org_id)
     try:
