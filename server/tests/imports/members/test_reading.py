@@ -5,6 +5,7 @@ import pytest
 from mandali.core.errors import DomainError
 from mandali.imports.members.reading import read_register
 from tests.helpers.member_import import HEADER, SAMPLE, build_register
+from tests.helpers.workbooks import build_xlsx
 
 SAMPLE_ROWS = SAMPLE.splitlines()[1:]
 
@@ -39,6 +40,8 @@ def test_sample_gives_its_values():
         build_register(*SAMPLE_ROWS, ",कुल योग,,,72250.50,1749.50"),
         build_register(*SAMPLE_ROWS, ",,,,72250.50,1749.50"),
         build_register(*SAMPLE_ROWS, "7,,,,,", "Signature of the treasurer"),
+        build_register(*SAMPLE_ROWS, ",Cash in hand,,,2250.50,", ",Bank balance,,,70000,", ",सचिव"),
+        build_register("1,2,3,4,5,6", *SAMPLE_ROWS[:3], HEADER.upper(), *SAMPLE_ROWS[3:]),
     ],
 )
 def test_other_layouts_give_the_same_values(text):
@@ -53,6 +56,22 @@ def test_total_that_differs_from_the_rows_is_reported():
     (warning,) = read_text(build_register(*SAMPLE_ROWS, ",Total,,,80000,1749.50")).warnings
 
     assert (warning.code, warning.column, warning.amount_paise) == ("total_differs", "Savings", 72250_50)
+
+
+def test_total_above_a_signature_is_checked():
+    warnings = read_text(build_register(*SAMPLE_ROWS, ",Total,,,80000,1749.50", "Signature")).warnings
+
+    assert [warning.code for warning in warnings] == ["total_differs", "row_skipped"]
+
+
+def test_workbook_with_numeric_cells_gives_its_values():
+    titles = dict(zip(("B3", "C3", "D3", "E3", "F3", "G3"), HEADER.split(","), strict=True))
+    values = {"B4": 5, "C4": "Tara", "D4": 9000041711, "E4": 45871, "F4": 8500.5, "G4": 0.1 + 0.2}
+    content = build_xlsx({"A1": "Notes"}, {"A1": "Jyoti SHG", **titles, **values})
+
+    (row,) = read_register(content, "members.xlsx", date(2026, 12, 31)).rows
+
+    assert row.values == (5, "tara", "+919000041711", date(2025, 8, 2), 8500_50, 30)
 
 
 def test_unrecognized_columns_are_named():

@@ -47,3 +47,9 @@ COLUMN_TITLES: dict[MemberField, list[str]] = {
 TOTAL_LABELS = _split_titles("""
     Sum, कुल, योग, कुल योग, महायोग, जोड़, कुल जोड़, कुल राशि, कुल रकम, कुल बचत, कुल जमा, कुल सदस्य, टोटल, एकूण
 """)
+# Lines under a register that are written in the name column.
+FOOTER_LABELS = _split_titles("""
+    Cash, Cash in hand, Cash balance, Cash at bank, Cash in bank, Bank, Bank balance, Balance, Opening balance,
+    Closing balance, Interest, Bank interest, Signature, President, Secretary, Treasurer,
+    नकद, हाथ में नकद, रोकड़, रोकड़ शेष, बैंक, बैंक शेष, बैंक में जमा, शेष, ब्याज, हस्ताक्षर, अध्यक्ष, सचिव, कोषाध्यक्ष
+""")

@@ -11,7 +11,7 @@ from mandali.accounts.schemas import normalize_phone
 from mandali.core.errors import InvalidInputError
 from mandali.core.schemas import MAX_AMOUNT_PAISE
 from mandali.imports.headers import MAX_TITLE_LENGTH, Header, find_header, normalize_title
-from mandali.imports.members.columns import COLUMN_TITLES, TOTAL_LABELS
+from mandali.imports.members.columns import COLUMN_TITLES, FOOTER_LABELS, TOTAL_LABELS
 from mandali.imports.members.rows import MemberRow, Register, RowValues, get_name_key
 from mandali.imports.members.schemas import MemberField, RowError, RowWarning
 from mandali.imports.tables import Row, check_row_count, read_sheets
@@ -33,6 +33,7 @@ DAMAGED_NAME = re.compile("^#|\\?\\?|\ufffd")
 NUMERIC_TEXT = re.compile(r"[\d.,]+")
 TOTAL_WORD = re.compile(r"\b(?:sub|grand)?totals?\b", re.IGNORECASE)
 NORMALIZED_TOTAL_LABELS = {normalize_title(label) for label in TOTAL_LABELS}
+NORMALIZED_FOOTER_LABELS = {normalize_title(label) for label in FOOTER_LABELS}
 AMOUNT_FIELDS: tuple[MemberField, ...] = ("savings", "arrears")
 
 
@@ -45,14 +46,13 @@ def read_register(content: bytes, filename: str, today: date) -> Register:
         raise InvalidInputError("import_header_missing", f"{filename!r} has no header row with a name column.")
     header, rows = max(tables, key=lambda table: len(table[0].columns))
     header_row = rows[header.row_index]
-    # A printed register repeats its header on each page.
-    data_rows = [row for row in rows[header.row_index + 1 :] if row.cells != header_row.cells]
+    data_rows = [row for row in rows[header.row_index + 1 :] if not _is_header(header, row)]
     register = Register(
         headers={field: header.columns[field].title for field in COLUMN_TITLES if field in header.columns},
         ignored_columns=_list_ignored_columns(header, header_row, data_rows),
         ignored_sheet_count=len(sheets) - 1,
     )
-    named_rows = [row for row in data_rows if header.get_cell(row, "name").text and not _is_total(header, row)]
+    named_rows = [row for row in data_rows if _has_member_name(header, row)]
     check_row_count(len(named_rows))
     parsers = _create_parsers(header, named_rows, today)
     for row in named_rows:
@@ -76,6 +76,24 @@ def _list_ignored_columns(header: Header, header_row: Row, rows: Sequence[Row]) 
 def _get_column_letter(index: int) -> str:
     high, low = divmod(index, len(ascii_uppercase))
     return (ascii_uppercase[high - 1] if high else "") + ascii_uppercase[low]
+
+
+def _is_header(header: Header, row: Row) -> bool:
+    """A printed register repeats its header on each page, and can number its columns under it."""
+    name = header.get_cell(row, "name").text
+    ordinals = [text.strip("()") for text in row.cells if text]
+    is_numbering = (
+        bool(name) and len(ordinals) > 1 and all(text == str(number) for number, text in enumerate(ordinals, 1))
+    )
+    return is_numbering or name.casefold() == header.columns["name"].title.casefold()
+
+
+def _has_member_name(header: Header, row: Row) -> bool:
+    return bool(header.get_cell(row, "name").text) and not _is_total(header, row) and not _is_footer(header, row)
+
+
+def _is_footer(header: Header, row: Row) -> bool:
+    return normalize_title(header.get_cell(row, "name").text) in NORMALIZED_FOOTER_LABELS
 
 
 def _is_total(header: Header, row: Row) -> bool:
@@ -162,19 +180,20 @@ def _check_other_rows(register: Register, header: Header, rows: Sequence[Row]) -
         "arrears": sum(row.values.arrears_paise or 0 for row in register.rows),
     }
     has_cell_errors = bool(register.errors)
+    # Earlier totals are those of pages.
+    last_total = next((row for row in reversed(rows) if _is_total(header, row)), None)
     for row in rows:
         amounts = {field: _find_amount(header.get_cell(row, field)) for field in AMOUNT_FIELDS}
         differing_fields = [field for field, amount in amounts.items() if amount and amount != sums[field]]
         has_identity = any(not is_blank(header.get_cell(row, field)) for field in ("phone", "joined_on"))
         has_number = not is_blank(header.get_cell(row, "member_number"))
-        is_last = row is rows[-1]
+        is_member = has_identity or has_number or (differing_fields and not has_cell_errors)
         if _is_total(header, row):
-            # Earlier totals are those of pages.
-            for field in differing_fields if is_last and not has_cell_errors else ():
+            for field in differing_fields if row is last_total and not has_cell_errors else ():
                 cell = header.get_cell(row, field)
                 details = {"column": cell.column_title, "value": cell.text, "amount_paise": sums[field]}
                 register.warnings.append(RowWarning(code="total_differs", row_number=row.number, **details))
-        elif any(amounts.values()) and (has_identity or has_number or (differing_fields and not has_cell_errors)):
+        elif any(amounts.values()) and is_member and not _is_footer(header, row):
             register.errors.append(
                 RowError(code="name_missing", row_number=row.number, column=register.headers["name"])
             )
