@@ -36,6 +36,8 @@ def test_credit_has_its_row_and_whole_narration():
         ("NEFT-SUNITA9000041722-SBIN526346907215", "SBIN526346907215"),
         ("NEFT-UBINN52026121604 719358-ASHA", "UBINN52026121604719358"),
         ("UTR NO: SBIN526346907215-ASHA", "SBIN526346907215"),
+        ("UPI/CR/916612345678/ASHA", "916612345678"),
+        ("NEFT-IN1ON261204012AB-ASHA", "IN1ON261204012AB"),
         ("CHQ DEP RUPINDER 633612045871", None),
     ],
 )
@@ -86,6 +88,46 @@ def test_sign_of_the_balance_is_not_the_sign_of_the_amount():
     lines = ["Dr/Cr,Balance,Dr/Cr,Amount,Date", "CR,500,CR,500,01/12/2026", "CR,300,DR,200,02/12/2026"]
 
     assert list_amounts(*lines) == [50000]
+
+
+@pytest.mark.parametrize(
+    ("narration", "column_text", "expected_reference"),
+    [
+        ("Asha savings", "412345678901", "412345678901"),
+        ("FT ASHA", "0000412345678901", None),
+        ("IMPS-CR-ASHA", "IMPS633712045871", "633712045871"),
+        ("UPI/ASHA", "UPI-633712045871", None),
+    ],
+)
+def test_reference_column_supplies_a_missing_reference(narration, column_text, expected_reference):
+    assert parse_lines(HEADER, f"02/12/2026,{narration},{column_text},,500,500")[0].reference_id == expected_reference
+
+
+def test_opening_deposit_is_a_credit():
+    assert list_amounts(HEADER, "01/12/2026,Opening balance,,,0,0", "01/12/2026,Opening deposit,,,5,5") == [500]
+
+
+@pytest.mark.parametrize(
+    "footer",
+    [
+        ["Generated on: 08/01/2027,,,Page,1,", "Lien Amount,,,,100.00,"],
+        [",CLOSING BALANCE,,,,5", "Sr. No.,Period,Recover Date,Charge Type,Charges", "1,11-2026,10/12/2026,SMS,118"],
+    ],
+)
+def test_footer_is_not_a_transaction(footer):
+    assert list_amounts(HEADER, "02/12/2026,CASH,,,5,5", *footer) == [500]
+
+
+def test_row_split_by_an_unquoted_line_break_is_refused():
+    with pytest.raises(DomainError):
+        parse_lines(HEADER, "02/12/2026,UPI/633612045871", "ASHA,,,500,500")
+
+
+def test_unknown_amount_title_is_refused():
+    with pytest.raises(DomainError) as error:
+        parse_lines("Date,Narration,Sum,Cr/Dr", "02/12/2026,CASH,500,Cr")
+
+    assert error.value.code == "cell_amount_invalid"
 
 
 def test_reversed_debit_is_a_credit():

@@ -4,7 +4,7 @@ import pytest
 
 from mandali.core.errors import DomainError
 from mandali.imports.headers import find_header
-from mandali.imports.tables import MAX_FILE_BYTES, Row, read_table
+from mandali.imports.tables import MAX_FILE_BYTES, Row, read_sheets
 from tests.helpers.workbooks import build_archive, build_ods, build_xlsx
 
 XLS_CONTENT = (Path(__file__).parents[3] / "cases/statements/hdfc.xls").read_bytes()
@@ -13,7 +13,7 @@ ODS_ROW = '<table:table-row table:number-rows-repeated="{}">{}</table:table-row>
 
 
 def read_cells(content):
-    return [row.cells for row in read_table(content, "table.xls")]
+    return [row.cells for row in read_sheets(content, "table.xls")[0]]
 
 
 def encrypt_xls():
@@ -39,7 +39,7 @@ def test_windows_1252_is_read():
 
 
 def test_row_numbers_count_blank_rows_but_not_wrapped_lines():
-    assert read_table(b'a,b\n\n"c\nd",e\n,\nf,="1,500"', "a.csv") == [
+    assert read_sheets(b'a,b\n\n"c\nd",e\n,\nf,="1,500"', "a.csv")[0] == [
         Row(1, ["a", "b"]),
         Row(3, ["c d", "e"]),
         Row(5, ["f", "1,500"]),
@@ -53,7 +53,7 @@ def test_stray_quote_swallows_no_row():
 def test_workbook_numbers_have_no_binary_noise():
     content = build_xlsx({"B3": 919000041711, "C3": 0.1 + 0.2, "D3": "007"})
 
-    assert read_table(content, "a.csv") == [Row(3, ["", "919000041711", "0.3", "007"])]
+    assert read_sheets(content, "a.csv")[0] == [Row(3, ["", "919000041711", "0.3", "007"])]
 
 
 def test_ods_is_read():
@@ -103,7 +103,7 @@ def test_refusal_names_the_cause(name):
     build_content, expected_code = REFUSALS[name]
 
     with pytest.raises(DomainError) as error:
-        read_table(build_content(), "table.xlsx")
+        read_sheets(build_content(), "table.xlsx")
 
     assert error.value.code == expected_code
 

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import lru_cache
 
 from mandali.core.errors import InvalidInputError
 
@@ -30,7 +31,9 @@ MONTH_NAMES = [
 ]
 MONTHS = {name: month for month, names in enumerate(MONTH_NAMES, 1) for name in [*names.split(), names[:3]]}
 DATE_FORMATS = [
-    re.compile(rf"(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?{pattern}\.?(?:(?:,? |t| - | at )\d\d?[:.]\d\d.*)?")
+    re.compile(
+        rf"(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?{pattern}\.?(?:(?:,? |t| - | at )\d\d?[:.]\d\d.*| ?\(.*\))?"
+    )
     for pattern in (
         r"(?P<day>\d\d?) ?[-/. ] ?(?P<month>\d\d?) ?[-/. ] ?(?P<year>\d{4}|\d\d)",
         r"(?P<year>\d{4})[-/.](?P<month>\d\d?|[a-z]+)[-/.](?P<day>\d\d?)",
@@ -47,7 +50,8 @@ MIN_YEAR = 1950
 MAX_YEAR = 2099
 
 
-@dataclass(frozen=True, slots=True)
+# Not frozen: that makes construction, the largest cost of a long file, several times slower.
+@dataclass(slots=True)
 class Cell:
     text: str
     row_number: int
@@ -92,12 +96,12 @@ def parse_amount(cell: Cell) -> int | None:
 
 def detect_month_first(cells: Iterable[Cell]) -> bool:
     """Dates are day-first, as in India, unless the column has one like 12/31 and none like 31/12."""
-    matches = [match for cell in cells if (match := DATE_FORMATS[0].fullmatch(cell.text.lower()))]
+    matches = [match for text in {cell.text for cell in cells} if (match := DATE_FORMATS[0].fullmatch(text.lower()))]
     return any(int(match["month"]) > 12 for match in matches) and all(int(match["day"]) <= 12 for match in matches)
 
 
 def parse_date(cell: Cell, is_month_first: bool = False) -> date | None:
-    """Ignores a time of day. `is_month_first` applies to all-numeric dates that end with the year."""
+    """Ignores a time or a value date after it. `is_month_first` applies to numeric dates that end with the year."""
     if is_blank(cell):
         return None
     value = match_date(cell.text, is_month_first)
@@ -108,8 +112,11 @@ def parse_date(cell: Cell, is_month_first: bool = False) -> date | None:
 
 def match_date(text: str, is_month_first: bool = False) -> date | None:
     """Returns None if `text` is not a date."""
-    if len(text) > MAX_VALUE_LENGTH:
-        return None
+    return _convert_date(text, is_month_first) if len(text) <= MAX_VALUE_LENGTH else None
+
+
+@lru_cache(maxsize=256)
+def _convert_date(text: str, is_month_first: bool) -> date | None:
     if serial := SERIAL_DATE.fullmatch(text):
         return EXCEL_EPOCH + timedelta(days=int(serial[1]))
     match = next(filter(None, (date_format.fullmatch(text.lower()) for date_format in DATE_FORMATS)), None)

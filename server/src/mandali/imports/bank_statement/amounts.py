@@ -9,8 +9,8 @@ from mandali.imports.headers import Header
 from mandali.imports.values import Cell, CellError, match_date, parse_amount
 
 SIGNS = {
-    **dict.fromkeys(("cr", "c", "credit", "credited", "deposit", "dep", "receipt", "received", "+", "जमा"), 1),
-    **dict.fromkeys(("dr", "d", "db", "debit", "debited", "withdrawal", "wdl", "payment", "paid", "नामे"), -1),
+    **dict.fromkeys(("cr", "c", "crdt", "credit", "credited", "deposit", "dep", "receipt", "received", "+", "जमा"), 1),
+    **dict.fromkeys(("dr", "d", "db", "dbit", "debit", "debited", "withdrawal", "wdl", "payment", "paid", "नामे"), -1),
 }
 MARKER = re.compile(r"\(?(?<![a-z])(cr|dr|c|d)(?![a-z])\.?\)?", re.IGNORECASE)
 DIRECTION_KEYS = ("direction", "second_direction", "type")
@@ -39,6 +39,10 @@ def _parse_two_columns(transaction: Transaction, has_positive_debits: bool) -> i
 
 
 def _parse_single_column(transactions: list[Transaction]) -> list[int]:
+    for cell in (item.get_cell("amount") for item in transactions):
+        # The column is that of the direction, and the amounts are under an unknown title.
+        if MARKER.fullmatch(cell.text):
+            raise CellError("cell_amount_invalid", cell, "is a direction, not an amount")
     marked_amounts = [_parse_marked(item.get_cell("amount")) for item in transactions]
     amounts = [paise for paise, _ in marked_amounts]
     signs = [sign for _, sign in marked_amounts]
@@ -96,6 +100,8 @@ def _follow_balances(transactions: list[Transaction], amounts: list[int]) -> boo
 
 def _parse_marked(cell: Cell) -> tuple[int, int | None]:
     """Returns the paise, and the sign of a "Cr" or "Dr" beside them."""
+    if not cell.text:
+        return 0, None
     marker = MARKER.search(cell.text)
     if marker is None:
         return parse_amount(cell) or 0, None

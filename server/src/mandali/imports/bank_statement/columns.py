@@ -48,6 +48,7 @@ TITLES = {
             "narration|narrative|description|particulars|particular|details|detail|desc|remarks",
         ),
         *_combine_words("description narration|narration description|details of transaction|remark|विवरण|तपशील"),
+        *_combine_words("transaction information|memo|transaction"),
     ),
     "remarks": _combine_words(f"{TRANSACTION}|", "remarks|remark"),
     "utr": _combine_words("utr|rrn|utr rrn|rrn utr|upi ref|upi reference|utr ref|ref utr", NUMBER),
@@ -56,6 +57,7 @@ TITLES = {
         *_combine_words(CHEQUE, NUMBER, "ref|reference|utr", NUMBER),
         *_combine_words("ref|reference", NUMBER, CHEQUE, NUMBER),
         *_combine_words(CHEQUE, NUMBER),
+        *_combine_words(TRANSACTION, "id"),
     ),
     "channel": _combine_words("mode|channel|payment mode|transaction mode"),
     "credit": _list_side_titles(CREDIT, "cr"),
@@ -63,6 +65,7 @@ TITLES = {
     "amount": (
         *_combine_words(f"{TRANSACTION}|", "amount|amt|राशि|रकम|रक्कम", f"|{BOTH_SIDES}"),
         *_combine_words(BOTH_SIDES, "amount|amt"),
+        *_combine_words(TRANSACTION, "value"),
     ),
     "direction": _combine_words(f"|{TRANSACTION}", BOTH_SIDES, "|flag|indicator|ind|type"),
     "type": _combine_words(f"{TRANSACTION}||amount|entry", "type"),

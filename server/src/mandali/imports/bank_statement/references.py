@@ -13,14 +13,21 @@ from mandali.imports.values import parse_identifier
 
 CHANNEL = re.compile(r"(?<![A-Z])(?:UPI|IMPS|NEFT|RTGS|RRN|UTR\b|P2[APM])|(?:UPI|IMPS|NEFT|RTGS)(?![A-Z])")
 WITHOUT_REFERENCE = re.compile(r"\b(?:CASH|CSH|CDM|ATM|CHQ|CHEQUE|CLG|CLEARING|INT|INTEREST)\b")
-RRN_LABEL = r"(?:UPI|IMPS|RRN|UTR|REF|REFNO|P2[APM])(?:AB|IN|CR)?"
+RRN_LABEL = r"(?:UPI|IMPS|RRN|UTR|REF|REFNO|P2[APM])(?:AB|IN|CR|/CR/C)?"
 # Not part of a longer token or of a UPI id.
 RRN = re.compile(rf"(?:(?<![A-Z\d@])|{RRN_LABEL})(?!000)(\d{{12}})(?!\d|[A-F]+\d|(?:-\d|\.\w+)?@)")
-UTR = re.compile(r"(?:NEFT|RTGS|UTR|(?<![A-Z\d]))(?!XX|NEFT|RTGS)([A-Z](?=[A-Z]{0,6}\d)[A-Z\d]{9,15}\d{6})(?![A-Z\d@])")
+UTR = re.compile(
+    r"(?:NEFT|RTGS|UTR|(?<![A-Z\d])0*)(?!XX|NEFT|RTGS)([A-Z](?=[A-Z]{0,6}\d)[A-Z\d]{9,15}\d{6})(?![A-Z\d@])"
+)
+# Some banks mix letters into a UTR's serial number, so only its position identifies it.
+ALPHANUMERIC_UTR = re.compile(r"NEFT(?: CR)?[-/*: ]+((?=[A-Z]{2,5}\d(?:[A-Z]?[A-Z]?\d){7})[A-Z\d]{16})(?![A-Z\d@])")
+# "UPI-" or "IMPS-" and 12 digits in the reference column is the bank's own number.
+COLUMN_RRN = re.compile(r"(?:(?:UPI|IMPS|RRN)[/: ]?)?(?!000)(\d{12})")
 PRECEDING_LABEL = re.compile(rf"(?:{RRN_LABEL}|NEFT|RTGS)(?:\W+(?:CR|IN|NO))?\W*$")
 BANK_UTR = re.compile(r"[A-Z]{4}[A-Z\d]\d{11}|[A-Z]{4}[NR][A-Z\d]\d{16}")
 ACCOUNT_NUMBER = re.compile(r"\b(?:A/C|AC|ACC|ACCT|ACCOUNT|TRANSFER FROM|TRF FROM)(?: NO)?[ .:]*\d+")
 PHONE_NUMBER = re.compile(r"91[6-9]\d{9}")
+PADDING = re.compile(r"^0+(?=\d{12}$|[A-Z])|\.0+$")
 MAX_POSTING_DELAY_DAYS = 4
 
 
@@ -33,7 +40,11 @@ def find_reference(transaction: Transaction, narration: str, day: date) -> str |
     labels = [text, transaction.get_cell("channel").text, transaction.get_cell("type").text, column_text]
     channel = CHANNEL.search(" ".join(labels).upper())
     if channel is None:
-        return None if WITHOUT_REFERENCE.search(text) else _find_unlabelled(f"{text} {column_text}", day)
+        if WITHOUT_REFERENCE.search(text):
+            return None
+        # A zero-padded number without a channel is that of a transfer within the bank.
+        column_match = COLUMN_RRN.fullmatch(transaction.get_cell("reference").text.upper())
+        return _find_unlabelled(f"{text} {column_text}", day) or (column_match[1] if column_match else None)
     if channel[0] == "UTR":
         reference = _find_utr(text, column_text) or _find_rrn(text, column_text, day)
     elif channel[0] in {"NEFT", "RTGS"}:
@@ -49,12 +60,13 @@ def find_reference(transaction: Transaction, narration: str, day: date) -> str |
 
 def _find_rrn(text: str, column_text: str, day: date) -> str | None:
     candidates = [
-        number for number in RRN.findall(text) if not PHONE_NUMBER.fullmatch(number) or _has_date_prefix(number, day)
+        number
+        for number in RRN.findall(text)
+        if not PHONE_NUMBER.fullmatch(number) or _has_date_prefix(number, day) or f"UPI/CR/{number}" in text
     ]
     if not candidates:
-        # "UPI-" and 12 digits in this column is the bank's own number, so only a bare one counts.
-        if re.fullmatch(r"(?!000)\d{12}", column_text):
-            return column_text
+        if column_match := COLUMN_RRN.fullmatch(column_text):
+            return column_match[1]
         unwrapped_text = _unwrap_digits(text)
         wrapped = [number for number in RRN.findall(unwrapped_text) if not PHONE_NUMBER.fullmatch(number)]
         return _select_candidate(
@@ -75,7 +87,7 @@ def _find_utr(text: str, column_text: str) -> str | None:
     # The first part of a wrapped 22-character UTR can look like a whole one.
     completed = [token for token in wrapped if len(token) == 22 and token[6:8] == "20" and token not in whole]
     return _select_candidate(
-        completed or whole or UTR.findall(column_text) or wrapped,
+        completed or whole or UTR.findall(column_text) or wrapped or ALPHANUMERIC_UTR.findall(text),
         lambda token: token == column_text,
         BANK_UTR.fullmatch,
         lambda token: _is_labelled(token, text),
@@ -111,4 +123,4 @@ def _has_date_prefix(number: str, day: date) -> bool:
 
 
 def _remove_padding(text: str) -> str:
-    return re.sub(r"^0+(?=\d{12}$|[A-Z])|\.0+$", "", text)
+    return PADDING.sub("", text)

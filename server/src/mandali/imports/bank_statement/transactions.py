@@ -15,6 +15,7 @@ AMOUNT_KEYS = ("credit", "debit", "amount")
 MAX_WRAPPED_ROWS = 10
 WORD = re.compile(r"[a-z\u0900-\u0963]+")
 NUMBER = re.compile(r"[^a-z]*\d[^a-z]*|#.*", re.IGNORECASE)
+ROW_ORDINAL = re.compile(r"\d{1,3}\.?")
 SLASHED_ABBREVIATION = re.compile(r"\b([bc])[/.]f\b")
 BALANCE_KEYWORDS = {"opening", "closing", "forward", "fwd", "bf", "cf", "प्रारंभिक", "अंतिम"}
 SUMMARY_KEYWORDS = {
@@ -26,19 +27,8 @@ SUMMARY_WORDS = {
     *SUMMARY_KEYWORDS,
     *MONTHS,
     *("grand", "sub", "page", "net", "brought", "carried", "available", "effective", "ledger", "statement", "period"),
-    *(
-        "transaction",
-        "transactions",
-        "txn",
-        "amount",
-        "amt",
-        "number",
-        "no",
-        "debit",
-        "credit",
-        "deposit",
-        "withdrawal",
-    ),
+    *("transaction", "transactions", "txn", "amount", "amt", "number", "no", "debit", "credit"),
+    *("deposit", "withdrawal"),
     *("dr", "cr", "inr", "rs", "as", "on", "at", "of", "for", "the", "in", "by", "to", "and"),
 }
 
@@ -121,6 +111,9 @@ def _scan_rows(rows: list[Row], layout: _Layout) -> Iterator[Transaction]:
         # Under a summary's labels, a balance in the date column can look like a serial date.
         if is_in_summary and _has_only_numbers(row) and not (layout.is_dated(row) and not _is_serial(date_cell)):
             continue
+        # A table of charges can follow the summary, with its serial numbers under the dates.
+        if is_in_summary and ROW_ORDINAL.fullmatch(date_cell.text):
+            continue
         if layout.is_dated(row):
             previous, is_in_summary = None, False
             if not _is_dated_summary(current.get_cell("narration").text):
@@ -137,7 +130,8 @@ def _scan_rows(rows: list[Row], layout: _Layout) -> Iterator[Transaction]:
             previous.row = Row(previous.row.number, [f"{upper} {lower}".strip() for upper, lower in pairs])
         else:
             previous = None
-            if any(_is_number(current.get_cell(key).text) for key in AMOUNT_KEYS) and not _is_unlabelled_total(current):
+            has_number = any(_is_number(current.get_cell(key).text) for key in AMOUNT_KEYS)
+            if has_number and not _is_unlabelled_total(current) and not _is_footer(current):
                 yield current
 
 
@@ -159,6 +153,14 @@ def _is_unlabelled_total(transaction: Transaction) -> bool:
     return not has_description and _has_only_numbers(transaction.row) and (has_both_sides or not has_balance)
 
 
+def _is_footer(transaction: Transaction) -> bool:
+    """A label such as "Lien amount" in the date column and one number, without a narration or a balance."""
+    words = set(WORD.findall(transaction.get_cell("date").text.lower()))
+    has_label = bool(words) and words.isdisjoint(MONTHS) and sum(map(_is_number, transaction.row.cells)) == 1
+    keys = ("narration", "balance")
+    return has_label and all(key in transaction.header.columns and not transaction.get_cell(key).text for key in keys)
+
+
 def _is_summary_row(transaction: Transaction) -> bool:
     """A row with a mistyped date is a transaction, even if the payer's note is "balance"."""
     date_text = transaction.get_cell("date").text
@@ -169,7 +171,9 @@ def _is_summary_row(transaction: Transaction) -> bool:
 
 def _is_dated_summary(narration: str) -> bool:
     words = _get_summary_words(narration)
-    return bool(words & BALANCE_KEYWORDS) or ("total" in words and words.isdisjoint(MONTHS))
+    # "Opening deposit" is an account's first credit.
+    is_deposit = bool(words & {"deposit", "credit"}) and words.isdisjoint({"balance", "bal"})
+    return (bool(words & BALANCE_KEYWORDS) and not is_deposit) or ("total" in words and words.isdisjoint(MONTHS))
 
 
 def _get_summary_words(text: str) -> set[str]:

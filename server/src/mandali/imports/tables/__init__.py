@@ -10,17 +10,12 @@ from mandali.imports.tables.markup import read_markup
 from mandali.imports.tables.rows import Row, check_row_count, collect_sheets
 from mandali.imports.tables.workbook import WORKBOOK_SIGNATURES, read_workbook
 
-__all__ = ["MAX_FILE_BYTES", "Row", "check_row_count", "read_sheets", "read_table"]
+__all__ = ["MAX_FILE_BYTES", "Row", "check_row_count", "read_sheets"]
 
 MAX_FILE_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", "cp1252"]
 MARKUP_START = re.compile(r"\s*<[a-z?!]", re.IGNORECASE)
-
-
-def read_table(content: bytes, filename: str) -> list[Row]:
-    """Returns the non-blank rows of the first visible sheet that has any."""
-    return read_sheets(content, filename)[0]
 
 
 def read_sheets(content: bytes, filename: str) -> list[list[Row]]:
