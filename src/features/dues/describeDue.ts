@@ -50,9 +50,16 @@ export function getContractName(t: TFunction, { kind, name, number }: ContractLa
   return t(name ? `dues.contract.name.${kind}` : 'dues.contract.name.numberedLoan', values);
 }
 
-export function getDueTitle(t: TFunction, due: Partial<Pick<DueSummary, 'note' | 'category' | 'contract'>>): string {
-  const title = due.note || t(`dues.category.${due.category ?? 'other'}`);
-  return due.contract ? `${title} · ${getContractName(t, due.contract)}` : title;
+type TitledDue = Partial<Pick<DueSummary, 'note' | 'category' | 'contract'>>;
+
+/** For a row that names the contract separately. The note of a contract's due only repeats that name, for exports. */
+export function getShortDueTitle(t: TFunction, due: TitledDue): string {
+  return (!due.contract && due.note) || t(`dues.category.${due.category ?? 'other'}`);
+}
+
+export function getDueTitle(t: TFunction, due: TitledDue): string {
+  const title = getShortDueTitle(t, due);
+  return due.contract ? `${title} (${getContractName(t, due.contract)})` : title;
 }
 
 /** Waiving a refund or a withdrawal also cancels it: the money stays the member's. */

@@ -18,7 +18,14 @@ export { ContractRow } from './components/ContractRow';
 export { ContractsSection } from './components/ContractsSection';
 export { DueRow } from './components/DueRow';
 export { TargetChips } from './components/TargetChips';
-export { CATEGORY_ICONS, getContractName, getDueDateText, getDueTitle, MANUAL_CATEGORIES } from './describeDue';
+export {
+  CATEGORY_ICONS,
+  getContractName,
+  getDueDateText,
+  getDueTitle,
+  getShortDueTitle,
+  MANUAL_CATEGORIES,
+} from './describeDue';
 export { describeTargets } from './describeTargets';
 export { useContracts } from './useContracts';
 export { useDues } from './useDues';

@@ -8,7 +8,8 @@ import {
   getDueIcon,
   getDuePill,
   getDueTimingText,
-  getDueTitle,
+  getContractName,
+  getShortDueTitle,
   getHeadlinePaise,
   type ListedDue,
 } from '../describeDue';
@@ -24,7 +25,8 @@ export const DueRow = memo(function DueRowContent({ due, ownerUserId }: DueRowPr
   const navigation = useNavigation();
   const format = useFormat();
   const today = format.getToday();
-  const dueTitle = getDueTitle(t, due);
+  const dueTitle = getShortDueTitle(t, due);
+  const contractName = due.contract && getContractName(t, due.contract);
   const timingText = getDueTimingText(t, format, due);
   const [title, detail] = ownerUserId
     ? [dueTitle, getCounterpartyText(t, due, ownerUserId)]
@@ -32,7 +34,7 @@ export const DueRow = memo(function DueRowContent({ due, ownerUserId }: DueRowPr
   return (
     <ItemRow
       title={title}
-      subtitle={detail ? `${detail} · ${timingText}` : upperFirst(timingText)}
+      subtitle={[detail, detail ? timingText : upperFirst(timingText), contractName].filter(Boolean).join(' · ')}
       leading={<IconTile {...getDueIcon(due, today)} />}
       amount={format.formatMoney(getHeadlinePaise(due))}
       status={getDuePill(t, due, today)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DueSummary } from '../../../api';
 import { Avatar, ItemRow, RowGroup, useFormat } from '../../../ui';
-import { getDueTitle } from '../../dues';
+import { ContractRow, getShortDueTitle } from '../../dues';
 
 export function PayoutCard({ due }: { due: DueSummary }): ReactElement {
   const { t } = useTranslation();
@@ -12,10 +12,11 @@ export function PayoutCard({ due }: { due: DueSummary }): ReactElement {
     <RowGroup>
       <ItemRow
         title={t('payments.payoutOwed', { name })}
-        subtitle={getDueTitle(t, due)}
+        subtitle={getShortDueTitle(t, due)}
         leading={<Avatar name={name} />}
         amount={formatMoney(due.openPaise)}
       />
+      {due.contract && <ContractRow contract={due.contract} />}
     </RowGroup>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ContractLabel, DueSummary } from '../../../api';
 import { parseAmount } from '../../../lib/typedAmount';
 import { Notice, useFormat } from '../../../ui';
-import { describeTargets, getDueTitle, isCategory } from '../../dues';
+import { getDueTitle, isCategory } from '../../dues';
 import type { PaymentControl } from './paymentForm';
 import { previewSettlement } from './settlement';
 
@@ -31,7 +31,7 @@ export function SettlementNotice({ control, dues: openDues, contracts }: Settlem
     sentences.push(t(shortfallPaise > 0 ? 'payments.settlement.partial' : 'payments.settlement.full', values));
   }
   if (isToGroup && excessPaise > 0) {
-    const values = { amount: formatMoney(excessPaise), targets: describeTargets(t, targets, contracts) };
+    const values = { amount: formatMoney(excessPaise) };
     const namesContract = !targets.every(isCategory);
     sentences.push(t(namesContract ? 'payments.settlement.contractAdvance' : 'payments.settlement.advance', values));
     if (!namesContract && contracts.length > 0) {

@@ -6,7 +6,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '../../../api';
 import { Icon, IconTile, ItemRow, RowGroup, Section, useFormat } from '../../../ui';
-import { CATEGORY_ICONS, ContractRow, describeTargets, getDueDateText, getDueTitle } from '../../dues';
+import {
+  CATEGORY_ICONS,
+  ContractRow,
+  describeTargets,
+  getDueDateText,
+  getContractName,
+  getShortDueTitle,
+} from '../../dues';
 
 /** The dues that a payment settled or will settle, what remains as an advance, and their loans and chits. */
 export function Settlement({ payment }: { payment: PaymentDetail }): ReactElement | null {
@@ -30,8 +37,13 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
         {allocations.map(share => (
           <ItemRow
             key={share.dueId}
-            title={getDueTitle(t, share)}
-            subtitle={upperFirst(getDueDateText(t, format, share))}
+            title={getShortDueTitle(t, share)}
+            subtitle={[
+              upperFirst(getDueDateText(t, format, share)),
+              share.contract && getContractName(t, share.contract),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             leading={<IconTile name={CATEGORY_ICONS[share.category]} />}
             amount={format.formatMoney(share.amountPaise)}
             trailing={<Icon name="chevron-right" color="secondaryText" />}
@@ -41,7 +53,7 @@ export function Settlement({ payment }: { payment: PaymentDetail }): ReactElemen
         {advancePaise > 0 && (
           <ItemRow
             title={t('verification.advance')}
-            subtitle={targets ? t('balances.onlyFor', { targets }) : t('verification.advanceHint')}
+            subtitle={targets ? upperFirst(t('balances.onlyFor', { targets })) : t('verification.advanceHint')}
             leading={<IconTile name="wallet-plus-outline" tone="info" />}
             amount={format.formatMoney(advancePaise)}
           />
