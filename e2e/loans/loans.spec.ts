@@ -21,10 +21,7 @@ test('a loan is requested, approved, disbursed and repaid', async ({ openPhone }
   await memberPhone.getField('Loan amount').fill('10000');
   await memberPhone.getField('Interest rate').fill('2');
   await memberPhone.getField('Months to repay').fill('10');
-  await memberPhone.pickDate(
-    'First installment (optional)',
-    new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10),
-  );
+  await memberPhone.pickDate('First installment.*', new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10));
   await expect(memberPhone.page.getByRole('group', { name: 'Total interest ₹1,100' })).toBeVisible();
   await memberPhone.tap('Review loan');
   await memberPhone.tap('Send request');
@@ -43,5 +40,5 @@ test('a loan is requested, approved, disbursed and repaid', async ({ openPhone }
 
   await memberPhone.tap(/₹9,000.*Running/);
   await expect(memberPhone.getText('₹1,000 of ₹10,000 repaid')).toBeVisible();
-  await expect(memberPhone.getButton(/^No\. 1 .*₹1,200.*Paid/)).toBeVisible();
+  await expect(memberPhone.getButton(/^Installment 1.*₹1,200.*Paid/)).toBeVisible();
 });

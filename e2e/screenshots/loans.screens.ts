@@ -96,6 +96,48 @@ test('an offer with a long name and the largest amount', async ({ openPhone, cap
   await capture(phone, 'loan-approved');
 });
 
+test('a running loan is entered, prepaid and written off', async ({ openPhone, capture, t }) => {
+  const group = await createGroup();
+  await addMember(group);
+  const phone = await openPhone(group.admin, group.id);
+  await openLoans(phone, t);
+  await phone.tap(t('loans.list.admin.add'));
+  await phone.tap(new RegExp(`^${t('loans.form.borrower')}:`));
+  await phone.tap(/Sunita Devi/);
+  await phone.getField(t('loans.form.new.principal')).fill('6000');
+  await phone.getField(t('loans.form.rate')).fill('2');
+  await phone.getField(t('loans.form.new.term')).fill('6');
+  await phone.getHeading(t('loans.schedule.title')).waitFor();
+  await scrollToHeading(phone, t('loans.standing.title'));
+  await capture(phone, 'loan-form-admin');
+  await phone.choose(t('loans.form.opening.label'));
+  await phone.pickDate(
+    t('loans.form.opening.firstDueDate'),
+    new Date(Date.now() + 20 * 86_400_000).toISOString().slice(0, 10),
+  );
+  await phone.tap(t('loans.form.review'));
+  await phone.tap(t('loans.opening.confirm'));
+  await phone.tap(/Sunita Devi.*₹6,000/);
+  await phone.tap(t('loans.prepay.open'));
+  await phone.getField(t('loans.prepay.amount')).fill('7000');
+  await phone.getText(t('loans.errors.loan_prepayment_too_large', { maxPaise: '₹6,000' })).waitFor();
+  await capture(phone, 'loan-prepay-refused');
+  await phone.getField(t('loans.prepay.amount')).fill('2000');
+  await phone.tap(t('loans.prepay.confirm', { amount: '₹2,000' }));
+  await phone.getHeading(t('payments.recordTitle')).waitFor();
+  await capture(phone, 'loan-repayment');
+  await phone.tap(t('common.back'));
+  await phone.tap(new RegExp(`^${t('loans.schedule.kind.prepayment')}`));
+  await phone.tap(t('loans.cancelPrepayment.open'));
+  await capture(phone, 'loan-prepay-cancel');
+  await phone.tap(t('loans.cancelPrepayment.confirm'));
+  await phone.tap(t('loans.write_off.open'));
+  await phone.tap(t('loans.write_off.firstReason'));
+  await phone.tap(t('loans.write_off.confirm', { amount: '₹6,000' }));
+  await phone.getText(t('loans.write_off.done')).waitFor();
+  await capture(phone, 'loan-written-off');
+});
+
 test('states', async ({ openSeededPhone, captureStates, t }) => {
   const phone = await openSeededPhone('admin');
   await captureStates(phone, 'loans', /\/loans$/, () => openLoans(phone, t));

@@ -1,8 +1,9 @@
-import { infiniteQueryOptions, queryOptions, type UseMutationResult } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, skipToken, type UseMutationResult } from '@tanstack/react-query';
 import {
   acceptLoan,
   approveLoan,
   cancelLoan,
+  cancelLoanPrepayment,
   createLoan,
   getBorrowerStanding,
   getLoan,
@@ -60,10 +61,10 @@ export const getStandingQuery = (orgId: string, userId: string) =>
     meta: { resources: ['loan', 'event', ...SAVINGS_RESOURCES] },
   });
 
-export const getPreviewQuery = (orgId: string, body: LoanDraft) =>
+export const getPreviewQuery = (orgId: string, body: LoanDraft | undefined) =>
   queryOptions({
     queryKey: [orgId, 'loanPreview', body],
-    queryFn: () => readData(previewLoan({ path: { orgId }, body })),
+    queryFn: body ? () => readData(previewLoan({ path: { orgId }, body })) : skipToken,
     // The due dates depend on the current date, which no live message announces.
     gcTime: 0,
     meta: { resources: [], isTransient: true },
@@ -106,5 +107,11 @@ export function useEndLoan(orgId: string, loan: LoanDetail, action: ReasonAction
 export function usePrepayLoan(orgId: string, id: string): LoanMutation<PrepaymentCreate> {
   return useOnlineAction(CHANGED_RESOURCES, (body: PrepaymentCreate) =>
     readData(prepayLoan({ path: { orgId, id }, body })),
+  );
+}
+
+export function useCancelPrepayment(orgId: string, id: string): LoanMutation<string> {
+  return useOnlineAction(CHANGED_RESOURCES, (prepaymentId: string) =>
+    readData(cancelLoanPrepayment({ path: { orgId, id }, body: { prepaymentId } })),
   );
 }

@@ -23,6 +23,10 @@ export function getLoanPill(t: TFunction, { state, overduePaise }: LoanSummary):
     : { label: t(`loans.state.${state}`), tone: STATE_TONES[state] };
 }
 
+export function isPending({ state }: LoanSummary): boolean {
+  return state === 'requested' || state === 'offered' || state === 'approved';
+}
+
 export function hasStarted({ state }: LoanSummary): boolean {
   return state === 'active' || state === 'closed' || state === 'written_off';
 }

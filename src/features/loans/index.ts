@@ -1,5 +1,5 @@
 import type { Feature } from '../../sync';
-import { getLoansQuery } from './api';
+import { getLoansQuery, getLoanTotalsQuery } from './api';
 import { LoanCalculatorScreen } from './screens/LoanCalculatorScreen';
 import { LoanDetailScreen } from './screens/LoanDetailScreen';
 import { LoanFormScreen } from './screens/LoanFormScreen';
@@ -14,5 +14,6 @@ export const loansFeature: Feature = {
       LoanForm: LoanFormScreen,
     },
   },
-  prefetch: (queryClient, { orgId }) => queryClient.infiniteQuery(getLoansQuery(orgId)),
+  prefetch: (queryClient, { orgId }) =>
+    Promise.all([queryClient.infiniteQuery(getLoansQuery(orgId)), queryClient.query(getLoanTotalsQuery(orgId))]),
 };

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import type { PlannedInstallment, ScheduleRow } from '../../../api';
-import type { Tone } from '../../../theme';
+import { type ColorName, type Tone, toneColorNames } from '../../../theme';
 import {
   BottomSheet,
   Button,
@@ -13,6 +14,7 @@ import {
   LinkButton,
   RowGroup,
   Section,
+  Text,
   useFormat,
   ValueList,
 } from '../../../ui';
@@ -20,6 +22,7 @@ import {
 const INITIAL_ROW_COUNT = 6;
 const ROW_COUNT_STEP = 24;
 const MIN_COLLAPSED_ROW_COUNT = 2;
+const BADGE_SIZE = 32;
 const STATE_TONES: Record<ScheduleRow['state'], Tone> = {
   upcoming: 'neutral',
   due: 'warning',
@@ -30,6 +33,13 @@ const STATE_TONES: Record<ScheduleRow['state'], Tone> = {
 
 type Installment = PlannedInstallment | ScheduleRow;
 
+interface ListProps {
+  rows: Installment[];
+  onCancelPrepayment?(prepayment: { id: string; amountPaise: number }): void;
+}
+
+type RowProps<Row> = Omit<ListProps, 'rows'> & { row: Row };
+
 function isBilled(row: Installment): row is ScheduleRow {
   return 'state' in row && row.state !== 'upcoming';
 }
@@ -39,7 +49,7 @@ function getTitle(t: TFunction, row: Installment): string {
 }
 
 /** The leading paid rows collapse into one, so that the first unpaid row is in view. */
-export function InstallmentList({ rows }: { rows: Installment[] }): ReactElement {
+export function InstallmentList({ rows, onCancelPrepayment }: ListProps): ReactElement {
   const { t } = useTranslation();
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
   const [isPaidShown, setIsPaidShown] = useState(false);
@@ -58,7 +68,7 @@ export function InstallmentList({ rows }: { rows: Installment[] }): ReactElement
           />
         )}
         {rows.slice(startIndex, endIndex).map((row, index) => (
-          <InstallmentRow key={startIndex + index} row={row} />
+          <InstallmentRow key={startIndex + index} row={row} onCancelPrepayment={onCancelPrepayment} />
         ))}
       </RowGroup>
       {endIndex < rows.length && (
@@ -73,16 +83,18 @@ export function InstallmentList({ rows }: { rows: Installment[] }): ReactElement
   );
 }
 
-function InstallmentRow({ row }: { row: Installment }): ReactElement {
+function InstallmentRow({ row, onCancelPrepayment }: RowProps<Installment>): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatShortDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { principalPaise, interestPaise } = row;
+  const date = formatShortDate(row.dueDate);
   const isPartlyPaid = isBilled(row) && row.openPaise > 0 && row.paidPaise > 0;
   return (
     <>
       <ItemRow
-        title={`${getTitle(t, row)} · ${formatShortDate(row.dueDate)}`}
+        title={row.number === null ? `${getTitle(t, row)} · ${date}` : date}
+        leading={<NumberBadge row={row} />}
         subtitle={
           isPartlyPaid
             ? t('loans.schedule.remaining', { amount: formatMoney(row.openPaise) })
@@ -95,16 +107,37 @@ function InstallmentRow({ row }: { row: Installment }): ReactElement {
         status={isBilled(row) ? { label: t(`loans.schedule.state.${row.state}`), tone: STATE_TONES[row.state] } : null}
         onPress={isBilled(row) ? () => setIsOpen(true) : undefined}
       />
-      {isOpen && isBilled(row) && <InstallmentSheet row={row} onClose={() => setIsOpen(false)} />}
+      {isOpen && isBilled(row) && (
+        <InstallmentSheet row={row} onCancelPrepayment={onCancelPrepayment} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }
 
-function InstallmentSheet({ row, onClose }: { row: ScheduleRow; onClose(): void }): ReactElement {
+function NumberBadge({ row }: { row: Installment }): ReactElement {
+  const { t } = useTranslation();
+  const tone = isBilled(row) ? STATE_TONES[row.state] : 'neutral';
+  const { foreground, tint } = toneColorNames[tone];
+  return row.number === null ? (
+    <IconTile isRound name="cash" tone={tone} size={BADGE_SIZE} />
+  ) : (
+    <Badge $tint={tint} accessible role="img" aria-label={getTitle(t, row)}>
+      <Text variant="label" color={foreground} allowFontScaling={false}>
+        {row.number}
+      </Text>
+    </Badge>
+  );
+}
+
+function InstallmentSheet({
+  row,
+  onCancelPrepayment,
+  onClose,
+}: RowProps<ScheduleRow> & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDate } = useFormat();
-  const { waivedPaise, openPaise, paidAt } = row;
+  const { waivedPaise, openPaise, paidAt, cancellablePrepaymentId } = row;
   const dueLinks = [
     { label: t('loans.schedule.openPrincipal'), dueId: row.principalDueId },
     { label: t('loans.schedule.openInterest'), dueId: row.interestDueId },
@@ -136,6 +169,25 @@ function InstallmentSheet({ row, onClose }: { row: ScheduleRow; onClose(): void 
             />
           ),
       )}
+      {cancellablePrepaymentId && onCancelPrepayment && (
+        <Button
+          variant="danger"
+          label={t('loans.cancelPrepayment.open')}
+          onPress={() => {
+            onClose();
+            onCancelPrepayment({ id: cancellablePrepaymentId, amountPaise: row.principalPaise });
+          }}
+        />
+      )}
     </BottomSheet>
   );
 }
+
+const Badge = styled.View<{ $tint: ColorName }>`
+  width: ${BADGE_SIZE}px;
+  height: ${BADGE_SIZE}px;
+  border-radius: ${BADGE_SIZE / 2}px;
+  background-color: ${({ theme, $tint }) => theme.colors[$tint]};
+  align-items: center;
+  justify-content: center;
+`;

@@ -2,18 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoanDetail } from '../../../api';
 import { formatPercent } from '../../../lib/money';
-import { AmountText, Card, Column, Pill, ProgressBar, Row, Section, Text, useFormat, ValueList } from '../../../ui';
+import {
+  AmountText,
+  Card,
+  Column,
+  Pill,
+  ProgressBar,
+  Row,
+  Section,
+  Text,
+  useFormat,
+  useIsLargeText,
+  ValueList,
+} from '../../../ui';
 import { MemberAvatar, useDirectory } from '../../organizations';
 import { getLoanPill, getRateText, getTermsText, hasStarted } from '../describeLoan';
 
 export function LoanOverview({ loan }: { loan: LoanDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
+  const photo = useDirectory().get(loan.borrowerUserId)?.photo;
   const isActive = loan.state === 'active';
   return (
     <Card $gap="md">
       <Row $gap="md">
-        <MemberAvatar name={loan.borrowerName} photo={useDirectory().get(loan.borrowerUserId)?.photo} />
+        {!isLargeText && <MemberAvatar name={loan.borrowerName} photo={photo} />}
         <Column $fill>
           <Text variant="strong">{loan.borrowerName}</Text>
           <Text variant="secondary" color="secondaryText">
@@ -62,7 +76,7 @@ export function TermsSection({ loan }: { loan: LoanDetail }): ReactElement {
       <Card $gap="md">
         <ValueList
           figures={[
-            { label: t('loans.form.method'), value: t(`loans.method.${loan.method}`) },
+            { label: t('loans.detail.method'), value: t(`loans.method.${loan.method}`) },
             { label: t('loans.form.rate'), value: getRateText(t, loan.annualRateBasisPoints) },
             originalPrincipalPaise !== null && {
               label: t('loans.originalPrincipal'),

@@ -5,11 +5,13 @@ import { getCurrencySymbol } from '../../../lib/money';
 import {
   AmountField,
   CheckMark,
+  Column,
   Field,
   FieldPair,
   FormDateField,
   FormTextField,
   ItemRow,
+  LinkButton,
   RowGroup,
   SegmentedControl,
   Text,
@@ -22,6 +24,7 @@ export function TermFields({ control }: { control: LoanFormControl }): ReactElem
   const { t } = useTranslation();
   const { currency, getToday } = useFormat();
   const { field: ratePeriod } = useController({ control, name: 'ratePeriod' });
+  const { field: firstDueDate } = useController({ control, name: 'firstDueDate' });
   const [isOpening, method] = useWatch({ control, name: ['isOpening', 'method'] });
   const kind = isOpening ? 'opening' : 'new';
   return (
@@ -32,6 +35,12 @@ export function TermFields({ control }: { control: LoanFormControl }): ReactElem
         name="principal"
         label={t(`loans.form.${kind}.principal`)}
       />
+      <SegmentedControl
+        label={t('loans.form.ratePeriodLabel')}
+        choices={RATE_PERIODS.map(value => ({ value, label: t(`loans.form.ratePeriod.${value}`) }))}
+        value={ratePeriod.value}
+        onChange={ratePeriod.onChange}
+      />
       <FieldPair>
         <FormTextField
           control={control}
@@ -39,7 +48,7 @@ export function TermFields({ control }: { control: LoanFormControl }): ReactElem
           label={t('loans.form.rate')}
           keyboardType="decimal-pad"
           maxLength={6}
-          trailing={<Text color="secondaryText">%</Text>}
+          trailing={<Text color="secondaryText">{t(`loans.form.rateUnit.${ratePeriod.value}`)}</Text>}
         />
         <FormTextField
           control={control}
@@ -49,12 +58,6 @@ export function TermFields({ control }: { control: LoanFormControl }): ReactElem
           maxLength={3}
         />
       </FieldPair>
-      <SegmentedControl
-        label={t('loans.form.ratePeriodLabel')}
-        choices={RATE_PERIODS.map(value => ({ value, label: t(`loans.form.ratePeriod.${value}`) }))}
-        value={ratePeriod.value}
-        onChange={ratePeriod.onChange}
-      />
       <MethodField control={control} />
       {needsOriginalPrincipal({ isOpening, method }) && (
         <FormTextField
@@ -82,6 +85,11 @@ export function TermFields({ control }: { control: LoanFormControl }): ReactElem
         hint={t(`loans.form.${kind}.firstDueDateHint`)}
         minimumDate={isOpening ? undefined : getToday()}
       />
+      {!isOpening && firstDueDate.value !== '' && (
+        <Column $align="flex-start">
+          <LinkButton label={t('loans.form.clearDate')} onPress={() => firstDueDate.onChange('')} />
+        </Column>
+      )}
     </>
   );
 }

@@ -3,8 +3,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Screen, ScrollContent } from '../../../ui';
-import { LivePreview } from '../form/LivePreview';
+import { Button, Header, Screen, ScrollContent, useIsLargeText } from '../../../ui';
+import { LiveFigures, LivePreview } from '../form/LivePreview';
 import { TermFields } from '../form/TermFields';
 import { createLoanSchema, getInitialValues, toTerms } from '../form/loanForm';
 
@@ -18,6 +18,7 @@ const EXAMPLE_TERMS = {
 export function LoanCalculatorScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createLoanSchema(t)),
     defaultValues: getInitialValues(EXAMPLE_TERMS),
@@ -29,7 +30,12 @@ export function LoanCalculatorScreen(): ReactElement {
   return (
     <Screen
       header={<Header title={t('loans.calculator.title')} />}
-      footer={<Button variant="tonal" label={t('loans.calculator.useTerms')} onPress={openForm} />}
+      footer={
+        <>
+          {!isLargeText && <LiveFigures control={control} />}
+          <Button variant="tonal" label={t('loans.calculator.useTerms')} onPress={openForm} />
+        </>
+      }
     >
       <ScrollContent>
         <TermFields control={control} />

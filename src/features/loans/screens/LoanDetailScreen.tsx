@@ -5,7 +5,6 @@ import type { ScreenProps } from '../../../lib/routes';
 import { useActiveMembership } from '../../../session';
 import { Header, QueryView, Screen } from '../../../ui';
 import { getLoanQuery } from '../api';
-import { InstallmentList } from '../components/InstallmentList';
 import {
   ActionDialog,
   type DialogAction,
@@ -15,8 +14,9 @@ import {
 } from '../components/LoanActions';
 import { LoanNotices } from '../components/LoanNotices';
 import { LoanOverview, TermsSection } from '../components/LoanOverview';
+import { LoanSchedule } from '../components/LoanSchedule';
 import { StandingSection } from '../components/StandingSection';
-import { hasStarted } from '../describeLoan';
+import { hasStarted, isPending } from '../describeLoan';
 
 export function LoanDetailScreen({ route: { params } }: ScreenProps<'LoanDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -35,10 +35,10 @@ export function LoanDetailScreen({ route: { params } }: ScreenProps<'LoanDetail'
             {loan.actions.includes('approve') && (
               <StandingSection userId={loan.borrowerUserId} payoutPaise={loan.principalPaise - loan.feePaise} />
             )}
-            {hasStarted(loan) && <InstallmentList rows={loan.schedule} />}
+            {hasStarted(loan) && <LoanSchedule loan={loan} />}
             <SecondaryActions loan={loan} onOpenDialog={setAction} />
             <TermsSection loan={loan} />
-            {!hasStarted(loan) && loan.schedule.length > 0 && <InstallmentList rows={loan.schedule} />}
+            {isPending(loan) && <LoanSchedule loan={loan} />}
           </>
         )}
       </QueryView>

@@ -39,7 +39,7 @@ export function LoansScreen(): ReactElement {
   });
   const header = (filter !== undefined || loans.length > 0) && (
     <>
-      {totals && <TotalsCard totals={totals} />}
+      {totals && totals.outstandingPaise + totals.interestPaidPaise > 0 && <TotalsCard totals={totals} />}
       <ChipGroup<LoanFilter | undefined>
         label={t('loans.filter.label')}
         choices={[{ value: undefined, label: t('common.all') }, ...choices]}
