@@ -1,5 +1,6 @@
-import { addMember, createGroup } from '../support/api';
+import { addMember, callApi, createGroup, listPayments } from '../support/api';
 import { expect, test } from '../support/test';
+import { createRunningChit } from './steps';
 
 test('an admin creates and starts a chit, records an auction and pays its prize', async ({ openPhone }) => {
   const group = await createGroup();
@@ -49,4 +50,26 @@ test('an admin creates and starts a chit, records an auction and pays its prize'
   await phone.tap(/^Winning ticket:/);
   await expect(phone.getButton(/Sunita Devi.*Ticket 3/)).toBeVisible();
   await expect(phone.getButton(/Sunita Devi.*Ticket 2/)).toBeHidden();
+});
+
+test("a subscriber's payment targets the ticket that they opened", async ({ openPhone }) => {
+  const group = await createGroup();
+  const member = await addMember(group);
+  const { tickets } = await createRunningChit(group, [member.id, member.id], 1000_00);
+  const phone = await openPhone(member, group.id);
+  await phone.openTab('More');
+  await phone.tap('Chits');
+  await phone.tap(/You hold 2 tickets/);
+
+  await phone.tap(/^Ticket 2/);
+  await phone.tap('Pay ₹1,850 now');
+  await phone.tap('I have paid');
+  await phone.choose('Cash');
+  await phone.getField('Amount').fill('1850');
+  await phone.tap('Submit ₹1,850');
+
+  await expect.poll(() => listPayments(group)).toHaveLength(1);
+  const [{ id }] = await listPayments(group);
+  const payment = await callApi(group.admin, 'GET', `/orgs/${group.id}/payments/${id}`);
+  expect(payment.allocationTargets).toEqual([tickets[1].id]);
 });

@@ -1,27 +1,14 @@
 import type { TFunction } from 'i18next';
+import { CHIT_NAME, createRunningChit } from '../chits/steps';
 import type { Phone } from '../support/Phone';
-import { addMember, callApi, createGroup, type Group, submitPayment, verifyPayment } from '../support/api';
+import { addMember, callApi, createGroup, submitPayment, verifyPayment } from '../support/api';
 import { LONG_NAME, test } from './support';
 
-const CHIT_NAME = 'Ganesh Lakh Chit';
 const CHIT_PATTERN = new RegExp(`^${CHIT_NAME}`);
-const PAST_DATE = new Date(Date.now() - 3 * 24 * 60 * 60 * 1000).toISOString().slice(0, 10);
 
 async function openChits(phone: Phone, t: TFunction): Promise<void> {
   await phone.openTab(t('common.tabs.More'));
   await phone.tap(t('more.item.Chits'));
-}
-
-/** Starts a chit with one ticket per entry of `holderUserIds`, and records its first auction, which ticket 1 wins. */
-async function createRunningChit(group: Group, holderUserIds: string[], baseInstallmentPaise: number) {
-  const id = crypto.randomUUID();
-  const path = `/orgs/${group.id}/chits`;
-  const terms = { baseInstallmentPaise, ticketCount: holderUserIds.length, commissionBasisPoints: 500 };
-  await callApi(group.admin, 'POST', path, { id, name: CHIT_NAME, firstDueDate: PAST_DATE, ...terms });
-  const { version } = await callApi(group.admin, 'PUT', `${path}/${id}/tickets`, { holderUserIds });
-  const { tickets, grossPaise } = await callApi(group.admin, 'POST', `${path}/${id}/start`, { version });
-  const bid = { monthNumber: 1, ticketId: tickets[0].id, discountPaise: grossPaise / 5, auctionDate: PAST_DATE };
-  return callApi(group.admin, 'POST', `${path}/${id}/auctions`, { id: crypto.randomUUID(), ...bid });
 }
 
 test('a draft of the largest amount', async ({ openPhone, capture, t }) => {
