@@ -101,7 +101,9 @@ test('collecting, paying a prize and deactivating a borrower', async ({ openPhon
   await capture(phone, 'contracts-activity');
   await phone.tap(t('common.back'));
   await phone.tap(t('more.item.Dues'));
-  await phone.tap(new RegExp(t('dues.category.chit_prize')));
+  await phone.tap(t('dues.filterByCategory'));
+  await phone.tap(t('dues.category.chit_prize'));
+  await phone.tap(new RegExp(`${t('dues.category.chit_prize')}.*₹`));
   await phone.tap(t('dues.detail.action.payout', { amount: '₹17,000' }));
   await capture(phone, 'contracts-payout');
   await phone.restart();

@@ -1,11 +1,10 @@
-import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import type { DueCategory, Proof } from '../../../api';
+import type { Proof } from '../../../api';
 import { AppError } from '../../../lib/AppError';
-import { Button, Chip, ErrorNotice, Field, Row, useDebouncedValue, useSubmission } from '../../../ui';
-import { MANUAL_CATEGORIES } from '../../dues';
+import { Button, ErrorNotice, Field, Row, useDebouncedValue, useSubmission } from '../../../ui';
+import { type AllocationTarget, isCategory, MANUAL_CATEGORIES, TargetChips, useContracts } from '../../dues';
 import { MemberField } from '../../organizations';
 import { useRecordCredit } from '../api';
 import { type CreditActionProps, LikelyProofCard } from './LikelyProofCard';
@@ -15,7 +14,8 @@ export function RecordCreditForm({ amount, ...props }: CreditActionProps & { amo
   const recording = useRecordCredit(props.statement, props.creditIndex);
   const [id] = useState(() => createUuid());
   const [memberUserId, setMemberUserId] = useState('');
-  const [allocationTargets, setAllocationTargets] = useState<DueCategory[]>([]);
+  const [allocationTargets, setAllocationTargets] = useState<AllocationTarget[]>([]);
+  const contracts = useContracts(memberUserId);
   // The refusal that named a similar payment of the chosen member. Recording again overrides it.
   const [warning, setWarning] = useState<AppError | null>(null);
   const similarProof = warning?.details.proof as Proof | undefined;
@@ -40,21 +40,21 @@ export function RecordCreditForm({ amount, ...props }: CreditActionProps & { amo
         value={memberUserId}
         isEligible={() => true}
         onChange={userId => {
+          if (userId !== memberUserId) {
+            setAllocationTargets(allocationTargets.filter(isCategory));
+          }
           setMemberUserId(userId);
           setWarning(null);
         }}
       />
       <Field label={t('payments.targets')} hint={t('payments.targetsHint')}>
         <Row $wrap $gap="sm" role="group" aria-label={t('payments.targets')}>
-          {MANUAL_CATEGORIES.map(category => (
-            <Chip
-              key={category}
-              role="checkbox"
-              label={t(`dues.category.${category}`)}
-              isSelected={allocationTargets.includes(category)}
-              onPress={() => setAllocationTargets(xor(allocationTargets, [category]))}
-            />
-          ))}
+          <TargetChips
+            categories={MANUAL_CATEGORIES}
+            contracts={contracts}
+            targets={allocationTargets}
+            onChange={setAllocationTargets}
+          />
         </Row>
       </Field>
       {similarProof ? <LikelyProofCard {...props} proof={similarProof} /> : <ErrorNotice error={warning} />}

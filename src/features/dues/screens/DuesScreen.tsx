@@ -24,11 +24,11 @@ import { useDirectory } from '../../organizations';
 import { createDueBatchOperation } from '../api';
 import { DueRow } from '../components/DueRow';
 import { PendingBatches } from '../components/PendingBatches';
-import { CATEGORY_ICONS, MANUAL_CATEGORIES } from '../describeDue';
+import { CATEGORY_ICONS } from '../describeDue';
 import { useDues } from '../useDues';
 
 const STATES = ['open', 'overdue', 'closed', undefined] as const;
-const CATEGORIES: DueCategory[] = [...MANUAL_CATEGORIES, 'savings_withdrawal', 'advance_refund'];
+const CATEGORIES = Object.keys(CATEGORY_ICONS) as DueCategory[];
 
 export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>): ReactElement {
   const { t } = useTranslation();
