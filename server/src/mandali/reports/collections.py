@@ -10,7 +10,7 @@ from mandali.ledger.aggregates import IS_OWED_TO_ORGANIZATION, sum_paise
 from mandali.ledger.models import Due, DueCategory
 from mandali.organizations.models import Organization
 from mandali.reports.due_history import select_due_parts
-from mandali.reports.journal import SETTLEMENTS, ZERO, is_of_due
+from mandali.reports.entries import SETTLEMENTS, ZERO, is_of_due
 from mandali.reports.periods import (
     END,
     START,

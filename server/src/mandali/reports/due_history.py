@@ -7,7 +7,7 @@ from sqlalchemy.sql.expression import ColumnExpressionArgument
 
 from mandali.ledger.aggregates import IS_OWED_TO_ORGANIZATION
 from mandali.ledger.models import IS_OPEN, Due, Waiver
-from mandali.reports.journal import SETTLEMENTS, ZERO, is_of_due
+from mandali.reports.entries import SETTLEMENTS, ZERO, is_of_due
 from mandali.reports.periods import END
 
 DUE_COLUMNS = (

@@ -4,69 +4,31 @@ A row of `JOURNAL` debits one account and credits another with `amount_paise`. A
 the row that it undoes, with the opposite sign. Every statement takes the parameter `org_id`.
 """
 
-import enum
 from collections.abc import Mapping
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    Select,
-    Text,
-    Uuid,
     and_,
     case,
-    cast,
     exists,
     false,
     func,
-    literal_column,
-    null,
     or_,
-    select,
     true,
-    type_coerce,
     union_all,
 )
-from sqlalchemy import Enum as EnumType
-from sqlalchemy.sql.expression import SQLColumnExpression
 
-from mandali.chits.models import ChitAuction
 from mandali.core.queries import to_literal
 from mandali.ledger.aggregates import IS_OWED_TO_ORGANIZATION
 from mandali.ledger.cash_models import CashEntry, CashEntryKind
 from mandali.ledger.cash_movements import IS_MOVEMENT, MOVEMENTS
 from mandali.ledger.models import Allocation, Due, DueCategory, Payment, Waiver
 from mandali.ledger.parameters import ORG_ID
-from mandali.loans.models import Loan
+from mandali.reports.contract_entries import CONTRACT_BRANCHES
+from mandali.reports.entries import SETTLEMENTS, Account, Entries, EntryKind, Expression, is_of_due, select_entries
 from mandali.reports.periods import START
 from mandali.reports.schemas import Head
-
-Expression = SQLColumnExpression[Any]
-Entries = Select[*tuple[Any, ...]]
-
-
-class Account(enum.StrEnum):
-    CASH = "cash"
-    BANK = "bank"
-    LOANS = "loans"
-    SAVINGS = "savings"
-    ADVANCES = "advances"
-    CHIT_FUNDS = "chit_funds"
-    GRANTS = "grants"
-    OPENING_RESERVE = "opening_reserve"
-    INCOME = "income"
-    EXPENSES = "expenses"
-
-
-class EntryKind(enum.StrEnum):
-    PAYMENT = "payment"
-    PAYOUT = "payout"
-    ALLOCATION = "allocation"
-    WAIVER = "waiver"
-    CASH_ENTRY = "cash_entry"
-    LOAN = "loan"
-    AUCTION = "auction"
-
 
 # A due of another category is income.
 ACCOUNTS_BY_CATEGORY: dict[str, Account] = {
@@ -85,50 +47,14 @@ ACCOUNTS_BY_INFLOW_KIND: dict[str, Account] = {
 }
 
 
-def is_of_due(columns: Any) -> ColumnElement[bool]:
-    return and_(columns.org_id == Due.org_id, columns.due_id == Due.id)
-
-
 def _map_to_account(key: Expression, accounts: Mapping[str, Account], default: Account) -> Expression:
     choices = [(key == to_literal(value), to_literal(account)) for value, account in accounts.items()]
     return case(*choices, else_=to_literal(default))
 
 
-def _to_enum_column(value: Expression | str | None, members: type[enum.StrEnum]) -> ColumnElement[Any]:
-    column_type = EnumType(members, native_enum=False, values_callable=lambda items: [item.value for item in items])
-    return type_coerce(cast(to_literal(value) if isinstance(value, str) else value, Text), column_type)
-
-
-def _select_entries(
-    kind: EntryKind,
-    *,
-    occurred_at: Expression,
-    is_reversal: Expression,
-    head: Expression | Head | None,
-    debit: Expression | Account,
-    credit: Expression | Account,
-    amount_paise: Expression,
-    **ids: Expression,
-) -> Entries:
-    """Every branch has the same SQL types: only then does PostgreSQL push a condition into the union."""
-    return select(
-        occurred_at.label("occurred_at"),
-        _to_enum_column(kind, EntryKind).label("kind"),
-        is_reversal.label("is_reversal"),
-        _to_enum_column(head, Head).label("head"),
-        _to_enum_column(debit, Account).label("debit_account"),
-        _to_enum_column(credit, Account).label("credit_account"),
-        amount_paise.label("amount_paise"),
-        *(
-            ids.get(name, cast(null(), Uuid)).label(name)
-            for name in ("member_user_id", "payment_id", "due_id", "cash_entry_id", "contract_id")
-        ),
-    )
-
-
 def _select_movements(kind: EntryKind, *conditions: ColumnElement[bool], **columns: Any) -> Entries:
     is_of_source = MOVEMENTS.c.is_cash_entry if kind is EntryKind.CASH_ENTRY else ~MOVEMENTS.c.is_cash_entry
-    return _select_entries(
+    return select_entries(
         kind,
         occurred_at=MOVEMENTS.c.occurred_at,
         is_reversal=MOVEMENTS.c.is_reversal,
@@ -139,7 +65,7 @@ def _select_movements(kind: EntryKind, *conditions: ColumnElement[bool], **colum
 
 def _select_opening_savings(*, is_reversal: bool) -> Entries:
     occurred_at = CashEntry.reversed_at if is_reversal else CashEntry.occurred_at
-    return _select_entries(
+    return select_entries(
         EntryKind.CASH_ENTRY,
         occurred_at=occurred_at,
         is_reversal=true() if is_reversal else false(),
@@ -152,19 +78,8 @@ def _select_opening_savings(*, is_reversal: bool) -> Entries:
     ).where(CashEntry.org_id == ORG_ID, CashEntry.kind == CashEntryKind.OPENING_SAVINGS, occurred_at.is_not(None))
 
 
-def _select_settlements(*, is_reversal: bool) -> Entries:
-    return select(
-        Allocation.org_id,
-        Allocation.payment_id,
-        Allocation.due_id,
-        (Allocation.released_at if is_reversal else Allocation.effective_at).label("occurred_at"),
-        (true() if is_reversal else false()).label("is_reversal"),
-        (-Allocation.amount_paise if is_reversal else Allocation.amount_paise).label("amount_paise"),
-    )
-
-
 def _select_waivers(*conditions: ColumnElement[bool], **columns: Any) -> Entries:
-    return _select_entries(
+    return select_entries(
         EntryKind.WAIVER,
         occurred_at=Waiver.created_at,
         is_reversal=false(),
@@ -174,58 +89,6 @@ def _select_waivers(*conditions: ColumnElement[bool], **columns: Any) -> Entries
         **columns,
     ).where(Waiver.org_id == ORG_ID, is_of_due(Waiver), *conditions)
 
-
-def _select_loan_fees() -> Entries:
-    """The payout that completes a disbursement posts the fee, and the reversal that reopens it posts the opposite."""
-    occurred_at = case((SETTLEMENTS.c.is_reversal, Payment.reversed_at), else_=Payment.paid_at)
-    disbursed_paise = func.sum(SETTLEMENTS.c.amount_paise).over(
-        partition_by=(Due.creditor_user_id, Due.id), order_by=(occurred_at, Payment.receipt_number)
-    )
-    fee_after, fee_before = (
-        case((total_paise >= Due.amount_paise, Loan.fee_paise), else_=ZERO)
-        for total_paise in (disbursed_paise, disbursed_paise - SETTLEMENTS.c.amount_paise)
-    )
-    changes = (
-        _select_entries(
-            EntryKind.LOAN,
-            occurred_at=occurred_at,
-            is_reversal=SETTLEMENTS.c.is_reversal,
-            head=Head.LOAN_FEE,
-            debit=Account.LOANS,
-            credit=Account.INCOME,
-            amount_paise=fee_after - fee_before,
-            member_user_id=Due.creditor_user_id,
-            payment_id=Payment.id,
-            due_id=Due.id,
-            contract_id=Loan.id,
-        )
-        .where(Loan.org_id == ORG_ID, Loan.fee_paise > 0)
-        .where(Due.org_id == Loan.org_id, Due.contract_id == Loan.id, Due.category == DueCategory.LOAN_DISBURSEMENT)
-        .where(is_of_due(SETTLEMENTS.c), SETTLEMENTS.c.occurred_at.is_not(None))
-        .where(Payment.org_id == ORG_ID, Payment.id == SETTLEMENTS.c.payment_id)
-        .subquery("fee_changes")
-    )
-    return select(changes).where(changes.c.amount_paise != 0)
-
-
-def _select_commissions(*, is_reversal: bool) -> Entries:
-    occurred_at = ChitAuction.corrected_at if is_reversal else ChitAuction.occurred_at
-    return _select_entries(
-        EntryKind.AUCTION,
-        occurred_at=occurred_at,
-        is_reversal=true() if is_reversal else false(),
-        head=Head.CHIT_COMMISSION,
-        debit=Account.CHIT_FUNDS,
-        credit=Account.INCOME,
-        amount_paise=-ChitAuction.commission_paise if is_reversal else ChitAuction.commission_paise,
-    ).where(ChitAuction.org_id == ORG_ID, occurred_at.is_not(None))
-
-
-ZERO: ColumnElement[int] = literal_column("0::bigint")
-# A row for each allocation and for its release. `occurred_at` is null for a release that has not happened.
-SETTLEMENTS = union_all(_select_settlements(is_reversal=False), _select_settlements(is_reversal=True)).subquery(
-    "settlements"
-)
 
 FUND_ACCOUNT = case((MOVEMENTS.c.is_cash, to_literal(Account.CASH)), else_=to_literal(Account.BANK))
 INFLOW_PAISE = MOVEMENTS.c.cash_paise + MOVEMENTS.c.bank_paise
@@ -270,7 +133,7 @@ BRANCHES = (
         due_id=Due.id,
         contract_id=Due.contract_id,
     ),
-    _select_entries(
+    select_entries(
         EntryKind.ALLOCATION,
         occurred_at=SETTLEMENTS.c.occurred_at,
         is_reversal=SETTLEMENTS.c.is_reversal,
@@ -327,20 +190,7 @@ BRANCHES = (
     ),
     _select_opening_savings(is_reversal=False),
     _select_opening_savings(is_reversal=True),
-    _select_entries(
-        EntryKind.LOAN,
-        occurred_at=Loan.created_at,
-        is_reversal=false(),
-        head=Head.OPENING_LOAN,
-        debit=Account.LOANS,
-        credit=Account.OPENING_RESERVE,
-        amount_paise=Loan.principal_paise,
-        member_user_id=Loan.borrower_user_id,
-        contract_id=Loan.id,
-    ).where(Loan.org_id == ORG_ID, Loan.is_opening),
-    _select_loan_fees(),
-    _select_commissions(is_reversal=False),
-    _select_commissions(is_reversal=True),
+    *CONTRACT_BRANCHES,
 )
 JOURNAL = union_all(*BRANCHES).subquery("journal")
 IS_IN_PERIOD = JOURNAL.c.occurred_at >= START

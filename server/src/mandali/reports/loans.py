@@ -15,7 +15,8 @@ from mandali.ledger.parameters import ORG_ID
 from mandali.loans.models import Loan
 from mandali.organizations.models import Membership, Organization
 from mandali.reports.arrears import TO_DATE, select_overdue
-from mandali.reports.journal import JOURNAL, Account
+from mandali.reports.entries import Account
+from mandali.reports.journal import JOURNAL
 from mandali.reports.member_accounts import sum_debit_balance
 from mandali.reports.periods import END, force_custom_plans, get_cutoff_parameters
 from mandali.reports.schemas import CutoffPageQuery, LoansReport, OutstandingLoan

@@ -4,7 +4,8 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.sql.expression import ColumnExpressionArgument
 
 from mandali.ledger.aggregates import sum_paise
-from mandali.reports.journal import JOURNAL, Account
+from mandali.reports.entries import Account
+from mandali.reports.journal import JOURNAL
 from mandali.reports.statements import FUND_ACCOUNTS
 
 IS_PAID_IN = JOURNAL.c.debit_account.in_(FUND_ACCOUNTS)

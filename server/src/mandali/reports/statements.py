@@ -10,7 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.ledger.aggregates import sum_paise
 from mandali.organizations.models import Organization
-from mandali.reports.journal import BRANCHES, Account, EntryKind
+from mandali.reports.entries import Account, EntryKind
+from mandali.reports.journal import BRANCHES
 from mandali.reports.periods import END, START, force_custom_plans, get_cutoff_parameters, get_period_parameters
 from mandali.reports.schemas import (
     Assets,

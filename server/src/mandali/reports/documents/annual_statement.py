@@ -14,7 +14,8 @@ from mandali.organizations.models import Membership, Organization
 from mandali.reports import statements
 from mandali.reports.arrears import DEBTS
 from mandali.reports.documents.letterhead import limit_to_today
-from mandali.reports.journal import JOURNAL, Account
+from mandali.reports.entries import Account
+from mandali.reports.journal import JOURNAL
 from mandali.reports.member_accounts import sum_credit_balance, sum_debit_balance
 from mandali.reports.periods import END, get_cutoff_parameters
 from mandali.reports.schemas import BalanceSheet, IncomeStatement, Period, ReceiptsAndPaymentsReport

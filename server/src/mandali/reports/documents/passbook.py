@@ -28,7 +28,8 @@ from mandali.reports.documents.schemas import (
     PassbookSummary,
 )
 from mandali.reports.due_history import select_due_parts
-from mandali.reports.journal import IS_IN_PERIOD, JOURNAL, Account, EntryKind
+from mandali.reports.entries import Account, EntryKind
+from mandali.reports.journal import IS_IN_PERIOD, JOURNAL
 from mandali.reports.member_accounts import IS_PAID_IN, IS_PAID_OUT, sum_credit_balance, sum_debit_balance, sum_entries
 from mandali.reports.periods import END, START, get_period_parameters
 from mandali.reports.schemas import Head, Period
