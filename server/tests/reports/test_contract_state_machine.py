@@ -20,7 +20,7 @@ from hypothesis.stateful import (
 from tests.helpers import chits
 from tests.helpers.ledger import create_verified_payout, post_reversal, post_waiver
 from tests.helpers.loan_books import post_write_off, repay_loan
-from tests.helpers.loans import create_approved_loan, disburse_loan
+from tests.helpers.loans import create_approved_loan, disburse_loan, post_decision
 from tests.helpers.reports import read_balances
 from tests.ledger import test_state_machine as ledger_machine
 
@@ -91,6 +91,10 @@ class ContractBooksMachine(RuleBasedStateMachine):
     @rule(data=st.data())
     def write_off_loan(self, data):
         self.send_request(post_write_off(self.admin, self.draw_loan(data)))
+
+    @rule(data=st.data())
+    def cancel_loan(self, data):
+        self.send_request(post_decision(self.admin, self.draw_loan(data), "cancel"))
 
     @precondition(lambda self: self.payments)
     @rule(data=st.data())

@@ -4,7 +4,7 @@ import pytest
 
 from tests.helpers.ledger import create_due, create_verified_payment, reverse_payment
 from tests.helpers.loan_books import post_write_off, repay_loan
-from tests.helpers.loans import create_active_loan, create_approved_loan, disburse_loan
+from tests.helpers.loans import create_active_loan, create_approved_loan, disburse_loan, post_decision
 from tests.helpers.reports import APRIL, MARCH, read_balances, read_csv_rows, read_money_reports, to_amounts
 from tests.helpers.responses import read_body
 
@@ -37,6 +37,18 @@ async def test_running_loan_adds_to_the_opening_reserve_on_its_entry_date(admin,
 
     assert await read_balances(admin, "2026-03-04") == {}
     assert await read_balances(admin, "2026-03-05") == {"loans": 4000_00, "openingReserve": 4000_00}
+
+
+async def test_cancelled_running_loan_leaves_the_books_on_the_day_of_its_cancellation(admin, member, set_date):
+    loan = await create_approved_loan(admin, member, isOpening=True, firstDueDate="2026-03-06")
+    set_date("2026-03-08")
+
+    read_body(await post_decision(admin, loan, "cancel"))
+
+    assert await read_balances(admin, "2026-03-07") == {"loans": 500_00, "openingReserve": 500_00}
+    assert await read_balances(admin, "2026-03-08") == {}
+    assert await read_totals(admin, "2026-03-08") == (0, 0, 0, 0)
+    assert [line["loanPaise"] for line in (await member.read("passbook"))["items"]] == [0, 500_00]
 
 
 async def test_reversed_disbursement_undoes_the_fee_and_the_dues_in_april_only(admin, member, bill_loans, set_date):

@@ -11,7 +11,7 @@ from sqlalchemy import (
 from mandali.chits.models import ChitAuction
 from mandali.ledger.models import Due, DueCategory, Payment
 from mandali.ledger.parameters import ORG_ID
-from mandali.loans.models import Loan
+from mandali.loans.models import Loan, LoanStatus
 from mandali.reports.entries import SETTLEMENTS, ZERO, Account, Entries, EntryKind, is_of_due, select_entries
 from mandali.reports.schemas import Head
 
@@ -49,6 +49,20 @@ def _select_loan_fees() -> Entries:
     return select(changes).where(changes.c.amount_paise != 0)
 
 
+def _select_opening_loans(*, is_reversal: bool) -> Entries:
+    return select_entries(
+        EntryKind.LOAN,
+        occurred_at=Loan.decided_at if is_reversal else Loan.created_at,
+        is_reversal=true() if is_reversal else false(),
+        head=Head.OPENING_LOAN,
+        debit=Account.LOANS,
+        credit=Account.OPENING_RESERVE,
+        amount_paise=-Loan.principal_paise if is_reversal else Loan.principal_paise,
+        member_user_id=Loan.borrower_user_id,
+        contract_id=Loan.id,
+    ).where(Loan.org_id == ORG_ID, Loan.is_opening)
+
+
 def _select_commissions(*, is_reversal: bool) -> Entries:
     occurred_at = ChitAuction.corrected_at if is_reversal else ChitAuction.occurred_at
     return select_entries(
@@ -63,17 +77,8 @@ def _select_commissions(*, is_reversal: bool) -> Entries:
 
 
 CONTRACT_BRANCHES = (
-    select_entries(
-        EntryKind.LOAN,
-        occurred_at=Loan.created_at,
-        is_reversal=false(),
-        head=Head.OPENING_LOAN,
-        debit=Account.LOANS,
-        credit=Account.OPENING_RESERVE,
-        amount_paise=Loan.principal_paise,
-        member_user_id=Loan.borrower_user_id,
-        contract_id=Loan.id,
-    ).where(Loan.org_id == ORG_ID, Loan.is_opening),
+    _select_opening_loans(is_reversal=False),
+    _select_opening_loans(is_reversal=True).where(Loan.status == LoanStatus.CANCELLED),
     _select_loan_fees(),
     _select_commissions(is_reversal=False),
     _select_commissions(is_reversal=True),
