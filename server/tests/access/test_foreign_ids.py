@@ -15,7 +15,13 @@ NON_ID_KINDS = {"new_id", "join_code", "receipt", "phone"}
 # Every active member may use these.
 SHARED_KINDS = {"org", "peer", "event", "schedule"}
 PRIVATE_KINDS = ("chit", "payment", "advance", "payout_due", "due", "proof", "event_request", "ticket", "phone")
-REFUSALS = {(403, "membership_inactive"), (403, "admin_required"), (404, "not_found"), (422, "image_key_unknown")}
+REFUSALS = {
+    (403, "membership_inactive"),
+    (403, "admin_required"),
+    (404, "not_found"),
+    (422, "image_key_unknown"),
+    (422, "target_invalid"),
+}
 # These succeed with an unknown id: the first ignores it, and the others skip that item.
 LENIENT_INPUTS = {
     ("check_duplicate_payment", ("body", "id")),

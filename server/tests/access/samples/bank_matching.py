@@ -1,6 +1,6 @@
 from tests.access.calls import Ref, Sample
 from tests.access.records import register_record
-from tests.access.samples.values import ADMIN, NEW_ID, OWNER, PAST
+from tests.access.samples.values import ADMIN, NEW_ID, OWNER, PAST, TARGETS
 from tests.helpers import ledger
 from tests.helpers.responses import read_body
 
@@ -17,7 +17,11 @@ SAMPLES = [
     Sample("parse_statement", ADMIN, file=STATEMENT_FILE),
     Sample("match_statement", ADMIN, build_statement(100_00)),
     Sample("verify_matches", ADMIN, build_statement(100_00) | {"payments": [PROOF]}),
-    Sample("record_credit", ADMIN, build_statement(200_00) | {"id": NEW_ID, "creditIndex": 0, "memberUserId": OWNER}),
+    Sample(
+        "record_credit",
+        ADMIN,
+        build_statement(200_00) | TARGETS | {"id": NEW_ID, "creditIndex": 0, "memberUserId": OWNER},
+    ),
     Sample("confirm_credit", ADMIN, build_statement(100_00) | {"creditIndex": 0, "payment": PROOF}),
 ]
 

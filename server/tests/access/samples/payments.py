@@ -11,9 +11,10 @@ from tests.access.samples.values import (
     PAST,
     PEER,
     REASON,
+    TARGETS,
     build_id_path,
 )
-from tests.helpers import ledger
+from tests.helpers import chits, ledger
 from tests.helpers.images import upload_image
 from tests.helpers.responses import read_body
 
@@ -27,16 +28,18 @@ SAMPLES = [
     Sample("list_payments", MEMBER, query={"counterparty": OWNER}),
     Sample("create_payment", MEMBER, TRANSFER | {"id": NEW_ID}),
     Sample("create_payment", ADMIN, PAYOUT | {"id": NEW_ID}),
+    Sample("create_payment", MEMBER, PAYMENT | TARGETS | {"id": NEW_ID, "method": "cash"}),
     Sample("check_duplicate_payment", MEMBER, TRANSFER | {"id": Ref("payment")}),
     Sample("get_payment", MEMBER, path=build_id_path("payment")),
     Sample("update_payment", MEMBER, TRANSFER | PAYMENT_EDIT, build_id_path("payment")),
     Sample("update_payment", ADMIN, PAYOUT | PAYMENT_EDIT, build_id_path("admin_entry")),
+    Sample("update_payment", MEMBER, PAYMENT | TARGETS | PAYMENT_EDIT | {"method": "cash"}, build_id_path("payment")),
     Sample("verify_payments", ADMIN, {"payments": [{"id": Ref("payment"), "version": 1}]}),
     Sample("verify_payment", ADMIN, {"version": 1}, build_id_path("payment")),
     Sample("reject_payment", ADMIN, REASON | {"version": 1}, build_id_path("payment")),
     Sample("reverse_payment", ADMIN, REASON | {"version": 2}, build_id_path("advance")),
     Sample("list_advances", MEMBER, query=OF_OWNER),
-    Sample("update_advance_targets", ADMIN, {"allocationTargets": ["fee"]}, build_id_path("advance")),
+    Sample("update_advance_targets", ADMIN, TARGETS, build_id_path("advance")),
     Sample("refund_advance", ADMIN, AMOUNT, build_id_path("advance")),
 ]
 
@@ -60,6 +63,11 @@ async def create_admin_entry(records):
 async def create_advance(records):
     """No due is a fine, so the whole payment stays an advance."""
     return (await ledger.create_verified_payment(records.admin, records.owner, allocationTargets=["fine"]))["id"]
+
+
+@register_record
+async def create_contract(records):
+    return (await chits.create_draft(records.admin, [records.owner], ticketCount=2))["tickets"][0]["id"]
 
 
 @register_record

@@ -9,6 +9,7 @@ PUBLIC, USER, MEMBER, ADMIN = Access
 
 ORG, OWNER, PEER, NEW_ID = Ref("org"), Ref("owner"), Ref("peer"), Ref("new_id")
 PAST, FUTURE = "2024-11-08T11:00:00+05:30", "2090-11-08T11:00:00+05:30"
+TARGETS = {"allocationTargets": [Ref("contract")]}
 REASON = {"reason": "Entered twice"}
 AMOUNT = {"id": NEW_ID, "amountPaise": 100_00}
 OF_OWNER = {"memberUserId": OWNER}
