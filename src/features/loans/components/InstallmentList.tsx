@@ -89,20 +89,17 @@ function InstallmentRow({ row, onCancelPrepayment }: RowProps<Installment>): Rea
   const [isOpen, setIsOpen] = useState(false);
   const { principalPaise, interestPaise } = row;
   const date = formatShortDate(row.dueDate);
+  const splitText =
+    interestPaise > 0
+      ? t('loans.schedule.split', { principal: formatMoney(principalPaise), interest: formatMoney(interestPaise) })
+      : null;
   const isPartlyPaid = isBilled(row) && row.openPaise > 0 && row.paidPaise > 0;
   return (
     <>
       <ItemRow
         title={row.number === null ? `${getTitle(t, row)} · ${date}` : date}
         leading={<NumberBadge row={row} />}
-        subtitle={
-          isPartlyPaid
-            ? t('loans.schedule.remaining', { amount: formatMoney(row.openPaise) })
-            : t('loans.schedule.split', {
-                principal: formatMoney(principalPaise),
-                interest: formatMoney(interestPaise),
-              })
-        }
+        subtitle={isPartlyPaid ? t('loans.schedule.remaining', { amount: formatMoney(row.openPaise) }) : splitText}
         amount={formatMoney(principalPaise + interestPaise)}
         status={isBilled(row) ? { label: t(`loans.schedule.state.${row.state}`), tone: STATE_TONES[row.state] } : null}
         onPress={isBilled(row) ? () => setIsOpen(true) : undefined}

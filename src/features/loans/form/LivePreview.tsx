@@ -11,7 +11,7 @@ import { InstallmentList } from '../components/InstallmentList';
 import { createLoanSchema, type LoanFormControl, toDraft } from './loanForm';
 
 /** The debounced form as a request, or undefined while it is invalid. */
-function useDraft(control: LoanFormControl): LoanDraft | undefined {
+function usePreviewRequest(control: LoanFormControl): LoanDraft | undefined {
   const { t } = useTranslation();
   const schema = useMemo(() => createLoanSchema(t), [t]);
   const { data: form } = schema.safeParse(useDebouncedValue(useWatch({ control })));
@@ -22,7 +22,7 @@ function useDraft(control: LoanFormControl): LoanDraft | undefined {
 export function LiveFigures({ control }: { control: LoanFormControl }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { data: preview } = useQuery(getPreviewQuery(useActiveMembership().orgId, useDraft(control)));
+  const { data: preview } = useQuery(getPreviewQuery(useActiveMembership().orgId, usePreviewRequest(control)));
   const first = preview?.installments[0];
   return (
     <ValueList
@@ -40,7 +40,7 @@ export function LiveFigures({ control }: { control: LoanFormControl }): ReactEle
 
 export function LivePreview({ control }: { control: LoanFormControl }): ReactElement {
   const { t } = useTranslation();
-  const draft = useDraft(control);
+  const draft = usePreviewRequest(control);
   return draft ? (
     <DraftPreview draft={draft} />
   ) : (
