@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import any_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import flag_modified
 
 from mandali.core.clock import get_now
 from mandali.ledger.models import (
@@ -103,6 +104,8 @@ def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due], av
         due.settled_paise += share_paise
         if due.open_paise == 0:
             due.settled_at = payment.paid_at
+        # A flush batches consecutive updates only if they set the same columns.
+        flag_modified(due, "settled_at")
         payment.allocated_paise += share_paise
         session.add(
             Allocation(
@@ -163,4 +166,5 @@ def release_allocation(payment: Payment, allocation: Allocation, due: Due, relea
     due.reopened_at = max(allocation.released_at, due.reopened_at or due.created_at)
     due.settled_paise -= allocation.amount_paise
     due.settled_at = None
+    flag_modified(due, "settled_at")
     payment.allocated_paise -= allocation.amount_paise
