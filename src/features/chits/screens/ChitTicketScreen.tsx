@@ -31,12 +31,13 @@ export function ChitTicketScreen({ route: { params } }: ScreenProps<'ChitTicket'
   const payTicket = usePayTicket();
   const query = useQuery(getTicketQuery(orgId, params.ticketId));
   const ticket = query.data;
-  const footer = ticket && ticket.openPaise > 0 && (
+  // For an admin, `openPaise` includes a former holder's due that a reversal has reopened.
+  const footer = ticket && ticket.transferablePaise > 0 && (
     <Button
       label={t(`dues.detail.action.${ticket.holderUserId === userId ? 'pay' : 'record'}`, {
-        amount: formatMoney(ticket.openPaise),
+        amount: formatMoney(ticket.transferablePaise),
       })}
-      onPress={() => payTicket(ticket)}
+      onPress={() => payTicket({ ...ticket, openPaise: ticket.transferablePaise })}
     />
   );
   return (
