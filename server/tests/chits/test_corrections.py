@@ -1,8 +1,12 @@
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 
+from mandali.ledger import due_listeners
+from mandali.ledger.models import DueCategory
 from tests.helpers.chits import (
+    create_running_chit,
     pay_ticket,
     post_correction,
     post_transfer,
@@ -13,12 +17,17 @@ from tests.helpers.chits import (
 )
 from tests.helpers.ledger import (
     build_payout,
+    create_due,
+    create_verified_payment,
     create_verified_payout,
     find_violations,
     get_balance,
     post_rejection,
+    post_verification,
     post_waiver,
+    record_statements,
     reverse_payment,
+    submit_payment,
 )
 from tests.helpers.responses import read_body, read_error
 
@@ -127,3 +136,50 @@ async def test_submitted_payout_blocks_the_correction_until_it_is_rejected(admin
     read_body(await post_rejection(admin, payout))
 
     assert read_body(await post_correction(admin, auctioned_chit, 3, 300_00))["openPaise"] == 3 * 1950_00
+
+
+async def test_corrected_prize_stays_with_the_winner_after_a_transfer(admin, member, other_member, auctioned_chit):
+    read_body(await post_transfer(admin, auctioned_chit["tickets"][0], other_member))
+
+    [auction] = read_body(await post_correction(admin, auctioned_chit, 1, 300_00))["auctions"]
+
+    due = await read_prize_due(admin, auction)
+    assert (auction["winnerUserId"], due["creditorUserId"]) == (member.user_id, member.user_id)
+    assert (await read_ticket(other_member, auctioned_chit["tickets"][0]))["openPaise"] == 1950_00
+
+
+async def test_submitted_payment_settles_the_corrected_installment(admin, other_member, auctioned_chit):
+    ticket = auctioned_chit["tickets"][2]
+    payment = await submit_payment(other_member, 1850_00, allocationTargets=[ticket["id"]])
+    read_body(await post_correction(admin, auctioned_chit, 1, 900_00))
+
+    read_body(await post_verification(admin, payment))
+
+    ticket = await read_ticket(other_member, ticket)
+    assert (ticket["paidPaise"], ticket["openPaise"], ticket["advancePaise"]) == (1750_00, 0, 100_00)
+
+
+async def test_statement_count_does_not_grow_with_the_tickets(admin, member, resources):
+    async def count_statements(ticket_count):
+        chit = await create_running_chit(admin, [member] * ticket_count)
+        # Alternately, an advance settles a part of the second installment or all of it.
+        for ticket in chit["tickets"]:
+            await pay_ticket(admin, ticket, 1200_00 if ticket["number"] % 2 else 2000_00)
+        with record_statements(resources) as statements:
+            chit = await record_auction(admin, chit, 1, chit["preview"]["commissionPaise"])
+            read_body(await post_correction(admin, chit, 2, chit["preview"]["commissionPaise"]))
+        return len(statements)
+
+    assert await count_statements(2) == await count_statements(12)
+
+
+async def test_listener_is_notified_of_a_due_that_a_released_advance_settles(admin, other_member, chit, monkeypatch):
+    await create_verified_payment(admin, other_member, 1850_00, allocationTargets=[chit["tickets"][2]["id"], "fee"])
+    chit = await record_auction(admin, chit, 1, 600_00)
+    fee = await create_due(admin, other_member, category="fee")
+    listener = AsyncMock()
+    monkeypatch.setitem(due_listeners._listeners, listener, [DueCategory.FEE])
+
+    read_body(await post_correction(admin, chit, 1, 900_00))
+
+    assert [str(due.id) for call in listener.await_args_list for due in call.args[-1]] == [fee["id"]]

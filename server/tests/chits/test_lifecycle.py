@@ -1,4 +1,5 @@
 import random
+from dataclasses import replace
 
 import pytest
 
@@ -9,10 +10,13 @@ from tests.helpers.chits import (
     post_correction,
     post_transfer,
     read_chit,
+    read_prize_due,
+    read_ticket,
     record_auction,
     settle_chit,
 )
-from tests.helpers.ledger import find_violations
+from tests.helpers.ledger import build_payout, find_violations, post_verification, reverse_payment
+from tests.helpers.members import add_placeholder, post_action
 from tests.helpers.responses import read_body, read_error
 
 
@@ -104,3 +108,40 @@ async def test_payment_for_one_ticket_settles_no_other_ticket(admin, member, oth
 
     assert [ticket["paidPaise"] for ticket in (await read_chit(admin, chit))["tickets"]] == [0, 1000_00, 0]
     assert (await read_chit(admin, other_chit))["paidPaise"] == 0
+
+
+async def test_installment_that_is_reversed_after_the_finish_can_be_paid_again(admin, auctioned_chit):
+    ticket = auctioned_chit["tickets"][2]
+    payment = await pay_ticket(admin, ticket, 400_00)
+    read_body(await post_finish(admin, await settle_chit(admin, auctioned_chit)))
+
+    await reverse_payment(admin, payment)
+
+    assert (await read_ticket(admin, ticket))["openPaise"] == 400_00
+    assert (await settle_chit(admin, auctioned_chit))["openPaise"] == 0
+
+
+async def test_deactivated_holder_pays_and_receives_the_prize(admin, other_member, auctioned_chit):
+    read_body(await post_action(admin, other_member, "deactivate"))
+
+    assert (await settle_chit(admin, auctioned_chit))["canFinish"]
+
+
+async def test_ticket_and_prize_follow_a_linked_member(admin, member, factory):
+    placeholder = replace(admin, user_id=(await add_placeholder(admin))["userId"])
+    chit = await record_auction(admin, await create_running_chit(admin, [placeholder, member]), 1, 100_00)
+    applicant = await factory.create_member(admin, status="pending")
+
+    read_body(await post_action(admin, applicant, "approve", linkToUserId=placeholder.user_id))
+
+    ticket = await read_ticket(applicant, chit["tickets"][0])
+    assert (ticket["openPaise"], ticket["auction"]["prize"]["openPaise"]) == (2000_00, 1900_00)
+
+
+async def test_admin_needs_the_other_admin_to_verify_their_own_prize(admin, member, factory):
+    await factory.create_member(admin, role="admin")
+    chit = await record_auction(admin, await create_running_chit(admin, [admin, member]), 1, 100_00)
+
+    payout = read_body(await admin.post("payments", build_payout(await read_prize_due(admin, chit["auctions"][0]))))
+
+    assert read_error(await post_verification(admin, payout)) == (403, "other_admin_required")

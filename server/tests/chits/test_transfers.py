@@ -86,3 +86,10 @@ async def test_admin_needs_the_other_admin_to_transfer_their_own_ticket(admin, m
     chit = await create_running_chit(admin, [admin, member])
 
     assert read_error(await post_transfer(admin, chit["tickets"][0], member)) == (403, "other_admin_required")
+
+
+async def test_admin_needs_the_other_admin_to_receive_a_ticket(admin, factory, chit):
+    other_admin = await factory.create_member(admin, role="admin")
+
+    assert read_error(await post_transfer(admin, chit["tickets"][0], admin)) == (403, "other_admin_required")
+    assert read_body(await post_transfer(other_admin, chit["tickets"][0], admin))["holderUserId"] == admin.user_id

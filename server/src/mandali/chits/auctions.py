@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.chits.arithmetic import Outcome, compute_outcome
 from mandali.chits.billing import bill_charges, list_auction_charges
-from mandali.chits.corrections import undo_auction
+from mandali.chits.corrections import cancel_auction_dues, is_settled_against
 from mandali.chits.models import Chit, ChitAuction, ChitTicket
 from mandali.chits.queries import get_chit
 from mandali.chits.records import list_auctions, list_tickets, load_chit, lock_chit, record_change, require_running
@@ -16,7 +16,6 @@ from mandali.chits.schemas import ChitAuctionCorrection, ChitAuctionCreate, Chit
 from mandali.core.clock import get_now, get_today
 from mandali.core.errors import ConflictError, InvalidInputError, NotFoundError
 from mandali.core.schemas import hash_request
-from mandali.ledger.allocation import allocate_advances
 from mandali.ledger.entry_time import get_entry_time
 from mandali.organizations.access import Actor, lock_organization
 
@@ -66,9 +65,14 @@ async def correct_auction(
             raise ConflictError("chit_changed", f"Auction {auction_id} is not the latest of chit {chit.id}.")
         tickets = await list_tickets(session, chit)
         auction = _build_auction(actor, chit, tickets, earlier_auctions, request, request_hash)
-        corrected_at = max(get_now(), corrected.occurred_at)
-        advance_payer_ids = await undo_auction(session, actor, corrected, corrected_at, request.reason)
-        auction.occurred_at = corrected_at
+        if await is_settled_against(session, corrected):
+            raise ConflictError("chit_auction_settled", f"A due of auction {auction_id} has a payment or a waiver.")
+        if auction.ticket_id == corrected.ticket_id:
+            # A transfer since the auction does not move its prize.
+            auction.winner_user_id = corrected.winner_user_id
+        auction.occurred_at = corrected.corrected_at = max(get_now(), corrected.occurred_at)
+        # The unique indexes admit the replacement only after this update.
+        await session.flush()
         session.add(auction)
         await record_change(
             session,
@@ -80,8 +84,7 @@ async def correct_auction(
             reason=request.reason,
         )
         await bill_charges(session, actor, chit, list_auction_charges(chit, auction, tickets))
-        # A payer who has transferred their ticket since is not among the members just billed.
-        await allocate_advances(session, chit.org_id, advance_payer_ids)
+        await cancel_auction_dues(session, actor, corrected, auction.occurred_at, request.reason)
     return await get_chit(session, actor, chit.id)
 
 

@@ -1,17 +1,16 @@
 """Undoes the dues of an auction: its prize and the next installments."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mandali.chits.billing import IS_DUE_OF_LINK, SELECT_CHIT_DUES
+from mandali.chits.billing import IS_DUE_OF_LINK, IS_INSTALLMENT, SELECT_CHIT_DUES
 from mandali.chits.models import ChitAuction, ChitDue
-from mandali.core.errors import ConflictError
 from mandali.ledger.access import load_recipients
-from mandali.ledger.allocation import release_allocation
+from mandali.ledger.allocation import allocate_advances, release_allocation
 from mandali.ledger.contract_dues import cancel_dues
+from mandali.ledger.due_listeners import DueChange, notify_due_listeners
 from mandali.ledger.models import IS_IN_EFFECT, Allocation, Due, Payment, Waiver
 from mandali.organizations.access import Actor
 
@@ -29,13 +28,10 @@ async def is_settled_against(session: AsyncSession, auction: ChitAuction) -> boo
     return await session.scalar(links.where(or_(is_paid, is_waived)).limit(1)) is not None
 
 
-async def undo_auction(
+async def cancel_auction_dues(
     session: AsyncSession, actor: Actor, auction: ChitAuction, corrected_at: datetime, reason: str
-) -> set[UUID]:
-    """Cancel the dues of `auction`, and return the members whose advances were released from them."""
-    if await is_settled_against(session, auction):
-        raise ConflictError("chit_auction_settled", f"A due of auction {auction.id} has a payment or a waiver.")
-    auction.corrected_at = corrected_at
+) -> None:
+    """Call it after the replacement is billed: the advances released from `auction` are allocated again."""
     is_of_auction = and_(ChitDue.org_id == auction.org_id, ChitDue.auction_id == auction.id)
     rows = await session.execute(
         select(Payment, Allocation, Due)
@@ -49,9 +45,13 @@ async def undo_auction(
     for payment, allocation, due in rows:
         release_allocation(payment, allocation, due, corrected_at)
         advances.add(payment)
-    dues = await session.scalars(SELECT_CHIT_DUES.where(is_of_auction))
+    # The prize is first, because its query for a submitted payout would split the flush of the installments in two.
+    dues = await session.scalars(SELECT_CHIT_DUES.where(is_of_auction).order_by(IS_INSTALLMENT))
     await cancel_dues(session, dues, actor_user_id=actor.user_id, reason=reason)
-    recipients = await load_recipients(session, auction.org_id, advances)
-    for advance in advances:
-        recipients.publish_record(session, advance)
-    return {advance.member_user_id for advance in advances}
+    if advances:
+        settled_dues = await allocate_advances(session, auction.org_id, {item.member_user_id for item in advances})
+        # An advance can also name a loan.
+        await notify_due_listeners(session, actor, DueChange.SETTLED, settled_dues)
+        recipients = await load_recipients(session, auction.org_id, advances)
+        for advance in advances:
+            recipients.publish_record(session, advance)

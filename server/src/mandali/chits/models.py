@@ -89,7 +89,7 @@ class ChitAuction(Base):
     chit_id: Mapped[UUID]
     month_number: Mapped[int]
     ticket_id: Mapped[UUID]
-    # The ticket's holder when the auction was recorded.
+    # The ticket's holder when its win was first recorded.
     winner_user_id: Mapped[UUID]
     auction_date: Mapped[date]
     discount_paise: Mapped[int]

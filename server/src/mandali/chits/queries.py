@@ -23,6 +23,7 @@ from mandali.chits.schemas import (
 from mandali.core.pagination import Page, SortKey, fetch_page
 from mandali.core.queries import parse_rows
 from mandali.core.schemas import Instant
+from mandali.ledger.aggregates import sum_paise
 from mandali.ledger.models import HAS_ADVANCE, IS_OPEN, OPEN_PAISE, REMAINING_PAISE, Due, Payment
 from mandali.organizations.access import Actor
 
@@ -65,7 +66,7 @@ async def get_ticket(session: AsyncSession, actor: Actor, ticket_id: UUID) -> Ch
     summary = await session.execute(statements.select_tickets(actor).where(ChitTicket.id == ticket_id))
     auctions = await session.execute(statements.select_auctions(actor).where(ChitAuction.ticket_id == ticket_id))
     installments = await session.execute(statements.select_installments(actor, ticket_id))
-    advance = select(statements.sum_paise(REMAINING_PAISE)).where(
+    advance = select(sum_paise(REMAINING_PAISE)).where(
         Payment.org_id == chit.org_id,
         Payment.payer_user_id == ticket.holder_user_id,
         Payment.allocation_targets.any_() == str(ticket_id),
@@ -86,11 +87,11 @@ async def get_ticket(session: AsyncSession, actor: Actor, ticket_id: UUID) -> Ch
 async def sum_open_dues(session: AsyncSession, chit: Chit) -> int:
     """Add up the open installments and the unpaid prizes."""
     statement = (
-        select(statements.sum_paise(OPEN_PAISE))
+        select(sum_paise(OPEN_PAISE))
         .join_from(ChitTicket, Due, statements.IS_DUE_OF_TICKET)
         .where(ChitTicket.org_id == chit.org_id, ChitTicket.chit_id == chit.id, IS_OPEN)
     )
-    return int((await session.scalars(statement)).one())
+    return (await session.scalars(statement)).one()
 
 
 async def _summarize_chit(session: AsyncSession, actor: Actor, chit_id: UUID) -> ChitSummary:

@@ -11,6 +11,7 @@ from mandali.chits.records import IS_TICKET_OF_CHIT, is_visible_to
 from mandali.chits.schemas import ChitAuctionSummary, ChitSummary
 from mandali.core.clock import get_today
 from mandali.core.queries import list_field_columns
+from mandali.ledger.aggregates import sum_paise
 from mandali.ledger.models import IS_SUBMITTED, OPEN_PAISE, Due, DueCategory, Payment, Waiver
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import select_member_name
@@ -18,10 +19,6 @@ from mandali.organizations.directory import select_member_name
 IS_AUCTION_OF_CHIT = and_(ChitAuction.org_id == Chit.org_id, ChitAuction.chit_id == Chit.id, IS_CURRENT)
 IS_AUCTION_OF_TICKET = and_(ChitAuction.org_id == ChitTicket.org_id, ChitAuction.ticket_id == ChitTicket.id, IS_CURRENT)
 IS_DUE_OF_TICKET = and_(Due.org_id == ChitTicket.org_id, Due.contract_id == ChitTicket.id)
-
-
-def sum_paise(column: Any, *conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    return func.coalesce(func.sum(column).filter(*conditions), 0)
 
 
 def select_summaries(actor: Actor) -> Select[*tuple[Any, ...]]:

@@ -29,8 +29,8 @@ async def transfer_ticket(
         await require_active_holders(session, chit.org_id, {ticket.number: request.to_user_id})
         if ticket.holder_user_id != request.from_user_id:
             raise ConflictError("chit_changed", f"Ticket {ticket_id} is not held by {request.from_user_id}.")
-        if await needs_other_admin(session, actor, [ticket.holder_user_id]):
-            raise ForbiddenError("other_admin_required", f"The caller holds ticket {ticket_id}.")
+        if await needs_other_admin(session, actor, [request.from_user_id, request.to_user_id]):
+            raise ForbiddenError("other_admin_required", f"The caller gives or receives ticket {ticket_id}.")
         await _change_holder(session, actor, chit, ticket, request)
     return await get_ticket(session, actor, ticket_id)
 

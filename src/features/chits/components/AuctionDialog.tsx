@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveMembership } from '../../../session';
 import { Dialog, PreviewView, useFormat } from '../../../ui';
 import { getAuctionPreviewQuery } from '../api';
-import { type AuctionContext, getMonthNumber, type ValidAuctionForm } from '../form/auctionForm';
+import { type AuctionContext, getMonthNumber, listEligibleTickets, type ValidAuctionForm } from '../form/auctionForm';
 
 interface AuctionDialogProps {
   context: AuctionContext;
@@ -20,7 +20,7 @@ export function AuctionDialog({ context, form, ...props }: AuctionDialogProps): 
   const { chit, auction } = context;
   const bid = { monthNumber: getMonthNumber(context), discountPaise: form.discountPaise };
   const query = useQuery(getAuctionPreviewQuery(useActiveMembership().orgId, chit.id, bid));
-  const ticket = chit.tickets.find(({ id }) => id === form.ticketId);
+  const ticket = listEligibleTickets(context).find(({ id }) => id === form.ticketId);
   const confirmLabel = t(auction ? 'chits.correct.confirm' : 'chits.record.confirm');
   if (!query.data) {
     return (

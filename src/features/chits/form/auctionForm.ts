@@ -25,9 +25,15 @@ export function getMonthNumber({ chit, auction }: AuctionContext): number {
   return auction?.monthNumber ?? chit.auctionCount + 1;
 }
 
-/** The tickets that have not won, and the winner of the auction under correction. */
+/** The tickets that have not won, and that of the auction under correction, whose winner outlasts a transfer. */
 export function listEligibleTickets({ chit, auction }: AuctionContext): ChitTicketSummary[] {
-  return chit.tickets.filter(ticket => ticket.wonMonthNumber === null || ticket.id === auction?.ticketId);
+  return chit.tickets
+    .filter(ticket => ticket.wonMonthNumber === null || ticket.id === auction?.ticketId)
+    .map(ticket =>
+      ticket.id === auction?.ticketId
+        ? { ...ticket, holderUserId: auction.winnerUserId, holderDisplayName: auction.winnerDisplayName }
+        : ticket,
+    );
 }
 
 /** The last auction has one eligible ticket, and its discount is the commission. */
