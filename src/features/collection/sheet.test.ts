@@ -11,7 +11,7 @@ test('text that is not an amount is counted as invalid', () => {
 });
 
 test('a payment that awaits verification is not collected again', () => {
-  expect(getPayablePaise({ openPaise: 300_000, submittedPaise: 150_000 })).toBe(150_000);
+  expect(getPayablePaise({ openPaise: 300_000, coveredPaise: 150_000 })).toBe(150_000);
 });
 
 test('the first present mark also marks the recorder', () => {

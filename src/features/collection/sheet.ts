@@ -73,7 +73,7 @@ export function getTotals({ entries }: Pick<Sheet, 'entries'>): SheetTotals {
 
 /** What is left to collect once the payments that await verification are counted. */
 export function getPayablePaise(member: CollectionSheetRow): number {
-  return Math.max(0, member.openPaise - member.submittedPaise);
+  return Math.max(0, member.openPaise - member.coveredPaise);
 }
 
 interface DebtPart {

@@ -27,6 +27,7 @@ export {
   MANUAL_CATEGORIES,
 } from './describeDue';
 export { describeTargets } from './describeTargets';
+export { getContractsQuery } from './api';
 export { useContracts } from './useContracts';
 export { useDues } from './useDues';
 export { useReminder } from './useReminder';

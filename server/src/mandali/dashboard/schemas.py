@@ -16,6 +16,9 @@ class AdminDashboard(GroupTotals):
 
 
 class Dashboard(MemberTotals):
+    """`coveredPaise` is the part of `owedByMePaise` that the submitted payments to the organization would settle."""
+
+    covered_paise: int
     next_due: DueSummary | None
     recent_payments: list[PaymentSummary]
     today_events: list[EventSummary]

@@ -9,6 +9,7 @@ from mandali.events.models import Event, EventStatus
 from mandali.events.queries import IS_PUBLIC, list_events
 from mandali.events.schemas import EventQuery
 from mandali.ledger.allocation import SETTLEMENT_ORDER
+from mandali.ledger.coverage import compute_coverage
 from mandali.ledger.due_queries import SELECT_DUE_SUMMARIES
 from mandali.ledger.due_schemas import DueSummary
 from mandali.ledger.group_totals import get_group_totals
@@ -52,12 +53,17 @@ async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:
     today_events = await list_events(session, actor, EventQuery(view="today", limit=TODAY_EVENT_COUNT))
     return Dashboard(
         **dict(totals),
+        covered_paise=await _get_covered_paise(session, actor) if totals.pending_payment_count else 0,
         next_due=next(iter(next_dues), None),
         recent_payments=recent_payments.items,
         today_events=today_events.items,
         contracts=await list_running_contracts(session, actor, actor.user_id),
         admin=await _get_admin_dashboard(session, actor) if actor.is_admin else None,
     )
+
+
+async def _get_covered_paise(session: AsyncSession, actor: Actor) -> int:
+    return (await compute_coverage(session, actor.organization, actor.user_id))[actor.user_id].covered_paise
 
 
 async def _get_admin_dashboard(session: AsyncSession, actor: Actor) -> AdminDashboard:

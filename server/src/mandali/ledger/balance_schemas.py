@@ -54,6 +54,7 @@ class Debtor(ApiModel):
 class CollectionSheetRow(ApiModel):
     """`submittedPaise` is what the member has paid to the organization that still awaits verification.
 
+    Within its targets, it would settle `coveredPaise` of `openPaise` and `coveredOverduePaise` of `overduePaise`.
     `savingsPaise`, `loanPaise` and `chitPaise` are parts of `openPaise`.
     """
 
@@ -67,6 +68,8 @@ class CollectionSheetRow(ApiModel):
     chit_paise: int
     advance_paise: int
     submitted_paise: int
+    covered_paise: int
+    covered_overdue_paise: int
 
 
 class CollectionSheet(ApiModel):

@@ -14,15 +14,14 @@ from mandali.ledger.aggregates import (
     IS_DEBTOR,
     IS_OWED_TO_ORGANIZATION,
     IS_PAST_DUE,
-    IS_TO_ORGANIZATION,
     sum_paise,
 )
 from mandali.ledger.balance_schemas import Balances, BalancesQuery, CollectionSheet, Debtor, DebtorQuery
+from mandali.ledger.coverage import compute_coverage
 from mandali.ledger.member_totals import get_member_totals
 from mandali.ledger.models import (
     HAS_ADVANCE,
     IS_OPEN,
-    IS_SUBMITTED,
     LOAN_CATEGORIES,
     OPEN_PAISE,
     REMAINING_PAISE,
@@ -76,12 +75,6 @@ ADVANCES = (
     .group_by(Payment.payer_user_id)
     .subquery()
 )
-SUBMISSIONS = (
-    select(Payment.payer_user_id.label("user_id"), sum_paise(Payment.amount_paise).label("amount_paise"))
-    .where(Payment.org_id == ORG_ID, IS_SUBMITTED, IS_TO_ORGANIZATION)
-    .group_by(Payment.payer_user_id)
-    .subquery()
-)
 SELECT_MEMBERS = (
     select(Membership.user_id, MEMBER_NAME.label("display_name"), Membership.member_number)
     .join(User, User.id == Membership.user_id)
@@ -103,11 +96,9 @@ SELECT_COLLECTION_SHEET = (
         func.coalesce(DEBTS.c.loan_paise, 0).label("loan_paise"),
         func.coalesce(DEBTS.c.chit_paise, 0).label("chit_paise"),
         func.coalesce(ADVANCES.c.amount_paise, 0).label("advance_paise"),
-        func.coalesce(SUBMISSIONS.c.amount_paise, 0).label("submitted_paise"),
     )
     .outerjoin(DEBTS, DEBTS.c.user_id == Membership.user_id)
     .outerjoin(ADVANCES, ADVANCES.c.user_id == Membership.user_id)
-    .outerjoin(SUBMISSIONS, SUBMISSIONS.c.user_id == Membership.user_id)
     .where(IS_ACTIVE)
     .order_by(func.lower(MEMBER_NAME), Membership.member_number)
 )
@@ -138,7 +129,8 @@ async def list_debtors(session: AsyncSession, actor: Actor, query: DebtorQuery) 
 async def get_collection_sheet(session: AsyncSession, actor: Actor) -> CollectionSheet:
     """Not paginated: the app keeps it whole, for a meeting without a connection."""
     rows = await session.execute(SELECT_COLLECTION_SHEET, _get_parameters(actor))
-    return CollectionSheet(items=[row._asdict() for row in rows])
+    coverages = await compute_coverage(session, actor.organization)
+    return CollectionSheet(items=[row._asdict() | vars(coverages[row.user_id]) for row in rows])
 
 
 def _get_parameters(actor: Actor) -> dict[str, object]:

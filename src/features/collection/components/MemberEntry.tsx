@@ -97,7 +97,7 @@ export function MemberEntry({ member, store, hasAttendance, onChange }: MemberEn
 
 function describeDebt(t: TFunction, { formatMoney }: Format, member: CollectionSheetRow): string {
   const payablePaise = getPayablePaise(member);
-  const overduePaise = Math.min(payablePaise, member.overduePaise - member.submittedPaise);
+  const overduePaise = Math.min(payablePaise, member.overduePaise - member.coveredOverduePaise);
   return [
     payablePaise > 0 ? t('collection.owes', { amount: formatMoney(payablePaise) }) : t('collection.nothingDue'),
     overduePaise > 0 && t('collection.late', { amount: formatMoney(overduePaise) }),

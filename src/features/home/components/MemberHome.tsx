@@ -5,7 +5,6 @@ import type { Dashboard } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Button, IconTile, ItemRow, RowGroup, Section, SummaryCard, useFormat } from '../../../ui';
 import { ContractsSection, getDueDateText, getDueTitle } from '../../dues';
-import { isDebtCovered } from '../isDebtCovered';
 import { ActionTiles } from './ActionTiles';
 import { RecentPayments } from './RecentPayments';
 import { TodaySection } from './TodaySection';
@@ -18,6 +17,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
   const format = useFormat();
   const formatAmount = useMaskedMoney();
   const { nextDue, savingsPaise, advancePaise, pendingPaymentCount } = dashboard;
+  const isDebtCovered = dashboard.coveredPaise >= dashboard.owedByMePaise;
 
   function getCaption(): string {
     if (!nextDue) {
@@ -38,7 +38,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
         cornerButton={<PrivacyButton />}
         button={
           nextDue &&
-          !isDebtCovered(dashboard, userId) && (
+          !isDebtCovered && (
             <Button isCompact variant="accent" label={t('home.payNow')} onPress={() => navigation.navigate('PayNow')} />
           )
         }
