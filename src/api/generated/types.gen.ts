@@ -1697,6 +1697,7 @@ export type CollectionSheet = {
  *
  * `submittedPaise` is what the member has paid to the organization that still awaits verification.
  *
+ * Within its targets, it would settle `coveredPaise` of `openPaise` and `coveredOverduePaise` of `overduePaise`.
  * `savingsPaise`, `loanPaise` and `chitPaise` are parts of `openPaise`.
  */
 export type CollectionSheetRow = {
@@ -1740,6 +1741,14 @@ export type CollectionSheetRow = {
      * Submittedpaise
      */
     submittedPaise: number;
+    /**
+     * Coveredpaise
+     */
+    coveredPaise: number;
+    /**
+     * Coveredoverduepaise
+     */
+    coveredOverduePaise: number;
 };
 
 /**
@@ -1945,6 +1954,8 @@ export type CreditWithoutProof = {
 
 /**
  * Dashboard
+ *
+ * `coveredPaise` is the part of `owedByMePaise` that the submitted payments to the organization would settle.
  */
 export type Dashboard = {
     /**
@@ -1975,6 +1986,10 @@ export type Dashboard = {
      * Pendingpaymentcount
      */
     pendingPaymentCount: number;
+    /**
+     * Coveredpaise
+     */
+    coveredPaise: number;
     nextDue: DueSummary | null;
     /**
      * Recentpayments
