@@ -1,9 +1,9 @@
-from typing import Annotated, Any
+from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
-from fastapi.responses import StreamingResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mandali.core.csv_response import CSV_ROUTE_OPTIONS, CsvResponse
 from mandali.core.dependencies import Session, get_session
 from mandali.core.pagination import Page
 from mandali.ledger import balances, export, transactions
@@ -15,17 +15,6 @@ router = APIRouter()
 
 # A second transaction, which ends after the response is sent. It connects only once `Session` has ended.
 StreamSession = Annotated[AsyncSession, Depends(get_session, scope="request")]
-
-
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
-
-
-# With `response_class=CsvResponse`, the OpenAPI document would describe the JSON refusals as CSV too.
-CSV_ROUTE_OPTIONS: dict[str, Any] = {
-    "response_class": StreamingResponse,
-    "responses": {200: {"content": {CsvResponse.media_type: {"schema": {"type": "string"}}}}},
-}
 
 
 @router.get("/balances")
@@ -62,7 +51,4 @@ async def export_transactions(
     session: Session, stream_session: StreamSession, actor: Admin, query: Annotated[TransactionFilter, Query()]
 ) -> CsvResponse:
     statement = await transactions.select_transactions(session, actor, query)
-    return CsvResponse(
-        export.stream_transactions(stream_session, actor.organization, statement),
-        headers={"Content-Disposition": 'attachment; filename="transactions.csv"'},
-    )
+    return CsvResponse("transactions", export.stream_transactions(stream_session, actor.organization, statement))

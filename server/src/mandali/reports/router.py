@@ -2,9 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from mandali.core.csv_response import CSV_ROUTE_OPTIONS, CsvResponse
 from mandali.core.dependencies import Session
 from mandali.core.pagination import Page
-from mandali.ledger.history_router import CSV_ROUTE_OPTIONS, CsvResponse
 from mandali.organizations.dependencies import ActiveMember, Admin
 from mandali.reports import arrears, attendance, collections, export, loans, statements
 from mandali.reports.schemas import (
@@ -76,17 +76,17 @@ async def list_member_attendance(
 
 @router.get("/collections.csv", **CSV_ROUTE_OPTIONS)
 async def export_collections_report(session: Session, actor: Admin, query: PeriodExport) -> CsvResponse:
-    return _to_attachment("collections", await export.export_collections(session, actor.organization, query))
+    return CsvResponse("collections", [await export.export_collections(session, actor.organization, query)])
 
 
 @router.get("/arrears.csv", **CSV_ROUTE_OPTIONS)
 async def export_arrears_report(session: Session, actor: Admin, query: CutoffExport) -> CsvResponse:
-    return _to_attachment("arrears", await export.export_arrears(session, actor.organization, query))
+    return CsvResponse("arrears", [await export.export_arrears(session, actor.organization, query)])
 
 
 @router.get("/loans.csv", **CSV_ROUTE_OPTIONS)
 async def export_loans_report(session: Session, actor: Admin, query: CutoffExport) -> CsvResponse:
-    return _to_attachment("loans", await export.export_loans(session, actor.organization, query))
+    return CsvResponse("loans", [await export.export_loans(session, actor.organization, query)])
 
 
 @router.get("/receipts-and-payments.csv", **CSV_ROUTE_OPTIONS)
@@ -94,18 +94,14 @@ async def export_receipts_and_payments_report(
     session: Session, actor: ActiveMember, query: PeriodExport
 ) -> CsvResponse:
     content = await export.export_receipts_and_payments(session, actor.organization, query)
-    return _to_attachment("receipts-and-payments", content)
+    return CsvResponse("receipts-and-payments", [content])
 
 
 @router.get("/balance-sheet.csv", **CSV_ROUTE_OPTIONS)
 async def export_balance_sheet(session: Session, actor: ActiveMember, query: CutoffExport) -> CsvResponse:
-    return _to_attachment("balance-sheet", await export.export_balance_sheet(session, actor.organization, query))
+    return CsvResponse("balance-sheet", [await export.export_balance_sheet(session, actor.organization, query)])
 
 
 @router.get("/attendance.csv", **CSV_ROUTE_OPTIONS)
 async def export_attendance_report(session: Session, actor: Admin, query: PeriodExport) -> CsvResponse:
-    return _to_attachment("attendance", await export.export_attendance(session, actor.organization, query))
-
-
-def _to_attachment(name: str, content: bytes) -> CsvResponse:
-    return CsvResponse([content], headers={"Content-Disposition": f'attachment; filename="{name}.csv"'})
+    return CsvResponse("attendance", [await export.export_attendance(session, actor.organization, query)])

@@ -1,11 +1,12 @@
 import asyncio
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Query, Response, UploadFile
+from fastapi import APIRouter, Form, Query, UploadFile
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_today
+from mandali.core.csv_response import CSV_ROUTE_OPTIONS, CsvResponse
 from mandali.core.dependencies import AppResources, Session
 from mandali.core.errors import InvalidInputError
 from mandali.imports.members import progress, service, template
@@ -62,17 +63,9 @@ async def get_member_import_progress(resources: AppResources, actor: Admin) -> I
     return await progress.get_progress(resources, actor.org_id)
 
 
-@router.get(
-    "/member-imports/template.csv",
-    response_class=Response,
-    responses={200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
-)
-async def download_member_template(session: Session, actor: Admin, language: template.Language = "en") -> Response:
-    return Response(
-        await template.build_template(session, actor.org_id, language),
-        media_type="text/csv",
-        headers={"Content-Disposition": 'attachment; filename="members.csv"'},
-    )
+@router.get("/member-imports/template.csv", **CSV_ROUTE_OPTIONS)
+async def download_member_template(session: Session, actor: Admin, language: template.Language = "en") -> CsvResponse:
+    return CsvResponse("members", [await template.build_template(session, actor.org_id, language)])
 
 
 async def _read_upload(session: AsyncSession, actor: Actor, file: UploadFile) -> Register:
