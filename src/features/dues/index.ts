@@ -9,6 +9,7 @@ export {
   CONTRACT_RESOURCES,
   createDueBatchOperation,
   getAdvancesQuery,
+  getContractsQuery,
   getDueQuery,
   getDuesQuery,
   LEDGER_RESOURCES,
@@ -27,7 +28,6 @@ export {
   MANUAL_CATEGORIES,
 } from './describeDue';
 export { describeTargets } from './describeTargets';
-export { getContractsQuery } from './api';
 export { useContracts } from './useContracts';
 export { useDues } from './useDues';
 export { useReminder } from './useReminder';
