@@ -10,6 +10,7 @@ from mandali.cashbook.queries import get_entry
 from mandali.cashbook.schemas import CashEntryCreate, CashEntryDetail, CashEntryReversal
 from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError, ForbiddenError, NotFoundError
+from mandali.core.idempotency import check_same_request
 from mandali.core.schemas import hash_request
 from mandali.ledger.access import needs_other_admin
 from mandali.ledger.cash_models import CashEntry
@@ -36,8 +37,8 @@ async def create_entry(session: AsyncSession, actor: Actor, request: CashEntryCr
         )
         session.add(entry)
         await _record_change(session, actor, entry, "cash_entry.created")
-    elif entry.created_by != actor.user_id or entry.request_hash != request_hash:
-        raise ConflictError("id_conflict", f"id {request.id} belongs to a different request.")
+    else:
+        check_same_request(request.id, entry, actor.user_id, request_hash)
     return await get_entry(session, actor, entry.id)
 
 

@@ -12,6 +12,7 @@ from mandali.chits.queries import get_chit
 from mandali.chits.records import list_tickets, lock_chit, record_change, require_active_holders, require_draft
 from mandali.chits.schemas import ChitAssignment, ChitCreate, ChitDetail, ChitTerms, ChitUpdate
 from mandali.core.errors import ConflictError, InvalidInputError
+from mandali.core.idempotency import check_same_request
 from mandali.core.schemas import hash_request
 from mandali.organizations.access import Actor, lock_organization
 
@@ -24,8 +25,7 @@ async def create_chit(session: AsyncSession, actor: Actor, request: ChitCreate) 
     await lock_organization(session, actor.org_id)
     request_hash = hash_request(request)
     if stored := await session.get(Chit, (actor.org_id, request.id)):
-        if stored.created_by != actor.user_id or stored.request_hash != request_hash:
-            raise ConflictError("id_conflict", f"id {request.id} belongs to a different request.")
+        check_same_request(request.id, stored, actor.user_id, request_hash)
     else:
         await _require_capacity(session, actor.org_id)
         chit = Chit(

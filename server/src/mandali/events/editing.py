@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now
 from mandali.core.conflicts import resolve_edit_time
-from mandali.core.errors import ConflictError, InvalidInputError
+from mandali.core.errors import InvalidInputError
+from mandali.core.idempotency import check_same_request
 from mandali.core.schemas import hash_request
 from mandali.events.changes import (
     create_edit_conflict,
@@ -31,8 +32,8 @@ async def create_event(session: AsyncSession, actor: Actor, request: EventCreate
     event = await session.get(Event, (actor.org_id, request.id))
     if event is None:
         await _insert_event(session, actor, request)
-    elif event.created_by != actor.user_id or event.request_hash != hash_request(request):
-        raise ConflictError("id_conflict", f"id {request.id} belongs to a different event.")
+    else:
+        check_same_request(request.id, event, actor.user_id, hash_request(request))
     return await get_event_detail(session, actor, request.id)
 
 

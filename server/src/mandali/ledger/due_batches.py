@@ -11,11 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.clock import get_now, get_today
 from mandali.core.errors import InvalidInputError, NotFoundError
+from mandali.core.idempotency import check_same_request
 from mandali.core.queries import to_array_parameters
 from mandali.core.schemas import hash_request
 from mandali.ledger.allocation import allocate_advances
 from mandali.ledger.due_schemas import DueBatch, DueBatchCreate
-from mandali.ledger.dues import check_category, check_same_request
+from mandali.ledger.dues import check_category
 from mandali.ledger.models import Due, DueCategory
 from mandali.ledger.parameters import IDS, ORG_ID
 from mandali.organizations.access import Actor, lock_organization
@@ -102,7 +103,7 @@ async def create_due_batch(session: AsyncSession, actor: Actor, request: DueBatc
     await lock_organization(session, actor.org_id)
     is_in_batch = and_(Due.org_id == actor.org_id, Due.batch_id == request.id)
     if stored_due := await session.scalar(select(Due).where(is_in_batch).limit(1)):
-        check_same_request(actor, stored_due, hash_request(request))
+        check_same_request(request.id, stored_due, actor.user_id, hash_request(request))
     else:
         await _insert_batch(session, actor, request)
     totals = await session.execute(

@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
 from mandali.core.clock import get_today
-from mandali.core.errors import ConflictError, InvalidInputError
+from mandali.core.errors import InvalidInputError
+from mandali.core.idempotency import check_same_request
 from mandali.core.schemas import hash_request
 from mandali.ledger.access import publish_record
 from mandali.ledger.allocation import allocate_advances
@@ -36,13 +37,8 @@ async def create_due(session: AsyncSession, actor: Actor, request: DueCreate) ->
 async def find_repeated_due(session: AsyncSession, actor: Actor, due_id: UUID, request_hash: bytes) -> Due | None:
     due = await session.get(Due, (actor.org_id, due_id))
     if due is not None:
-        check_same_request(actor, due, request_hash)
+        check_same_request(due_id, due, actor.user_id, request_hash)
     return due
-
-
-def check_same_request(actor: Actor, due: Due, request_hash: bytes) -> None:
-    if due.created_by != actor.user_id or due.request_hash != request_hash:
-        raise ConflictError("id_conflict", f"id {due.batch_id or due.id} belongs to a different request.")
 
 
 def check_category(category: DueCategory, creditor_user_id: UUID | None) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_today
 from mandali.core.errors import ConflictError
+from mandali.core.idempotency import check_same_request
 from mandali.core.schemas import hash_request
 from mandali.ledger.access import resolve_member_id
 from mandali.loans.billing import bill_loan
@@ -24,8 +25,7 @@ async def create_loan(session: AsyncSession, actor: Actor, request: LoanCreate) 
     """Idempotent: the same creator repeating the same request gets the stored loan."""
     await lock_organization(session, actor.org_id)
     if stored := await session.get(Loan, (actor.org_id, request.id)):
-        if stored.created_by != actor.user_id or stored.request_hash != hash_request(request):
-            raise ConflictError("id_conflict", f"id {request.id} belongs to a different request.")
+        check_same_request(request.id, stored, actor.user_id, hash_request(request))
         return await describe_loan(session, actor, stored)
     check_draft(request, get_today(actor.organization.time_zone))
     loan = build_loan(request)

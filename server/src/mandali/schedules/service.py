@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.audit.service import record_action
 from mandali.core.clock import get_today
 from mandali.core.errors import ConflictError
+from mandali.core.idempotency import check_same_request
 from mandali.core.schemas import hash_request
 from mandali.ledger.models import DueCategory
 from mandali.organizations.access import Actor, lock_organization
@@ -30,8 +31,7 @@ async def create_schedule(session: AsyncSession, actor: Actor, request: Schedule
     """Idempotent: the same creator repeating the same request gets the stored schedule."""
     await lock_organization(session, actor.org_id)
     if stored := await session.get(Schedule, (actor.org_id, request.id)):
-        if stored.created_by != actor.user_id or stored.request_hash != hash_request(request):
-            raise ConflictError("id_conflict", f"id {request.id} belongs to a different request.")
+        check_same_request(request.id, stored, actor.user_id, hash_request(request))
         return describe_schedule(stored)
     await _require_capacity(session, actor.org_id)
     schedule = Schedule(
