@@ -1,3 +1,4 @@
+from tests.helpers.events import create_past_event, post_marks
 from tests.helpers.ledger import add_savings, build_payout, create_due, list_ids, record_statements
 from tests.helpers.loans import TERMS, build_loan, create_approved_loan, create_loan, post_decision
 from tests.helpers.responses import read_body, read_error
@@ -126,3 +127,26 @@ async def test_list_statement_count_is_independent_of_the_row_count(lender, reso
             await lender.admin.read("loans")
         statement_counts.append(len(statements))
     assert statement_counts[0] == statement_counts[1]
+
+
+async def test_standing_counts_the_marked_events_of_the_last_year(lender):
+    for days_ago, has_attended in ((3, True), (30, False), (60, True), (400, True)):
+        event = await create_past_event(lender.admin, days_ago)
+        read_body(await post_marks(lender.admin, event, {lender.member.user_id: has_attended}))
+    await post_marks(lender.admin, await create_past_event(lender.admin), {lender.admin.user_id: True})
+    standing = await lender.admin.read(f"loans/borrowers/{lender.member.user_id}")
+    assert (standing["attendedCount"], standing["eventCount"]) == (2, 3)
+
+
+async def test_standing_leaves_out_other_members(lender):
+    await add_savings(lender.admin, lender.member, 2000_00)
+    await lender.start_loan()
+    await lender.run_job("2027-09-20")
+    standing = await lender.admin.read(f"loans/borrowers/{lender.admin.user_id}")
+    assert [standing[f"{name}Paise"] for name in ("savings", "overdue", "loansOutstanding")] == [0, 0, 0]
+
+
+async def test_repeated_approval_of_changed_terms_returns_the_offer(lender):
+    request, terms = await create_loan(lender.member), TERMS | {"principalPaise": 300_00}
+    offers = [read_body(await post_decision(lender.admin, request, "approve", terms=terms)) for _ in range(2)]
+    assert offers[0] == offers[1]

@@ -1,5 +1,6 @@
 import random
 from datetime import date
+from itertools import product
 
 import pytest
 
@@ -59,6 +60,15 @@ async def test_impossible_terms_name_the_limit(lender, fields, code, limit):
 
 
 @pytest.mark.parametrize("method", LoanMethod)
+async def test_preview_needs_only_four_fields_at_every_limit(lender, method):
+    for principal_paise, rate, term_months in product([100, MAX_AMOUNT_PAISE], [0, 12_000], [1, 360]):
+        terms = {"principalPaise": principal_paise, "annualRateBasisPoints": rate, "termMonths": term_months}
+        preview = read_body(await lender.member.post("loans/preview", {"method": method, **terms}))
+        assert sum(row["principalPaise"] for row in preview["installments"]) == principal_paise
+        assert (preview["totalInterestPaise"] > 0, preview["aprBasisPoints"] > 0) == (rate > 0, rate > 0)
+
+
+@pytest.mark.parametrize("method", LoanMethod)
 def test_projected_principal_sums_to_the_loan_within_its_term(method):
     generator = random.Random(11)
     for _ in range(150):
@@ -72,7 +82,7 @@ def test_projected_principal_sums_to_the_loan_within_its_term(method):
 
 
 def test_interest_rounds_half_up():
-    assert Terms(LoanMethod.FLAT, 250, 1200, 1).compute_interest(250) == 3
+    assert Terms(LoanMethod.FLAT, 250, 1200, 1).compute_interest(1, 250) == 3
 
 
 @pytest.mark.parametrize("rate", [0, 2400])

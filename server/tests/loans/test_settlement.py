@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 
 from mandali.loans.arithmetic import LoanMethod
-from tests.helpers.ledger import reverse_payment
+from tests.helpers.ledger import get_balance, reverse_payment
+from tests.helpers.reports import read_balances
 from tests.helpers.responses import read_body, read_error
 
 
@@ -91,6 +92,19 @@ async def test_repayment_reversed_after_a_write_off_is_written_off_too(lender):
     assert (detail["state"], detail["writtenOffPaise"]) == ("written_off", 500_00)
 
 
+async def test_write_off_is_refused_while_a_repayment_is_submitted(lender):
+    loan = await lender.start_loan()
+    await lender.submit_repayment(loan, 110_00)
+    assert read_error(await lender.post_write_off(loan, 500_00)) == (409, "loan_repayment_pending")
+
+
+async def test_payment_after_a_write_off_stays_an_advance(lender):
+    loan = await lender.start_loan()
+    read_body(await lender.post_write_off(loan, 500_00))
+    await lender.repay_loan(loan, 110_00)
+    assert (await get_balance(lender.member, "advance"), (await lender.read_loan(loan))["repaidPaise"]) == (110_00, 0)
+
+
 @pytest.mark.parametrize("seed", range(3))
 @pytest.mark.parametrize("method", LoanMethod)
 async def test_principal_dues_sum_to_the_loan(lender, method, seed):
@@ -120,3 +134,7 @@ async def test_principal_dues_sum_to_the_loan(lender, method, seed):
     dues = (await lender.admin.read("dues", category="loan_principal", limit=200))["items"]
     assert sum(due["amountPaise"] for due in dues) == principal_paise
     assert sum(due["openPaise"] for due in dues) == (await lender.read_loan(loan))["outstandingPaise"]
+    balances = await read_balances(lender.admin, str(today + timedelta(days=400)))
+    detail = await lender.read_loan(loan)
+    assert balances.get("loans", 0) == detail["outstandingPaise"]
+    assert balances.get("surplus", 0) == detail["interestPaidPaise"]

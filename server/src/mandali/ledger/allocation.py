@@ -101,23 +101,29 @@ def settle_dues(session: AsyncSession, payment: Payment, dues: Iterable[Due], av
     """Return the dues that got a share. From `available_at`, the remainder of `payment` could settle `dues`."""
     shares = plan_allocations(payment, dues)
     for due, share_paise in shares:
-        due.settled_paise += share_paise
-        if due.open_paise == 0:
-            due.settled_at = payment.paid_at
-        # A flush batches consecutive updates only if they set the same columns.
-        flag_modified(due, "settled_at")
-        payment.allocated_paise += share_paise
-        session.add(
-            Allocation(
-                org_id=payment.org_id,
-                id=uuid4(),
-                payment_id=payment.id,
-                due_id=due.id,
-                amount_paise=share_paise,
-                effective_at=max(available_at, payment.paid_at, due.reopened_at or due.created_at),
-            )
-        )
+        _add_allocation(session, payment, due, share_paise, available_at)
     return [due for due, _ in shares]
+
+
+def _add_allocation(
+    session: AsyncSession, payment: Payment, due: Due, amount_paise: int, available_at: datetime
+) -> None:
+    due.settled_paise += amount_paise
+    if due.open_paise == 0:
+        due.settled_at = payment.paid_at
+    # A flush batches consecutive updates only if they set the same columns.
+    flag_modified(due, "settled_at")
+    payment.allocated_paise += amount_paise
+    session.add(
+        Allocation(
+            org_id=payment.org_id,
+            id=uuid4(),
+            payment_id=payment.id,
+            due_id=due.id,
+            amount_paise=amount_paise,
+            effective_at=max(available_at, payment.paid_at, due.reopened_at or due.created_at),
+        )
+    )
 
 
 async def allocate_advances(session: AsyncSession, org_id: UUID, member_user_ids: Collection[UUID]) -> list[Due]:
@@ -159,6 +165,24 @@ async def release_allocations(session: AsyncSession, payment: Payment, reversed_
         release_allocation(payment, allocation, due, reversed_at)
         released_dues.append(due)
     return released_dues
+
+
+async def reopen_due(session: AsyncSession, due: Due, open_paise: int) -> list[Payment]:
+    """Release the latest allocations of `due` until at least `open_paise` is open; return their payments."""
+    rows = await session.execute(
+        select(Allocation, Payment)
+        .join(Payment)
+        .where(Allocation.org_id == due.org_id, Allocation.due_id == due.id, IS_IN_EFFECT)
+        .order_by(Payment.receipt_number.desc())
+    )
+    payments, now = [], get_now()
+    for allocation, payment in rows:
+        if due.open_paise < open_paise:
+            release_allocation(payment, allocation, due, now)
+            if due.open_paise > open_paise:
+                _add_allocation(session, payment, due, due.open_paise - open_paise, now)
+            payments.append(payment)
+    return payments
 
 
 def release_allocation(payment: Payment, allocation: Allocation, due: Due, released_at: datetime) -> None:

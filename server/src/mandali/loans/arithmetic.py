@@ -48,23 +48,22 @@ class Terms:
         discount_factor = (1 + self.monthly_rate) ** -self.term_months
         return round_half_up(self.principal_paise * self.monthly_rate / (1 - discount_factor))
 
-    def compute_interest(self, base_paise: int) -> int:
-        return round_half_up(base_paise * self.monthly_rate)
+    def compute_interest(self, number: int, balance_paise: int) -> int:
+        """Return the interest of installment `number`. Only `reducing_balance` charges any past the term."""
+        if balance_paise == 0 or (number > self.term_months and self.method is not LoanMethod.REDUCING_BALANCE):
+            return 0
+        if self.method is LoanMethod.FLAT:
+            balance_paise = self.original_principal_paise or self.principal_paise
+        return round_half_up(balance_paise * self.monthly_rate)
 
 
 def round_half_up(value: Fraction) -> int:
     return floor(value + Fraction(1, 2))
 
 
-def plan_installment(terms: Terms, number: int, unbilled_paise: int, unrepaid_paise: int) -> Amounts:
-    """`number` starts at 1. `unrepaid_paise` is `unbilled_paise` plus the billed principal that is still open."""
-    if terms.method is LoanMethod.REDUCING_BALANCE:
-        base_paise = unrepaid_paise
-    elif terms.method is LoanMethod.EMI or unbilled_paise == 0:
-        base_paise = unbilled_paise
-    else:
-        base_paise = terms.original_principal_paise or terms.principal_paise
-    interest_paise = terms.compute_interest(base_paise)
+def plan_installment(terms: Terms, number: int, unbilled_paise: int, balance_paise: int) -> Amounts:
+    """`number` starts at 1. `balance_paise` is `unbilled_paise` plus the billed principal that still bears interest."""
+    interest_paise = terms.compute_interest(number, balance_paise)
     if number >= terms.term_months:
         return Amounts(unbilled_paise, interest_paise)
     if terms.method is LoanMethod.EMI:

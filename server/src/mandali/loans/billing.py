@@ -1,4 +1,4 @@
-"""Creates the dues of installments, and waives overcharged interest. Writes require the organization lock."""
+"""Creates the dues of installments, and corrects their interest. Writes require the organization lock."""
 
 from datetime import timedelta
 from uuid import uuid4
@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.core.clock import get_day_start, get_now, get_today
 from mandali.core.resources import Resources
 from mandali.ledger.access import publish_record
+from mandali.ledger.allocation import allocate_advances, reopen_due, settle_dues
 from mandali.ledger.contract_dues import ContractDue, insert_contract_dues
 from mandali.ledger.models import Due, DueCategory
 from mandali.ledger.waivers import add_waiver
@@ -38,15 +39,15 @@ async def bill_loan(session: AsyncSession, organization: Organization, loan: Loa
     today = get_today(organization.time_zone)
     while True:
         account = await load_account(session, loan)
-        if await _waive_overcharges(session, account):
+        if await _correct_interest(session, organization, account):
             continue
         if loan.start_date is None or loan.written_off_at:
             loan.next_billing_date = None
             return account
         due_date = loan.get_due_date(account.next_number, today)
         billed_at = get_day_start(due_date - LEAD_TIME, organization.time_zone)
-        unrepaid_paise = account.get_unrepaid_paise(billed_at)
-        amounts = plan_installment(loan.terms, account.next_number, account.unbilled_paise, unrepaid_paise)
+        balance_paise = account.get_balance_paise(billed_at)
+        amounts = plan_installment(loan.terms, account.next_number, account.unbilled_paise, balance_paise)
         loan.next_billing_date = billed_at.date() if account.unbilled_paise or amounts.interest_paise else None
         if loan.next_billing_date is None or loan.next_billing_date > today:
             return account
@@ -68,7 +69,7 @@ async def insert_installment(
     amounts: Amounts,
     actor: Actor | None = None,
 ) -> None:
-    """`actor` is None for a scheduled installment."""
+    """`actor` is None for a scheduled installment and for an adjustment."""
     categories = (DueCategory.LOAN_PRINCIPAL, DueCategory.LOAN_INTEREST)
     dues = [
         ContractDue(loan.id, loan.borrower_user_id, amount_paise, category, installment.due_date)
@@ -85,24 +86,39 @@ async def insert_installment(
     session.add(installment)
 
 
-async def _waive_overcharges(session: AsyncSession, account: LoanAccount) -> bool:
-    """Return whether anything was waived. An overcharge that is already paid is credited to other open dues."""
-    has_waived = False
-    for installment in account.installments:
-        overcharge_paise = account.get_overcharge(installment)
-        if overcharge_paise == 0:
+async def _correct_interest(session: AsyncSession, organization: Organization, account: LoanAccount) -> bool:
+    """Correct the first installment whose balance has changed since its billing; return whether there was one."""
+    loan = account.loan
+    for scheduled, _, _ in account.installments:
+        if scheduled.number is None:
             continue
-        for due in [installment.interest_due, *_list_creditable_dues(account)]:
-            if due and (waived_paise := min(overcharge_paise, due.open_paise)):
-                await add_waiver(session, None, due, waived_paise, None)
-                await publish_record(session, due)
-                installment.record.corrected_paise += waived_paise
-                overcharge_paise -= waived_paise
-                has_waived = True
-    return has_waived
+        billed_at = scheduled.billed_at
+        expected_paise = loan.terms.compute_interest(scheduled.number, account.get_balance_paise(billed_at))
+        charges = [(record, due) for record, _, due in account.installments if due and record.billed_at == billed_at]
+        # Interest that an admin forgave is neither billed again nor returned.
+        missing_paise = expected_paise - sum(due.amount_paise - record.corrected_paise for record, due in charges)
+        excess_paise = sum(due.amount_paise - due.waived_paise for _, due in charges) - expected_paise
+        if missing_paise > 0:
+            today = get_today(organization.time_zone)
+            record = LoanInstallment(id=uuid4(), kind=InstallmentKind.ADJUSTMENT, due_date=today, billed_at=billed_at)
+            await insert_installment(session, organization, loan, record, Amounts(0, missing_paise))
+            return True
+        for record, due in reversed(charges):
+            if (waived_paise := min(excess_paise, due.amount_paise - due.waived_paise)) > 0:
+                record.corrected_paise += waived_paise
+                await _waive_overcharge(session, account, due, waived_paise)
+                return True
+    return False
 
 
-def _list_creditable_dues(account: LoanAccount) -> list[Due]:
-    """Principal takes a credit only when it is all billed, so that no scheduled interest is left to take it."""
-    interest_dues = [installment.interest_due for installment in account.installments if installment.interest_due]
-    return interest_dues if account.unbilled_paise else interest_dues + account.principal_dues
+async def _waive_overcharge(session: AsyncSession, account: LoanAccount, due: Due, amount_paise: int) -> None:
+    """The part that was already paid settles the loan's open dues, and the rest becomes an advance."""
+    settled_at = due.settled_at
+    payments = await reopen_due(session, due, amount_paise)
+    await add_waiver(session, None, due, amount_paise, None)
+    due.settled_at = settled_at if due.settled_paise else None
+    await publish_record(session, due)
+    for payment in payments:
+        settle_dues(session, payment, account.dues, get_now())
+        await publish_record(session, payment)
+    await allocate_advances(session, due.org_id, [account.loan.borrower_user_id])

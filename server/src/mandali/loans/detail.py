@@ -44,7 +44,6 @@ async def describe_loan(session: AsyncSession, actor: Actor, loan: Loan) -> Loan
         needs_other_admin=is_conflicted,
         disbursement=disbursement,
         unbilled_paise=account.unbilled_paise if loan.start_date else 0,
-        overcharged_paise=sum(account.get_overcharge(installment) for installment in account.installments),
         total_interest_paise=sum_interest(schedule) - sum(item.record.corrected_paise for item in account.installments),
         apr_basis_points=compute_loan_apr(loan),
         schedule=schedule,

@@ -27,6 +27,8 @@ class InstallmentKind(enum.StrEnum):
     SCHEDULED = "scheduled"
     PREPAYMENT = "prepayment"
     WRITE_OFF = "write_off"
+    # Interest that a reversal showed to be missing from the scheduled installment with the same `billed_at`.
+    ADJUSTMENT = "adjustment"
 
 
 class Loan(Base):
@@ -116,6 +118,6 @@ class LoanInstallment(Base):
     billed_at: Mapped[datetime]
     principal_due_id: Mapped[UUID | None]
     interest_due_id: Mapped[UUID | None]
-    # The overcharged interest of this installment that has been waived, on any due of the loan.
+    # The part of the interest due that was waived as an overcharge, and not forgiven by an admin.
     corrected_paise: Mapped[int] = mapped_column(default=0)
     is_cancelled: Mapped[bool] = mapped_column(default=False)

@@ -207,7 +207,7 @@ LoanAction = Literal["approve", "reject", "accept", "cancel", "disburse", "repay
 
 
 class LoanDetail(LoanSummary):
-    """`actions` are what the caller may do now. `overchargedPaise` is paid excess interest that awaits a credit."""
+    """`actions` are what the caller may do now."""
 
     original_principal_paise: int | None
     first_due_date: date | None
@@ -219,7 +219,6 @@ class LoanDetail(LoanSummary):
     needs_other_admin: bool
     disbursement: Disbursement | None
     unbilled_paise: int
-    overcharged_paise: int
     total_interest_paise: int
     apr_basis_points: int
     schedule: list[ScheduleRow]

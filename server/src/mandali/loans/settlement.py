@@ -2,12 +2,13 @@
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import get_now, get_today
 from mandali.core.errors import ConflictError, NotFoundError
 from mandali.ledger.contract_dues import cancel_dues
-from mandali.ledger.models import Due
+from mandali.ledger.models import IS_SUBMITTED, Due, Payment
 from mandali.loans.account import load_account
 from mandali.loans.arithmetic import Amounts
 from mandali.loans.billing import bill_loan, insert_installment
@@ -59,6 +60,7 @@ async def write_off_loan(session: AsyncSession, actor: Actor, loan_id: UUID, req
     if loan.written_off_at is None:
         account = await bill_loan(session, actor.organization, loan)
         require_active(account)
+        await _refuse_submitted_repayment(session, loan)
         if account.outstanding_paise != request.outstanding_paise:
             message = f"Loan {loan.id} has {account.outstanding_paise} outstanding, not {request.outstanding_paise}."
             raise ConflictError("loan_changed", message)
@@ -69,6 +71,18 @@ async def write_off_loan(session: AsyncSession, actor: Actor, loan_id: UUID, req
         await record_change(session, actor, loan, "loan.written_off", account.outstanding_paise)
         await waive_open_dues(session, actor, account)
     return await describe_loan(session, actor, loan)
+
+
+async def _refuse_submitted_repayment(session: AsyncSession, loan: Loan) -> None:
+    """After a write-off it would settle nothing, and the organization would owe it back as an advance."""
+    statement = select(Payment.id).where(
+        Payment.org_id == loan.org_id,
+        Payment.payer_user_id == loan.borrower_user_id,
+        literal(str(loan.id)) == any_(Payment.allocation_targets),
+        IS_SUBMITTED,
+    )
+    if payment_id := await session.scalar(statement.limit(1)):
+        raise ConflictError("loan_repayment_pending", f"Payment {payment_id} is submitted; verify or reject it first.")
 
 
 async def _bill_principal(

@@ -5,16 +5,7 @@ import { useActiveMembership } from '../../../session';
 import { Notice, useFormat } from '../../../ui';
 
 export function LoanNotices({ loan }: { loan: LoanDetail }): ReactElement {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  return (
-    <>
-      {loan.state === 'active' ? <InstallmentNotice loan={loan} /> : <StateNotice loan={loan} state={loan.state} />}
-      {loan.overchargedPaise > 0 && (
-        <Notice tone="info" message={t('loans.notice.overcharged', { amount: formatMoney(loan.overchargedPaise) })} />
-      )}
-    </>
-  );
+  return loan.state === 'active' ? <InstallmentNotice loan={loan} /> : <StateNotice loan={loan} state={loan.state} />;
 }
 
 function InstallmentNotice({ loan }: { loan: LoanDetail }): ReactElement | null {
