@@ -39,6 +39,14 @@ async def test_only_the_overcharged_part_of_an_allocation_is_released(lender):
     assert [advance["advancePaise"] for advance in (await lender.admin.read("advances"))["items"]] == [3_00]
 
 
+async def test_passbook_lists_a_partial_release_without_a_negative_advance(lender):
+    loan, payment = await submit_first_principal(lender)
+    await lender.repay_loan(loan, 20_00, ["loan_interest"])
+    await lender.verify_payment(payment)
+    passbook = await lender.admin.read("passbook", memberUserId=lender.member.user_id)
+    assert [line["advancePaise"] for line in passbook["items"][:2]] == [2_00, 10_00]
+
+
 async def test_order_of_verification_does_not_change_the_interest(lender):
     loan = await lender.start_loan()
     await lender.run_job("2027-09-15")

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import any_, case, select
@@ -180,7 +180,8 @@ async def reopen_due(session: AsyncSession, due: Due, open_paise: int) -> list[P
         if due.open_paise < open_paise:
             release_allocation(payment, allocation, due, now)
             if due.open_paise > open_paise:
-                _add_allocation(session, payment, due, due.open_paise - open_paise, now)
+                # The passbook must list the release before the part that stays allocated.
+                _add_allocation(session, payment, due, due.open_paise - open_paise, now + timedelta(microseconds=1))
             payments.append(payment)
     return payments
 
