@@ -2928,7 +2928,7 @@ export type IncomeStatement = {
 /**
  * InstallmentKind
  */
-export type InstallmentKind = 'scheduled' | 'prepayment' | 'write_off';
+export type InstallmentKind = 'scheduled' | 'prepayment' | 'write_off' | 'adjustment';
 
 export type JsonValue = unknown;
 
@@ -3065,7 +3065,7 @@ export type LoanDecision = {
 /**
  * LoanDetail
  *
- * `actions` are what the caller may do now. `overchargedPaise` is paid excess interest that awaits a credit.
+ * `actions` are what the caller may do now.
  */
 export type LoanDetail = {
     /**
@@ -3187,10 +3187,6 @@ export type LoanDetail = {
      * Unbilledpaise
      */
     unbilledPaise: number;
-    /**
-     * Overchargedpaise
-     */
-    overchargedPaise: number;
     /**
      * Totalinterestpaise
      */
