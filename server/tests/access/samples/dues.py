@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from tests.access.calls import Ref, Sample
 from tests.access.records import register_record
 from tests.access.samples.values import (
@@ -11,12 +13,14 @@ from tests.access.samples.values import (
     build_id_path,
 )
 from tests.helpers import ledger
+from tests.helpers.responses import read_body
 
 SAMPLES = [
     *(
         Sample("list_dues", MEMBER, query={name: OWNER})
         for name in ("memberUserId", "counterparty", "debtorUserId", "creditorUserId")
     ),
+    Sample("list_dues", MEMBER, query={"batchId": Ref("due_batch")}),
     Sample("create_due", MEMBER, AMOUNT | {"debtorUserId": OWNER, "creditorUserId": PEER}),
     Sample("create_due", ADMIN, AMOUNT | {"debtorUserId": OWNER}),
     Sample("create_due_batch", ADMIN, AMOUNT | {"debtorUserIds": [OWNER]}),
@@ -46,3 +50,9 @@ async def create_due(records):
     """`peer` owes it to `owner`, who can therefore waive it."""
     fields = {"creditorUserId": records.owner.user_id, "category": "other"}
     return (await ledger.create_due(records.admin, records.group.peer, **fields))["id"]
+
+
+@register_record
+async def create_due_batch(records):
+    body = {"id": str(uuid4()), "debtorUserIds": [records.owner.user_id], "amountPaise": 100_00}
+    return read_body(await records.admin.post("dues/batch", body))["id"]
