@@ -13,8 +13,7 @@ export class ApiError extends AppError {
     super(code, message, details);
   }
 
-  /** Whether the same request can succeed later. */
-  get isTransient(): boolean {
+  override get isTransient(): boolean {
     return this.status === null || this.status === 408 || this.status === 429 || this.status >= 500;
   }
 }

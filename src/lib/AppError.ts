@@ -7,6 +7,11 @@ export class AppError extends Error {
   ) {
     super(message);
   }
+
+  /** Whether the same request can succeed later. */
+  get isTransient(): boolean {
+    return this.code === 'online_only';
+  }
 }
 
 export function getErrorCode(error: unknown): string | null {

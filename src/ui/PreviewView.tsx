@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppError } from '../lib/AppError';
 import { useIsConnected } from '../lib/useIsConnected';
 import { ErrorNotice, Notice } from './Notice';
 import type { QueryState } from './QueryView';
@@ -17,7 +18,9 @@ export function PreviewView<Data>({ query, children }: PreviewViewProps<Data>): 
     return <Notice tone="info" icon="cloud-off-outline" message={t('errors.online_only')} />;
   }
   if (query.error) {
-    return <ErrorNotice error={query.error} action={{ label: t('common.retry'), onPress: query.refetch }} />;
+    const isRefused = query.error instanceof AppError && !query.error.isTransient;
+    const action = isRefused ? undefined : { label: t('common.retry'), onPress: query.refetch };
+    return <ErrorNotice error={query.error} action={action} />;
   }
   return query.data === undefined ? <Skeleton rowCount={2} /> : children(query.data);
 }

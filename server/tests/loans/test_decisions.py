@@ -119,6 +119,13 @@ async def test_state_filters_agree_with_totals(lender):
     assert (totals["outstandingPaise"], totals["overduePaise"]) == (1000_00, 110_00)
 
 
+async def test_only_approved_loans_are_numbered(lender):
+    await lender.start_loan()
+    await create_loan(lender.member)
+    await lender.start_loan()
+    assert [loan["number"] for loan in (await lender.admin.read("loans"))["items"]] == [2, None, 1]
+
+
 async def test_list_statement_count_is_independent_of_the_row_count(lender, resources):
     statement_counts = []
     for _ in range(2):

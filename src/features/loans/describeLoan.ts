@@ -23,6 +23,10 @@ export function getLoanPill(t: TFunction, { state, overduePaise }: LoanSummary):
     : { label: t(`loans.state.${state}`), tone: STATE_TONES[state] };
 }
 
+export function getLoanTitle(t: TFunction, loan?: LoanSummary): string {
+  return loan?.number ? t('dues.contract.name.numberedLoan', { number: loan.number }) : t('loans.detail.title');
+}
+
 export function isPending({ state }: LoanSummary): boolean {
   return state === 'requested' || state === 'offered' || state === 'approved';
 }

@@ -4,9 +4,8 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Uuid, any_, cast, func, null, select, union_all
+from sqlalchemy import CompoundSelect, Uuid, any_, cast, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from mandali.chits.models import Chit, ChitTicket
 from mandali.core.queries import parse_rows, to_literal
@@ -16,17 +15,10 @@ from mandali.ledger.contract_schemas import ContractLabel
 from mandali.ledger.due_schemas import DueShare, DueSummary
 from mandali.ledger.parameters import IDS, ORG_ID
 from mandali.ledger.payment_schemas import PaymentDetail
-from mandali.loans.models import Loan, LoanStatus
+from mandali.loans.models import Loan
+from mandali.loans.queries import LOAN_NUMBER
 from mandali.organizations.directory import select_member_name
 
-EarlierLoan = aliased(Loan)
-
-LOAN_NUMBER = (
-    select(func.count() + 1)
-    .where(EarlierLoan.org_id == Loan.org_id, EarlierLoan.borrower_user_id == Loan.borrower_user_id)
-    .where(EarlierLoan.status == LoanStatus.APPROVED, EarlierLoan.created_at < Loan.created_at)
-    .scalar_subquery()
-)
 SELECT_LOAN_LABELS = select(
     Loan.id,
     to_literal("loan").label("kind"),

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Date, Select, Text, and_, case, cast, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from mandali.core.clock import get_today
 from mandali.core.errors import NotFoundError
@@ -20,6 +21,14 @@ from mandali.loans.schemas import LoanQuery, LoanScope, LoanState, LoanSummary, 
 from mandali.organizations.access import Actor
 from mandali.organizations.directory import select_member_name
 
+EarlierLoan = aliased(Loan)
+
+LOAN_NUMBER = (
+    select(func.count() + 1)
+    .where(EarlierLoan.org_id == Loan.org_id, EarlierLoan.borrower_user_id == Loan.borrower_user_id)
+    .where(EarlierLoan.status == LoanStatus.APPROVED, EarlierLoan.created_at < Loan.created_at)
+    .scalar_subquery()
+)
 IS_PRINCIPAL = Due.category == DueCategory.LOAN_PRINCIPAL
 IS_DISBURSEMENT = Due.category == DueCategory.LOAN_DISBURSEMENT
 WRITTEN_OFF_PAISE = (
@@ -76,6 +85,7 @@ SELECT_LOANS = select_from_loans(
     *list_field_columns(Loan.__table__, LoanSummary),
     *list_field_columns(DUE_TOTALS, LoanSummary),
     select_member_name(Loan.org_id, Loan.borrower_user_id).label("borrower_name"),
+    case((Loan.status == LoanStatus.APPROVED, LOAN_NUMBER)).label("number"),
     cast(STATE, Text).label("state"),
     OUTSTANDING_PAISE.label("outstanding_paise"),
     cast(func.coalesce(DUE_TOTALS.c.oldest_open_date, Loan.next_billing_date + LEAD_TIME), Date).label("next_due_date"),

@@ -140,9 +140,13 @@ class LoanQuery(PageQuery, LoanScope):
 
 
 class LoanSummary(ApiModel):
-    """`outstandingPaise`, `repaidPaise` and `writtenOffPaise` are principal. `openPaise` is billed and unpaid."""
+    """`outstandingPaise`, `repaidPaise` and `writtenOffPaise` are principal. `openPaise` is billed and unpaid.
+
+    `number` is the loan's ordinal among the borrower's approved loans, and null unless it is approved.
+    """
 
     id: UUID
+    number: int | None
     borrower_user_id: UUID
     borrower_name: str
     state: LoanState

@@ -24,9 +24,12 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
       return t('home.nothingDue');
     }
     // The amount stays until verification, so a member who has paid could otherwise pay again.
-    return pendingPaymentCount > 0
-      ? t('home.awaitingVerification', { count: pendingPaymentCount })
-      : `${getDueTitle(t, nextDue)} · ${getDueDateText(t, format, nextDue)}`;
+    if (pendingPaymentCount > 0) {
+      return t('home.awaitingVerification', { count: pendingPaymentCount });
+    }
+    const title = getDueTitle(t, nextDue);
+    const hasOtherDues = dashboard.owedByMePaise > nextDue.openPaise;
+    return `${hasOtherDues ? t('home.withOtherDues', { title }) : title} · ${getDueDateText(t, format, nextDue)}`;
   }
 
   return (

@@ -16,7 +16,7 @@ import { LoanNotices } from '../components/LoanNotices';
 import { LoanOverview, TermsSection } from '../components/LoanOverview';
 import { LoanSchedule } from '../components/LoanSchedule';
 import { StandingSection } from '../components/StandingSection';
-import { hasStarted, isPending } from '../describeLoan';
+import { getLoanTitle, hasStarted, isPending } from '../describeLoan';
 
 export function LoanDetailScreen({ route: { params } }: ScreenProps<'LoanDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function LoanDetailScreen({ route: { params } }: ScreenProps<'LoanDetail'
     <PrimaryButton loan={query.data} onOpenDialog={setAction} />
   );
   return (
-    <Screen header={<Header title={t('loans.detail.title')} />} footer={footer}>
+    <Screen header={<Header title={getLoanTitle(t, query.data)} />} footer={footer}>
       <QueryView query={query}>
         {loan => (
           <>

@@ -59,10 +59,10 @@ export function LoanFormScreen({ route: { params } }: ScreenProps<'LoanForm'>): 
   async function saveLoan(form: ValidLoanForm): Promise<void> {
     const { borrowerUserId, purpose } = form;
     const isAcceptedInPerson = form.isAcceptedInPerson && !form.isOpening && borrowerUserId !== userId;
-    const { state } = await (loan
+    await (loan
       ? approveLoan.mutateAsync({ id: loan.id, version: loan.version, terms: toTerms(form), isAcceptedInPerson })
       : createLoan.mutateAsync({ ...toDraft(form), id, borrowerUserId, purpose, isAcceptedInPerson }));
-    toast.showSuccess(t('loans.form.done', { state: t(`loans.state.${state}`) }));
+    toast.showSuccess(t(`loans.${getSaveKind(form, userId, loan)}.done`));
     setIsSaved(true);
   }
 

@@ -19,7 +19,7 @@ import {
 } from '../../../ui';
 import { MemberAvatar, useDirectory } from '../../organizations';
 import { getLoansQuery, getLoanTotalsQuery, type LoanFilter } from '../api';
-import { getLoanPill, getTermsText } from '../describeLoan';
+import { getLoanPill, getLoanTitle, getTermsText } from '../describeLoan';
 
 const FILTERS: LoanFilter[] = ['pending', 'active', 'overdue', 'ended'];
 
@@ -102,7 +102,7 @@ function LoanRow({ loan }: { loan: LoanSummary }): ReactElement {
   const isActive = loan.state === 'active';
   return (
     <ItemRow
-      title={isAdmin ? loan.borrowerName : (loan.purpose ?? t('loans.detail.title'))}
+      title={isAdmin ? loan.borrowerName : (loan.purpose ?? getLoanTitle(t, loan))}
       subtitle={isActive ? t('loans.list.leftOf', { total: formatMoney(loan.principalPaise) }) : getTermsText(t, loan)}
       leading={
         isAdmin ? (
