@@ -27,7 +27,7 @@ test('a loan is requested, approved, disbursed and repaid', async ({ openPhone }
   await memberPhone.tap('Send request');
 
   const adminPhone = await openPhone(group.admin, group.id);
-  await openLoans(adminPhone);
+  await adminPhone.tap(/^1 loan request is waiting/);
   await adminPhone.tap(/Sunita Devi.*₹10,000.*Requested/);
   await adminPhone.tap('Approve ₹10,000');
   await expect(adminPhone.getHeading('Lend ₹10,000 to Sunita Devi?')).toBeVisible();
@@ -39,6 +39,7 @@ test('a loan is requested, approved, disbursed and repaid', async ({ openPhone }
   await recordCashPayment(adminPhone, '₹1,200');
 
   await memberPhone.tap(/₹9,000.*Running/);
+  await expect(memberPhone.getHeading(/^Loan no\.\s1$/)).toBeVisible();
   await expect(memberPhone.getText('₹1,000 of ₹10,000 repaid')).toBeVisible();
   await expect(memberPhone.getButton(/^Installment 1.*₹1,200.*Paid/)).toBeVisible();
 });

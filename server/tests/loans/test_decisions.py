@@ -126,6 +126,18 @@ async def test_only_approved_loans_are_numbered(lender):
     assert [loan["number"] for loan in (await lender.admin.read("loans"))["items"]] == [2, None, 1]
 
 
+async def test_dashboard_counts_only_the_callers_offers(lender):
+    await create_loan(lender.admin, borrowerUserId=lender.member.user_id)
+    await create_loan(lender.member)
+    assert [(await caller.read("dashboard"))["loanOfferCount"] for caller in (lender.member, lender.admin)] == [1, 0]
+
+
+async def test_dashboard_counts_approved_loans_until_disbursement(lender):
+    await lender.start_loan()
+    await create_approved_loan(lender.admin, lender.member)
+    assert (await lender.admin.read("dashboard"))["admin"]["undisbursedLoanCount"] == 1
+
+
 async def test_list_statement_count_is_independent_of_the_row_count(lender, resources):
     statement_counts = []
     for _ in range(2):

@@ -1,6 +1,7 @@
+import type { TFunction } from 'i18next';
 import type { PassbookLine } from '../../api';
 import { formatMoney } from '../../lib/money';
-import { getLineAmount } from './describeLine';
+import { getLineAmount, getLineTitle } from './describeLine';
 
 test.each([
   ['a payment', { paidInPaise: 500_00 }, '+₹500'],
@@ -12,4 +13,10 @@ test.each([
   const line = { paidInPaise: 0, paidOutPaise: 0, purposes: [], ...fields } as PassbookLine;
 
   expect(getLineAmount(line, formatMoney)).toBe(expected);
+});
+
+test('principal and interest share one label beside savings', () => {
+  const line = { purposes: ['loan_principal', 'savings', 'loan_interest'].map(head => ({ head })) } as PassbookLine;
+
+  expect(getLineTitle(((key: string) => key) as TFunction, line)).toBe('passbook.purpose.loan, dues.category.savings');
 });

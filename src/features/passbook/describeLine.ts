@@ -17,8 +17,14 @@ function getPurposeLabel(t: TFunction, head: PassbookPurpose['head']): string {
   }
 }
 
-export function getLineTitle(t: TFunction, line: PassbookLine): string {
-  return line.purposes.map(({ head }) => getPurposeLabel(t, head)).join(', ');
+/** With several purposes, principal and interest share one short label, so that the title is not truncated. */
+export function getLineTitle(t: TFunction, { purposes }: PassbookLine): string {
+  const labels = purposes.map(({ head }) =>
+    purposes.length > 1 && (head === 'loan_principal' || head === 'loan_interest')
+      ? t('passbook.purpose.loan')
+      : getPurposeLabel(t, head),
+  );
+  return [...new Set(labels)].join(', ');
 }
 
 /** Signed for money that changed hands: positive when the member paid. */

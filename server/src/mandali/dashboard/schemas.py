@@ -11,6 +11,7 @@ class AdminDashboard(GroupTotals):
     pending_registration_count: int
     event_request_count: int
     loan_request_count: int
+    undisbursed_loan_count: int
     has_dues: bool
     has_events: bool
 
@@ -23,4 +24,5 @@ class Dashboard(MemberTotals):
     recent_payments: list[PaymentSummary]
     today_events: list[EventSummary]
     contracts: list[Contract]
+    loan_offer_count: int
     admin: AdminDashboard | None

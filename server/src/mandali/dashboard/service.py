@@ -32,6 +32,9 @@ SELECT_NEXT_DUE = (
     .order_by(*SETTLEMENT_ORDER)
     .limit(to_constant(1))
 )
+SELECT_LOAN_OFFER_COUNT = select(func.count()).where(
+    Loan.org_id == ORG_ID, Loan.borrower_user_id == USER_ID, Loan.status == LoanStatus.OFFERED
+)
 SELECT_ADMIN_COUNTS = select(
     func.count().filter(IS_ACTIVE).label("active_member_count"),
     func.count().filter(Membership.status == MembershipStatus.PENDING).label("pending_registration_count"),
@@ -39,6 +42,9 @@ SELECT_ADMIN_COUNTS = select(
     .where(Event.org_id == ORG_ID, Event.status == EventStatus.REQUESTED)
     .label("event_request_count"),
     select(func.count()).where(Loan.org_id == ORG_ID, Loan.status == LoanStatus.REQUESTED).label("loan_request_count"),
+    select(func.count())
+    .where(Loan.org_id == ORG_ID, Loan.status == LoanStatus.APPROVED, Loan.start_date.is_(None))
+    .label("undisbursed_loan_count"),
     or_(exists().where(Due.org_id == ORG_ID), exists().where(Schedule.org_id == ORG_ID)).label("has_dues"),
     exists().where(Event.org_id == ORG_ID, IS_PUBLIC).label("has_events"),
 ).where(Membership.org_id == ORG_ID)
@@ -58,6 +64,7 @@ async def get_dashboard(session: AsyncSession, actor: Actor) -> Dashboard:
         recent_payments=recent_payments.items,
         today_events=today_events.items,
         contracts=await list_running_contracts(session, actor, actor.user_id),
+        loan_offer_count=(await session.execute(SELECT_LOAN_OFFER_COUNT, parameters)).scalar_one(),
         admin=await _get_admin_dashboard(session, actor) if actor.is_admin else None,
     )
 

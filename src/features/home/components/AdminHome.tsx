@@ -2,18 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AdminDashboard, Dashboard } from '../../../api';
-import {
-  type Action,
-  Card,
-  FigureRow,
-  IconTile,
-  ItemRow,
-  ProgressBar,
-  RowGroup,
-  Section,
-  SummaryCard,
-  useFormat,
-} from '../../../ui';
+import { type Action, Card, FigureRow, ProgressBar, Section, SummaryCard, useFormat } from '../../../ui';
 import { ContractsSection } from '../../dues';
 import { ActionTiles } from './ActionTiles';
 import { CollectionsChart } from './CollectionsChart';
@@ -21,6 +10,7 @@ import { FirstSteps } from './FirstSteps';
 import { GroupBooks } from './GroupBooks';
 import { RecentPayments } from './RecentPayments';
 import { TodaySection } from './TodaySection';
+import { WaitingLoans } from './WaitingLoans';
 import { PrivacyButton, useMaskedMoney } from './amountPrivacy';
 
 export function AdminHome({ dashboard, group }: { dashboard: Dashboard; group: AdminDashboard }): ReactElement {
@@ -60,16 +50,7 @@ export function AdminHome({ dashboard, group }: { dashboard: Dashboard; group: A
           { icon: 'cash-multiple', label: t('home.action.collect'), onPress: () => navigation.navigate('Collection') },
         ]}
       />
-      {group.loanRequestCount > 0 && (
-        <RowGroup>
-          <ItemRow
-            title={t('home.loanRequests', { count: group.loanRequestCount })}
-            subtitle={t('home.loanRequestsHint')}
-            leading={<IconTile name="hand-coin-outline" tone="warning" />}
-            onPress={() => navigation.navigate('Loans')}
-          />
-        </RowGroup>
-      )}
+      <WaitingLoans dashboard={dashboard} />
       <FirstSteps group={group} />
       <TodaySection serverEvents={dashboard.todayEvents} />
       <GroupBooks group={group} />

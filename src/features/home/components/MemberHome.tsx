@@ -8,6 +8,7 @@ import { ContractsSection, getDueDateText, getDueTitle } from '../../dues';
 import { ActionTiles } from './ActionTiles';
 import { RecentPayments } from './RecentPayments';
 import { TodaySection } from './TodaySection';
+import { WaitingLoans } from './WaitingLoans';
 import { PrivacyButton, useMaskedMoney } from './amountPrivacy';
 
 export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElement {
@@ -72,6 +73,7 @@ export function MemberHome({ dashboard }: { dashboard: Dashboard }): ReactElemen
           { icon: 'history', label: t('home.action.history'), onPress: () => navigation.navigate('Transactions') },
         ]}
       />
+      <WaitingLoans dashboard={dashboard} />
       <TodaySection serverEvents={dashboard.todayEvents} />
       <ContractsSection contracts={dashboard.contracts} formatAmount={formatAmount} />
       <RecentPayments payments={dashboard.recentPayments} />

@@ -28,6 +28,9 @@ function StandingFigures({ standing, payoutPaise }: { standing: BorrowerStanding
   const shortfallPaise = payoutPaise - (cashPaise + bankPaise - promisedPaise);
   return (
     <>
+      {payoutPaise > 0 && shortfallPaise > 0 && (
+        <Notice tone="warning" message={t('loans.standing.shortfall', { amount: formatMoney(shortfallPaise) })} />
+      )}
       <Card $gap="md">
         <ValueList
           figures={[
@@ -56,9 +59,6 @@ function StandingFigures({ standing, payoutPaise }: { standing: BorrowerStanding
           ]}
         />
       </Card>
-      {payoutPaise > 0 && shortfallPaise > 0 && (
-        <Notice tone="warning" message={t('loans.standing.shortfall', { amount: formatMoney(shortfallPaise) })} />
-      )}
     </>
   );
 }

@@ -34,7 +34,7 @@ export function ConsentDialog({ action, ...props }: LoanDialogProps & { action: 
     <Dialog
       title={t(`loans.${kind}.title`, values)}
       message={t('loans.approve.message')}
-      confirmLabel={t(`loans.${action}.confirm`, values)}
+      confirmLabel={t(`loans.${kind}.confirm`, values)}
       onConfirm={confirmLoan}
       onClose={props.onClose}
     >
