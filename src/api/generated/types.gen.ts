@@ -153,6 +153,10 @@ export type AdminDashboard = {
      */
     loanRequestCount: number;
     /**
+     * Undisbursedloancount
+     */
+    undisbursedLoanCount: number;
+    /**
      * Hasdues
      */
     hasDues: boolean;
@@ -2003,6 +2007,10 @@ export type Dashboard = {
      * Contracts
      */
     contracts: Array<Contract>;
+    /**
+     * Loanoffercount
+     */
+    loanOfferCount: number;
     admin: AdminDashboard | null;
 };
 
@@ -3073,6 +3081,10 @@ export type LoanDetail = {
      */
     id: string;
     /**
+     * Number
+     */
+    number: number | null;
+    /**
      * Borroweruserid
      */
     borrowerUserId: string;
@@ -3298,12 +3310,18 @@ export type LoanState = 'requested' | 'offered' | 'approved' | 'active' | 'close
  * LoanSummary
  *
  * `outstandingPaise`, `repaidPaise` and `writtenOffPaise` are principal. `openPaise` is billed and unpaid.
+ *
+ * `number` is the loan's ordinal among the borrower's approved loans, and null unless it is approved.
  */
 export type LoanSummary = {
     /**
      * Id
      */
     id: string;
+    /**
+     * Number
+     */
+    number: number | null;
     /**
      * Borroweruserid
      */
