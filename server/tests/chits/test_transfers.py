@@ -93,3 +93,13 @@ async def test_admin_needs_the_other_admin_to_receive_a_ticket(admin, factory, c
 
     assert read_error(await post_transfer(admin, chit["tickets"][0], admin)) == (403, "other_admin_required")
     assert read_body(await post_transfer(other_admin, chit["tickets"][0], admin))["holderUserId"] == admin.user_id
+
+
+async def test_paid_total_of_a_subscriber_includes_a_transferred_ticket(admin, member, other_member):
+    chit = await create_running_chit(admin, [member, member, other_member])
+    await pay_ticket(admin, chit["tickets"][0], 400_00)
+
+    read_body(await post_transfer(admin, chit["tickets"][0], other_member))
+
+    totals = [(await read_chit(user, chit))["paidPaise"] for user in (member, other_member, admin)]
+    assert totals == [400_00, 0, 400_00]

@@ -51,7 +51,7 @@ async def get_chit(session: AsyncSession, actor: Actor, chit_id: UUID) -> ChitDe
         ceiling_basis_points=chit.ceiling_basis_points,
         preview=preview_terms(chit.terms, chit.first_due_date),
         installment_due_date=get_installment_due_date(chit, len(billing_dates) + 1, max(billing_dates, default=None)),
-        paid_paise=sum(ticket.paid_paise for ticket in tickets),
+        paid_paise=(await session.scalars(statements.select_paid_total(actor, chit_id))).one(),
         open_paise=sum(ticket.open_paise for ticket in tickets),
         overdue_paise=sum(ticket.overdue_paise for ticket in tickets),
         tickets=tickets,

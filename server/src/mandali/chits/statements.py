@@ -64,6 +64,16 @@ def select_tickets(actor: Actor) -> Select[*tuple[Any, ...]]:
     )
 
 
+def select_paid_total(actor: Actor, chit_id: UUID) -> Select[int]:
+    """For a subscriber, includes what they paid on a ticket that was transferred since."""
+    return (
+        select(sum_paise(Due.settled_paise))
+        .join_from(ChitTicket, Due, IS_DUE_OF_TICKET)
+        .where(ChitTicket.org_id == actor.org_id, ChitTicket.chit_id == chit_id)
+        .where(IS_INSTALLMENT, _is_readable(actor, Due.debtor_user_id))
+    )
+
+
 def select_auctions(actor: Actor) -> Select[*tuple[Any, ...]]:
     """`prize` is a JSON object, or null if the actor may not read the prize's due."""
     submitted_payout_id = (
