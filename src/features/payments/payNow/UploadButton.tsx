@@ -6,10 +6,12 @@ import { Button, ErrorNotice, useImagePicker } from '../../../ui';
 interface UploadButtonProps {
   hasUpiId: boolean;
   targetId?: string;
+  /** Prefills the form that opens without a screenshot. */
+  amountPaise?: number;
 }
 
-/** Opens the payment form with a picked screenshot, or empty if there is no UPI id, since the member may pay cash. */
-export function UploadButton({ hasUpiId, targetId }: UploadButtonProps): ReactElement {
+/** Opens the payment form with a picked screenshot, or without one if there is no UPI id, since the member may pay cash. */
+export function UploadButton({ hasUpiId, targetId, amountPaise }: UploadButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickImage, notice } = useImagePicker();
@@ -29,7 +31,7 @@ export function UploadButton({ hasUpiId, targetId }: UploadButtonProps): ReactEl
   ) : (
     <Button
       label={t('payments.payNow.paid')}
-      onPress={() => navigation.dispatch(StackActions.replace('UploadPayment', { targetId }))}
+      onPress={() => navigation.dispatch(StackActions.replace('UploadPayment', { targetId, amountPaise }))}
     />
   );
 }

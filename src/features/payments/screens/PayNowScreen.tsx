@@ -28,7 +28,11 @@ export function PayNowScreen({ route: { params } }: ScreenProps<'PayNow'>): Reac
   return (
     <Screen
       header={<Header title={t('payments.payNow.title')} />}
-      footer={query.data && <UploadButton hasUpiId={Boolean(query.data.upiId)} targetId={targetId} />}
+      footer={
+        query.data && (
+          <UploadButton hasUpiId={Boolean(query.data.upiId)} targetId={targetId} amountPaise={amountPaise} />
+        )
+      }
     >
       <QueryView query={query}>
         {({ name, upiId, upiIdChangedAt }) => (
