@@ -65,9 +65,9 @@ test("a subscriber's payment targets the ticket that they opened", async ({ open
   await phone.tap('Pay ₹1,850 now');
   await phone.tap('I have paid');
   await phone.choose('Cash');
-  await phone.getField('Amount').fill('1850');
   await phone.tap('Submit ₹1,850');
 
+  await expect(phone.getText(/₹1,850.*again/)).toBeVisible();
   await expect.poll(() => listPayments(group)).toHaveLength(1);
   const [{ id }] = await listPayments(group);
   const payment = await callApi(group.admin, 'GET', `/orgs/${group.id}/payments/${id}`);

@@ -1,4 +1,4 @@
-import { assignOneEach, removeTicket } from './holders';
+import { assignOneEach, removeTicket, searchTickets } from './holders';
 
 test("removeTicket removes only the member's highest ticket", () => {
   expect(removeTicket(['a', 'b', 'a', 'c'], 'a')).toEqual(['a', 'b', 'c']);
@@ -10,4 +10,18 @@ test('assignOneEach skips members who hold a ticket', () => {
 
 test('assignOneEach stops at ticketCount', () => {
   expect(assignOneEach(['c'], ['a', 'b', 'c'], 2)).toEqual(['c', 'a']);
+});
+
+test.each([
+  ['', [12, 1]],
+  [' sUni ', [1]],
+  ['1', [1]],
+  ['Lata', []],
+])('searching for "%s" returns tickets %j', (searchText, expectedNumbers) => {
+  const tickets = [
+    { number: 1, holderDisplayName: 'Sunita Devi' },
+    { number: 12, holderDisplayName: 'Asha Jadhav' },
+  ];
+
+  expect(searchTickets(tickets, searchText).map(ticket => ticket.number)).toEqual(expectedNumbers);
 });

@@ -14,6 +14,7 @@ export {
   updatePaymentOperation,
 } from './api';
 export { PaymentRow } from './components/PaymentRow';
+export { UnverifiedNotice } from './components/UnverifiedNotice';
 export { formatReference, getPaymentPill, getPaymentTitle, getReferenceLabel, isCounted } from './describePayment';
 export { type ListedPayment, useWithPendingPayments } from './pendingPayments';
 

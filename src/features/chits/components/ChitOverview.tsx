@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChitDetail } from '../../../api';
 import { useActiveMembership } from '../../../session';
 import { Card, FigureRow, Notice, ProgressBar, RowGroup, Section, SummaryCard, Text, useFormat } from '../../../ui';
+import { UnverifiedNotice } from '../../payments';
 import { getProgress } from '../describeChit';
 import { PrizeCard } from './PrizeCard';
 import { TicketRow } from './TicketRow';
@@ -31,7 +33,7 @@ export function ChitHeadline({ chit }: { chit: ChitDetail }): ReactElement {
 
 export function ChitOverview({ chit }: { chit: ChitDetail }): ReactElement {
   const { t } = useTranslation();
-  const { isAdmin } = useActiveMembership();
+  const { isAdmin, userId } = useActiveMembership();
   const isAssigned = chit.assignedTicketCount === chit.ticketCount;
   const isAwaitingPayments = chit.status === 'running' && chit.auctionCount === chit.ticketCount && !chit.canFinish;
   return (
@@ -40,6 +42,7 @@ export function ChitOverview({ chit }: { chit: ChitDetail }): ReactElement {
         <Notice tone="info" message={t(isAssigned ? 'chits.detail.readyMessage' : 'chits.detail.draftMessage')} />
       )}
       {isAdmin && isAwaitingPayments && <Notice tone="info" message={t('chits.finish.blocked')} />}
+      {!isAdmin && chit.openPaise > 0 && <UnverifiedNotice direction="to_org" memberUserId={userId} />}
       {chit.auctions.map(auction => (
         <PrizeCard key={auction.id} auction={auction} />
       ))}
@@ -62,12 +65,20 @@ export function ChitOverview({ chit }: { chit: ChitDetail }): ReactElement {
 
 function MonthCollection({ chit }: { chit: ChitDetail }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatMoney, formatShortDate } = useFormat();
   const { isAdmin } = useActiveMembership();
   const { openPaise, overduePaise, tickets } = chit;
   const paidCount = tickets.filter(ticket => ticket.openPaise === 0).length;
   return (
-    <Section title={t('chits.detail.installmentDue', { date: formatShortDate(chit.installmentDueDate) })}>
+    <Section
+      title={t('chits.detail.installmentDue', { date: formatShortDate(chit.installmentDueDate) })}
+      action={
+        isAdmin && openPaise > 0
+          ? { label: t('home.action.collect'), onPress: () => navigation.navigate('Collection') }
+          : null
+      }
+    >
       <Card $gap="md">
         <FigureRow
           figures={[

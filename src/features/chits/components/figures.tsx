@@ -62,7 +62,7 @@ export function OutcomeCard({ outcome }: { outcome: ChitAuctionPreview }): React
       <Divider />
       <ValueList
         figures={[
-          { label: t('chits.auction.discount'), value: formatMoney(outcome.discountPaise) },
+          hasNextMonth && { label: t('chits.auction.discount'), value: formatMoney(outcome.discountPaise) },
           { label: t('chits.auction.commission'), value: formatMoney(outcome.commissionPaise) },
           hasNextMonth && { label: t('chits.auction.dividend'), value: formatMoney(outcome.dividendPaise) },
           hasNextMonth && { label: t('chits.auction.nextInstallment'), value: formatMoney(nextInstallmentPaise) },

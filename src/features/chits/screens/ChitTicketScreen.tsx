@@ -19,6 +19,7 @@ import {
   Section,
   useFormat,
 } from '../../../ui';
+import { UnverifiedNotice } from '../../payments';
 import { getTicketQuery } from '../api';
 import { PrizeCard } from '../components/PrizeCard';
 import { getPaymentPill } from '../describeChit';
@@ -54,7 +55,7 @@ function TicketContent({ ticket }: { ticket: ChitTicketDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
-  const { isAdmin } = useActiveMembership();
+  const { isAdmin, userId } = useActiveMembership();
   const { auction, advancePaise, holderDisplayName } = ticket;
   return (
     <>
@@ -78,6 +79,9 @@ function TicketContent({ ticket }: { ticket: ChitTicketDetail }): ReactElement {
           ]}
         />
       </Card>
+      {ticket.holderUserId === userId && ticket.openPaise > 0 && (
+        <UnverifiedNotice direction="to_org" memberUserId={userId} />
+      )}
       {advancePaise > 0 && (
         <Notice tone="info" message={t('chits.ticket.advance', { amount: formatMoney(advancePaise) })} />
       )}
