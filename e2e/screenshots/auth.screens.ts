@@ -86,15 +86,19 @@ test('password change and lock', async ({ openPhone, capture, t }) => {
   await capture(phone, 'lock-log-out');
 });
 
-test('recovery', async ({ openPhone, capture, t }) => {
-  const phone = await openPhone(await createUser('Sunita Devi'));
-  await phone.page.route(`${API_URL}/me/memberships`, route =>
-    route.fulfill({ json: { items: [null] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-  await phone.page.addInitScript(() =>
-    Object.keys(localStorage).forEach(key => key.includes('cache:') && localStorage.removeItem(key)),
-  );
-  await phone.restart();
-  await expect(phone.getHeading(t('auth.recovery.title'))).toBeVisible();
-  await capture(phone, 'recovery');
+test.describe('after a render error', () => {
+  test.use({ expectedConsoleError: /^TypeError: .*null/ });
+
+  test('recovery', async ({ openPhone, capture, t }) => {
+    const phone = await openPhone(await createUser('Sunita Devi'));
+    await phone.page.route(`${API_URL}/me/memberships`, route =>
+      route.fulfill({ json: { items: [null] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    );
+    await phone.page.addInitScript(() =>
+      Object.keys(localStorage).forEach(key => key.includes('cache:') && localStorage.removeItem(key)),
+    );
+    await phone.restart();
+    await expect(phone.getHeading(t('auth.recovery.title'))).toBeVisible();
+    await capture(phone, 'recovery');
+  });
 });

@@ -6,6 +6,8 @@ import { API_URL } from './config';
 interface Fixtures {
   /** Opens a new phone: freshly installed, or signed in as `user` with `orgId` active. */
   openPhone(user?: User, orgId?: string): Promise<Phone>;
+  /** Matches the console error that a test provokes. */
+  expectedConsoleError: RegExp | null;
 }
 
 // The web build of @gorhom/bottom-sheet logs this for every text input in a sheet. Its native build does not.
@@ -28,7 +30,8 @@ function storeSessionOnce({ token, session }: { token: string; session: string }
 }
 
 export const test = base.extend<Fixtures>({
-  openPhone: async ({ browser }, provide) => {
+  expectedConsoleError: [null, { option: true }],
+  openPhone: async ({ browser, expectedConsoleError }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     const consoleMessages: ConsoleMessage[] = [];
@@ -47,7 +50,8 @@ export const test = base.extend<Fixtures>({
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(uncaughtErrors).toEqual([]);
-    expect(consoleMessages.filter(isUnexpectedMessage).map(message => message.text())).toEqual([]);
+    const texts = consoleMessages.filter(isUnexpectedMessage).map(message => message.text());
+    expect(texts.filter(text => !expectedConsoleError?.test(text))).toEqual([]);
   },
 });
 
