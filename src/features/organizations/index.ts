@@ -6,7 +6,7 @@ import { GroupPickerScreen } from './screens/GroupPickerScreen';
 import { JoinGroupScreen } from './screens/JoinGroupScreen';
 import { MembershipStatusScreen } from './screens/MembershipStatusScreen';
 
-export { getOrganizationQuery, membershipsQuery } from './api';
+export { getDirectoryQuery, getOrganizationQuery, membershipsQuery } from './api';
 export { GroupSwitcher } from './components/GroupSwitcher';
 export { MemberAvatar } from './components/MemberAvatar';
 export { MemberField } from './components/MemberField';

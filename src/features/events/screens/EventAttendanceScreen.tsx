@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../lib/routes';
@@ -19,7 +20,7 @@ import {
   useSubmission,
   useToast,
 } from '../../../ui';
-import { useDirectory } from '../../organizations';
+import { getDirectoryQuery } from '../../organizations';
 import { listChangedMarks } from '../attendanceMarks';
 import { AttendanceRow } from '../components/AttendanceRow';
 import { markAttendanceOperation } from '../operations';
@@ -31,7 +32,8 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
   const { orgId } = useActiveMembership();
   const outbox = useOutbox();
   const toast = useToast();
-  const directory = useDirectory();
+  const directoryQuery = useQuery(getDirectoryQuery(orgId));
+  const directory = directoryQuery.data;
   const { query } = useEvent(eventId);
   const event = query.data;
   const [enteredMarks, setEnteredMarks] = useState(new Map<string, boolean | null>());
@@ -39,7 +41,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
   const savedMarks = useAttendanceMarks(eventId);
   const marks = new Map([...savedMarks, ...enteredMarks]);
   const changedMarks = listChangedMarks(enteredMarks, savedMarks);
-  const members = [...directory.values()].filter(({ userId, status }) => status === 'active' || savedMarks.has(userId));
+  const members = (directory ?? []).filter(({ userId, status }) => status === 'active' || savedMarks.has(userId));
   const listUserIds = (attended: boolean | null): string[] =>
     members.map(({ userId }) => userId).filter(userId => (marks.get(userId) ?? null) === attended);
   const unmarkedIds = listUserIds(null);
@@ -58,7 +60,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
     toast.showSuccess(t(isSynced ? 'events.attendance.saved' : 'common.savedOffline'));
   });
 
-  const header = event && (
+  const header = event && directory && (
     <>
       <Card $gap="md">
         <Text variant="strong">{event.title}</Text>
@@ -85,7 +87,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
       {!event.attendees && !query.isFetching && <Notice tone="warning" message={t('events.attendance.notLoaded')} />}
     </>
   );
-  const footer = event && (
+  const footer = event && directory && (
     <>
       <ErrorNotice error={error} />
       <Button
@@ -99,7 +101,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
   return (
     <Screen header={<Header title={t('events.attendance.title')} />} footer={footer}>
       <PagedList
-        query={query}
+        query={directory ? query : directoryQuery}
         items={event ? members : []}
         getKey={member => member.userId}
         renderItem={member => (
