@@ -108,3 +108,15 @@ test('a refused event', async ({ openPhone, capture, t }) => {
   await phone.getButton(t('events.conflict.review')).waitFor();
   await capture(phone, 'event-refused');
 });
+
+// The attendance screen and the edit form read the event from the cache. Only the member directory can be missing.
+test('states of the attendance screen', async ({ openPhone, captureStates, t }) => {
+  const group = await createGroup();
+  await createEvent(group, group.admin, 'Monthly meeting', getEventTimes(-0.1));
+  const phone = await openPhone(group.admin, group.id);
+  await captureStates(phone, 'event-attendance', /\/directory$/, async () => {
+    await phone.openTab(t('common.tabs.Events'));
+    await phone.tap(/\d Monthly meeting/);
+    await phone.tap(t('events.attendance.title'));
+  });
+});

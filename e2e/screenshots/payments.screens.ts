@@ -123,3 +123,15 @@ test('a payout, and an edit after a rejection', async ({ openPhone, capture, t }
   await expect(phone.getHeading(t('payments.payoutTitle'))).toBeVisible();
   await capture(phone, 'upload-payout');
 });
+
+// The edit form reads the payment that the detail screen cached, so only the payout form waits for a request.
+test('states of the payout form', async ({ openPhone, captureStates, t }) => {
+  const group = await createGroupWithPayout();
+  const phone = await openPhone(group.admin, group.id);
+  await captureStates(phone, 'upload-payout', /\/dues\/[\da-f-]{36}$/, async () => {
+    await phone.openTab(t('common.tabs.More'));
+    await phone.tap(t('dues.title'));
+    await phone.tap(/Sunita Devi.*₹400|₹400.*Sunita Devi/);
+    await phone.tap(/₹400/);
+  });
+});

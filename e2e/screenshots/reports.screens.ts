@@ -137,3 +137,16 @@ test('report states', async ({ openSeededPhone, captureStates, t }) => {
     });
   }
 });
+
+test('states of the loans report', async ({ openSeededPhone, captureStates, t }) => {
+  const phone = await openSeededPhone('admin');
+  const reportPath = /\/reports\/loans/;
+  await captureStates(phone, 'report-loans', reportPath, async () => {
+    // The row appears only after today's report has loaded, so only another date can have no data.
+    await phone.page.route(reportPath, route => route.continue());
+    await openReports(phone, t);
+    await openReport(phone, t, 'loans');
+    await phone.page.unroute(reportPath);
+    await phone.choose(t('reports.cutoff.lastYear'));
+  });
+});
