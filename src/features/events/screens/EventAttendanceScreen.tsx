@@ -45,6 +45,8 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
   const listUserIds = (attended: boolean | null): string[] =>
     members.map(({ userId }) => userId).filter(userId => (marks.get(userId) ?? null) === attended);
   const unmarkedIds = listUserIds(null);
+  // Until the saved marks arrive, every member looks unmarked.
+  const areMarksLoading = !event?.attendees && query.isFetching;
 
   function setMarks(userIds: string[], attended: boolean | null): void {
     setEnteredMarks(previous => new Map([...previous, ...userIds.map(userId => [userId, attended] as const)]));
@@ -78,7 +80,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
               isCompact
               variant="tonal"
               label={t(attended ? 'events.attendance.restPresent' : 'events.attendance.restAbsent')}
-              isDisabled={unmarkedIds.length === 0}
+              isDisabled={areMarksLoading || unmarkedIds.length === 0}
               onPress={() => setMarks(unmarkedIds, attended)}
             />
           ))}
