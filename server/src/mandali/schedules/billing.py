@@ -7,7 +7,7 @@ periods that the job missed are billed as they stood before the change.
 from datetime import date, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select, union
+from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.audit.service import record_action
@@ -79,15 +79,19 @@ async def _bill_period(
 ) -> None:
     # A period that predates its schedule is billed to the members whom the admin's preview counted.
     join_deadline = max(get_day_start(period.due_date + timedelta(days=1), organization.time_zone), schedule.created_at)
-    is_billed = exists().where(
-        Due.org_id == Membership.org_id, Due.batch_id == period.id, Due.debtor_user_id == Membership.user_id
+    # Not an anti-join: the planner has no statistics for a new period's dues, and may compare every pair.
+    billed_ids = set(
+        await session.scalars(
+            select(Due.debtor_user_id).where(Due.org_id == organization.id, Due.batch_id == period.id)
+        )
     )
-    debtor_ids = await session.scalars(
-        SELECT_ACTIVE_IDS.where(Membership.joined_at <= join_deadline, ~is_billed), {"org_id": organization.id}
+    member_ids = await session.scalars(
+        SELECT_ACTIVE_IDS.where(Membership.joined_at <= join_deadline), {"org_id": organization.id}
     )
     dues = [
         NewDue(debtor_id, period.amount_paise, schedule.category, period.due_date, period.note, period.id)
-        for debtor_id in debtor_ids
+        for debtor_id in member_ids
+        if debtor_id not in billed_ids
     ]
     if not dues:
         return
