@@ -10,7 +10,7 @@ from mandali.chits.models import ChitAuction, ChitDue
 from mandali.ledger.access import load_recipients
 from mandali.ledger.allocation import allocate_advances, release_allocation
 from mandali.ledger.contract_dues import cancel_dues
-from mandali.ledger.due_listeners import DueChange, notify_due_listeners
+from mandali.ledger.due_listeners import notify_due_listeners
 from mandali.ledger.models import IS_IN_EFFECT, Allocation, Due, Payment, Waiver
 from mandali.organizations.access import Actor
 
@@ -51,7 +51,7 @@ async def cancel_auction_dues(
     if advances:
         settled_dues = await allocate_advances(session, auction.org_id, {item.member_user_id for item in advances})
         # An advance can also name a loan.
-        await notify_due_listeners(session, actor, DueChange.SETTLED, settled_dues)
+        await notify_due_listeners(session, actor, settled_dues)
         recipients = await load_recipients(session, auction.org_id, advances)
         for advance in advances:
             recipients.publish_record(session, advance)

@@ -13,7 +13,7 @@ from mandali.core.schemas import hash_request
 from mandali.ledger.access import publish_record
 from mandali.ledger.advance_schemas import Advance, AdvanceQuery, AdvanceRefund, AdvanceTargetsUpdate
 from mandali.ledger.allocation import allocate_advances
-from mandali.ledger.due_listeners import DueChange, notify_due_listeners
+from mandali.ledger.due_listeners import notify_due_listeners
 from mandali.ledger.due_queries import summarize_due
 from mandali.ledger.due_schemas import DueSummary
 from mandali.ledger.dues import find_repeated_due, insert_due
@@ -60,7 +60,7 @@ async def update_advance_targets(
     payment.allocation_targets = targets
     payment.increment_version()
     settled_dues = await allocate_advances(session, actor.org_id, [payment.member_user_id])
-    await notify_due_listeners(session, actor, DueChange.SETTLED, settled_dues)
+    await notify_due_listeners(session, actor, settled_dues)
     await publish_record(session, payment)
     result = await session.execute(SELECT_ADVANCES.where(Payment.org_id == actor.org_id, Payment.id == payment_id))
     return Advance.model_validate(result.one())

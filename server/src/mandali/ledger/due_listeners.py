@@ -1,6 +1,5 @@
 """Lets a higher domain react to a change of its dues in the same transaction, under the organization lock."""
 
-import enum
 from collections.abc import Awaitable, Callable, Collection, Iterable
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,20 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.ledger.models import Due, DueCategory
 from mandali.organizations.access import Actor
 
-
-class DueChange(enum.Enum):
-    SETTLED = enum.auto()
-    RELEASED = enum.auto()
-    WAIVED = enum.auto()
-
-
-DueListener = Callable[[AsyncSession, Actor, DueChange, list[Due]], Awaitable[None]]
+DueListener = Callable[[AsyncSession, Actor, list[Due]], Awaitable[None]]
 
 _listeners: dict[DueListener, Collection[DueCategory]] = {}
 
 
 def register_due_listener(categories: Collection[DueCategory]) -> Callable[[DueListener], DueListener]:
-    """The listener can raise to refuse a release or a waiver. Raising for `SETTLED` would fail a whole batch."""
+    """The listener can raise to refuse a release or a waiver. Raising on a settlement would fail a whole batch."""
 
     def register_listener(listener: DueListener) -> DueListener:
         _listeners[listener] = categories
@@ -30,8 +22,8 @@ def register_due_listener(categories: Collection[DueCategory]) -> Callable[[DueL
     return register_listener
 
 
-async def notify_due_listeners(session: AsyncSession, actor: Actor, change: DueChange, dues: Iterable[Due]) -> None:
+async def notify_due_listeners(session: AsyncSession, actor: Actor, dues: Iterable[Due]) -> None:
     distinct_dues = dict.fromkeys(dues)
     for listener, categories in _listeners.items():
         if matching_dues := [due for due in distinct_dues if due.category in categories]:
-            await listener(session, actor, change, matching_dues)
+            await listener(session, actor, matching_dues)

@@ -10,7 +10,7 @@ from mandali.audit.service import record_action
 from mandali.core.clock import get_now
 from mandali.ledger.access import authorize_decision, publish_record
 from mandali.ledger.allocation import allocate_advances, allocate_between_members, release_allocations
-from mandali.ledger.due_listeners import DueChange, notify_due_listeners
+from mandali.ledger.due_listeners import notify_due_listeners
 from mandali.ledger.dues import insert_due
 from mandali.ledger.models import IS_OPEN, Due, DueCategory, Payment, PaymentStatus
 from mandali.ledger.payment_queries import load_record
@@ -40,7 +40,7 @@ async def reverse_payment(
         await _recover_withdrawals(session, actor, payment, request.reason)
     elif payment.payer_user_id:
         await allocate_between_members(session, actor.org_id, payment.payer_user_id, payment.payee_user_id)
-    await notify_due_listeners(session, actor, DueChange.RELEASED, released_dues)
+    await notify_due_listeners(session, actor, released_dues)
     await publish_record(session, payment)
     return record.to_summary()
 

@@ -12,7 +12,7 @@ from mandali.core.clock import get_now
 from mandali.core.errors import ConflictError, DomainError, ForbiddenError
 from mandali.ledger.access import Recipients, has_impartial_admin, load_recipients, publish_record
 from mandali.ledger.allocation import load_payable_dues, settle_dues
-from mandali.ledger.due_listeners import DueChange, notify_due_listeners
+from mandali.ledger.due_listeners import notify_due_listeners
 from mandali.ledger.models import Due, Payment, PaymentStatus
 from mandali.ledger.parameters import ORG_ID
 from mandali.ledger.payment_queries import PaymentRecord, load_record, load_records
@@ -48,7 +48,7 @@ async def verify_payment(
     record = await load_record(session, actor, payment_id)
     state = await _load_state(session, actor, [record])
     _verify_record(session, actor, state, record, request)
-    await notify_due_listeners(session, actor, DueChange.SETTLED, state.settled_dues)
+    await notify_due_listeners(session, actor, state.settled_dues)
     return record.to_summary()
 
 
@@ -78,7 +78,7 @@ async def verify_batch(
             except DomainError as error:
                 outcome = error.code
         items.append(BatchVerificationItem(id=item.id, outcome=outcome, receipt_number=receipt_number))
-    await notify_due_listeners(session, actor, DueChange.SETTLED, state.settled_dues)
+    await notify_due_listeners(session, actor, state.settled_dues)
     return items
 
 

@@ -7,7 +7,7 @@ from mandali.audit.service import record_action
 from mandali.core.errors import ConflictError
 from mandali.ledger.access import authorize_decision, needs_other_admin, publish_record
 from mandali.ledger.allocation import allocate_advances
-from mandali.ledger.due_listeners import DueChange, notify_due_listeners
+from mandali.ledger.due_listeners import notify_due_listeners
 from mandali.ledger.due_queries import load_due, summarize_due
 from mandali.ledger.due_schemas import DueSummary, DueWaiver
 from mandali.ledger.models import CONTRACT_PAYOUT_CATEGORIES, IS_SUBMITTED, Due, DueCategory, Payment, Waiver
@@ -30,7 +30,7 @@ async def waive_due(session: AsyncSession, actor: Actor, due_id: UUID, request: 
     await add_waiver(session, actor.user_id, due, waived_paise, request.reason)
     if due.category is DueCategory.ADVANCE_REFUND:
         await _restore_advance(session, actor, due, waived_paise)
-    await notify_due_listeners(session, actor, DueChange.WAIVED, [due])
+    await notify_due_listeners(session, actor, [due])
     await publish_record(session, due)
     return await summarize_due(session, due)
 
@@ -92,5 +92,5 @@ async def _restore_advance(session: AsyncSession, actor: Actor, refund: Due, amo
     if payment.is_counted:
         payment.refunded_paise -= amount_paise
         settled_dues = await allocate_advances(session, payment.org_id, [payment.member_user_id])
-        await notify_due_listeners(session, actor, DueChange.SETTLED, settled_dues)
+        await notify_due_listeners(session, actor, settled_dues)
         await publish_record(session, payment)

@@ -5,11 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mandali.core.clock import to_local_date
 from mandali.core.errors import ConflictError
-from mandali.ledger.access import publish_record
-from mandali.ledger.contract_dues import cancel_dues
-from mandali.ledger.due_listeners import DueChange, register_due_listener
+from mandali.ledger.contract_dues import cancel_dues, close_dues
+from mandali.ledger.due_listeners import register_due_listener
 from mandali.ledger.models import LOAN_CATEGORIES, Due, DueCategory
-from mandali.ledger.waivers import add_waiver
 from mandali.loans.account import LoanAccount, load_account
 from mandali.loans.billing import bill_loan
 from mandali.loans.models import Loan
@@ -17,7 +15,7 @@ from mandali.organizations.access import Actor
 
 
 @register_due_listener(LOAN_CATEGORIES)
-async def update_loans(session: AsyncSession, actor: Actor, _change: DueChange, dues: list[Due]) -> None:
+async def update_loans(session: AsyncSession, actor: Actor, dues: list[Due]) -> None:
     disbursements = {due.contract_id: due for due in dues if due.category is DueCategory.LOAN_DISBURSEMENT}
     loan_ids = {due.contract_id for due in dues}
     loans = await session.scalars(select(Loan).where(Loan.org_id == actor.org_id, Loan.id.in_(loan_ids)))
@@ -47,7 +45,6 @@ async def undo_start(session: AsyncSession, actor: Actor, loan: Loan) -> None:
 
 
 async def waive_open_dues(session: AsyncSession, actor: Actor, account: LoanAccount) -> None:
-    for due in account.dues:
-        if due.open_paise:
-            await add_waiver(session, actor.user_id, due, due.open_paise, account.loan.reason)
-            await publish_record(session, due)
+    await close_dues(
+        session, account.dues, actor_user_id=actor.user_id, reason=account.loan.reason, is_cancellation=False
+    )

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mandali.core.errors import NotFoundError
 from mandali.core.pagination import Page, PageQuery, SortKey, fetch_page
 from mandali.core.queries import list_field_columns
+from mandali.ledger.aggregates import sum_paise
 from mandali.ledger.models import IS_OPEN, OPEN_PAISE, Due
 from mandali.organizations.access import Actor
 from mandali.schedules.models import IS_RUNNING, Schedule, SchedulePeriod, ScheduleStatus
@@ -30,9 +31,9 @@ PERIOD_TOTALS = (
     select(
         func.count().label("due_count"),
         func.count().filter(IS_OPEN).label("open_count"),
-        func.coalesce(func.sum(Due.amount_paise), 0).label("total_paise"),
-        func.coalesce(func.sum(Due.settled_paise), 0).label("settled_paise"),
-        func.coalesce(func.sum(OPEN_PAISE), 0).label("open_paise"),
+        sum_paise(Due.amount_paise).label("total_paise"),
+        sum_paise(Due.settled_paise).label("settled_paise"),
+        sum_paise(OPEN_PAISE).label("open_paise"),
     )
     .where(Due.org_id == SchedulePeriod.org_id, Due.batch_id == SchedulePeriod.id)
     .lateral()
