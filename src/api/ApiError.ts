@@ -18,7 +18,7 @@ export class ApiError extends AppError {
   }
 }
 
-/** A proxy or the body-size limit responds with no `code`. */
+/** A proxy responds with no `code`. */
 export function toApiError({ response, message }: AxiosError<Partial<ErrorResponse> | null>): ApiError {
   if (!response) {
     return new ApiError(null, 'network', message);

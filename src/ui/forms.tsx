@@ -72,7 +72,10 @@ export function createAmountRule(t: TFunction): TextRule<number> {
 /** A number with up to two decimals, zero included, to hundredths: a percentage to basis points, or rupees to paise. */
 export function createDecimalRule(message: string): TextRule<number> {
   return createParsingRule(
-    text => (parseAmount(text).error === 'zero' ? 0 : (parseAmount(text).paise ?? null)),
+    text => {
+      const { paise, error } = parseAmount(text);
+      return error === 'zero' ? 0 : (paise ?? null);
+    },
     () => message,
   );
 }

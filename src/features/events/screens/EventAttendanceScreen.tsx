@@ -9,13 +9,13 @@ import {
   Button,
   Card,
   DiscardGuard,
-  ErrorNotice,
   FieldPair,
   FigureRow,
   Header,
   Notice,
   PagedList,
   Screen,
+  SubmitFooter,
   Text,
   useSubmission,
   useToast,
@@ -52,7 +52,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
     setEnteredMarks(previous => new Map([...previous, ...userIds.map(userId => [userId, attended] as const)]));
   }
 
-  const { submit, isBusy, isSaved, error } = useSubmission(async (title: string) => {
+  const submission = useSubmission(async (title: string) => {
     const body = {
       updatedAt: getNow().toISOString(),
       marks: changedMarks,
@@ -90,15 +90,12 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
     </>
   );
   const footer = event && directory && (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('events.attendance.save')}
-        isBusy={isBusy || isSaved}
-        isDisabled={changedMarks.length === 0}
-        onPress={() => submit(event.title)}
-      />
-    </>
+    <SubmitFooter
+      submission={submission}
+      label={t('events.attendance.save')}
+      isDisabled={changedMarks.length === 0}
+      onPress={() => submission.submit(event.title)}
+    />
   );
   return (
     <Screen header={<Header title={t('events.attendance.title')} />} footer={footer}>
@@ -120,7 +117,7 @@ export function EventAttendanceScreen({ route }: ScreenProps<'EventAttendance'>)
           message: t('common.notCached'),
         }}
       />
-      <DiscardGuard isDirty={changedMarks.length > 0} isSaved={isSaved} />
+      <DiscardGuard isDirty={changedMarks.length > 0} isSaved={submission.isSaved} />
     </Screen>
   );
 }
